@@ -1,0 +1,10 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: "core", include: ["core/**/*.test.ts"] } },
+      { test: { name: "outbox", include: ["app/outbox/**/*.test.ts"] } },
+    ],
+  },
+});
