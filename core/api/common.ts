@@ -1,0 +1,33 @@
+import type { ProblemCode } from "../problem";
+
+export const OAUTH_CLIENT_ID = "partner-app";
+export const APP_SCHEME = "partnerworkforce";
+export const APP_PATH = "/app/";
+/** On every reply, in ms since 1970. It tells our replies from a Wi-Fi login page, and sets the phone's offset. */
+export const SERVER_TIME_HEADER = "server-time";
+
+/** Pass `next` back as `?cursor=`. It is null at the end. */
+export interface Page<Item> {
+  items: Item[];
+  next: string | null;
+}
+
+/** `message` and `fields` are sentences in the language of the request's Accept-Language. */
+export interface ErrorBody {
+  code: ProblemCode;
+  message: string;
+  fields?: Record<string, string>;
+}
+
+/** `GET /health` */
+export interface Health {
+  ok: boolean;
+  time: string;
+}
+
+/** `GET /operator`, public: the server settings that the notices and blocking screens print. */
+export interface Operator {
+  name: string | null;
+  contact: string | null;
+  pingRetentionDays: number;
+}

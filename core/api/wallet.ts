@@ -1,0 +1,49 @@
+import type { Instant } from "../time";
+import type { Page } from "./common";
+
+export const PAYOUT_STATUSES = ["requested", "processing", "paid", "failed"] as const;
+export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
+
+/** The statuses that staff may move a payout on to. */
+export const NEXT_PAYOUT_STATUSES: Record<PayoutStatus, PayoutStatus[]> = {
+  requested: ["processing", "paid", "failed"],
+  processing: ["paid", "failed"],
+  paid: ["failed"],
+  failed: [],
+};
+
+export interface WalletEntry {
+  id: string;
+  partnerId: string;
+  type: "job_credit" | "deduction" | "payout";
+  amountPaise: number;
+  bookingId: string | null;
+  /** The car of `bookingId`, since that is how a partner remembers a job. */
+  plate: string | null;
+  payoutId: string | null;
+  note: string | null;
+  createdAt: Instant;
+}
+
+export interface Payout {
+  id: string;
+  partnerId: string;
+  amountPaise: number;
+  status: PayoutStatus;
+  providerRef: string | null;
+  failureReason: string | null;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+/** `GET /wallet`. Later pages come from `GET /wallet/entries` and `GET /wallet/payouts`. */
+export interface Wallet {
+  balancePaise: number;
+  /** Pay under review. It is no part of the balance. */
+  heldPaise: number;
+  /** Credits less deductions, since Monday and since the first of the month. */
+  weekPaise: number;
+  monthPaise: number;
+  entries: Page<WalletEntry>;
+  payouts: Page<Payout>;
+}

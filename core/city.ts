@@ -1,0 +1,55 @@
+// Today's name first, then old names and other spellings.
+const CITIES = [
+  ["Ahmedabad", "Amdavad", "अहमदाबाद"],
+  ["Belagavi", "Belgaum"],
+  ["Bengaluru", "Bangalore", "Banglore", "Bengalooru", "बेंगलुरु", "बैंगलोर", "बंगलोर", "ಬೆಂಗಳೂರು"],
+  ["Chennai", "Madras", "चेन्नई", "சென்னை"],
+  ["Chhatrapati Sambhajinagar", "Sambhajinagar"],
+  ["Coimbatore", "Kovai"],
+  ["Delhi", "New Delhi", "Dilli", "दिल्ली", "नई दिल्ली"],
+  ["Gurugram", "Gurgaon", "गुरुग्राम", "गुड़गांव"],
+  ["Guwahati", "Gauhati"],
+  ["Hubballi", "Hubli"],
+  ["Hyderabad", "हैदराबाद"],
+  ["Jaipur", "जयपुर"],
+  ["Jalandhar", "Jullundur"],
+  ["Kalaburagi", "Gulbarga"],
+  ["Kanpur", "Cawnpore", "कानपुर"],
+  ["Kochi", "Cochin"],
+  ["Kolkata", "Calcutta", "कोलकाता", "কলকাতা"],
+  ["Kozhikode", "Calicut"],
+  ["Lucknow", "लखनऊ"],
+  ["Mangaluru", "Mangalore"],
+  ["Mumbai", "Bombay", "मुंबई", "मुम्बई", "बम्बई"],
+  ["Mysuru", "Mysore"],
+  ["Nashik", "Nasik"],
+  ["Noida", "नोएडा"],
+  ["Panaji", "Panjim"],
+  ["Prayagraj", "Allahabad", "प्रयागराज", "इलाहाबाद"],
+  ["Puducherry", "Pondicherry"],
+  ["Pune", "Poona", "पुणे"],
+  ["Shimla", "Simla"],
+  ["Thiruvananthapuram", "Trivandrum"],
+  ["Thrissur", "Trichur"],
+  ["Tiruchirappalli", "Trichy", "Tiruchi"],
+  ["Vadodara", "Baroda"],
+  ["Varanasi", "Benares", "Banaras", "वाराणसी", "बनारस"],
+  ["Vijayawada", "Bezawada"],
+  ["Visakhapatnam", "Vizag", "Vishakhapatnam"],
+] as const;
+
+const squeeze = (name: string) =>
+  name
+    .normalize("NFKD")
+    .replace(/[\s.,'\u0300-\u036f-]/g, "")
+    .toLowerCase();
+
+const todaysNames = new Map(
+  CITIES.flatMap((names) => names.map((name) => [squeeze(name), names[0]] as const)),
+);
+
+/** The name to store and show: today's name for a city that has had several. */
+export const cityName = (typed: string): string => todaysNames.get(squeeze(typed)) ?? typed;
+
+/** Equal for all spellings of one city. */
+export const cityKey = (typed: string): string => squeeze(cityName(typed));

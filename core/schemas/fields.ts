@@ -1,0 +1,153 @@
+import * as yup from "yup";
+import { LIMITS } from "../limits";
+import { readPhone } from "../phone";
+import { isProblem, type Problem, problem } from "../problem";
+import { DAY_MS, isRealDate } from "../time";
+import { plainDigits } from "../typed/digits";
+
+// Each builder replaces yup's coercion, which would take 5 for "5" and "yes" for true.
+const untouched = (_coerced: unknown, raw: unknown) => raw;
+const REQUIRED = problem("required");
+
+/** Applies a tidying step to strings, and leaves anything else for the type check. */
+export const tidied = (tidy: (text: string) => string) => (value: unknown) =>
+  typeof value === "string" ? tidy(value) : value;
+
+const anyText = () =>
+  yup.string().transform(untouched).typeError(problem("not_text")).required(REQUIRED);
+
+const UNPRINTABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+
+/** Text that may run over several lines. */
+export const paragraph = (max: number) =>
+  anyText()
+    .transform(tidied((typed) => typed.normalize().replace(/\r\n?/g, "\n").trim()))
+    .max(max, problem("too_long", { max }))
+    .test("printable", problem("unprintable"), (value) => !UNPRINTABLE.test(value ?? ""));
+
+export const line = (max: number) =>
+  paragraph(max).transform(tidied((typed) => typed.replace(/[\s\u200b]+/g, " ").trim()));
+
+/** Text that may be left out, null or blank, all of which give undefined. */
+export const omittable = (field: yup.StringSchema<string>) =>
+  field
+    .transform((value: unknown) => (value === "" || value === null ? undefined : value))
+    .optional();
+
+export const choice = <Value extends string>(values: readonly Value[]) =>
+  anyText().oneOf(values, problem("not_a_choice", { choices: values.join(", ") }));
+
+export const id = () =>
+  anyText()
+    .transform(tidied((text) => text.toLowerCase()))
+    // yup's own uuid() refuses version 7.
+    .matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, { message: problem("not_an_id") })
+    .meta({ format: "uuid" });
+
+export const phone = () =>
+  line(LIMITS.nameChars)
+    .transform(tidied((typed) => readPhone(typed) ?? typed))
+    .test("phone", problem("not_a_phone"), (value) => !value || readPhone(value) === value);
+
+export const plate = () =>
+  anyText()
+    .transform(
+      tidied((typed) =>
+        plainDigits(typed)
+          .toUpperCase()
+          .replace(/[\s./-]/g, ""),
+      ),
+    )
+    .max(LIMITS.plateChars, problem("too_long", { max: LIMITS.plateChars }))
+    .matches(/^[A-Z0-9]*$/, { message: problem("not_a_plate") });
+
+export const date = () =>
+  anyText()
+    .test("date", problem("not_a_date"), (value) => !value || isRealDate(value))
+    .meta({ format: "date" });
+
+export const time = () =>
+  anyText().matches(/^([01]\d|2[0-3]):[0-5]\d$/, { message: problem("not_a_time") });
+
+const INSTANT = /^(19[7-9]|2\d\d)\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+const isInstant = (text: string) =>
+  INSTANT.test(text) && isRealDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text));
+
+export const instant = () =>
+  anyText()
+    .test("instant", problem("not_an_instant"), (value) => value === undefined || isInstant(value))
+    .meta({ format: "date-time" });
+
+export const number = (min: number, max: number) =>
+  yup
+    .number()
+    .transform(untouched)
+    .typeError(problem("not_a_number"))
+    .required(REQUIRED)
+    .min(min, problem("out_of_range", { min, max }))
+    .max(max, problem("out_of_range", { min, max }));
+
+export const wholeNumber = (min: number, max: number) =>
+  number(min, max).integer(problem("not_whole"));
+
+/** A number that may come as text, from a form or a query string. */
+export const numeric = (field: yup.NumberSchema<number>) =>
+  field.transform((value: unknown) => {
+    if (typeof value !== "string") return value;
+    const text = plainDigits(value).trim();
+    return text === "" ? undefined : /^-?\d+(\.\d+)?$/.test(text) ? Number(text) : NaN;
+  });
+
+// A phone whose battery ran flat can wake up in 1970.
+const MAX_OFFSET_MS = 100 * 365 * DAY_MS;
+export const clockOffset = () => number(-MAX_OFFSET_MS, MAX_OFFSET_MS).optional();
+
+export const yesOrNo = () =>
+  yup.boolean().transform(untouched).typeError(problem("not_yes_or_no")).required(REQUIRED);
+
+export const list = <Item>(item: yup.ISchema<Item>, min: number, max: number) =>
+  yup
+    .array(item)
+    // Cut first, or yup would check every item of an oversized list before its length.
+    .transform((raw: unknown) => (Array.isArray(raw) ? raw.slice(0, max + 1) : raw))
+    .typeError(problem("not_a_list"))
+    .required(REQUIRED)
+    .min(min, problem("too_few", { min }))
+    .max(max, problem("too_many", { max }));
+
+const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === "object" && value !== null && !Array.isArray(value);
+
+/** An object with these fields and no others. */
+export function record<Shape extends yup.ObjectShape>(shape: Shape) {
+  const known = Object.keys(shape);
+  return (
+    yup
+      .object(shape)
+      // yup would look a key such as "constructor" up among its own fields, and throw.
+      .transform((raw: unknown) =>
+        isObject(raw) ? Object.fromEntries(known.map((key) => [key, raw[key]])) : raw,
+      )
+      .default(undefined)
+      .typeError(problem("not_an_object"))
+      .required(REQUIRED)
+      .test("known", (_value, { originalValue, createError }) => {
+        const keys = isObject(originalValue) ? Object.keys(originalValue) : [];
+        const name = keys.find((key) => !known.includes(key))?.slice(0, LIMITS.nameChars);
+        return name === undefined || createError({ message: problem("unknown_field", { name }) });
+      })
+  );
+}
+
+/** A form's version of a field: `read` turns what was typed into the value, or says why it can't. */
+export function typed<Field extends yup.Schema>(
+  field: Field,
+  read: (text: string) => yup.InferType<Field> | Problem,
+): yup.Lazy<yup.InferType<Field>> {
+  return yup.lazy((raw: unknown) => {
+    const value = typeof raw === "string" && raw.trim() ? read(raw) : undefined;
+    return isProblem(value)
+      ? yup.mixed().test("typed", value, () => false)
+      : field.transform(() => value);
+  });
+}
