@@ -1,0 +1,159 @@
+import type { ErrorBody } from "core/api/common";
+import type { Job } from "core/api/job";
+import type { Partner } from "core/api/partner";
+import type { Fix, JobEvent, PhotoStep, Refusal, Step } from "core/job/events";
+import type { Flag } from "core/job/flags";
+import type { Instant } from "core/time";
+
+export type SqlValue = string | number | null | Uint8Array;
+
+/** One connection to one account's file. The outbox passes all access through one queue. */
+export interface Database {
+  exec(sql: string): Promise<void>;
+  run(sql: string, params: SqlValue[]): Promise<void>;
+  all<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+}
+
+/** The phone's own clock, which may be wrong and may jump. */
+export interface Clock {
+  now(): number;
+  /** Returns a function that cancels the timer. */
+  after(ms: number, run: () => void): () => void;
+}
+
+export interface Call {
+  method: "GET" | "POST" | "PUT" | "PATCH";
+  /** With its query string. */
+  path: string;
+  /** A `Uint8Array` goes as image bytes, and anything else as JSON. */
+  body?: unknown;
+  headers?: Record<string, string>;
+  /** Whether the reply is an image and not JSON. */
+  wantsBytes?: boolean;
+  timeoutMs?: number;
+}
+
+export interface Reply {
+  status: number;
+  /** Parsed if it is JSON. */
+  body: unknown;
+  /** In lower case. Ours always include `server-time`. */
+  headers: Record<string, string | undefined>;
+}
+
+/** Bound to one token. Resolves to null when no reply came. */
+export type Transport = (call: Call & { timeoutMs: number }) => Promise<Reply | null>;
+
+export type Result<Body> =
+  | { kind: "ok"; body: Body }
+  /** No reply of ours, and `/health` fails too. */
+  | { kind: "offline" }
+  /** No reply of ours although `/health` answers, or our own 500. */
+  | { kind: "failed"; error: ErrorBody | null }
+  /** 429 or 503, or the app was suspended meanwhile. */
+  | { kind: "busy"; error: ErrorBody | null }
+  /** 401 or 403. */
+  | { kind: "shut_out"; status: 401 | 403; error: ErrorBody }
+  /** Any other 4xx of ours. */
+  | { kind: "refused"; status: number; error: ErrorBody };
+
+/** The way to the server for one token. The outbox and every other call share it. */
+export interface Link {
+  call<Body>(call: Call): Promise<Result<Body>>;
+  isOnline(): boolean;
+  /** Server minus phone, and the phone's time, at the last reply. Null before the first. */
+  lastReply(): { offsetMs: number; phoneMs: number } | null;
+  /** Asks `/health` now, as when the system says that the network has changed. */
+  probe(): void;
+  /** Hears of each change of `isOnline`. */
+  subscribe(listener: () => void): () => void;
+  close(): void;
+}
+
+export interface LinkPorts {
+  transport: Transport;
+  clock: Clock;
+  onShutOut(status: 401 | 403, error: ErrorBody): void;
+}
+
+export interface OutboxPorts {
+  database: Database;
+  link: Link;
+  clock: Clock;
+  newId(): string;
+  /** Where the duty flag is kept: this account's entry in async-storage. */
+  dutyFlag: { read(): Promise<string | null>; write(value: string): Promise<void> };
+}
+
+export interface WaitingEvent {
+  event: JobEvent;
+  state: "waiting" | "sending" | "retry";
+}
+
+/** A job that has not changed keeps its identity from one state to the next. */
+export interface JobView {
+  /** The last snapshot with the waiting events replayed on top. `pay` is always the server's. */
+  job: Job;
+  /** Oldest first. */
+  waiting: WaitingEvent[];
+  /** Set while the job shows Retry. `permanent` means that the server refused the event's form. */
+  stuck: { eventId: string; permanent: boolean; error: ErrorBody | null } | null;
+}
+
+export interface OutboxState {
+  jobs: JobView[];
+  /** False until the first list of jobs has ever come, so that an empty Today is known to be empty. */
+  loaded: boolean;
+  /** Whether the last refresh failed for a reason other than being offline. */
+  refreshFailed: boolean;
+  unsent: { jobs: number; photos: number; steps: number };
+  /** When the current duty began, by the server's clock. Null off duty. */
+  dutyStartAt: Instant | null;
+  /** Why location is collected right now. It changes by itself when 12 hours are up. */
+  tracking: "duty" | "job" | null;
+  /** What ended by itself after 12 hours, until the partner dismisses the news. */
+  timedOut: "duty" | "job" | null;
+  /** The last ping recorded, and the last that the server took. */
+  lastPingAt: Instant | null;
+  lastSentPingAt: Instant | null;
+}
+
+/** Writes reject, and change nothing, when the phone cannot store them. */
+export interface Outbox {
+  getState(): OutboxState;
+  subscribe(listener: () => void): () => void;
+  /** The server's time, as well as the phone knows it. */
+  now(): number;
+
+  /** Resolves once committed: to null, or to why the rules refuse it. */
+  record(assignmentId: string, step: Step): Promise<Refusal | null>;
+  /** `replaces` names a stuck photo, whose place in the queue this one takes. */
+  recordPhoto(
+    assignmentId: string,
+    step: PhotoStep,
+    jpeg: Uint8Array,
+    replaces?: string,
+  ): Promise<Refusal | null>;
+  /** The flags that the step would raise if it were recorded now. */
+  flagsIfRecorded(assignmentId: string, step: Step): Flag[];
+  /** Null once the bytes have left the phone, when the photo's `fileUrl` serves. */
+  photoBytes(photoId: string): Promise<Uint8Array | null>;
+  retry(assignmentId: string): Promise<void>;
+
+  setDuty(onDuty: boolean): Promise<void>;
+  /** Stores a ping if location may be collected and one is due. Call it with every fix. */
+  offerFix(fix: Fix): Promise<void>;
+  dismissTimedOut(): Promise<void>;
+
+  /** Takes in a snapshot that came another way, such as the reply to Accept. */
+  absorb(job: Job): Promise<void>;
+  /** Takes in the duty state from a `GET /me` that was asked at `askedMs` on the phone's clock. */
+  absorbPartner(partner: Partner, askedMs: number): Promise<void>;
+  /** Reads the jobs from the server. Resolves to whether that worked. */
+  refresh(): Promise<boolean>;
+  /** Nothing is sent, and no location collected, until this is called with true: the account is approved. */
+  setAllowed(allowed: boolean): void;
+  /** Resolves once the duty lane is empty or can go no further for now, as sign-out needs. */
+  flushDuty(): Promise<void>;
+  close(): Promise<void>;
+}
