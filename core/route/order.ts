@@ -1,0 +1,14 @@
+import { bestOrder } from "./bestOrder";
+import { goodOrder } from "./goodOrder";
+import type { Tour } from "./tour";
+
+export const EXACT_UP_TO = 12;
+
+/** Work is counted in stops walked and never in time, so an answer is the same on any machine. */
+const STOPS_WALKED = 1_000_000;
+
+export function orderStops(tour: Tour): number[] {
+  if (tour.size > EXACT_UP_TO) return goodOrder(tour, STOPS_WALKED / tour.size);
+  // A good order to start from lets the exact search drop most paths early.
+  return bestOrder(tour, goodOrder(tour, 2 * tour.size ** 3));
+}
