@@ -1,0 +1,24 @@
+import type * as Native from "./jpeg";
+import { JPEG_QUALITY, keptSize } from "./photoSize";
+
+/** expo-image-manipulator's web build scales pixel by pixel in script, which freezes the page. */
+export async function encodeJpeg(bitmap: ImageBitmap): Promise<Uint8Array> {
+  const { width, height } = keptSize(bitmap);
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext("2d", { willReadFrequently: true });
+  if (!context) throw new Error("No canvas to draw on");
+  // JPEG would turn a scan's transparent paper black.
+  context.fillStyle = "white";
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = "high";
+  context.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
+  const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY });
+  return new Uint8Array(await jpeg.arrayBuffer());
+}
+
+export const toJpeg: typeof Native.toJpeg = async ({ uri, file }) => {
+  URL.revokeObjectURL(uri);
+  if (!file) throw new Error("No file was chosen");
+  return encodeJpeg(await createImageBitmap(file));
+};

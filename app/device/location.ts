@@ -1,0 +1,59 @@
+import type { Fix } from "core/job/events";
+import * as Location from "expo-location";
+import { AppState, PermissionsAndroid, Platform } from "react-native";
+import { toFix } from "./fix";
+
+export type LocationAccess = "granted" | "undetermined" | "denied" | "approximate" | "switched_off";
+
+const WATCH: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: 5000,
+  distanceInterval: 0,
+  // Otherwise Android refuses to watch, even by GPS, unless Google's network location is on.
+  mayShowUserSettingsDialog: false,
+};
+
+export async function locationAccess(): Promise<LocationAccess> {
+  // First, because iOS reports every app as denied while location is off.
+  if (!(await Location.hasServicesEnabledAsync())) return "switched_off";
+  const { granted, status, android, ios } = await Location.getForegroundPermissionsAsync();
+  if (!granted) return status === Location.PermissionStatus.DENIED ? "denied" : "undetermined";
+  return android?.accuracy === "coarse" || ios?.accuracy === "reduced" ? "approximate" : "granted";
+}
+
+export async function askForLocation(): Promise<LocationAccess> {
+  const { granted } = await Location.requestForegroundPermissionsAsync();
+  // From Android 13 the notice that location is being shared stays hidden without this.
+  if (granted && Platform.OS === "android" && Platform.Version >= 33) {
+    await PermissionsAndroid.request("android.permission.POST_NOTIFICATIONS");
+  }
+  return locationAccess();
+}
+
+/** Delivers a fix every few seconds, moving or not, until the returned function is called. */
+export function watchFixes(onFix: (fix: Fix) => void): () => void {
+  let stopped = false;
+  const deliver = (position: Location.LocationObject) => {
+    // iOS may begin with a cached position, and dates it by the phone's clock. Android sends only
+    // live ones, but may date them by satellite time.
+    const atMs = Platform.OS === "ios" ? position.timestamp : Date.now();
+    if (!stopped) onFix(toFix(position, atMs));
+  };
+  // A refusal means no access, which the screens learn from `locationAccess`.
+  const start = () => Location.watchPositionAsync(WATCH, deliver).catch(() => null);
+  let watch = start();
+  const end = () => void watch.then((running) => running?.remove());
+
+  // A watch that lost its permission in the system's settings stays dead once that is back.
+  const returns = AppState.addEventListener("change", (state) => {
+    if (state !== "active") return;
+    end();
+    watch = start();
+  });
+
+  return () => {
+    stopped = true;
+    returns.remove();
+    end();
+  };
+}

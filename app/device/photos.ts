@@ -1,0 +1,29 @@
+import * as ImagePicker from "expo-image-picker";
+import { toJpeg } from "./jpeg";
+
+/** A picture that has been taken and not yet compressed. It can be compressed once. */
+export interface Shot {
+  toJpeg(): Promise<Uint8Array>;
+}
+
+export const compress = (shot: Shot): Promise<Uint8Array> => shot.toJpeg();
+
+function pickedJpeg(result: ImagePicker.ImagePickerResult) {
+  const picked = result.assets?.[0];
+  return picked ? toJpeg(picked) : null;
+}
+
+/** Null if dismissed. Rejects if the camera is denied or the file is no readable image. */
+export async function pickIdPhoto(source: "camera" | "library"): Promise<Uint8Array | null> {
+  // The system's photo picker needs no permission.
+  if (source === "library") return pickedJpeg(await ImagePicker.launchImageLibraryAsync());
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) throw Object.assign(new Error("The camera is denied"), { code: "camera_denied" });
+  return pickedJpeg(await ImagePicker.launchCameraAsync());
+}
+
+/** The photo that was being picked when Android killed the app, if there is one. */
+export async function recoverIdPhoto(): Promise<Uint8Array | null> {
+  const pending = await ImagePicker.getPendingResultAsync();
+  return pending && "assets" in pending ? pickedJpeg(pending) : null;
+}

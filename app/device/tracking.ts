@@ -1,0 +1,78 @@
+import type { Fix } from "core/job/events";
+import * as Location from "expo-location";
+import { defineTask } from "expo-task-manager";
+import pLimit from "p-limit";
+import { AppState, Platform } from "react-native";
+import { toFix } from "./fix";
+
+export interface TrackingNotice {
+  title: string;
+  body: string;
+  color: string;
+}
+
+const TASK = "duty-location";
+const FIX_INTERVAL_MS = 10_000;
+const LAGS_KEPT = 4;
+
+let lags: number[] = [];
+
+/**
+ * Android may date a position by satellite time, and may run the task late. The least of the last
+ * few lags is the phone clock's error, and the rest is the position's age.
+ */
+function onPhoneClock(timestamp: number): number {
+  if (Platform.OS === "ios") return timestamp;
+  lags = [...lags, Date.now() - timestamp].slice(-LAGS_KEPT);
+  return timestamp + Math.min(...lags);
+}
+
+/** Call it as the bundle loads: the system may start the app for this task alone, with no screen. */
+export function onTrackedFix(handler: (fix: Fix) => Promise<void>): void {
+  defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data }) => {
+    const newest = data?.locations?.at(-1);
+    if (newest) await handler(toFix(newest, onPhoneClock(newest.timestamp)));
+  });
+}
+
+/** So that a stop never overtakes the start before it. */
+const inTurn = pLimit(1);
+let whenVisible: { remove(): void } | undefined;
+
+/** Starting again is harmless, and revives a task that the system has killed. */
+export async function startTracking(notice: TrackingNotice): Promise<void> {
+  whenVisible?.remove();
+  // Android refuses to start the service from the background.
+  if (Platform.OS === "android" && AppState.currentState !== "active") {
+    whenVisible = AppState.addEventListener("change", () => {
+      // Access may have gone meanwhile, which the screens learn from `locationAccess`.
+      startTracking(notice).catch(() => {});
+    });
+    return;
+  }
+  await inTurn(() =>
+    Location.startLocationUpdatesAsync(TASK, {
+      accuracy: Location.Accuracy.High,
+      timeInterval: FIX_INTERVAL_MS,
+      // iOS ignores `timeInterval`, and would wake the task every second.
+      deferredUpdatesInterval: Platform.OS === "ios" ? FIX_INTERVAL_MS : 0,
+      distanceInterval: 0,
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: {
+        notificationTitle: notice.title,
+        notificationBody: notice.body,
+        notificationColor: notice.color,
+      },
+    }),
+  );
+}
+
+export function stopTracking(): Promise<void> {
+  whenVisible?.remove();
+  return inTurn(async () => {
+    if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
+      await Location.stopLocationUpdatesAsync(TASK);
+    }
+  });
+}
