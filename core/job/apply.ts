@@ -36,7 +36,8 @@ function effectOf(
   const at = eventTime(job, event, delivery);
   const { id } = event;
   const goesOn = () => ({
-    cannotDoAt: null,
+    // A report may go past a stuck queue. Work done before it does not take it back.
+    cannotDoAt: job.cannotDoAt && job.cannotDoAt > at ? job.cannotDoAt : null,
     flagDetails: [...job.flagDetails, ...flagsRaisedBy(job, event, pin, delivery)],
   });
   switch (event.type) {

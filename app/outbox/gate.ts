@@ -1,0 +1,29 @@
+import type { Call, Link, Result } from "./types";
+
+export type Gate = ReturnType<typeof createGate>;
+
+/** Whether the outbox may send and track. All of its calls pass through here. */
+export function createGate(link: Link, onChange: () => void) {
+  let allowed = false;
+  let shutOut = false;
+
+  function set(next: { allowed: boolean; shutOut: boolean }) {
+    if (next.allowed === allowed && next.shutOut === shutOut) return;
+    ({ allowed, shutOut } = next);
+    onChange();
+  }
+
+  return {
+    /** What the app last said, even if the server has since shut the account out. */
+    isAllowed: () => allowed,
+    isOpen: () => allowed && !shutOut,
+    canSend: () => allowed && !shutOut && link.isOnline(),
+    setAllowed: (value: boolean) => set({ allowed: value, shutOut: false }),
+    readmit: () => set({ allowed, shutOut: false }),
+    async call<Body>(call: Call): Promise<Result<Body>> {
+      const result = await link.call<Body>(call);
+      if (result.kind === "shut_out") set({ allowed, shutOut: true });
+      return result;
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { Job } from "core/api/job";
+import type { JobEvent, PhotoEvent } from "core/job/events";
+import type { PhotoHeader } from "core/schemas/job";
+import { SECOND_MS, toInstant } from "core/time";
+import type { Lane } from "./contents";
+import { CALL_TIMEOUT_MS } from "./link";
+import type { Call } from "./types";
+
+/** Few enough that the longest notes still go within a call's deadline on a very slow link. */
+const STEPS_PER_REQUEST = 40;
+const SLOWEST_BYTES_PER_SECOND = 4096;
+
+/** What goes in the lane's next request: one photo, or the steps up to the next photo. */
+export function nextBatch({ waiting, stuck }: Lane): JobEvent[] {
+  const sendable = stuck ? waiting.filter(({ type }) => type === "report") : waiting;
+  const batch = sendable.filter(({ id }) => id !== stuck?.eventId).slice(0, STEPS_PER_REQUEST);
+  const firstPhoto = batch.findIndex(({ type }) => type === "photo");
+  return firstPhoto === -1 ? batch : batch.slice(0, Math.max(1, firstPhoto));
+}
+
+export const stepsCall = (job: Job, events: JobEvent[], phoneMs: number): Call => ({
+  method: "POST",
+  path: `/bookings/${job.id}/status`,
+  body: { assignmentId: job.assignmentId, sentAt: toInstant(phoneMs), events },
+});
+
+export function photoCall(job: Job, photo: PhotoEvent, bytes: Uint8Array): Call {
+  const { id, phase, at, clockOffsetMs, fix } = photo;
+  const header: PhotoHeader = { id, assignmentId: job.assignmentId, phase, at, clockOffsetMs, fix };
+  return {
+    method: "POST",
+    path: `/bookings/${job.id}/photos`,
+    headers: { "Job-Photo": JSON.stringify(header) },
+    body: bytes,
+    // Android's timeout covers the whole upload, however well it is going.
+    timeoutMs: CALL_TIMEOUT_MS + Math.ceil(bytes.length / SLOWEST_BYTES_PER_SECOND) * SECOND_MS,
+  };
+}
