@@ -13,4 +13,18 @@ resolver.assetExts = [...resolver.assetExts.filter((ext) => ext !== "svg"), "was
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"));
 config.cacheVersion = createHash("sha256").update(JSON.stringify(settings.sort())).digest("hex");
 
+// Checked here because every phone build makes a bundle, and only Metro knows if it is a release.
+const { getTransformOptions } = transformer;
+transformer.getTransformOptions = (entries, options, ...rest) => {
+  const address = process.env.EXPO_PUBLIC_SERVER_URL?.trim() ?? "";
+  const wanted = options.dev ? /^https?:\/\/[^\s/?#]+\/*$/i : /^https:\/\/[^\s/?#]+\/*$/i;
+  if (["android", "ios"].includes(options.platform) && !wanted.test(address)) {
+    throw new Error(
+      `Set EXPO_PUBLIC_SERVER_URL to the server's address, such as https://partners.example.com. ` +
+        `Plain http is for development builds only. It is now "${address}".`,
+    );
+  }
+  return getTransformOptions(entries, options, ...rest);
+};
+
 module.exports = config;

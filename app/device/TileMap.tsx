@@ -21,6 +21,7 @@ const INDIA = { latitude: 22, longitude: 79, latitudeDelta: 28, longitudeDelta: 
 /** About 400 m, so that a lone pin shows its streets. */
 const LEAST_SPAN_DEGREES = 0.004;
 const MARGIN = 1.5;
+const METRES_PER_DEGREE = 111_000;
 
 const toLatLng = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng });
 
@@ -48,6 +49,10 @@ export default function TileMap(props: TileMapProps) {
   const [ready, setReady] = useState(false);
   const tapped = useRef(false);
   const region = regionAround([...pins.map((pin) => pin.point), ...(position ? [position] : [])]);
+
+  // Android measures dashes in pixels, and iOS in metres on the ground.
+  const span = Math.max(region.latitudeDelta, region.longitudeDelta);
+  const dashUnit = Platform.OS === "ios" ? Math.round((span * METRES_PER_DEGREE) / 100) : 8;
 
   // The view follows new pins, but not each step of the position, nor a pin that was set by a tap.
   const shown = JSON.stringify([pins.map((pin) => pin.point), Boolean(position)]);
@@ -85,7 +90,7 @@ export default function TileMap(props: TileMapProps) {
           strokeColor={lineColor}
           strokeWidth={4}
           lineCap="butt"
-          lineDashPattern={[24, 16]}
+          lineDashPattern={[3 * dashUnit, 2 * dashUnit]}
         />
       )}
       {pins.map(({ point, label, color }, index) => (

@@ -1,10 +1,14 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import type { Database } from "outbox/types";
+import pLimit from "p-limit";
 import { prepareStorage } from "./storage";
+
+/** The web build fails a second open that comes while its worker is starting. */
+const inTurn = pLimit(1);
 
 export async function openDatabase(name: string): Promise<Database & { close(): Promise<void> }> {
   await prepareStorage();
-  const file = await openDatabaseAsync(name);
+  const file = await inTurn(() => openDatabaseAsync(name));
   return {
     exec: (sql) => file.execAsync(sql),
     async run(sql, params) {

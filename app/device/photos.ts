@@ -1,4 +1,5 @@
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
 import { toJpeg } from "./jpeg";
 
 /** A picture that has been taken and not yet compressed. It can be compressed once. */
@@ -15,8 +16,11 @@ function pickedJpeg(result: ImagePicker.ImagePickerResult) {
 
 /** Null if dismissed. Rejects if the camera is denied or the file is no readable image. */
 export async function pickIdPhoto(source: "camera" | "library"): Promise<Uint8Array | null> {
-  // The system's photo picker needs no permission.
-  if (source === "library") return pickedJpeg(await ImagePicker.launchImageLibraryAsync());
+  // Before Android 10 the library opens the camera only with the storage permission, which the
+  // app never asks for. The system's photo picker needs none.
+  if (source === "library" || (Platform.OS === "android" && Platform.Version < 29)) {
+    return pickedJpeg(await ImagePicker.launchImageLibraryAsync());
+  }
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw Object.assign(new Error("The camera is denied"), { code: "camera_denied" });
   return pickedJpeg(await ImagePicker.launchCameraAsync());
