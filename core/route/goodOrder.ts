@@ -1,7 +1,6 @@
 import { byClosing, costOf, type Tour } from "./tour";
 
-/** A change is taken if it beats the order of so many tries ago, which leads out of dead ends. */
-const MEMORY = 40;
+const SHAKES = 3;
 
 /** Xorshift with a fixed seed: the same day always gets the same order. */
 function dice() {
@@ -36,22 +35,45 @@ function change(order: number[], roll: (sides: number) => number) {
   reverse(order, cut, to);
 }
 
-/** Late-acceptance hill climbing, for a fixed number of tries. Never worse than slot order. */
+/** Slot order, with each stop that would be missed put off to the end, where it delays no other. */
+function missesLast({ size, time, opens, closes }: Tour, slotOrder: number[]): number[] {
+  const [kept, missed]: [number[], number[]] = [[], []];
+  let clock = 0;
+  for (const stop of slotOrder) {
+    const begins = Math.max(clock + time[(kept.at(-1) ?? size) * size + stop]!, opens[stop]!);
+    if (begins > closes[stop]!) missed.push(stop);
+    else {
+      kept.push(stop);
+      clock = begins;
+    }
+  }
+  return [...kept, ...missed];
+}
+
+/**
+ * Iterated local search, for a fixed number of tries: keep each change that does no harm, and when
+ * none has helped for a while, shake the best order and go on from there. Never worse than slot order.
+ */
 export function goodOrder(tour: Tour, tries: number): number[] {
   let best = byClosing(tour);
   if (tour.size < 2) return best;
   let bestCost = costOf(tour, best);
-  let [current, currentCost, trial] = [[...best], bestCost, [...best]];
-  const earlier = new Float64Array(MEMORY).fill(bestCost);
+  let [current, trial] = [missesLast(tour, best), [...best]];
+  let currentCost = costOf(tour, current);
+  const patience = tour.size ** 2;
   const roll = dice();
-  for (let turn = 0; turn < tries; turn++) {
+  for (let turn = 0, idle = 0; turn < tries; turn++, idle++) {
+    if (idle > patience) {
+      current = [...best];
+      for (let shake = 0; shake < SHAKES; shake++) change(current, roll);
+      currentCost = Infinity;
+    }
     for (let place = 0; place < tour.size; place++) trial[place] = current[place]!;
     change(trial, roll);
-    const limit = Math.max(currentCost, earlier[turn % MEMORY]!) + 1;
-    const cost = costOf(tour, trial, limit);
-    if (cost < limit) [current, currentCost, trial] = [trial, cost, current];
-    if (cost < bestCost) [best, bestCost] = [[...current], cost];
-    earlier[turn % MEMORY] = currentCost;
+    const cost = costOf(tour, trial, currentCost + 1);
+    if (cost < currentCost) idle = 0;
+    if (cost <= currentCost) [current, currentCost, trial] = [trial, cost, current];
+    if (currentCost < bestCost) [best, bestCost] = [[...current], currentCost];
   }
   return best;
 }
