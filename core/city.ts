@@ -2,7 +2,7 @@
 const CITIES = [
   ["Ahmedabad", "Amdavad", "अहमदाबाद"],
   ["Belagavi", "Belgaum"],
-  ["Bengaluru", "Bangalore", "Banglore", "Bengalooru", "बेंगलुरु", "बैंगलोर", "बंगलोर", "ಬೆಂಗಳೂರು"],
+  ["Bengaluru", "Bangalore", "Banglore", "Bengalooru", "बेंगलुरु", "बेंगलुरू", "बैंगलोर", "बंगलोर", "ಬೆಂಗಳೂರು"],
   ["Chennai", "Madras", "चेन्नई", "சென்னை"],
   ["Chhatrapati Sambhajinagar", "Sambhajinagar"],
   ["Coimbatore", "Kovai"],
@@ -41,7 +41,10 @@ const CITIES = [
 const squeeze = (name: string) =>
   name
     .normalize("NFKD")
-    .replace(/[\s.,'\u0300-\u036f-]/g, "")
+    .replace(/[\u0300-\u036f]|[\s\p{P}\p{Cf}]/gu, "")
+    // Hindi is spelt with or without the nukta, and with either nasal mark.
+    .replace(/\u093c/g, "")
+    .replace(/\u0901/g, "\u0902")
     .toLowerCase();
 
 const todaysNames = new Map(

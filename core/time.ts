@@ -55,8 +55,8 @@ export function repeatDates(first: LocalDate, last: LocalDate, weekdays: number[
   return dates;
 }
 
-/** False for dates such as 30 February, which `Date.parse` would roll over. */
+/** From 1970 to 2999. False for dates such as 30 February, which `Date.parse` would roll over. */
 export function isRealDate(text: string): boolean {
-  const ms = /^\d{4}-\d\d-\d\d$/.test(text) ? startOf(text) : NaN;
+  const ms = /^(19[7-9]|2\d\d)\d-\d\d-\d\d$/.test(text) ? startOf(text) : NaN;
   return !Number.isNaN(ms) && dateOf(ms) === text;
 }

@@ -5,16 +5,16 @@ import { isProblem, type Problem, problem } from "../problem";
 import { DAY_MS, isRealDate } from "../time";
 import { plainDigits } from "../typed/digits";
 
-// Each builder replaces yup's coercion, which would take 5 for "5" and "yes" for true.
-const untouched = (_coerced: unknown, raw: unknown) => raw;
+// yup's coercion would take 5 for "5" and 1 for true, and throws on {"toString": 1}.
+const uncoerced = <Field extends yup.Schema>(field: Field): Field =>
+  Object.assign(field, { transforms: [] });
 const REQUIRED = problem("required");
 
 /** Applies a tidying step to strings, and leaves anything else for the type check. */
 export const tidied = (tidy: (text: string) => string) => (value: unknown) =>
   typeof value === "string" ? tidy(value) : value;
 
-const anyText = () =>
-  yup.string().transform(untouched).typeError(problem("not_text")).required(REQUIRED);
+const anyText = () => uncoerced(yup.string()).typeError(problem("not_text")).required(REQUIRED);
 
 const UNPRINTABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 
@@ -55,7 +55,7 @@ export const plate = () =>
       tidied((typed) =>
         plainDigits(typed)
           .toUpperCase()
-          .replace(/[\s./-]/g, ""),
+          .replace(/[\s./\p{Pd}\p{Cf}]/gu, ""),
       ),
     )
     .max(LIMITS.plateChars, problem("too_long", { max: LIMITS.plateChars }))
@@ -69,7 +69,7 @@ export const date = () =>
 export const time = () =>
   anyText().matches(/^([01]\d|2[0-3]):[0-5]\d$/, { message: problem("not_a_time") });
 
-const INSTANT = /^(19[7-9]|2\d\d)\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
 const isInstant = (text: string) =>
   INSTANT.test(text) && isRealDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text));
 
@@ -79,9 +79,7 @@ export const instant = () =>
     .meta({ format: "date-time" });
 
 export const number = (min: number, max: number) =>
-  yup
-    .number()
-    .transform(untouched)
+  uncoerced(yup.number())
     .typeError(problem("not_a_number"))
     .required(REQUIRED)
     .min(min, problem("out_of_range", { min, max }))
@@ -103,7 +101,7 @@ const MAX_OFFSET_MS = 100 * 365 * DAY_MS;
 export const clockOffset = () => number(-MAX_OFFSET_MS, MAX_OFFSET_MS).optional();
 
 export const yesOrNo = () =>
-  yup.boolean().transform(untouched).typeError(problem("not_yes_or_no")).required(REQUIRED);
+  uncoerced(yup.boolean()).typeError(problem("not_yes_or_no")).required(REQUIRED);
 
 export const list = <Item>(item: yup.ISchema<Item>, min: number, max: number) =>
   yup
@@ -118,8 +116,8 @@ export const list = <Item>(item: yup.ISchema<Item>, min: number, max: number) =>
 const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === "object" && value !== null && !Array.isArray(value);
 
-/** An object with these fields and no others. */
-export function record<Shape extends yup.ObjectShape>(shape: Shape) {
+/** An object with these fields. Any others are dropped. */
+export function looseRecord<Shape extends yup.ObjectShape>(shape: Shape) {
   const known = Object.keys(shape);
   return (
     yup
@@ -131,13 +129,16 @@ export function record<Shape extends yup.ObjectShape>(shape: Shape) {
       .default(undefined)
       .typeError(problem("not_an_object"))
       .required(REQUIRED)
-      .test("known", (_value, { originalValue, createError }) => {
-        const keys = isObject(originalValue) ? Object.keys(originalValue) : [];
-        const name = keys.find((key) => !known.includes(key))?.slice(0, LIMITS.nameChars);
-        return name === undefined || createError({ message: problem("unknown_field", { name }) });
-      })
   );
 }
+
+/** An object with these fields and no others. */
+export const record = <Shape extends yup.ObjectShape>(shape: Shape) =>
+  looseRecord(shape).test("known", (_value, { originalValue, createError }) => {
+    const keys = isObject(originalValue) ? Object.keys(originalValue) : [];
+    const name = keys.find((key) => !Object.hasOwn(shape, key))?.slice(0, LIMITS.nameChars);
+    return name === undefined || createError({ message: problem("unknown_field", { name }) });
+  });
 
 /** A form's version of a field: `read` turns what was typed into the value, or says why it can't. */
 export function typed<Field extends yup.Schema>(

@@ -39,7 +39,7 @@ export const eventSchemas = new Map<unknown, yup.AnyObjectSchema>(
   ]),
 );
 
-const unknownEvent = field.record({ type });
+const unknownEvent = field.looseRecord({ type });
 const event = yup.lazy(
   (raw: { type?: unknown } | null) => eventSchemas.get(raw?.type) ?? unknownEvent,
 ) as yup.Lazy<StepEvent>;

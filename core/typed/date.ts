@@ -2,22 +2,39 @@ import dayjs from "dayjs";
 import customParseFormat from "dayjs/plugin/customParseFormat.js";
 import { type Problem, problem } from "../problem";
 import type { LocalDate } from "../time";
-import { plainDigits } from "./digits";
+import { plainText } from "./digits";
 
 dayjs.extend(customParseFormat);
 
 const DAY_FIRST = ["M", "MMM", "MMMM"].flatMap((month) => [`D ${month} YYYY`, `D ${month} YY`]);
 const FORMATS = [...DAY_FIRST, "YYYY M D", "MMM D YYYY", "MMMM D YYYY"];
 
+// Their beginnings, since the endings are spelt in several ways.
+const HINDI_MONTHS = "जन फर मार्च अप्र मई जून जुल अग सित अक् नव दिस".split(" ");
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
+
+function tidyPart(part: string): string {
+  const month = HINDI_MONTHS.findIndex((beginning) => part.startsWith(beginning));
+  // By name, or a month written first would be taken for the day.
+  if (month >= 0) return dayjs(new Date(2000, month)).locale("en").format("MMM");
+  return part.replace(/^0/, "").replace(/^./, (first) => first.toUpperCase());
+}
+
 /** A typed date. All-number dates are day first, as in India, unless they begin with the year. */
 export function readDate(typed: string): LocalDate | Problem {
-  const text = plainDigits(typed)
-    .toLowerCase()
-    .replace(/(\d)(st|nd|rd|th)\b/, "$1")
-    .replace(/sept\b/, "sep")
-    .match(/\d+|[a-z]+/g)
-    ?.map((part) => part.replace(/^0/, "").replace(/^[a-z]/, (first) => first.toUpperCase()))
-    .join(" ");
-  const date = dayjs(text ?? "", FORMATS, true);
-  return date.isValid() ? date.format("YYYY-MM-DD") : problem("not_a_typed_date");
+  const text = plainText(typed);
+  const parts = text
+    .normalize("NFD")
+    .replace(/\u093c/g, "")
+    .replace(WEEKDAY, "")
+    .replace(/^(\d\d)(\d\d)(20\d\d)$/, "$1 $2 $3")
+    .replace(/(\d)(st|nd|rd|th)( of\b)?/, "$1 ")
+    .replace(/sept(?!e)/, "sep")
+    .match(/\d+|[\p{L}\p{M}]+/gu);
+  // English by name, whatever language the app has set dayjs to.
+  const date = dayjs(parts?.map(tidyPart).join(" ") ?? "", FORMATS, "en", true);
+  const weekday = WEEKDAY.exec(text)?.[1];
+  return date.isValid() && (!weekday || weekday === date.format("ddd").toLowerCase())
+    ? date.format("YYYY-MM-DD")
+    : problem("not_a_typed_date");
 }

@@ -7,3 +7,11 @@ export const plainDigits = (text: string): string =>
     const zero = ZEROS.find((start) => code >= start && code < start + 10);
     return zero === undefined ? char : String(code - zero);
   });
+
+/** Lower case with plain digits and single spaces, less the unseen marks that pasting brings. */
+export const plainText = (typed: string): string =>
+  plainDigits(typed)
+    .toLowerCase()
+    .replace(/\p{Cf}/gu, "")
+    .replace(/\s+/g, " ")
+    .trim();
