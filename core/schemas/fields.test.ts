@@ -1,0 +1,74 @@
+import { expect, test } from "vitest";
+import { codesOf, ID } from "../testing/inputs";
+import { check } from "./check";
+import * as field from "./fields";
+
+const FIELDS = {
+  line: field.line(10),
+  paragraph: field.paragraph(10),
+  omittable: field.omittable(field.line(10)),
+  id: field.id(),
+  phone: field.phone(),
+  plate: field.plate(),
+  date: field.date(),
+  time: field.time(),
+  instant: field.instant(),
+  number: field.number(0, 10),
+  numeric: field.numeric(field.wholeNumber(2, 15)),
+  yesOrNo: field.yesOrNo(),
+  list: field.list(field.yesOrNo(), 1, 2),
+};
+
+test.each([
+  ["line", "  Asha \n\u00a0Rao ", "Asha Rao"],
+  ["line", "<b>'; --", "<b>'; --"],
+  ["line", "e\u0301", "\u00e9"],
+  ["paragraph", " a\r\nb ", "a\nb"],
+  ["paragraph", "1234567890", "1234567890"],
+  ["omittable", "  ", undefined],
+  ["omittable", null, undefined],
+  ["id", ID.toUpperCase(), ID],
+  ["phone", "098765 43210", "+919876543210"],
+  ["plate", " ka 01 ab 1234 ", "KA01AB1234"],
+  ["plate", "KA-01–AB.१२३४", "KA01AB1234"],
+  ["plate", "\u200e22 bh 1234 aa", "22BH1234AA"],
+  ["instant", "2027-01-06T06:00+05:30", "2027-01-06T06:00+05:30"],
+  ["numeric", " ५ ", 5],
+])("the %s field takes %j as %j", (name, typed, value) => {
+  expect(check(FIELDS[name], typed)).toEqual({ value });
+});
+
+test.each([
+  ["line", " \u200b ", "required"],
+  ["line", 5, "not_text"],
+  ["line", "a\0", "unprintable"],
+  ["line", "a\ud800", "unprintable"],
+  ["paragraph", "12345678901", "too_long"],
+  ["id", "1", "not_an_id"],
+  ["phone", "98765", "not_a_phone"],
+  ["plate", "कर्नाटक 01", "not_a_plate"],
+  ["plate", " - ", "required"],
+  ["date", "2027-02-30", "not_a_date"],
+  ["time", "24:00", "not_a_time"],
+  ["instant", "2027-13-45T99:00:00Z", "not_an_instant"],
+  ["instant", "2027-02-30T00:00:00Z", "not_an_instant"],
+  ["instant", "2027-01-06T06:00:00", "not_an_instant"],
+  ["number", "5", "not_a_number"],
+  ["number", NaN, "not_a_number"],
+  ["number", Infinity, "out_of_range"],
+  ["numeric", "1 2", "not_a_number"],
+  ["numeric", "2.5", "not_whole"],
+  ["numeric", "16", "out_of_range"],
+  ["numeric", "", "required"],
+  ["yesOrNo", "true", "not_yes_or_no"],
+  ["list", "[true]", "not_a_list"],
+  ["list", [], "too_few"],
+])("the %s field refuses %j as %s", (name, typed, code) => {
+  expect(codesOf(FIELDS[name], typed)).toEqual({ "": code });
+});
+
+test("an oversized list is refused without a look at each item", () => {
+  const items = Array(100_000).fill(true);
+  Object.defineProperty(items, 50, { get: () => expect.unreachable() });
+  expect(codesOf(FIELDS.list, items)).toEqual({ "": "too_many" });
+});
