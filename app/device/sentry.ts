@@ -3,8 +3,8 @@ import { captureException, type ErrorEvent, init, type StackFrame } from "@sentr
 const OUR_CODE = /\.(bundle|jsbundle|js)$/;
 const ERROR_NAME = /^\w*(Error|Exception|Rejection)$/;
 
-/** A line of a message can pass for a frame, so only places in the bundle are kept. */
-const placesInCode = (frames: StackFrame[] = []): StackFrame[] =>
+/** A line of a message can pass for a frame, so none of its words may stand in one. */
+const placesInCode = (message: string, frames: StackFrame[] = []): StackFrame[] =>
   frames
     .filter((frame) => frame.lineno !== undefined && OUR_CODE.test(frame.filename ?? ""))
     .map(({ filename, lineno, colno, in_app, function: name }) => ({
@@ -12,7 +12,7 @@ const placesInCode = (frames: StackFrame[] = []): StackFrame[] =>
       lineno,
       colno,
       in_app,
-      function: name,
+      function: name && !message.includes(name) ? name : undefined,
     }));
 
 /**
@@ -31,11 +31,13 @@ function withoutPersonalFields(event: ErrorEvent): ErrorEvent {
       os: { name: os?.name, version: os?.version },
     },
     exception: {
-      values: event.exception?.values?.map(({ type: name = "", mechanism, stacktrace }) => ({
-        type: ERROR_NAME.test(name) ? name : "Error",
-        mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
-        stacktrace: { frames: placesInCode(stacktrace?.frames) },
-      })),
+      values: event.exception?.values?.map(
+        ({ type: name = "", value = "", mechanism, stacktrace }) => ({
+          type: ERROR_NAME.test(name) ? name : "Error",
+          mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+          stacktrace: { frames: placesInCode(value, stacktrace?.frames) },
+        }),
+      ),
     },
   };
 }

@@ -1,8 +1,7 @@
 import type { Fix } from "core/job/events";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
-import pLimit from "p-limit";
-import { AppState, Platform } from "react-native";
+import { Platform } from "react-native";
 import { toFix } from "./fix";
 
 export interface TrackingNotice {
@@ -35,44 +34,28 @@ export function onTrackedFix(handler: (fix: Fix) => Promise<void>): void {
   });
 }
 
-/** So that a stop never overtakes the start before it. */
-const inTurn = pLimit(1);
-let whenVisible: { remove(): void } | undefined;
-
-/** Starting again is harmless, and revives a task that the system has killed. */
-export async function startTracking(notice: TrackingNotice): Promise<void> {
-  whenVisible?.remove();
-  // Android refuses to start the service from the background.
-  if (Platform.OS === "android" && AppState.currentState !== "active") {
-    whenVisible = AppState.addEventListener("change", () => {
-      // Access may have gone meanwhile, which the screens learn from `locationAccess`.
-      startTracking(notice).catch(() => {});
-    });
-    return;
-  }
-  await inTurn(() =>
-    Location.startLocationUpdatesAsync(TASK, {
-      accuracy: Location.Accuracy.High,
-      timeInterval: FIX_INTERVAL_MS,
-      // iOS ignores `timeInterval`, and would wake the task every second.
-      deferredUpdatesInterval: Platform.OS === "ios" ? FIX_INTERVAL_MS : 0,
-      distanceInterval: 0,
-      pausesUpdatesAutomatically: false,
-      showsBackgroundLocationIndicator: true,
-      foregroundService: {
-        notificationTitle: notice.title,
-        notificationBody: notice.body,
-        notificationColor: notice.color,
-      },
-    }),
-  );
-}
-
-export function stopTracking(): Promise<void> {
-  whenVisible?.remove();
-  return inTurn(async () => {
-    if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
-      await Location.stopLocationUpdatesAsync(TASK);
-    }
+/**
+ * Starting again is harmless, and revives a task that the system has killed. Rejects with no
+ * permission, and on Android while the app is hidden.
+ */
+export const startTracking = (notice: TrackingNotice): Promise<void> =>
+  Location.startLocationUpdatesAsync(TASK, {
+    accuracy: Location.Accuracy.High,
+    timeInterval: FIX_INTERVAL_MS,
+    // iOS ignores `timeInterval`, and would wake the task every second.
+    deferredUpdatesInterval: Platform.OS === "ios" ? FIX_INTERVAL_MS : 0,
+    distanceInterval: 0,
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+    foregroundService: {
+      notificationTitle: notice.title,
+      notificationBody: notice.body,
+      notificationColor: notice.color,
+    },
   });
+
+export async function stopTracking(): Promise<void> {
+  if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
+    await Location.stopLocationUpdatesAsync(TASK);
+  }
 }

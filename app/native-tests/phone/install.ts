@@ -1,0 +1,71 @@
+// Puts a stand-in behind each native module. The libraries' own JavaScript runs unchanged above it.
+// The stand-ins follow the libraries' Kotlin and Swift sources, and are no proof of what a phone does.
+import { createHash, randomFillSync, randomUUID } from "node:crypto";
+import "react-native-gesture-handler/jestSetup";
+import { NativeModules, UIManager } from "react-native";
+import { ExpoWebBrowser } from "./browser";
+import { ExpoLocation, ExpoTaskManager } from "./location";
+import { CameraView, ExpoCamera, ExpoImageManipulator, ExponentImagePicker } from "./pictures";
+import { ExpoSQLite } from "./sqlite";
+import { ExpoHaptics, ExpoSecureStore, SimpleToast } from "./system";
+
+const modules = {
+  ExpoCamera,
+  ExpoCrypto: {
+    randomUUID,
+    getRandomValues: randomFillSync,
+    digestStringAsync: async (_algorithm, text, { encoding }) =>
+      createHash("sha256").update(text).digest(encoding),
+  },
+  ExpoGo: null,
+  ExpoHaptics,
+  ExpoImageManipulator,
+  ExpoLocation,
+  ExpoSecureStore,
+  ExpoSQLite,
+  ExpoTaskManager,
+  ExpoUI: { getMaterialColors: () => ({}) },
+  ExpoWebBrowser,
+  ExponentImagePicker,
+};
+
+const core = jest.requireMock("expo-modules-core");
+const { requireNativeModule, requireOptionalNativeModule, requireNativeViewManager } = core;
+Object.assign(core, {
+  requireNativeModule: (name) => (name in modules ? modules[name] : requireNativeModule(name)),
+  requireOptionalNativeModule: (name) =>
+    name in modules ? modules[name] : requireOptionalNativeModule(name),
+  requireNativeViewManager: (name, view) =>
+    name === "ExpoCamera" ? CameraView : requireNativeViewManager(name, view),
+});
+
+const turboModules = {
+  RNSimpleToast: SimpleToast,
+  RNMapsAirModule: {},
+  RNCNetInfo: {
+    configure() {},
+    addListener() {},
+    removeListeners() {},
+    getCurrentState: async () => ({ type: "cellular", isConnected: true, details: {} }),
+  },
+};
+Object.defineProperties(NativeModules, Object.getOwnPropertyDescriptors(turboModules));
+
+// An iOS build with a Maps key has Google's views.
+UIManager.hasViewManagerConfig = (name) => name === "AIRGoogleMap";
+
+// There is no development server to report to.
+jest.mock("expo/devtools", () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
+
+// These libraries ship their own stand-ins.
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock("react-native-safe-area-context", () => {
+  return jest.requireActual("react-native-safe-area-context/jest/mock").default;
+});
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));

@@ -1,0 +1,63 @@
+import { existsSync, mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import Sqlite from "better-sqlite3";
+
+const open = new Set<NativeDatabase>();
+let folder;
+
+class NativeDatabase {
+  constructor(path) {
+    this.path = path;
+  }
+  async initAsync() {
+    this.sqlite = new Sqlite(this.path);
+    open.add(this);
+  }
+  async execAsync(sql) {
+    this.sqlite.exec(sql);
+  }
+  async prepareAsync(native, sql) {
+    native.statement = this.sqlite.prepare(sql);
+  }
+  async closeAsync() {
+    if (!open.delete(this)) throw new Error("Access to closed resource");
+    this.sqlite.close();
+  }
+}
+
+const toNative = (value) => (Buffer.isBuffer(value) ? new Uint8Array(value) : value);
+
+class NativeStatement {
+  async runAsync(_database, plain, blobs) {
+    const params = Object.values({ ...plain, ...blobs });
+    const { reader } = this.statement;
+    const rows = reader ? this.statement.raw().all(params) : [];
+    const [firstRowValues = [], ...rest] = rows.map((row) => row.map(toNative));
+    this.rest = rest;
+    return { ...(reader ? {} : this.statement.run(params)), firstRowValues };
+  }
+  async getAllAsync() {
+    return this.rest;
+  }
+  async getColumnNamesAsync() {
+    return this.statement.reader ? this.statement.columns().map(({ name }) => name) : [];
+  }
+  async finalizeAsync() {}
+}
+
+export const ExpoSQLite = {
+  NativeDatabase,
+  NativeStatement,
+  get defaultDatabaseDirectory() {
+    return (folder ??= mkdtempSync(join(tmpdir(), "phone-")));
+  },
+  async ensureDatabasePathExistsAsync() {},
+  async deleteDatabaseAsync(path) {
+    if ([...open].some((database) => database.path === path)) throw new Error("Database is open");
+    if (!existsSync(path)) throw new Error("Database not found");
+    rmSync(path);
+  },
+};
+
+export const removeDatabases = () => folder && rmSync(folder, { recursive: true, force: true });
