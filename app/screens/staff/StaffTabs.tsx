@@ -1,6 +1,35 @@
-import ProfileButton from "components/ProfileButton";
-import Screen from "components/Screen";
+import IconBookings from "@material-symbols/svg-400/rounded/calendar_month.svg";
+import IconFlags from "@material-symbols/svg-400/rounded/flag.svg";
+import IconPartners from "@material-symbols/svg-400/rounded/group.svg";
+import IconMore from "@material-symbols/svg-400/rounded/menu.svg";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import TabBar from "components/TabBar";
+import { useFlagCount, useNoticeCount } from "hooks/staff/reads";
+import { useTranslation } from "react-i18next";
+import BookingsScreen from "./BookingsScreen";
+import FlagsScreen from "./FlagsScreen";
+import MoreScreen from "./MoreScreen";
+import PartnersScreen from "./PartnersScreen";
+
+const Tabs = createBottomTabNavigator();
 
 export default function StaffTabs() {
-  return <Screen exit="none" action={<ProfileButton />} />;
+  const { t } = useTranslation("staff");
+  const tabs = {
+    Bookings: { label: t("bookings.title"), icon: IconBookings },
+    Partners: { label: t("partners.title"), icon: IconPartners },
+    Flags: { label: t("flags.title"), icon: IconFlags, badge: useFlagCount() },
+    More: { label: t("more.title"), icon: IconMore, badge: useNoticeCount() },
+  };
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+    >
+      <Tabs.Screen name="Bookings" component={BookingsScreen} />
+      <Tabs.Screen name="Partners" component={PartnersScreen} />
+      <Tabs.Screen name="Flags" component={FlagsScreen} />
+      <Tabs.Screen name="More" component={MoreScreen} />
+    </Tabs.Navigator>
+  );
 }

@@ -16,6 +16,7 @@ export type StaffRoutes = {
   PayByHand: OfAssignment;
   Packages: undefined;
   EditPackage: { packageId?: string } | undefined;
+  Payouts: undefined;
   NewPayout: OfPartner;
   Payout: OfPartner & { payoutId: string };
   Broadcast: undefined;

@@ -1,0 +1,26 @@
+import Choices from "components/Choices";
+import { useWindowDimensions } from "react-native";
+import { SIZE } from "utils/theme";
+
+interface Props<Value> {
+  label: string;
+  /** The word for no filter, which is null. */
+  all: string;
+  values: readonly Value[];
+  labelOf(value: Value): string;
+  chosen: Value | null;
+  onChoose(value: Value | null): void;
+}
+
+export default function Filter<Value>({ all, values, labelOf, ...choices }: Props<Value>) {
+  // A mouse cannot swipe a strip, and a wide window has the room to wrap.
+  const narrow = useWindowDimensions().width < SIZE.page;
+  const options = values.map((value) => ({ value, label: labelOf(value) }));
+  return (
+    <Choices<Value | null>
+      {...choices}
+      strip={narrow}
+      options={[{ value: null, label: all }, ...options]}
+    />
+  );
+}

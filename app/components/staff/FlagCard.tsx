@@ -1,0 +1,71 @@
+import BeforeAfter from "components/BeforeAfter";
+import Button from "components/Button";
+import CheckRow from "components/CheckRow";
+import { Card, Line } from "components/Layout";
+import ReadState from "components/ReadState";
+import StatusChip from "components/StatusChip";
+import Text from "components/Text";
+import type { FlaggedJob } from "core/api/staff";
+import { PHASES } from "core/job/events";
+import { photosOf } from "core/job/progress";
+import { MIN_PHOTOS } from "core/job/thresholds";
+import { formatRupees } from "core/money";
+import { useAssignment } from "hooks/staff/reads";
+import { joined, nameOf, whenOf } from "hooks/staff/words";
+import { useNav } from "hooks/useNav";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { formatPlate } from "utils/format";
+import FlagWords from "./FlagWords";
+import LocationPoints from "./LocationPoints";
+import Verdict from "./Verdict";
+
+function Points({ job }: { job: FlaggedJob }) {
+  const { read, booking, job: work } = useAssignment(job);
+  return booking && work ? <LocationPoints job={work} pin={booking} /> : <ReadState read={read} />;
+}
+
+interface Props {
+  job: FlaggedJob;
+  selected: boolean;
+  onSelect(selected: boolean): void;
+}
+
+export default function FlagCard({ job, selected, onSelect }: Props) {
+  const { t } = useTranslation("staff");
+  const navigation = useNav();
+  const [points, setPoints] = useState(false);
+  const photos = PHASES.flatMap((phase) => photosOf(job, phase).slice(0, MIN_PHOTOS));
+  const more = job.photos.length - photos.length;
+  return (
+    <Card role="article" aria-label={formatPlate(job.plate)}>
+      <CheckRow label={formatPlate(job.plate)} checked={selected} onChange={onSelect}>
+        <Text kind="strong">{formatRupees(job.payoutAmountPaise)}</Text>
+      </CheckRow>
+      <Line spread>
+        <Text>{joined(nameOf(job.partnerName), whenOf(job))}</Text>
+        <StatusChip status={job.status} />
+      </Line>
+      <FlagWords job={job} />
+      <BeforeAfter photos={photos} />
+      {job.photos.length === 0 && <Text quiet>{t("job.noPhotos")}</Text>}
+      {more > 0 && <Text quiet>{t("flags.morePhotos", { count: more })}</Text>}
+      <Line spread>
+        <Button
+          small
+          kind="bare"
+          label={t(points ? "points.hide" : "points.title")}
+          onPress={() => setPoints(!points)}
+        />
+        <Button
+          small
+          kind="bare"
+          label={t("shared.openJob")}
+          onPress={() => navigation.navigate("Booking", { bookingId: job.bookingId })}
+        />
+      </Line>
+      {points && <Points job={job} />}
+      <Verdict job={job} />
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { Line, Section } from "components/Layout";
+import MapCard from "components/MapCard";
+import Text from "components/Text";
+import type { Partner } from "core/api/partner";
+import { pinOf } from "core/job/progress";
+import { typePin } from "hooks/staff/typed";
+import { joined } from "hooks/staff/words";
+import { useTranslation } from "react-i18next";
+import { formatInstant } from "utils/format";
+import { usePalette } from "utils/theme";
+import MapsButton from "./MapsButton";
+
+export default function LastLocation({ partner }: { partner: Partner }) {
+  const { t } = useTranslation("staff");
+  const { action } = usePalette();
+  const point = pinOf({ lat: partner.lastLat, lng: partner.lastLng });
+  const title = t("partner.lastLocation");
+  return (
+    <Section title={title}>
+      {point && partner.lastLocAt ? (
+        <>
+          <Text selectable>{joined(formatInstant(partner.lastLocAt), typePin(point))}</Text>
+          <MapCard still label={title} height={140} pins={[{ point, label: "", color: action }]} />
+          <Line>
+            <MapsButton point={point} />
+          </Line>
+        </>
+      ) : (
+        <Text quiet>{t("partner.noLocation")}</Text>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,16 @@
+import Row from "components/Row";
+import type { Assignment, Booking } from "core/api/staff";
+import { formatRupees } from "core/money";
+import { joined, nameOf, whenOf } from "hooks/staff/words";
+import { formatPlate } from "utils/format";
+
+/** Whose pay is being decided, and for which job. */
+export default function OwedRow({ job, booking }: { job: Assignment; booking: Booking }) {
+  return (
+    <Row
+      title={nameOf(job.partnerName)}
+      value={formatRupees(booking.payoutAmountPaise)}
+      detail={joined(formatPlate(booking.plate), whenOf(booking))}
+    />
+  );
+}

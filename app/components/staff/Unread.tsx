@@ -1,0 +1,21 @@
+import ReadState from "components/ReadState";
+import Screen from "components/Screen";
+import type { ComponentProps } from "react";
+import { useTranslation } from "react-i18next";
+
+interface Props extends ComponentProps<typeof ReadState> {
+  title: string;
+  /** The read came back without the record that the address names. */
+  missing?: boolean;
+}
+
+/** A screen whose record has not come. */
+export default function Unread({ title, read, missing }: Props) {
+  const { t } = useTranslation("core");
+  const error = missing ? { message: t("problems.not_found") } : read.error;
+  return (
+    <Screen title={title}>
+      <ReadState read={{ error, refetch: () => read.refetch() }} />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Booking } from "core/api/staff";
+import { distanceM, type Point } from "core/geo";
+import { dateOf, type Slot } from "core/time";
+import { serverNow } from "hooks/session";
+import { i18n } from "i18n";
+import { formatDay, formatDistance, formatSlot } from "utils/format";
+
+/** A name is empty before the application, and after deletion. */
+export const nameOf = (name: string | null): string => name || i18n.t("staff:shared.noName");
+
+export const whenOf = (slot: Slot): string =>
+  `${formatDay(slot.date, dateOf(serverNow()))}, ${formatSlot(slot)}`;
+
+export const carOf = ({ carMake, carModel }: Booking): string => `${carMake} ${carModel}`;
+
+export const joined = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(" · ");
+
+/** Rounded up as a flag's figure is, so that the two agree. */
+export const distanceBetween = (point: Point, pin: Point): string =>
+  formatDistance(Math.ceil(distanceM(point, pin)));
+
+export const fromPin = (point: Point, pin: Point): string =>
+  i18n.t("staff:points.fromPin", { distance: distanceBetween(point, pin) });

@@ -1,0 +1,42 @@
+import IconBroadcast from "@material-symbols/svg-400/rounded/campaign.svg";
+import IconPackages from "@material-symbols/svg-400/rounded/checklist.svg";
+import IconDeletion from "@material-symbols/svg-400/rounded/delete.svg";
+import IconNotices from "@material-symbols/svg-400/rounded/notifications.svg";
+import IconPayouts from "@material-symbols/svg-400/rounded/payments.svg";
+import ProfileButton from "components/ProfileButton";
+import Row from "components/Row";
+import Screen from "components/Screen";
+import { useNoticeCount } from "hooks/staff/reads";
+import { useNav } from "hooks/useNav";
+import { useTranslation } from "react-i18next";
+
+const PLACES = [
+  { screen: "Payouts", words: "payouts", icon: IconPayouts },
+  { screen: "Broadcast", words: "broadcast", icon: IconBroadcast },
+  { screen: "StaffNotices", words: "notices", icon: IconNotices },
+  { screen: "DeletionRequests", words: "deletions", icon: IconDeletion },
+  { screen: "Packages", words: "packages", icon: IconPackages },
+] as const;
+
+export default function MoreScreen() {
+  const { t } = useTranslation("staff");
+  const navigation = useNav();
+  const count = useNoticeCount();
+  return (
+    <Screen exit="none" title={t("more.title")} action={<ProfileButton />}>
+      {PLACES.map(({ screen, words, icon }) => {
+        const waiting = screen === "StaffNotices" && Boolean(count);
+        return (
+          <Row
+            key={screen}
+            icon={icon}
+            tone={waiting ? "warn" : "good"}
+            title={t(`${words}.title`)}
+            detail={waiting ? t("more.waiting", { number: count }) : t(`more.${words}`)}
+            onPress={() => navigation.navigate(screen)}
+          />
+        );
+      })}
+    </Screen>
+  );
+}

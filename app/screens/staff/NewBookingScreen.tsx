@@ -1,0 +1,78 @@
+import Field from "components/Field";
+import FormScreen from "components/FormScreen";
+import { Section } from "components/Layout";
+import AmountField from "components/staff/AmountField";
+import PackageField from "components/staff/PackageField";
+import Pair from "components/staff/Pair";
+import PinField from "components/staff/PinField";
+import Unread from "components/staff/Unread";
+import WhenFields from "components/staff/WhenFields";
+import type { Booking } from "core/api/staff";
+import { useBooking } from "hooks/staff/reads";
+import { typedRepeats } from "hooks/staff/typed";
+import { useBookingForm } from "hooks/staff/useBookingForm";
+import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "types";
+
+const MOST_NAMED = 3;
+
+function Form({ earlier }: { earlier?: Booking }) {
+  const { t } = useTranslation("staff");
+  const form = useBookingForm(earlier);
+  type Name = Exclude<keyof typeof form.values, "repeats">;
+  const field = (name: Name) => ({ ...form.field(name), label: t(`bookingForm.${name}`) });
+  const count = (form.values.repeats && typedRepeats(form.values)?.length) || 1;
+
+  // The form is several screens long, so the message by the button says where to look.
+  const wrong = (Object.keys(form.values) as Name[]).filter(form.errorAt);
+  const fields = wrong.slice(0, MOST_NAMED).map((name) => field(name).label);
+  if (wrong.length > MOST_NAMED) fields.push("…");
+  const failure = wrong.length
+    ? t("bookingForm.check", { fields: fields.join(", ") })
+    : form.failure;
+
+  return (
+    <FormScreen
+      form={{ ...form, failure }}
+      title={t("bookingForm.title")}
+      submitLabel={t("bookingForm.create", { count })}
+    >
+      <Section title={t("bookingForm.customer")}>
+        <Field autoCapitalize="words" autoComplete="off" {...field("customerName")} />
+        <Field inputMode="tel" autoComplete="off" {...field("customerPhone")} />
+        <Field multiline {...field("address")} />
+        <PinField {...form.field("pin")} />
+      </Section>
+      <Section title={t("bookingForm.car")}>
+        <Pair>
+          <Field autoCapitalize="words" {...field("carMake")} />
+          <Field autoCapitalize="words" {...field("carModel")} />
+        </Pair>
+        <Field autoCapitalize="characters" autoCorrect={false} {...field("plate")} />
+      </Section>
+      <Section title={t("bookingForm.packageId")}>
+        <PackageField form={form} />
+      </Section>
+      <WhenFields form={form} />
+      <Section title={t("bookingForm.forPartner")}>
+        <AmountField hint={t("bookingForm.payoutHint")} {...field("payoutAmountPaise")} />
+        <Field multiline {...field("notes")} />
+      </Section>
+    </FormScreen>
+  );
+}
+
+function BookAgain({ bookingId }: { bookingId: string }) {
+  const { t } = useTranslation("staff");
+  const read = useBooking(bookingId);
+  return read.data ? (
+    <Form earlier={read.data} />
+  ) : (
+    <Unread title={t("bookingForm.title")} read={read} />
+  );
+}
+
+export default function NewBookingScreen({ route }: ScreenProps<"NewBooking">) {
+  const bookingId = route.params?.bookingId;
+  return bookingId ? <BookAgain bookingId={bookingId} /> : <Form />;
+}

@@ -1,0 +1,72 @@
+import IconPartners from "@material-symbols/svg-400/rounded/group.svg";
+import Hero from "components/Hero";
+import { Line } from "components/Layout";
+import PagedList from "components/PagedList";
+import ProfileButton from "components/ProfileButton";
+import Row from "components/Row";
+import Screen from "components/Screen";
+import Filter from "components/staff/Filter";
+import NoMatch from "components/staff/NoMatch";
+import PartnerChip from "components/staff/PartnerChip";
+import SearchField from "components/staff/SearchField";
+import Text from "components/Text";
+import { PARTNER_STATUSES, type PartnerStatus } from "core/api/partner";
+import type { StaffPartner } from "core/api/staff";
+import { formatPhone } from "core/phone";
+import { usePages } from "hooks/server";
+import { LIVE } from "hooks/staff/reads";
+import { joined, nameOf } from "hooks/staff/words";
+import { useNav } from "hooks/useNav";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+export default function PartnersScreen() {
+  const { t } = useTranslation("staff");
+  const navigation = useNav();
+  const [search, setSearch] = useState("");
+  const [status, setStatus] = useState<PartnerStatus | null>(null);
+  const query = { search, status };
+  const pages = usePages<StaffPartner>("/staff/partners", { ...LIVE, query, keepLast: true });
+
+  return (
+    <Screen fixed exit="none" title={t("partners.title")} action={<ProfileButton />}>
+      <PagedList
+        pages={pages}
+        keyOf={(partner) => partner.id}
+        header={
+          <>
+            <SearchField label={t("partners.search")} onSearch={setSearch} />
+            <Filter
+              label={t("shared.status")}
+              all={t("shared.all")}
+              values={PARTNER_STATUSES}
+              labelOf={(value) => t(`partners.status.${value}`)}
+              chosen={status}
+              onChoose={setStatus}
+            />
+          </>
+        }
+        render={(partner) => (
+          <Row
+            title={nameOf(partner.fullName)}
+            detail={joined(formatPhone(partner.phone), partner.city)}
+            onPress={() => navigation.navigate("Partner", { partnerId: partner.id })}
+          >
+            <Line>
+              <PartnerChip partner={partner} />
+              {partner.role === "staff" && <Text quiet>{t("partners.staff")}</Text>}
+              {partner.onDuty && <Text quiet>{t("partners.onDuty")}</Text>}
+            </Line>
+          </Row>
+        )}
+        empty={
+          search || status ? (
+            <NoMatch />
+          ) : (
+            <Hero icon={IconPartners} title={t("partners.empty")} text={t("partners.emptyText")} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import IconNobody from "@material-symbols/svg-400/rounded/group.svg";
+import IconPartner from "@material-symbols/svg-400/rounded/person.svg";
+import IconReopen from "@material-symbols/svg-400/rounded/undo.svg";
+import { Failure } from "components/Banner";
+import Hero from "components/Hero";
+import PagedList from "components/PagedList";
+import { Loading } from "components/ReadState";
+import Row from "components/Row";
+import Screen from "components/Screen";
+import NoMatch from "components/staff/NoMatch";
+import SearchField from "components/staff/SearchField";
+import Unread from "components/staff/Unread";
+import type { StaffPartner } from "core/api/staff";
+import { pinOf } from "core/job/progress";
+import { ask } from "hooks/prompt";
+import { useAction, usePages } from "hooks/server";
+import { useBooking } from "hooks/staff/reads";
+import { useSend } from "hooks/staff/useSend";
+import { fromPin, joined, nameOf, whenOf } from "hooks/staff/words";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "types";
+import { formatPlate } from "utils/format";
+
+export default function ReassignScreen({ route }: ScreenProps<"Reassign">) {
+  const { t } = useTranslation(["staff", "app"]);
+  const send = useSend();
+  const read = useBooking(route.params.bookingId);
+  const booking = read.data;
+  const [search, setSearch] = useState("");
+  const query = { status: "approved", search };
+  const pages = usePages<StaffPartner>("/staff/partners", { query, keepLast: true });
+
+  const reassign = useAction(async (to: StaffPartner | null) => {
+    if (!booking) return;
+    const name = to?.fullName;
+    const loses = booking.partnerId && t("reassign.loses", { name: nameOf(booking.partnerName) });
+    const answer = await ask({
+      icon: to ? IconPartner : IconReopen,
+      title: to ? t("reassign.question", { name }) : t("reassign.reopenQuestion"),
+      lines: [joined(formatPlate(booking.plate), whenOf(booking)), ...(loses ? [loses] : [])],
+      main: t(to ? (loses ? "reassign.title" : "reassign.assign") : "reassign.reopen"),
+      other: t("app:common.notNow"),
+    });
+    if (answer !== "main") return;
+    const done = to ? t("reassign.done", { name }) : t("reassign.reopened");
+    await send(`/staff/bookings/${booking.id}/reassign`, { partnerId: to?.id ?? null }, done);
+  });
+
+  if (!booking) return <Unread title={t("reassign.title")} read={read} />;
+  const choose = (to: StaffPartner | null) => () => !reassign.isPending && reassign.mutate(to);
+  const items = pages.items?.filter(
+    ({ id, role }) => role === "partner" && id !== booking.partnerId,
+  );
+
+  function renderPartner(partner: StaffPartner) {
+    const last = partner.onDuty && pinOf({ lat: partner.lastLat, lng: partner.lastLng });
+    const duty = t(partner.onDuty ? "partners.onDuty" : "partners.offDuty");
+    const detail = joined(partner.city, duty, last && booking && fromPin(last, booking));
+    return (
+      <Row icon={IconPartner} title={partner.fullName} detail={detail} onPress={choose(partner)} />
+    );
+  }
+
+  return (
+    <Screen
+      fixed
+      exit="close"
+      title={t(booking.partnerId ? "reassign.title" : "reassign.assign")}
+      footer={
+        reassign.isPending ? (
+          <Loading />
+        ) : (
+          reassign.error && <Failure message={reassign.error.message} />
+        )
+      }
+    >
+      <PagedList
+        pages={{ ...pages, items }}
+        keyOf={(partner) => partner.id}
+        header={
+          <>
+            {booking.partnerId && (
+              <Row
+                icon={IconReopen}
+                tone="plain"
+                title={t("reassign.reopen")}
+                detail={t("reassign.reopenText")}
+                onPress={choose(null)}
+              />
+            )}
+            <SearchField label={t("partners.search")} onSearch={setSearch} />
+          </>
+        }
+        render={renderPartner}
+        empty={
+          search ? <NoMatch /> : <Hero icon={IconNobody} tone="plain" title={t("reassign.empty")} />
+        }
+      />
+    </Screen>
+  );
+}

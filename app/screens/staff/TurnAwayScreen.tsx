@@ -1,0 +1,38 @@
+import IconPartner from "@material-symbols/svg-400/rounded/person.svg";
+import Row from "components/Row";
+import ReasonForm from "components/staff/ReasonForm";
+import Unread from "components/staff/Unread";
+import { formatPhone } from "core/phone";
+import { useStaffPartner } from "hooks/staff/reads";
+import { useSend } from "hooks/staff/useSend";
+import { nameOf } from "hooks/staff/words";
+import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "types";
+
+const KINDS = {
+  RejectPartner: { words: "reject", status: "rejected" },
+  SuspendPartner: { words: "suspend", status: "suspended" },
+} as const;
+
+/** Reject or Suspend, with the reason that the partner will read. */
+export default function TurnAwayScreen({ route }: ScreenProps<keyof typeof KINDS>) {
+  const { t } = useTranslation("staff");
+  const send = useSend();
+  const { words, status } = KINDS[route.name];
+  const read = useStaffPartner(route.params.partnerId);
+  const partner = read.data;
+  const title = t(`${words}.title`);
+  if (!partner) return <Unread title={title} read={read} />;
+  const name = nameOf(partner.fullName);
+  const path = `/staff/partners/${partner.id}/status`;
+  return (
+    <ReasonForm
+      title={title}
+      effect={t(`${words}.effect`)}
+      submitLabel={t(`${words}.action`)}
+      submit={(reason) => send(path, { status, reason }, t(`${words}.done`, { name }))}
+    >
+      <Row icon={IconPartner} tone="plain" title={name} detail={formatPhone(partner.phone)} />
+    </ReasonForm>
+  );
+}
