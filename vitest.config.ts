@@ -1,10 +1,21 @@
 import { defineConfig } from "vitest/config";
+import nativeBuilds from "./app/native-tests/vitest.projects";
+
+const suite = (name, folder) => ({
+  // No test is timed. The limit only ends one that hangs.
+  test: { name, include: [`${folder}/**/*.test.ts`], testTimeout: 60_000 },
+});
+
+/** A phone bundle takes every core, so it waits until the other suites are done. */
+const last = ({ test }) => ({ test: { ...test, sequence: { groupOrder: 9 } } });
 
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: "core", include: ["core/**/*.test.ts"] } },
-      { test: { name: "outbox", include: ["app/outbox/**/*.test.ts"] } },
+      suite("core", "core"),
+      suite("outbox", "app/outbox"),
+      suite("scripts", "scripts"),
+      ...nativeBuilds.map(last),
     ],
   },
 });

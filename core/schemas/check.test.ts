@@ -57,5 +57,5 @@ describe.each(Object.entries(INPUTS))("%s", (name, good) => {
       withAnywhere(good, value).forEach((input) => expectAnAnswer(schema, input));
     HOSTILE.forEach(tryEverywhere);
     holds(fc.property(fc.jsonValue({ maxDepth: 2 }), tryEverywhere), 15);
-  }, 30_000);
+  });
 });

@@ -9,8 +9,6 @@ export async function writeServiceWorker(folder: string) {
     swDest: join(folder, "sw.js"),
     globDirectory: folder,
     globPatterns: ["**/*"],
-    // The default leaves out any node_modules, and fonts and SQLite's wasm can be under that name.
-    globIgnores: [],
     maximumFileSizeToCacheInBytes: 32 * 1024 * 1024,
     // A name with a hash in it is taken from the browser's cache, and not downloaded twice.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
