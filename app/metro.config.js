@@ -1,7 +1,11 @@
 const { createHash } = require("node:crypto");
+const { getSentryExpoConfig } = require("@sentry/react-native/metro");
 const { getDefaultConfig } = require("expo/metro-config");
 
-const config = getDefaultConfig(__dirname);
+// Sentry's variant ties a bundle to its source map. Session replay is never used.
+const config = process.env.EXPO_PUBLIC_SENTRY_DSN
+  ? getSentryExpoConfig(__dirname, { includeWebReplay: false })
+  : getDefaultConfig(__dirname);
 const { resolver, transformer } = config;
 
 transformer.babelTransformerPath = require.resolve("react-native-svg-transformer/expo");
