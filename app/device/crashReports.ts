@@ -2,8 +2,7 @@ import type * as Sentry from "./sentry";
 
 // Decided as the bundle is made, so a build with no DSN holds none of Sentry's code.
 const sentry: typeof Sentry | null = process.env.EXPO_PUBLIC_SENTRY_DSN
-  ? // eslint-disable-next-line @typescript-eslint/no-require-imports
-    require("./sentry")
+  ? require("./sentry")
   : null;
 
 export const startCrashReports = (): void => sentry?.start();

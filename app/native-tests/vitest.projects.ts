@@ -1,4 +1,4 @@
-/** What Expo makes for the phones. Jest runs the `.test.tsx` files beside these. */
+/** Jest runs the `.test.tsx` files beside these. */
 export default [
   {
     test: {
@@ -7,6 +7,14 @@ export default [
       // A cold export takes about a minute for each platform on an idle computer.
       testTimeout: 900_000,
       hookTimeout: 900_000,
+    },
+  },
+  {
+    test: {
+      name: "web-twins",
+      include: ["app/native-tests/browser/*.test.ts"],
+      testTimeout: 120_000,
+      hookTimeout: 120_000,
     },
   },
 ];
