@@ -1,0 +1,48 @@
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { SIZE, usePalette } from "utils/theme";
+import Text, { useTextStyle } from "./Text";
+
+interface Props extends TextInputProps {
+  label: string;
+  hint?: string | null;
+  error?: string;
+}
+
+export function FieldError({ error }: { error?: string }) {
+  const { bad } = usePalette();
+  return error ? (
+    <Text kind="strong" color={bad.ink} aria-live="polite">
+      {error}
+    </Text>
+  ) : null;
+}
+
+export default function Field({ label, hint, error, ...input }: Props) {
+  const palette = usePalette();
+  const look = { color: palette.text, borderColor: error ? palette.bad.ink : palette.quiet };
+  return (
+    <View style={styles.field}>
+      <Text kind="strong">{label}</Text>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={palette.quiet}
+        {...input}
+        style={[styles.input, useTextStyle("lead"), look, input.multiline && styles.tall]}
+      />
+      <FieldError error={error} />
+      {hint && !error ? <Text quiet>{hint}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  input: {
+    minHeight: SIZE.button,
+    borderWidth: 1.5,
+    borderRadius: SIZE.corner,
+    paddingHorizontal: SIZE.gutter,
+    paddingVertical: 12,
+  },
+  tall: { minHeight: 112, textAlignVertical: "top" },
+});

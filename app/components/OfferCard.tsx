@@ -1,0 +1,56 @@
+import IconOverlap from "@material-symbols/svg-400/rounded/event_busy.svg";
+import type { Offer } from "core/api/job";
+import { formatRupees } from "core/money";
+import { starterText } from "core/starterPackages";
+import type { LocalDate, Slot } from "core/time";
+import { useLanguage } from "hooks/useLanguage";
+import { useTranslation } from "react-i18next";
+import { formatDay, formatDistance, formatSlot } from "utils/format";
+import Button from "./Button";
+import Chip from "./Chip";
+import { Card, Line } from "./Layout";
+import Text from "./Text";
+
+interface Props {
+  offer: Offer;
+  today: LocalDate;
+  /** The accepted job that this one overlaps. */
+  clash?: Slot;
+  busy: boolean;
+  disabled: boolean;
+  onAccept(): void;
+}
+
+export default function OfferCard({ offer, today, clash, busy, disabled, onAccept }: Props) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const distance = formatDistance(offer.distanceKm * 1000);
+  return (
+    <Card
+      role="group"
+      aria-label={`${formatRupees(offer.payoutAmountPaise)}, ${distance}`}
+      style={{ gap: 4 }}
+    >
+      <Line spread>
+        <Text kind="title">{formatRupees(offer.payoutAmountPaise)}</Text>
+        <Text kind="strong">{t("offers.away", { distance })}</Text>
+      </Line>
+      <Text kind="heading">{`${formatDay(offer.date, today)}, ${formatSlot(offer)}`}</Text>
+      <Text quiet>{starterText(offer.packageName, language)}</Text>
+      {clash && (
+        <Chip
+          icon={IconOverlap}
+          tone="warn"
+          label={t("offers.overlaps", { slot: formatSlot(clash) })}
+        />
+      )}
+      <Button
+        label={t("offers.accept")}
+        busy={busy}
+        disabled={!busy && (disabled || clash !== undefined)}
+        onPress={onAccept}
+        style={{ marginTop: 8 }}
+      />
+    </Card>
+  );
+}

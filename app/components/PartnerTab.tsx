@@ -1,0 +1,8 @@
+import ProfileButton from "./ProfileButton";
+import Screen, { type ScreenFrame } from "./Screen";
+import UrgentBanner from "./UrgentBanner";
+
+/** The frame that the partner's four tabs share. */
+export default function PartnerTab(frame: ScreenFrame) {
+  return <Screen exit="none" action={<ProfileButton />} pinned={<UrgentBanner />} {...frame} />;
+}

@@ -1,0 +1,21 @@
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { SIZE } from "utils/theme";
+
+interface Props extends Omit<PressableProps, "style"> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of all that can be tapped: big enough for a thumb, and visibly pressed. */
+export default function Tappable({ style, ...props }: Props) {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [
+        { minHeight: SIZE.target, minWidth: SIZE.target },
+        style,
+        pressed && { opacity: 0.6 },
+      ]}
+    />
+  );
+}
