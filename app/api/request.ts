@@ -1,0 +1,34 @@
+import type { ErrorBody } from "core/api/common";
+import { i18n } from "i18n";
+import type { Call, Link, Result } from "outbox/types";
+
+type Failure = Exclude<Result<unknown>, { kind: "ok" }>;
+
+/** A call that did not succeed. Its message is ready to show. */
+export class CallError extends Error {
+  readonly kind: Failure["kind"];
+  readonly body: ErrorBody | null;
+
+  constructor(failure: Failure) {
+    const body = failure.kind === "offline" ? null : failure.error;
+    super(body?.message ?? i18n.t(failure.kind === "offline" ? "error.offline" : "error.noAnswer"));
+    this.kind = failure.kind;
+    this.body = body;
+  }
+}
+
+export async function request<Body>(link: Link, call: Call): Promise<Body> {
+  const result = await link.call<Body>(call);
+  if (result.kind !== "ok") throw new CallError(result);
+  return result.body;
+}
+
+export type Query = Record<string, string | number | boolean | null | undefined>;
+
+/** Blank values are left out. */
+export function withQuery(path: string, query: Query = {}): string {
+  const pairs = Object.entries(query).flatMap(([name, value]): [string, string][] =>
+    value === null || value === undefined || value === "" ? [] : [[name, String(value)]],
+  );
+  return pairs.length ? `${path}?${new URLSearchParams(pairs).toString()}` : path;
+}

@@ -1,0 +1,47 @@
+import type { Phase } from "core/job/events";
+import { feel } from "device/haptics";
+import { compress } from "device/photos";
+import { showToast } from "device/toast";
+import type { ViewfinderHandle } from "device/Viewfinder";
+import { i18n } from "i18n";
+import pLimit from "p-limit";
+import { useRef, useState } from "react";
+import { usePosition } from "./position";
+import { stored } from "./record";
+import { outbox } from "./session";
+
+// One at a time keeps the photos in order, and a cheap phone's memory free. It outlives the screen.
+const inTurn = pLimit(1);
+
+/** Resolves once every photo taken so far is stored, or has failed. */
+export const photosSaved = (): Promise<void> => inTurn(() => undefined);
+
+/** The shutter is free again as soon as the picture is taken. Compressing and storing follow. */
+export function useCapture(assignmentId: string, phase: Phase, replaces?: string) {
+  const camera = useRef<ViewfinderHandle>(null);
+  const [shooting, setShooting] = useState(false);
+  const [saving, setSaving] = useState(0);
+
+  /** Resolves to whether the photo was stored. */
+  async function shoot(): Promise<boolean> {
+    const queue = outbox();
+    const step = { type: "photo", phase, fix: usePosition.getState().fix } as const;
+    feel("tap");
+    setShooting(true);
+    setSaving((count) => count + 1);
+    const taking = camera.current?.capture().catch(() => null);
+    void taking?.then(() => setShooting(false));
+    const saved = await inTurn(async () => {
+      const shot = await taking;
+      if (!shot) showToast(i18n.t("capture.shotFailed"));
+      if (!shot) return false;
+      return stored(async () =>
+        queue.recordPhoto(assignmentId, step, await compress(shot), replaces),
+      );
+    });
+    setSaving((count) => count - 1);
+    return saved;
+  }
+
+  return { camera, shoot, shooting, saving };
+}

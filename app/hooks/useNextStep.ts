@@ -1,0 +1,69 @@
+import type { Job } from "core/api/job";
+import { unticked } from "core/job/progress";
+import { MIN_PHOTOS } from "core/job/thresholds";
+import { currentPhase, photosMissing } from "core/job/transitions";
+import { starterText } from "core/starterPackages";
+import { announce } from "device/announce";
+import { feel } from "device/haptics";
+import { currentLanguage, i18n } from "i18n";
+import { useState } from "react";
+import { photosSaved } from "./useCapture";
+import { takePlaceStep } from "./placeStep";
+import { recordStep } from "./record";
+import { outbox } from "./session";
+import { findJob } from "./useOutbox";
+
+/** Exactly what stands between this job and its Start or Complete. */
+function missingFrom(job: Job): string[] {
+  const phase = currentPhase(job);
+  if (!phase) return [];
+  const count = photosMissing(job, phase);
+  const items = phase === "after" ? unticked(job) : [];
+  const names = items.map((item) => starterText(item, currentLanguage())).join(", ");
+  return [
+    ...(count ? [i18n.t(`missing.${phase}`, { count, needed: MIN_PHOTOS })] : []),
+    ...(items.length ? [i18n.t("missing.ticks", { names })] : []),
+  ];
+}
+
+async function advance(job: Job): Promise<boolean> {
+  if (job.status === "accepted") return takePlaceStep(job, "arrive");
+  if (job.status === "in_progress") return takePlaceStep(job, "complete");
+  const started = await recordStep(job.assignmentId, { type: "start" });
+  if (started) feel("success");
+  return started;
+}
+
+/** Mark arrived, Start or Complete, whichever comes next. */
+export function useNextStep(job: Job) {
+  const [busy, setBusy] = useState(false);
+  // Kept by status, so that what was missing for Start is not held against Complete.
+  const [blockedAt, setBlockedAt] = useState<Job["status"] | null>(null);
+  const latest = () => findJob(outbox().getState(), job.assignmentId)?.job ?? job;
+
+  async function attempt() {
+    // A photo that is still being saved counts.
+    await photosSaved();
+    const now = latest();
+    if (now.status !== job.status) return false;
+    if (missingFrom(now).length > 0) {
+      feel("warning");
+      setBlockedAt(now.status);
+      return false;
+    }
+    const done = await advance(now);
+    if (done) announce(i18n.t(`status.${latest().status}`));
+    return done;
+  }
+
+  return {
+    busy,
+    /** Empty until a tap has been blocked. It then shrinks as the partner catches up. */
+    missing: blockedAt === job.status ? missingFrom(job) : [],
+    /** Resolves to whether the job moved on. */
+    take(): Promise<boolean> {
+      setBusy(true);
+      return attempt().finally(() => setBusy(false));
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { dateOf, type LocalDate, MINUTE_MS } from "core/time";
+import { useEffect, useState } from "react";
+import { serverNow } from "./session";
+
+function useClock<Value>(read: (ms: number) => Value, everyMs: number): Value {
+  const [value, setValue] = useState(() => read(serverNow()));
+  useEffect(() => {
+    const timer = setInterval(() => setValue(read(serverNow())), everyMs);
+    return () => clearInterval(timer);
+  }, [read, everyMs]);
+  return value;
+}
+
+/** The server's time, read again at each interval. */
+export const useNow = (everyMs: number): number => useClock(Number, everyMs);
+
+/** The date in the platform's zone, which changes at its midnight. */
+export const useToday = (): LocalDate => useClock(dateOf, MINUTE_MS / 12);

@@ -1,0 +1,35 @@
+import type { JobView, OutboxState } from "outbox/types";
+import { useSyncExternalStore } from "react";
+import { useSession } from "./session";
+
+/** What staff see, and what a screen sees for the instant between sign-out and its removal. */
+const NOTHING: OutboxState = {
+  jobs: [],
+  loaded: false,
+  refreshFailed: false,
+  unsent: { jobs: 0, photos: 0, steps: 0 },
+  dutyStartAt: null,
+  tracking: null,
+  timedOut: null,
+  lastPingAt: null,
+  lastSentPingAt: null,
+};
+
+const neverChanges = () => () => undefined;
+
+/** `pick` must give a part of the state, or a plain value, and not a new object. */
+export function useOutbox<Part>(pick: (state: OutboxState) => Part): Part {
+  const outbox = useSession((session) => session.account?.outbox);
+  return useSyncExternalStore(outbox?.subscribe ?? neverChanges, () =>
+    pick(outbox?.getState() ?? NOTHING),
+  );
+}
+
+export const findJob = (state: OutboxState, assignmentId?: string): JobView | undefined =>
+  state.jobs.find(({ job }) => job.assignmentId === assignmentId);
+
+export const useJob = (assignmentId?: string) => useOutbox((state) => findJob(state, assignmentId));
+
+export const useJobs = () => useOutbox((state) => state.jobs);
+
+export const useOnDuty = () => useOutbox((state) => state.dutyStartAt !== null);
