@@ -1,0 +1,85 @@
+import IconDenied from "@material-symbols/svg-400/rounded/no_photography.svg";
+import Button from "components/Button";
+import Hero from "components/Hero";
+import { Loading } from "components/ReadState";
+import { useCameraAccess } from "device/camera";
+import { canOpenSettings, openSettings } from "device/links";
+import Viewfinder, { type ViewfinderHandle } from "device/Viewfinder";
+import { type ReactNode, type Ref, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { FIXED, SIZE } from "utils/theme";
+
+interface Props {
+  camera: Ref<ViewfinderHandle>;
+  torch: boolean;
+  /** Laid over the picture. */
+  overlay: ReactNode;
+  /** Goes under the picture, and is told whether a photo can be taken yet. */
+  controls(ready: boolean): ReactNode;
+}
+
+/** The live picture, or why there is none and what to do about it. */
+export default function CameraPane({ camera, torch, overlay, controls }: Props) {
+  const { t } = useTranslation();
+  const { access, ask } = useCameraAccess();
+  const [state, setState] = useState<"opening" | "ready" | "failed">("opening");
+
+  if (access === "checking") return <Loading />;
+  if (access === "denied" || state === "failed") {
+    const cause = access === "denied" ? "denied" : "failed";
+    const how = cause === "denied" && !canOpenSettings ? ` ${t("capture.allowInBrowser")}` : "";
+    const tryAgain = () => {
+      setState("opening");
+      ask();
+    };
+    return (
+      <ScrollView tabIndex={0} contentContainerStyle={styles.problem}>
+        <Hero
+          icon={IconDenied}
+          tone="warn"
+          title={t(`capture.${cause}`)}
+          text={t(`capture.${cause}Text`) + how}
+        >
+          {cause === "denied" && canOpenSettings ? (
+            <Button
+              kind="outline"
+              label={t("common.openSettings")}
+              onPress={() => openSettings()}
+            />
+          ) : (
+            <Button kind="outline" label={t("common.tryAgain")} onPress={tryAgain} />
+          )}
+        </Hero>
+      </ScrollView>
+    );
+  }
+  return (
+    <>
+      <View style={styles.picture}>
+        <View style={StyleSheet.absoluteFill}>
+          <Viewfinder
+            ref={camera}
+            torch={torch}
+            onReady={() => setState("ready")}
+            onError={() => setState("failed")}
+          />
+        </View>
+        {overlay}
+      </View>
+      {controls(state === "ready")}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  problem: { flexGrow: 1, paddingHorizontal: SIZE.gutter },
+  picture: {
+    flex: 1,
+    justifyContent: "space-between",
+    marginHorizontal: 8,
+    borderRadius: SIZE.corner,
+    overflow: "hidden",
+    backgroundColor: FIXED.black,
+  },
+});

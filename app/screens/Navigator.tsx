@@ -1,0 +1,46 @@
+import { DefaultTheme, type LinkingOptions, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { APP_PATH } from "core/api/common";
+import type { Access } from "hooks/session";
+import { type ComponentType, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useReducedMotion } from "react-native-reanimated";
+import type { Routes } from "types";
+import { usePalette } from "utils/theme";
+import { SCREENS } from "./access";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** Gives each screen a web address, so that a browser's Back and Reload work. Phones take no links. */
+function linkingFor(names: string[]): LinkingOptions<Routes> {
+  const pathOf = (name: string) => name.replace(/\B[A-Z]/g, "-$&").toLowerCase();
+  const screens = Object.fromEntries(
+    names.map((name) => [name, name === "Home" ? "" : pathOf(name)]),
+  );
+  return { prefixes: [], config: { path: APP_PATH, initialRouteName: "Home", screens } };
+}
+
+export default function Navigator({ access }: { access: Access }) {
+  const { t } = useTranslation();
+  const { ground } = usePalette();
+  const animation = useReducedMotion() ? "none" : "default";
+  const screens = SCREENS[access];
+  const linking = useMemo(() => linkingFor(Object.keys(screens)), [screens]);
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }}
+      documentTitle={{ formatter: () => t("signIn.title") }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {Object.entries(screens).map(([name, screen]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof Routes}
+            component={screen as ComponentType}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
