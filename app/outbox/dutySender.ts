@@ -64,9 +64,10 @@ export function createDutySender({ store, gate, duty, stamper, clock }: SenderPa
     const body = { onDuty, at, clockOffsetMs };
     const result = await gate.call<Partner>({ method: "POST", path: "/duty", body });
     if (!isOver(result)) return;
+    const dutyConfirmedMs = stamper.lastReplyMs();
     await store.remember(async (contents) => {
       if (result.kind === "ok") await duty.adopt(result.body);
-      return without(contents, [change], { dutyConfirmedMs: stamper.lastReplyMs() });
+      return without(contents, [change], { dutyConfirmedMs });
     });
   }
 

@@ -39,6 +39,12 @@ export const erasures = (from: Contents, to: Contents): Statement[] => [
   ...deletion("photos", "id", missingFrom(photoIdsOf(to), photoIdsOf(from))),
 ];
 
+/** Whether a job has just finished, and so has lost its customer's details. */
+export const dropsCustomer = (from: Contents, to: Contents): boolean =>
+  [...to.lanes].some(
+    ([id, { snapshot }]) => snapshot.address === null && from.lanes.get(id)?.snapshot.address,
+  );
+
 /** Writes whatever else differs. */
 export function updates(from: Contents, to: Contents): Statement[] {
   const sentIds = missingFrom(to.dutyLane, from.dutyLane).map(({ id }) => id);

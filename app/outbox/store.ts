@@ -2,7 +2,7 @@ import pLimit from "p-limit";
 import { type Contents, withMemo } from "./contents";
 import { inTransaction, prepareFile } from "./format";
 import { createListeners } from "./listeners";
-import { erasures, readContents, type Statement, updates } from "./rows";
+import { dropsCustomer, erasures, readContents, type Statement, updates } from "./rows";
 import type { Database, Link } from "./types";
 
 type Change = (contents: Contents) => Contents | Promise<Contents>;
@@ -31,6 +31,7 @@ export async function openStore(database: Database, link: Pick<Link, "lastReply"
 
   async function save(next: Contents, extra: Statement[]) {
     const erasing = erasures(saved, next);
+    const leavesTraces = erasing.length > 0 || dropsCustomer(saved, next);
     await inTransaction(database, async () => {
       for (const [sql, params] of [...erasing, ...updates(saved, next), ...extra]) {
         await database.run(sql, params);
@@ -38,7 +39,7 @@ export async function openStore(database: Database, link: Pick<Link, "lastReply"
     });
     saved = next;
     // The log still holds a copy of what was erased. The commit stands whether or not this works.
-    if (erasing.length) await database.exec("PRAGMA wal_checkpoint(TRUNCATE)").catch(() => {});
+    if (leavesTraces) await database.exec("PRAGMA wal_checkpoint(TRUNCATE)").catch(() => {});
   }
 
   async function apply(change: Change, write: (next: Contents) => Promise<void>) {

@@ -1,0 +1,46 @@
+import Sqlite from "better-sqlite3";
+
+const NEVER = () => new Promise(() => {});
+const toBuffer = (value) => (value instanceof Uint8Array ? Buffer.from(value) : value);
+
+/** One account's file, which outlives the app. `onStatement` runs before each statement. */
+export function createDisk(path = ":memory:") {
+  const sqlite = new Sqlite(path);
+  let connection = null;
+
+  const disk = {
+    sqlite,
+    isFull: false,
+    onStatement: () => {},
+
+    connect() {
+      const own = (connection = {});
+      const guarded =
+        (work) =>
+        async (sql, params = []) => {
+          if (connection === own) disk.onStatement(sql);
+          // A killed app never hears back.
+          if (connection !== own) return NEVER();
+          if (disk.isFull && /^(INSERT|DELETE)/.test(sql)) {
+            throw new Error("database or disk is full");
+          }
+          return work(sql, params.map(toBuffer));
+        };
+      return {
+        exec: guarded((sql) => void sqlite.exec(sql)),
+        run: guarded((sql, params) => void sqlite.prepare(sql).run(params)),
+        all: guarded((sql, params) => sqlite.prepare(sql).all(params)),
+      };
+    },
+
+    /** What a kill does: whatever was not committed is gone. */
+    cut() {
+      connection = null;
+      if (sqlite.inTransaction) sqlite.exec("ROLLBACK");
+    },
+
+    lanes: () => sqlite.prepare("SELECT lane FROM jobs").pluck().all().map(JSON.parse),
+    photoIds: () => sqlite.prepare("SELECT id FROM photos").pluck().all(),
+  };
+  return disk;
+}

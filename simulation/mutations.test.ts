@@ -1,0 +1,17 @@
+import { expect, inject, test } from "vitest";
+import { BrokenInvariant } from "./invariants";
+import { MUTATIONS } from "./mutations";
+import { simulate } from "./simulate";
+
+const MOST_SEEDS = 200;
+const rule = inject("brokenRule");
+
+test(`the simulation fails without ${rule}`, async ({ annotate }) => {
+  let failure;
+  for (let seed = 1; !failure && seed <= MOST_SEEDS; seed++) {
+    await simulate(seed).catch((error) => (failure = error));
+  }
+  expect(failure).toBeInstanceOf(BrokenInvariant);
+  expect(MUTATIONS[rule].breaks, failure.message).toContain(failure.invariant);
+  await annotate(failure.message);
+});

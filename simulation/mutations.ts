@@ -1,0 +1,59 @@
+/** Each rule of the protocol, an edit that breaks it, and the invariants that may then give way. */
+export const MUTATIONS = {
+  "outcomes in the snapshot": {
+    file: "app/outbox/refresher.ts",
+    find: "items.reduce(absorbJob, contents)",
+    put: "items.map((job) => ({ ...job, outcomes: {} })).reduce(absorbJob, contents)",
+    breaks: [4],
+  },
+  "one transaction to absorb": {
+    file: "app/outbox/jobSender.ts",
+    find: "return store.remember((contents) => absorbJob(contents, result.body));",
+    put: `await store.remember((contents) => absorbJob(contents, { ...result.body, rev: 0 }));
+      return store.remember((contents) => absorbJob(contents, result.body));`,
+    breaks: [4],
+  },
+  "one transaction to record": {
+    file: "app/outbox/store.ts",
+    find: "await inTransaction(database, async () => {",
+    put: "await ((work) => work())(async () => {",
+    breaks: [1],
+  },
+  "the rev check": {
+    file: "app/outbox/absorb.ts",
+    find: "job.rev > lane.snapshot.rev ? job : lane.snapshot",
+    put: "job",
+    breaks: [4],
+  },
+  lanes: {
+    file: "app/outbox/jobSender.ts",
+    find: "bySlot(a.snapshot, b.snapshot))",
+    put: "bySlot(a.snapshot, b.snapshot)).slice(0, 1)",
+    breaks: [8],
+  },
+  "assignment ids": {
+    file: "server/jobs/events.ts",
+    find: "const work = await loadOwnAssignment(ctx, partnerId, assignmentId);",
+    put: `const booking = await ctx.db.selectFrom("bookings").selectAll().where("id", "=", bookingId)
+        .where("partnerId", "=", partnerId).executeTakeFirst();
+      const work = await loadOwnAssignment(ctx, partnerId, booking?.assignmentId ?? assignmentId);`,
+    breaks: [2],
+  },
+  tombstones: {
+    file: "core/job/apply.ts",
+    find: '[event.photoId]: "removed", ',
+    put: "",
+    breaks: [3, 4],
+  },
+};
+
+/** A Vite plugin that makes the edit as the file is loaded. Nothing on disk changes. */
+export const mutating = ({ file, find, put }) => ({
+  name: "mutation",
+  enforce: "pre",
+  transform(source, path) {
+    if (!path.endsWith(`/${file}`)) return null;
+    if (!source.includes(find)) throw new Error(`${file} no longer holds: ${find}`);
+    return { code: source.replace(find, put), map: null };
+  },
+});

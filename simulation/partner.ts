@@ -1,0 +1,131 @@
+import { setImmediate } from "node:timers/promises";
+import { shifted } from "core/geo";
+import { isUnfinished, unticked } from "core/job/progress";
+import { currentPhase, photosMissing } from "core/job/transitions";
+import { NOT_A_PHOTO, SMALL_JPEG } from "./pictures";
+import { PIN } from "./world";
+
+/** Whoever holds the phone. They mostly do the next right thing, and sometimes anything at all. */
+export function createPartner({ random, phone, witness, bookings }) {
+  const damageOdds = random.pick([0, 0, 0.1]);
+  const jobs = () => phone.state().jobs;
+  const fix = () => phone.fixAt(random.chance(0.1) ? shifted(PIN, 500, 0) : PIN);
+  let notes = 0;
+
+  /** A kill leaves the write unanswered, and a full disk refuses it. */
+  const attempt = (write) =>
+    Promise.race([write, setImmediate("killed")]).catch((error) => {
+      if (!error.message.includes("disk is full")) throw error;
+      return "full";
+    });
+
+  async function record({ assignmentId }, step) {
+    const taps = random.chance(0.15) ? [step, step, step] : [step];
+    await Promise.all(taps.map((tap) => attempt(phone.outbox.record(assignmentId, tap))));
+  }
+
+  async function shoot(job, phase, replaces, odds = damageOdds) {
+    const bytes = random.chance(odds) ? NOT_A_PHOTO : SMALL_JPEG;
+    const step = { type: "photo", phase, fix: fix() };
+    const before = witness.recorded.size;
+    const write = phone.outbox.recordPhoto(job.assignmentId, step, bytes, replaces);
+    if ((await attempt(write)) === null) witness.expectRecorded(before, replaces);
+  }
+
+  function nextStep(job) {
+    const phase = currentPhase(job);
+    if (!phase) return record(job, { type: "arrive", fix: random.chance(0.9) ? fix() : undefined });
+    if (photosMissing(job, phase) || random.chance(0.15)) return shoot(job, phase);
+    if (phase === "before") return record(job, { type: "start" });
+    const [item] = unticked(job);
+    return record(
+      job,
+      item ? { type: "tick", item, done: true } : { type: "complete", fix: fix() },
+    );
+  }
+
+  function remove(job) {
+    const photo = random.chance(0.7) ? job.photos.at(-1) : random.pick(job.photos);
+    return photo && record(job, { type: "remove_photo", photoId: photo.id });
+  }
+
+  const anyStep = (job) =>
+    record(
+      job,
+      random.pick([
+        { type: "start" },
+        { type: "complete" },
+        { type: "tick", item: random.pick(job.checklist), done: random.chance(0.5) },
+        { type: "note", text: `Note ${++notes}` },
+        { type: "cancel", reason: "Car not there" },
+        { type: "report", reason: `Report ${++notes}`, cannotDo: random.chance(0.3) },
+      ]),
+    );
+
+  const onSomeJob = (act) => () => {
+    const unfinished = jobs().filter(({ job }) => isUnfinished(job));
+    const view = random.pick(unfinished.length && random.chance(0.95) ? unfinished : jobs());
+    return view && act(view.job);
+  };
+
+  function retake({ job, stuck, waiting }, odds) {
+    const { event } = waiting.find(({ event }) => event.id === stuck.eventId);
+    return event.type === "photo" && shoot(job, event.phase, event.id, odds);
+  }
+
+  function unstick() {
+    const view = random.pick(jobs().filter(({ stuck }) => stuck));
+    if (!view) return undefined;
+    return random.pick([
+      () => attempt(phone.outbox.retry(view.job.assignmentId)),
+      () => retake(view),
+      () => record(view.job, { type: "remove_photo", photoId: view.stuck.eventId }),
+      () => record(view.job, { type: "report", reason: `Stuck ${++notes}`, cannotDo: true }),
+    ])();
+  }
+
+  async function setDuty(onDuty) {
+    witness.setDuty(onDuty, "asked");
+    const outcome = await attempt(phone.outbox.setDuty(onDuty));
+    if (outcome === undefined) witness.setDuty(onDuty, "done");
+  }
+
+  /** The calls that screens make beside the outbox. Nobody waits for them. */
+  function inBackground(call, take) {
+    const { link, outbox } = phone;
+    void link.call(call).then((result) => result.kind === "ok" && take(outbox, result.body));
+  }
+
+  function accept() {
+    const path = `/bookings/${random.pick(bookings).id}/accept`;
+    inBackground({ method: "POST", path }, (outbox, job) => outbox.absorb(job));
+  }
+
+  function readMe() {
+    const askedMs = phone.now();
+    inBackground({ method: "GET", path: "/me" }, (outbox, me) => outbox.absorbPartner(me, askedMs));
+  }
+
+  const offerFix = () => attempt(phone.outbox.offerFix(fix()));
+
+  return {
+    actions: [
+      [40, onSomeJob(nextStep)],
+      [4, onSomeJob(remove)],
+      [7, onSomeJob(anyStep)],
+      [3, unstick],
+      [7, accept],
+      [6, offerFix],
+      [3, () => setDuty(random.chance(0.65))],
+      [2, readMe],
+      [6, () => void phone.outbox.refresh()],
+    ],
+    setDuty,
+    offerFix,
+    async freeEveryJob() {
+      for (const view of jobs().filter(({ stuck }) => stuck)) {
+        await (view.stuck.permanent ? retake(view, 0) : phone.outbox.retry(view.job.assignmentId));
+      }
+    },
+  };
+}

@@ -1,0 +1,119 @@
+import { eventIdsOf } from "./calls";
+import { hasRepeats, hold } from "./invariants";
+
+const STATUS_ORDER = ["accepted", "arrived", "in_progress", "completed", "cancelled"];
+const TRIES = 4;
+const idsOf = (items) => items.map(({ id }) => id);
+
+/** Watches every state that the phone shows, and remembers what the partner was led to believe. */
+export function createWitness(phone) {
+  /** By account: whether the partner last left duty on. */
+  const mayBeOnDuty = new Map();
+  /** Jobs whose last view may not have reached a full disk. */
+  const unsaved = new Set();
+  let failure = null;
+
+  const witness = {
+    /** Event id to `{event, assignmentId, partnerId, order}`. */
+    recorded: new Map(),
+    removed: new Set(),
+    retakes: new Set(),
+    /** Assignment id to the last view of it. */
+    seen: new Map(),
+    interfered: false,
+    clockChanged: false,
+    hadFullDisk: false,
+
+    diskFilled() {
+      witness.hadFullDisk = true;
+      unsaved.add(phone.account.id);
+    },
+
+    setDuty(onDuty, stage) {
+      if (onDuty || stage === "done") mayBeOnDuty.set(phone.account.id, onDuty);
+    },
+
+    expectRecorded(countBefore, replaces) {
+      hold(1, witness.recorded.size > countBefore, "A photo was taken and is not in the queue.");
+      if (replaces) witness.retakes.add([...witness.recorded.keys()].at(-1));
+    },
+
+    /** Call it each time the app starts. */
+    watch() {
+      const { outbox, account } = phone;
+      if (unsaved.has(account.id)) {
+        for (const [id, seen] of witness.seen) witness.seen.set(id, { ...seen, isUnsaved: true });
+        if (!phone.diskOf(account).isFull) unsaved.delete(account.id);
+        mayBeOnDuty.set(account.id, true);
+      }
+      let { lastPingAt } = outbox.getState();
+      const look = () => {
+        // Thrown here, it would surface inside the outbox.
+        try {
+          const state = outbox.getState();
+          state.jobs.forEach((view) => lookAt(view, account.id));
+          if (state.lastPingAt !== lastPingAt) checkPing(state, account.id);
+          ({ lastPingAt } = state);
+        } catch (error) {
+          failure ??= error;
+        }
+      };
+      outbox.subscribe(look);
+      look();
+    },
+
+    check() {
+      if (failure) throw failure;
+    },
+  };
+
+  function checkPing({ jobs }, partnerId) {
+    const isActive = ({ job }) =>
+      ["arrived", "in_progress"].includes(job.status) && !job.cannotDoAt;
+    hold(9, mayBeOnDuty.get(partnerId) || jobs.some(isActive), "The phone stored a ping.");
+  }
+
+  function checkProgress(before, { job, waiting }) {
+    const rank = ({ status }) => STATUS_ORDER.indexOf(status);
+    hold(4, job.rev >= before.rev, `rev went from ${before.rev} to ${job.rev}.`);
+    hold(4, rank(job) >= rank(before), `${before.status} became ${job.status}.`);
+    for (const { id } of before.photos) {
+      hold(4, witness.removed.has(id) || idsOf(job.photos).includes(id), `Photo ${id} vanished.`);
+    }
+    for (const list of ["statusUpdates", "reports"]) {
+      hold(4, job[list].length >= before[list].length, `One of the ${list} vanished.`);
+    }
+    for (const item of before.ticked.filter((item) => !job.ticked.includes(item))) {
+      const isUnticked = waiting.some(({ event }) => event.item === item && !event.done);
+      hold(4, isUnticked, `The tick on "${item}" vanished.`);
+    }
+  }
+
+  function checkTries(eventId) {
+    const tries = phone.network.calls.filter(
+      (call) => call.endedWithSignal && eventIdsOf(call)[0] === eventId,
+    );
+    hold(8, tries.length >= TRIES, `Retry shows after ${tries.length} tries with a signal.`);
+  }
+
+  function lookAt(view, partnerId) {
+    const { job, waiting, stuck } = view;
+    const { assignmentId } = job;
+    const before = witness.seen.get(assignmentId);
+    if (before?.view === view) return;
+    hold(2, !before || before.partnerId === partnerId, "One account sees another's job.");
+    for (const { event } of waiting.filter(({ event }) => !witness.recorded.has(event.id))) {
+      const order = witness.recorded.size;
+      witness.recorded.set(event.id, { event, assignmentId, partnerId, order });
+      if (event.type === "remove_photo") witness.removed.add(event.photoId);
+    }
+    const shown = [job.photos, job.statusUpdates, job.reports].flatMap(idsOf);
+    hold(4, !hasRepeats(shown), "A photo, note or report shows twice.");
+    hold(4, !shown.some((id) => witness.removed.has(id)), "A removed photo shows.");
+    if (before && !before.isUnsaved) checkProgress(before.view.job, view);
+    if (stuck && !stuck.permanent && !before?.view.stuck) checkTries(stuck.eventId);
+    witness.seen.set(assignmentId, { view, partnerId });
+  }
+
+  return witness;
+}
