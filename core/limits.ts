@@ -27,3 +27,12 @@ export const LIMITS = {
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 64_000_000,
 } as const;
+
+/** So many in so many minutes. Many partners share one carrier address, so those are generous. */
+export const RATE_LIMITS = {
+  callsPerAccount: { max: 3000, minutes: 1 },
+  publicCallsPerAddress: { max: 6000, minutes: 1 },
+  signInsPerAddress: { max: 600, minutes: 1 },
+  signUpsPerAddress: { max: 600, minutes: 60 },
+  guessesPerPhone: { max: 10, minutes: 15 },
+} as const;

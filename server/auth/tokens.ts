@@ -1,0 +1,83 @@
+import { DAY_MS, HOUR_MS, toInstant } from "core/time";
+import { type Context, instantNow, withPartner } from "../context";
+import { NEVER, type PartnerRow } from "../db/tables";
+import { endDuty } from "../duty/sessions";
+import { digestOf, newSecret } from "./secrets";
+
+const TOKEN_LIFE_MS = 30 * DAY_MS;
+/** A token's expiry moves on no more often than this, so most calls write nothing. */
+const SLIDE_STEP_MS = HOUR_MS;
+
+export async function issueToken(ctx: Context, partnerId: string): Promise<string> {
+  const token = newSecret();
+  const expiresAt = toInstant(ctx.now() + TOKEN_LIFE_MS);
+  await ctx.db
+    .insertInto("tokens")
+    .values({ hash: digestOf(token), partnerId, expiresAt })
+    .execute();
+  return token;
+}
+
+export async function accountOf(ctx: Context, token: string): Promise<PartnerRow | undefined> {
+  const hash = digestOf(token);
+  const account = await ctx.db
+    .selectFrom("tokens")
+    .innerJoin("partners", "partners.id", "tokens.partnerId")
+    .selectAll("partners")
+    .select("tokens.expiresAt")
+    .where("tokens.hash", "=", hash)
+    .executeTakeFirst();
+  if (!account) return undefined;
+  const leftMs = Date.parse(account.expiresAt) - ctx.now();
+  if (leftMs <= 0) return undefined;
+  if (leftMs < TOKEN_LIFE_MS - SLIDE_STEP_MS) {
+    const expiresAt = toInstant(ctx.now() + TOKEN_LIFE_MS);
+    await ctx.db
+      .updateTable("tokens")
+      .set({ expiresAt })
+      .where("hash", "=", hash)
+      .where("expiresAt", "<", expiresAt)
+      .execute();
+  }
+  return account;
+}
+
+async function leavePhone(tx: Context, partnerId: string) {
+  await endDuty(tx, partnerId, tx.now());
+  await tx.db
+    .updateTable("partners")
+    .set({ pushToken: null })
+    .where("id", "=", partnerId)
+    .execute();
+}
+
+export async function signOut(ctx: Context, token: string): Promise<void> {
+  const account = await accountOf(ctx, token);
+  if (!account) return;
+  await withPartner(ctx, account.id, async (tx) => {
+    await tx.db.deleteFrom("tokens").where("hash", "=", digestOf(token)).execute();
+    await leavePhone(tx, account.id);
+  });
+}
+
+/** Call it with the partner's lock held. */
+export async function signOutEverywhere(tx: Context, partnerId: string): Promise<void> {
+  await tx.db.deleteFrom("tokens").where("partnerId", "=", partnerId).execute();
+  await tx.db.deleteFrom("auth_codes").where("partnerId", "=", partnerId).execute();
+  await leavePhone(tx, partnerId);
+}
+
+/** A deleted account's tokens open nothing. They stay so that its phone is told to erase its copy. */
+export async function retireTokens(tx: Context, partnerId: string): Promise<void> {
+  await tx.db
+    .updateTable("tokens")
+    .set({ expiresAt: NEVER })
+    .where("partnerId", "=", partnerId)
+    .execute();
+}
+
+export async function deleteExpiredSignIns(ctx: Context): Promise<void> {
+  for (const table of ["tokens", "auth_codes", "sign_in_tries"] as const) {
+    await ctx.db.deleteFrom(table).where("expiresAt", "<=", instantNow(ctx)).execute();
+  }
+}

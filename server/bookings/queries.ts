@@ -1,0 +1,72 @@
+import type { Booking, BookingDetail } from "core/api/staff";
+import type { JobProgress } from "core/job/progress";
+import { LIMITS } from "core/limits";
+import type { BookingsQuery } from "core/schemas/queries";
+import { type InferResult, sql } from "kysely";
+import type { Context } from "../context";
+import { mapPage, type Order, PAGE_AND_ONE, pageOf } from "../db/paging";
+import { searchPattern } from "../db/search";
+import { proofOf } from "../jobs/proof";
+import { openFlagNames } from "../jobs/views";
+import { found } from "../refusal";
+
+const NEWEST: Order = { by: ["bookings.createdAt", "date", "bookings.id"], direction: "desc" };
+const BY_SLOT: Order = { by: ["slotStart", "bookings.id"], direction: "asc" };
+
+const selectBookings = (ctx: Context) =>
+  ctx.db
+    .selectFrom("bookings")
+    .leftJoin("assignments", "assignments.id", "bookings.assignmentId")
+    .leftJoin("partners", "partners.id", "bookings.partnerId")
+    .selectAll("bookings")
+    .select(["progress", "arrivedLat", "arrivedLng", "completedLat", "completedLng"])
+    .select("partners.fullName as partnerName");
+
+function bookingView(row: InferResult<ReturnType<typeof selectBookings>>[number]): Booking {
+  const { progress: stored, searchText: _, checklist, ...booking } = row;
+  const progress = stored ? (JSON.parse(stored) as JobProgress) : null;
+  return {
+    ...booking,
+    checklist: JSON.parse(checklist),
+    acceptedAt: progress?.acceptedAt ?? null,
+    arrivedAt: progress?.arrivedAt ?? null,
+    startedAt: progress?.startedAt ?? null,
+    completedAt: progress?.completedAt ?? null,
+    flags: progress ? openFlagNames(progress) : [],
+  };
+}
+
+/**
+ * Customers are searched first, since their number does not grow with history. Null if many
+ * match: hits are then so common that reading the newest bookings soon fills a page.
+ */
+async function fewCustomers(ctx: Context, pattern: string): Promise<string[] | null> {
+  const rows = await ctx.db
+    .selectFrom("customers")
+    .selectAll()
+    .where("searchText", "like", pattern)
+    .limit(PAGE_AND_ONE)
+    .execute();
+  return rows.length > LIMITS.pageItems ? null : rows.map(({ searchText }) => searchText);
+}
+
+export async function listBookings(ctx: Context, { status, date, search, cursor }: BookingsQuery) {
+  let query = selectBookings(ctx);
+  const pattern = search && searchPattern(search);
+  const customers = pattern && !date ? await fewCustomers(ctx, pattern) : null;
+  if (customers?.length === 0) return { items: [], next: null };
+  if (customers) query = query.where("bookings.searchText", "in", customers);
+  else if (pattern) query = query.where("bookings.searchText", "like", pattern);
+  if (date) query = query.where("date", "=", date);
+  if (status) {
+    // A day or a customer has few bookings and a status has years of them, so its index is hidden.
+    const column = date || customers ? sql`bookings.status || ''` : sql`bookings.status`;
+    query = query.where(column, "=", status);
+  }
+  return mapPage(await pageOf(query, date ? BY_SLOT : NEWEST, cursor), bookingView);
+}
+
+export async function bookingDetail(ctx: Context, id: string): Promise<BookingDetail> {
+  const row = found(await selectBookings(ctx).where("bookings.id", "=", id).executeTakeFirst());
+  return { ...bookingView(row), assignments: await proofOf(ctx, "bookingId", id) };
+}

@@ -1,0 +1,53 @@
+import { bookingSchema, reassignSchema } from "core/schemas/booking";
+import { reasonSchema } from "core/schemas/job";
+import { bookingsQuery } from "core/schemas/queries";
+import { route } from "../http/route";
+import { cancelBooking, reassignBooking } from "./changes";
+import { createBookings } from "./create";
+import { bookingDetail, listBookings } from "./queries";
+
+export const bookingRoutes = [
+  route({
+    call: "GET /staff/bookings",
+    summary: "Bookings, newest first, or one date's in slot order",
+    access: "staff",
+    query: bookingsQuery,
+    handle: (ctx, { query }) => listBookings(ctx, query),
+  }),
+  route({
+    call: "GET /staff/bookings/{id}",
+    summary: "One booking, with the proof of each assignment",
+    access: "staff",
+    handle: (ctx, { params }) => bookingDetail(ctx, params.id),
+  }),
+  route({
+    call: "POST /staff/bookings",
+    summary: "Create a booking, or repeat one on chosen weekdays. The reply is the first.",
+    access: "staff",
+    body: bookingSchema,
+    async handle(ctx, { me, body }) {
+      await createBookings(ctx, body, me.id);
+      return bookingDetail(ctx, body.id);
+    },
+  }),
+  route({
+    call: "POST /staff/bookings/{id}/reassign",
+    summary: "Give a booking to a partner, or with null reopen it",
+    access: "staff",
+    body: reassignSchema,
+    async handle(ctx, { params, body }) {
+      await reassignBooking(ctx, params.id, body.partnerId);
+      return bookingDetail(ctx, params.id);
+    },
+  }),
+  route({
+    call: "POST /staff/bookings/{id}/cancel",
+    summary: "Cancel a booking at any status before completed",
+    access: "staff",
+    body: reasonSchema,
+    async handle(ctx, { params, body }) {
+      await cancelBooking(ctx, params.id, body.reason);
+      return bookingDetail(ctx, params.id);
+    },
+  }),
+];

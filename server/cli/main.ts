@@ -1,0 +1,83 @@
+import { Command } from "commander";
+import { version } from "../../package.json";
+import { buildDemo } from "../demo/demo";
+import { errorBody } from "../http/errors";
+import { Refusal } from "../refusal";
+import { buildServer, openContext } from "../server";
+import { type Storage, storedIn } from "../storage";
+import { listen } from "./listen";
+import { readSettings, type Settings } from "./settings";
+import { createStaff, offerFirstStaff } from "./staff";
+
+const SETTINGS_HELP = `
+Settings are environment variables:
+  PORT, HOST            where to listen (8080, 127.0.0.1)
+  DATA_DIR              the folder of photos and the SQLite database (./data)
+  DATABASE_URL          a PostgreSQL database to use in place of SQLite
+  PUBLIC_URL            the address that people open (the local one)
+  TRUST_PROXY           proxies whose X-Forwarded-For is believed (loopback)
+  OPERATOR_NAME         the company's name, for the notices
+  OPERATOR_CONTACT      how partners reach the company
+  PING_RETENTION_DAYS   how long location pings are kept (365)
+  ETA_BASE_MINUTES      minutes that any trip takes (3)
+  ETA_MINUTES_PER_KM    minutes more for each straight km (4)
+  SENTRY_DSN            lets the web app send crash reports there
+  WEB_DIR               the built web app (the one in this package)
+  LOG_LEVEL             debug, info, warn, error or silent (info)`;
+
+function oneLine(error: unknown): string {
+  if (error instanceof Refusal) return errorBody(error, "en").message;
+  const { message, code } = error as NodeJS.ErrnoException;
+  return message || String(code);
+}
+
+async function withStoredData<Opened>(
+  settings: Settings,
+  open: (storage: Storage) => Promise<Opened>,
+) {
+  const { dataDir, databaseUrl } = settings;
+  try {
+    return await open(storedIn(dataDir, databaseUrl));
+  } catch (error) {
+    const place = databaseUrl ? "DATABASE_URL and DATA_DIR" : `DATA_DIR (${dataDir})`;
+    throw new Error(`Cannot open the data in ${place}: ${oneLine(error)}`, { cause: error });
+  }
+}
+
+const program = new Command("partner-workforce")
+  .description("The server and web app for doorstep car care partners and their staff")
+  .version(version)
+  .addHelpText("after", SETTINGS_HELP);
+
+program
+  .command("serve")
+  .description("run the server and the web app on stored data")
+  .action(async () => {
+    const settings = readSettings(process.env);
+    const server = await withStoredData(settings, (storage) =>
+      buildServer(storage, settings.server),
+    );
+    await offerFirstStaff(server.ctx);
+    await listen(server, settings);
+  });
+
+program
+  .command("demo")
+  .description("run them in memory, with sample records")
+  .action(async () => {
+    const settings = readSettings({ LOG_LEVEL: "warn", ...process.env });
+    await listen(await buildDemo(settings.server), settings);
+    console.log("This is a demo with sample records. Nothing is kept after it stops.");
+  });
+
+program
+  .command("add-staff")
+  .description("create a staff account; the password comes from a prompt or standard input")
+  .requiredOption("--phone <number>", "the phone number to sign in with")
+  .requiredOption("--name <name>", "the person's name")
+  .action(async (details: { phone: string; name: string }) => {
+    const ctx = await withStoredData(readSettings(process.env), openContext);
+    await createStaff(ctx, details).finally(() => ctx.db.destroy());
+  });
+
+program.parseAsync().catch((error: unknown) => program.error(oneLine(error)));

@@ -1,0 +1,37 @@
+import { STARTER_PACKAGES } from "core/starterPackages";
+import { toInstant } from "core/time";
+import { sql } from "kysely";
+import type { Database } from "./database";
+import { format1 } from "./format1";
+
+/** A released migration never changes. A new format is one more entry. */
+const MIGRATIONS = [format1];
+export const FORMAT_VERSION = MIGRATIONS.length;
+
+/** Brings the database to the current format, in one transaction. */
+export function migrate(database: Database, nowMs: number): Promise<void> {
+  return database.db.transaction().execute(async (db) => {
+    await database.lockForMigration(db);
+    await sql`create table if not exists format (version integer not null)`.execute(db);
+    const { version = 0 } = (await db.selectFrom("format").selectAll().executeTakeFirst()) ?? {};
+    if (version > FORMAT_VERSION) {
+      throw new Error(
+        `The stored data is in format ${version}, and this version reads up to ${FORMAT_VERSION}. Install a newer version.`,
+      );
+    }
+    if (version === FORMAT_VERSION) return;
+
+    const statements = MIGRATIONS.slice(version).flatMap((steps) => steps(database.textType));
+    for (const statement of statements) await sql.raw(statement).execute(db);
+    await db.deleteFrom("format").execute();
+    await db.insertInto("format").values({ version: FORMAT_VERSION }).execute();
+    if (version > 0) return;
+
+    const starters = STARTER_PACKAGES.map(({ checklist, ...starter }) => ({
+      ...starter,
+      checklist: JSON.stringify(checklist),
+      createdAt: toInstant(nowMs),
+    }));
+    await db.insertInto("packages").values(starters).execute();
+  });
+}

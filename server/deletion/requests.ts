@@ -1,0 +1,123 @@
+import type { Page } from "core/api/common";
+import type { DeletionBlocker, DeletionRequest } from "core/api/partner";
+import type { StaffDeletionRequest } from "core/api/staff";
+import type { Language } from "core/language";
+import type { InferResult } from "kysely";
+import { v7 as newId } from "uuid";
+import { type Context, instantNow, withPartner } from "../context";
+import { mapPage, newestFirst, ONE, pageOf } from "../db/paging";
+import { NEVER } from "../db/tables";
+import { handleDeletionNotice, raiseNotice } from "../notices/notices";
+import { withAccount } from "../partners/status";
+import { againstRule, found } from "../refusal";
+import { say } from "../text/index";
+import { erasePartner } from "./erase";
+
+const BLOCKERS: DeletionBlocker[] = ["jobs", "flags", "payouts", "balance", "last_staff"];
+
+/** Each request, with a column for each thing that may stand in its way. */
+const selectRequests = (ctx: Context) =>
+  ctx.db
+    .selectFrom("deletion_requests as request")
+    .innerJoin("partners", "partners.id", "request.partnerId")
+    .selectAll("request")
+    .select("partners.fullName as partnerName")
+    .select((eb) => {
+      const jobs = eb
+        .selectFrom("assignments")
+        .select("rev")
+        .whereRef("partnerId", "=", "partners.id")
+        .limit(ONE);
+      return [
+        jobs.where("listedUntil", "=", NEVER).as("jobs"),
+        jobs.where("reviewSince", "is not", null).as("flags"),
+        eb
+          .selectFrom("payouts")
+          .select("amountPaise")
+          .whereRef("partnerId", "=", "partners.id")
+          .where("payouts.status", "in", ["requested", "processing"])
+          .limit(ONE)
+          .as("payouts"),
+        eb
+          .selectFrom("wallet_entries")
+          .select("balancePaise")
+          .whereRef("partnerId", "=", "partners.id")
+          .orderBy("wallet_entries.createdAt", "desc")
+          .limit(ONE)
+          .as("balance"),
+        eb
+          .and([
+            eb("partners.role", "=", "staff"),
+            eb.not(
+              eb.exists(
+                eb
+                  .selectFrom("partners as other")
+                  .select("other.id")
+                  .where("other.role", "=", "staff")
+                  .where("other.status", "=", "approved")
+                  .whereRef("other.id", "!=", "partners.id"),
+              ),
+            ),
+          ])
+          .as("last_staff"),
+      ];
+    });
+
+function requestView(
+  row: InferResult<ReturnType<typeof selectRequests>>[number],
+): StaffDeletionRequest {
+  const { id, partnerId, partnerName, status, createdAt } = row;
+  const waitingFor = status === "done" ? [] : BLOCKERS.filter((blocker) => row[blocker]);
+  return { id, partnerId, partnerName, status, waitingFor, createdAt };
+}
+
+const readRequest = async (ctx: Context, by: "id" | "partnerId", id: string) =>
+  requestView(found(await selectRequests(ctx).where(`request.${by}`, "=", id).executeTakeFirst()));
+
+export async function listRequests(
+  ctx: Context,
+  { partnerId, cursor }: { partnerId?: string; cursor?: string },
+): Promise<Page<StaffDeletionRequest>> {
+  let query = selectRequests(ctx);
+  if (partnerId) query = query.where("request.partnerId", "=", partnerId);
+  return mapPage(await pageOf(query, newestFirst("request"), cursor), requestView);
+}
+
+/** Always taken. An account has one request, so asking again gives the first. */
+export const requestDeletion = (ctx: Context, partnerId: string) =>
+  withPartner(ctx, partnerId, async (tx) => {
+    const isNew = await tx.db
+      .insertInto("deletion_requests")
+      .values({ id: newId(), partnerId, status: "received", createdAt: instantNow(tx) })
+      .onConflict((repeat) => repeat.column("partnerId").doNothing())
+      .returning("id")
+      .executeTakeFirst();
+    if (isNew) await raiseNotice(tx, "deletion_request", { partnerId });
+    return readRequest(tx, "partnerId", partnerId);
+  });
+
+export async function moveRequest(
+  ctx: Context,
+  id: string,
+  status: DeletionRequest["status"],
+  language: Language,
+): Promise<StaffDeletionRequest> {
+  const { partnerId } = await readRequest(ctx, "id", id);
+  await withAccount(ctx, partnerId, async (tx, partner) => {
+    const request = await readRequest(tx, "id", id);
+    if (request.status === status) return;
+    if (request.status === "done") throw againstRule("partner_deleted");
+    await tx.db.updateTable("deletion_requests").set({ status }).where("id", "=", id).execute();
+    if (status !== "done") return;
+    if (request.waitingFor.length > 0) {
+      const causes = request.waitingFor.map((blocker) =>
+        say(language, `server:blockers.${blocker}`),
+      );
+      throw againstRule("deletion_waits", { waitingFor: causes.join(", ") });
+    }
+    await erasePartner(tx, partner);
+    await handleDeletionNotice(tx, partnerId);
+  });
+  if (status === "done") await ctx.wipeRemnants();
+  return readRequest(ctx, "id", id);
+}

@@ -1,0 +1,118 @@
+import type { Page } from "core/api/common";
+import type { LocationPing } from "core/api/partner";
+import { correctedMs } from "core/job/clock";
+import type { PingInput } from "core/schemas/partner";
+import { DAY_MS, toInstant } from "core/time";
+import { sql } from "kysely";
+import { type Context, inTransaction } from "../context";
+import { batched } from "../db/batch";
+import { lockPartners } from "../db/locks";
+import { pageOf } from "../db/paging";
+import { whileTracked } from "./windows";
+
+const REQUESTS_PER_COMMIT = 64;
+/** Keeps a statement well under either database's limit on parameters. */
+const ROWS_PER_STATEMENT = 1000;
+
+function* chunks<Item>(items: Item[], size: number) {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}
+
+const pingsOf = (ctx: Context, partnerId: string) =>
+  ctx.db.selectFrom("pings").selectAll().where("partnerId", "=", partnerId);
+
+/** The last location is the newest ping that is kept, so an older one never replaces it. */
+const refreshLastLocations = (tx: Context, partnerIds: string[]) =>
+  sql`update partners set ("lastLat", "lastLng", "lastLocAt") = (
+    select lat, lng, at from pings where "partnerId" = partners.id order by at desc, id desc limit 1
+  ) where id in (${sql.join(partnerIds)})`.execute(tx.db);
+
+interface Delivery {
+  partnerId: string;
+  pings: LocationPing[];
+}
+
+const storeTogether = (ctx: Context, deliveries: Delivery[]) =>
+  inTransaction(ctx, async (tx) => {
+    const ids = deliveries.map(({ partnerId }) => partnerId);
+    const partners = await lockPartners(tx.db, ids);
+    const kept: LocationPing[][] = [];
+    for (const { partnerId, pings } of deliveries) {
+      const partner = partners.find(({ id, deletedAt }) => id === partnerId && !deletedAt);
+      kept.push(partner ? await whileTracked(tx, partner, pings) : []);
+    }
+    for (const rows of chunks(kept.flat(), ROWS_PER_STATEMENT)) {
+      await tx.db
+        .insertInto("pings")
+        .values(rows)
+        .onConflict((repeat) => repeat.doNothing())
+        .execute();
+    }
+    await refreshLastLocations(tx, ids);
+    return kept.map((pings) => pings.length);
+  });
+
+/** Pings are most of all writes, so those that arrive together share one transaction. */
+export function pingRecorder(ctx: Context) {
+  const store = batched(REQUESTS_PER_COMMIT, (all: Delivery[]) => storeTogether(ctx, all));
+  return (partnerId: string, sent: PingInput[]): Promise<number> => {
+    const delivery = { receivedMs: ctx.now() };
+    const pings = sent.map((ping) => {
+      const { id, lat, lng, accuracyM, bookingId = null } = ping;
+      const at = toInstant(correctedMs(ping, delivery));
+      return { id, partnerId, lat, lng, accuracyM, bookingId, at };
+    });
+    return store({ partnerId, pings });
+  };
+}
+
+/** For when a duty or a job turns out to have ended at `endMs`. Call it with the partner's lock held. */
+export async function dropUntrackedPings(tx: Context, partnerId: string, endMs: number) {
+  const later = await pingsOf(tx, partnerId).where("at", ">", toInstant(endMs)).execute();
+  if (later.length === 0) return;
+  const [partner] = await lockPartners(tx.db, [partnerId]);
+  const tracked = new Set(partner && (await whileTracked(tx, partner, later)));
+  const untracked = later.filter((ping) => !tracked.has(ping)).map(({ id }) => id);
+  for (const ids of chunks(untracked, ROWS_PER_STATEMENT)) {
+    await tx.db
+      .deleteFrom("pings")
+      .where("partnerId", "=", partnerId)
+      .where("id", "in", ids)
+      .execute();
+  }
+  await refreshLastLocations(tx, [partnerId]);
+}
+
+const PARTNERS_PER_SWEEP = 50;
+
+export async function deleteOldPings(ctx: Context): Promise<void> {
+  const cutoff = toInstant(ctx.now() - ctx.operator.pingRetentionDays * DAY_MS);
+  const located = await ctx.db
+    .selectFrom("partners")
+    .select("id")
+    .where("lastLocAt", "is not", null)
+    .execute();
+  for (const ids of chunks(
+    located.map(({ id }) => id),
+    PARTNERS_PER_SWEEP,
+  )) {
+    await inTransaction(ctx, async (tx) => {
+      await lockPartners(tx.db, ids);
+      const { numDeletedRows } = await tx.db
+        .deleteFrom("pings")
+        .where("partnerId", "in", ids)
+        .where("at", "<", cutoff)
+        .executeTakeFirstOrThrow();
+      if (numDeletedRows) await refreshLastLocations(tx, ids);
+    });
+    // SQLite never waits, so requests get their turn only if the sweep gives way.
+    await new Promise(setImmediate);
+  }
+}
+
+export const listPings = (
+  ctx: Context,
+  partnerId: string,
+  cursor?: string,
+): Promise<Page<LocationPing>> =>
+  pageOf(pingsOf(ctx, partnerId), { by: ["at", "id"], direction: "desc" }, cursor);

@@ -1,0 +1,42 @@
+import { dutySchema, pingsSchema } from "core/schemas/partner";
+import { pageQuery } from "core/schemas/queries";
+import type { Context } from "../context";
+import { route } from "../http/route";
+import { partnerView } from "../partners/view";
+import { listPings, pingRecorder } from "./pings";
+import { changeDuty, listDutySessions } from "./sessions";
+
+export function dutyRoutes(server: Context) {
+  const recordPings = pingRecorder(server);
+  return [
+    route({
+      call: "POST /duty",
+      summary: "Go on or off duty",
+      access: "partner",
+      body: dutySchema,
+      handle: async (ctx, { me, body }) =>
+        partnerView(await changeDuty(ctx, me.id, body), ctx.now()),
+    }),
+    route({
+      call: "POST /pings",
+      summary: "Record positions. Those dated outside duty and active jobs are dropped.",
+      access: "partner",
+      body: pingsSchema,
+      handle: async (_, { me, body }) => ({ kept: await recordPings(me.id, body.pings) }),
+    }),
+    route({
+      call: "GET /duty-sessions",
+      summary: "The caller's duty record, newest first",
+      access: "partner",
+      query: pageQuery,
+      handle: (ctx, { me, query }) => listDutySessions(ctx, me.id, query.cursor),
+    }),
+    route({
+      call: "GET /staff/partners/{id}/pings",
+      summary: "A partner's pings, newest first",
+      access: "staff",
+      query: pageQuery,
+      handle: (ctx, { params, query }) => listPings(ctx, params.id, query.cursor),
+    }),
+  ];
+}

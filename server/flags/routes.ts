@@ -1,0 +1,81 @@
+import type { FlaggedJob } from "core/api/staff";
+import { pageQuery } from "core/schemas/queries";
+import { clearManySchema, deductSchema, payByHandSchema } from "core/schemas/staff";
+import type { Context } from "../context";
+import { mapPage, pageOf } from "../db/paging";
+import { route } from "../http/route";
+import { readWork } from "../jobs/assignments";
+import { proofOf, selectNamedWork } from "../jobs/proof";
+import { openFlagNames, photosView } from "../jobs/views";
+import { clearFlags, deduct, payByHand } from "./settle";
+
+async function listFlagged(ctx: Context, cursor?: string) {
+  const page = await pageOf(
+    selectNamedWork(ctx).where("reviewSince", "is not", null),
+    { by: ["reviewSince", "assignments.id"], direction: "asc" },
+    cursor,
+  );
+  return mapPage(page, (row): FlaggedJob => {
+    const work = readWork(row);
+    const { status, flagDetails, endedReason, lateCompletedAt } = work.progress;
+    const { bookingId, partnerId, partnerName, plate, payoutAmountPaise } = work;
+    return {
+      ...{ assignmentId: work.id, bookingId, partnerId, partnerName, plate, payoutAmountPaise },
+      ...{ date: work.date, slotStart: work.slotStart, slotEnd: work.slotEnd },
+      ...{ status, flagDetails, endedReason, lateCompletedAt },
+      flags: openFlagNames(work.progress),
+      photos: photosView(work),
+    };
+  });
+}
+
+const assignment = async (ctx: Context, id: string) => (await proofOf(ctx, "id", id))[0];
+
+export const flagRoutes = [
+  route({
+    call: "GET /staff/flags",
+    summary: "Flagged jobs and late work, oldest first",
+    access: "staff",
+    query: pageQuery,
+    handle: (ctx, { query }) => listFlagged(ctx, query.cursor),
+  }),
+  route({
+    call: "POST /staff/flags/clear",
+    summary: "Clear several jobs at once",
+    access: "staff",
+    body: clearManySchema,
+    async handle(ctx, { body }) {
+      await clearFlags(ctx, body.assignmentIds);
+      return body;
+    },
+  }),
+  route({
+    call: "POST /staff/flags/{assignmentId}/clear",
+    summary: "Clear a job's flags, and pay it if it is finished",
+    access: "staff",
+    async handle(ctx, { params: { assignmentId } }) {
+      await clearFlags(ctx, [assignmentId]);
+      return assignment(ctx, assignmentId);
+    },
+  }),
+  route({
+    call: "POST /staff/flags/{assignmentId}/deduct",
+    summary: "Pay finished work, less a deduction",
+    access: "staff",
+    body: deductSchema,
+    async handle(ctx, { params: { assignmentId }, body }) {
+      await deduct(ctx, assignmentId, body);
+      return assignment(ctx, assignmentId);
+    },
+  }),
+  route({
+    call: "POST /staff/assignments/{assignmentId}/pay",
+    summary: "Pay an ended assignment by hand",
+    access: "staff",
+    body: payByHandSchema,
+    async handle(ctx, { params: { assignmentId }, body }) {
+      await payByHand(ctx, assignmentId, body.note);
+      return assignment(ctx, assignmentId);
+    },
+  }),
+];

@@ -1,0 +1,81 @@
+import { isFinishedWork } from "core/job/pay";
+import type { JobProgress } from "core/job/progress";
+import { formatRupees } from "core/money";
+import type { DeductInput } from "core/schemas/staff";
+import { type Context, inTransaction } from "../context";
+import { lockPartners } from "../db/locks";
+import { loadAssignment, saveProgress, type Work } from "../jobs/assignments";
+import { tellAboutJob } from "../messages/system";
+import { againstRule } from "../refusal";
+import { creditJob, deductFromJob } from "../wallet/ledger";
+
+/** Settles all of the assignments or none, with their partners locked. */
+const settleEach = (
+  ctx: Context,
+  ids: string[],
+  settle: (tx: Context, work: Work, partnerDeleted: boolean) => Promise<void>,
+) =>
+  inTransaction(ctx, async (tx) => {
+    const owners = await tx.db
+      .selectFrom("assignments")
+      .select("partnerId")
+      .where("id", "in", ids)
+      .execute();
+    const partners = await lockPartners(
+      tx.db,
+      owners.map(({ partnerId }) => partnerId),
+    );
+    for (const id of ids) {
+      const work = await loadAssignment(tx, id);
+      await settle(
+        tx,
+        work,
+        partners.some((each) => each.id === work.partnerId && each.deletedAt),
+      );
+    }
+  });
+
+const settled = (progress: JobProgress): JobProgress => ({
+  ...progress,
+  flagDetails: progress.flagDetails.map((flag) => ({ ...flag, settled: true })),
+});
+
+async function payInFull(tx: Context, work: Work, note?: string) {
+  await creditJob(tx, work, note);
+  await saveProgress(tx, work, settled(work.progress), { credited: 1 });
+  await tellAboutJob(tx, work, "cleared", { amount: formatRupees(work.payoutAmountPaise) });
+}
+
+/** Finished work is paid. An unfinished job only loses its flags, and is paid on completion. */
+export const clearFlags = (ctx: Context, assignmentIds: string[]) =>
+  settleEach(ctx, assignmentIds, async (tx, work) => {
+    if (!work.reviewSince) return;
+    if (isFinishedWork(work.progress)) await payInFull(tx, work);
+    else await saveProgress(tx, work, settled(work.progress));
+  });
+
+export const deduct = (ctx: Context, assignmentId: string, { amountPaise, note }: DeductInput) =>
+  settleEach(ctx, [assignmentId], async (tx, work) => {
+    if (work.deductionPaise === amountPaise && work.deductionNote === note) return;
+    if (work.credited) throw againstRule("already_credited");
+    if (!isFinishedWork(work.progress)) throw againstRule("not_finished");
+    if (amountPaise > work.payoutAmountPaise) {
+      throw againstRule("exceeds_job_pay", { pay: formatRupees(work.payoutAmountPaise) });
+    }
+    await creditJob(tx, work);
+    await deductFromJob(tx, work, amountPaise, note);
+    await saveProgress(tx, work, settled(work.progress), {
+      credited: 1,
+      deductionPaise: amountPaise,
+      deductionNote: note,
+    });
+    await tellAboutJob(tx, work, "deduction", { amount: formatRupees(amountPaise), reason: note });
+  });
+
+export const payByHand = (ctx: Context, assignmentId: string, note: string) =>
+  settleEach(ctx, [assignmentId], async (tx, work, partnerDeleted) => {
+    if (!work.endedReason) throw againstRule("not_ended");
+    if (work.credited) return;
+    if (partnerDeleted) throw againstRule("partner_deleted");
+    await payInFull(tx, work, note);
+  });

@@ -1,0 +1,99 @@
+import { eventSchemas } from "core/schemas/job";
+import { version } from "../../package.json";
+import { MEDIA_TYPES } from "./input";
+import { jsonSchemaOf } from "./jsonSchema";
+import { partsOf, type Route, route } from "./route";
+
+const REPLY_TYPES = { json: MEDIA_TYPES.json, image: "image/jpeg", page: "text/html" };
+const UPLOAD_TYPES = ["image/jpeg", "image/png", "image/webp"];
+const reference = (name: string) => ({ $ref: `#/components/schemas/${name}` });
+const content = (type: string, schema: object) => ({ content: { [type]: { schema } } });
+
+function parametersOf(described: Route) {
+  const { query, header } = described;
+  const { properties = {}, required = [] } = query ? jsonSchemaOf(query) : {};
+  const id = { type: "string", format: "uuid" };
+  const headers = header ? [header] : [];
+  return [
+    ...partsOf(described).params.map((name) => ({ name, in: "path", required: true, schema: id })),
+    ...Object.entries(properties).map(([name, schema]) => ({
+      name,
+      in: "query",
+      required: required.includes(name),
+      schema,
+    })),
+    ...headers.map(({ name, schema }) => ({
+      name,
+      in: "header",
+      required: true,
+      ...content(MEDIA_TYPES.json, jsonSchemaOf(schema)),
+    })),
+  ];
+}
+
+function requestBodyOf({ takes, body }: Route) {
+  if (takes === "image") {
+    return { required: true, content: Object.fromEntries(UPLOAD_TYPES.map((type) => [type, {}])) };
+  }
+  const schema = body && jsonSchemaOf(body, reference("Event"));
+  return schema && { required: true, ...content(MEDIA_TYPES[takes ?? "json"], schema) };
+}
+
+function operationOf(described: Route) {
+  const { summary, access, gives } = described;
+  const error =
+    gives === "page"
+      ? content(REPLY_TYPES.page, {})
+      : content(REPLY_TYPES.json, reference("Error"));
+  return {
+    summary,
+    "x-access": access,
+    security: access === "public" ? [] : [{ bearer: [] }],
+    parameters: parametersOf(described),
+    requestBody: requestBodyOf(described),
+    responses: {
+      200: { description: "Success", ...content(REPLY_TYPES[gives ?? "json"], {}) },
+      default: { description: "A refusal or failure, with its cause", ...error },
+    },
+  };
+}
+
+function describe(routes: Route[]) {
+  const paths: Record<string, Record<string, unknown>> = {};
+  for (const each of routes) {
+    const { method, path } = partsOf(each);
+    paths[path] = { ...paths[path], [method.toLowerCase()]: operationOf(each) };
+  }
+  const text = { type: "string" };
+  return {
+    openapi: "3.1.0",
+    info: { title: "Service Partner API", version },
+    paths,
+    components: {
+      securitySchemes: { bearer: { type: "http", scheme: "bearer" } },
+      schemas: {
+        Event: { oneOf: [...eventSchemas.values()].map((schema) => jsonSchemaOf(schema)) },
+        Error: {
+          type: "object",
+          required: ["code", "message"],
+          properties: {
+            code: text,
+            message: text,
+            fields: { type: "object", additionalProperties: text },
+          },
+        },
+      },
+    },
+  };
+}
+
+/** Made from the same routes and schemas that serve requests, so it cannot fall behind them. */
+export function openApiRoute(routes: Route[]): Route {
+  let description: object | undefined;
+  return route({
+    call: "GET /openapi.json",
+    summary: "This description",
+    access: "public",
+    handle: () => (description ??= describe(routes)),
+  });
+}

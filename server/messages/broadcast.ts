@@ -1,0 +1,42 @@
+import type { Audience } from "core/api/staff";
+import { cityKey } from "core/city";
+import type { BroadcastInput } from "core/schemas/staff";
+import { type Context, instantNow } from "../context";
+import type { MessageRow } from "../db/tables";
+import { againstRule } from "../refusal";
+import { cityAudience, EVERYONE } from "./audiences";
+
+export function countAudience(ctx: Context, city?: string): Promise<Audience> {
+  let query = ctx.db
+    .selectFrom("partners")
+    .select((eb) => eb.fn.countAll<number>().as("recipients"))
+    .where("role", "=", "partner")
+    .where("status", "=", "approved");
+  if (city) query = query.where("cityKey", "=", cityKey(city));
+  return query.executeTakeFirstOrThrow();
+}
+
+export async function broadcast(
+  ctx: Context,
+  input: BroadcastInput,
+  sentBy: string,
+): Promise<MessageRow> {
+  await ctx.db
+    .insertInto("messages")
+    .values({
+      ...input,
+      audience: input.audienceCity ? cityAudience(input.audienceCity) : EVERYONE,
+      urgent: input.urgent ? 1 : 0,
+      sentBy,
+      createdAt: instantNow(ctx),
+    })
+    .onConflict((repeat) => repeat.column("id").doNothing())
+    .execute();
+  const sent = await ctx.db
+    .selectFrom("messages")
+    .selectAll()
+    .where("id", "=", input.id)
+    .executeTakeFirstOrThrow();
+  if (sent.template) throw againstRule("id_in_use");
+  return sent;
+}

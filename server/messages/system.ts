@@ -1,0 +1,47 @@
+import type { Language } from "core/language";
+import type { Slot } from "core/time";
+import { v7 as newId } from "uuid";
+import { type Context, instantNow } from "../context";
+import { say, type serverText } from "../text/index";
+import { partnerAudience } from "./audiences";
+
+type Kind = keyof (typeof serverText)["en"]["messages"];
+type Values = Record<string, string>;
+
+/** These change where the partner should go next, so they show a banner. */
+const URGENT: Kind[] = ["assigned", "reassigned", "staff_cancelled"];
+
+export const tellPartner = (tx: Context, partnerId: string, kind: Kind, values: Values) =>
+  tx.db
+    .insertInto("messages")
+    .values({
+      id: newId(),
+      audience: partnerAudience(partnerId),
+      title: "",
+      body: "",
+      template: JSON.stringify({ kind, values }),
+      urgent: URGENT.includes(kind) ? 1 : 0,
+      createdAt: instantNow(tx),
+    })
+    .execute();
+
+export const tellAboutJob = (
+  tx: Context,
+  job: Slot & { partnerId: string; plate: string },
+  kind: Kind,
+  values: Values = {},
+) =>
+  tellPartner(tx, job.partnerId, kind, {
+    plate: job.plate,
+    date: job.date.split("-").reverse().join("/"),
+    time: job.slotStart,
+    ...values,
+  });
+
+export function wordTemplate(template: string, language: Language) {
+  const { kind, values } = JSON.parse(template) as { kind: Kind; values: Values };
+  return {
+    title: say(language, `server:messages.${kind}.title`, values),
+    body: say(language, `server:messages.${kind}.body`, values),
+  };
+}

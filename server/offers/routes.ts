@@ -1,0 +1,21 @@
+import { offersQuery } from "core/schemas/queries";
+import { route } from "../http/route";
+import { jobView } from "../jobs/views";
+import { acceptOffer } from "./accept";
+import { listOffers } from "./search";
+
+export const offerRoutes = [
+  route({
+    call: "GET /offers",
+    summary: "Open bookings within the radius, nearest first. Empty off duty.",
+    access: "partner",
+    query: offersQuery,
+    handle: (ctx, { me, query }) => listOffers(ctx, me, query.cursor),
+  }),
+  route({
+    call: "POST /bookings/{id}/accept",
+    summary: "Claim an offer. The winner's repeat succeeds.",
+    access: "partner",
+    handle: async (ctx, { me, params }) => jobView(await acceptOffer(ctx, me.id, params.id)),
+  }),
+];

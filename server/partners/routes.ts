@@ -1,0 +1,79 @@
+import { applicationSchema, profileSchema } from "core/schemas/partner";
+import { partnersQuery, photoQuery } from "core/schemas/queries";
+import { partnerStatusSchema } from "core/schemas/staff";
+import { isActiveStaff } from "../http/access";
+import { languageOf } from "../http/input";
+import { route } from "../http/route";
+import { photoReply } from "../photos/send";
+import { refusal } from "../refusal";
+import { apply, editProfile, replaceIdPhoto } from "./profile";
+import { idPhotoFileOf, listPartners, partnerForStaff } from "./queries";
+import { setPartnerStatus } from "./status";
+import { partnerView } from "./view";
+
+export const partnerRoutes = [
+  route({
+    call: "GET /me",
+    summary: "The caller's account",
+    access: "account",
+    handle: (ctx, { me }) => partnerView(me, ctx.now()),
+  }),
+  route({
+    call: "PATCH /me",
+    summary: "Change the radius or the push token",
+    access: "unblocked",
+    body: profileSchema,
+    handle: async (ctx, { me, body }) =>
+      partnerView(await editProfile(ctx, me.id, body), ctx.now()),
+  }),
+  route({
+    call: "PUT /me/id-photo",
+    summary: "Give or replace the ID photo, until a decision is made",
+    access: "applicant",
+    takes: "image",
+    handle: async (ctx, { me, bytes }) =>
+      partnerView(await replaceIdPhoto(ctx, me, bytes), ctx.now()),
+  }),
+  route({
+    call: "POST /application",
+    summary: "Send or edit the application, after the ID photo",
+    access: "applicant",
+    body: applicationSchema,
+    handle: async (ctx, { me, body, request }) =>
+      partnerView(await apply(ctx, me.id, body, languageOf(request)), ctx.now()),
+  }),
+  route({
+    call: "GET /partners/{id}/id-photo",
+    summary: "An ID photo, for its owner and for staff",
+    access: "unblocked",
+    gives: "image",
+    query: photoQuery,
+    async handle(ctx, { me, params, query, reply }) {
+      if (params.id !== me.id && !isActiveStaff(me)) throw refusal(404, "not_found");
+      return photoReply(reply, ctx.photos, await idPhotoFileOf(ctx, params.id), query.size);
+    },
+  }),
+  route({
+    call: "GET /staff/partners",
+    summary: "Partners, newest first",
+    access: "staff",
+    query: partnersQuery,
+    handle: (ctx, { query }) => listPartners(ctx, query),
+  }),
+  route({
+    call: "GET /staff/partners/{id}",
+    summary: "One partner, with their balance",
+    access: "staff",
+    handle: (ctx, { params }) => partnerForStaff(ctx, params.id),
+  }),
+  route({
+    call: "POST /staff/partners/{id}/status",
+    summary: "Approve, reinstate, reject or suspend",
+    access: "staff",
+    body: partnerStatusSchema,
+    async handle(ctx, { params, body }) {
+      await setPartnerStatus(ctx, params.id, body);
+      return partnerForStaff(ctx, params.id);
+    },
+  }),
+];

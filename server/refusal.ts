@@ -1,0 +1,36 @@
+import { type Problem, problem } from "core/problem";
+import { check, type FieldProblems } from "core/schemas/check";
+import type { Schema } from "yup";
+
+/** A request that is turned down. Thrown inside a transaction, it also undoes the writes. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly problem: Problem,
+    readonly fields?: FieldProblems,
+  ) {
+    super(problem.code);
+  }
+}
+
+export const refusal = (status: number, ...cause: Parameters<typeof problem>) =>
+  new Refusal(status, problem(...cause));
+
+/** Well-formed, but against a rule. */
+export const againstRule = (...cause: Parameters<typeof problem>) => refusal(422, ...cause);
+
+export const badInput = (fields: FieldProblems) =>
+  new Refusal(400, problem("invalid_input"), fields);
+
+export function found<Row>(row: Row | null | undefined): Row {
+  if (!row) throw refusal(404, "not_found");
+  return row;
+}
+
+export type Checker<Value> = Pick<Schema<Value>, "validateSync">;
+
+export function checked<Value>(schema: Checker<Value>, input: unknown): Value {
+  const result = check(schema, input);
+  if (result.problems) throw badInput(result.problems);
+  return result.value;
+}

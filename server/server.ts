@@ -1,0 +1,93 @@
+import type { Operator } from "core/api/common";
+import { UNNAMED_OPERATOR } from "core/notices/index";
+import type { Pace } from "core/route/pace";
+import type { FastifyInstance } from "fastify";
+import type { OneTapAccount } from "./auth/page";
+import { authRoutes } from "./auth/routes";
+import { accountOf } from "./auth/tokens";
+import { bookingRoutes } from "./bookings/routes";
+import type { Context } from "./context";
+import { migrate } from "./db/migrate";
+import { deletionRoutes } from "./deletion/routes";
+import { dutyRoutes } from "./duty/routes";
+import { flagRoutes } from "./flags/routes";
+import { createHttp, type HttpOptions, originsOf } from "./http/app";
+import { mount } from "./http/mount";
+import { openApiRoute } from "./http/openapi";
+import { servePages } from "./http/page";
+import type { Route } from "./http/route";
+import { serveWebApp, type WebAppOptions } from "./http/webApp";
+import { jobRoutes } from "./jobs/routes";
+import { messageRoutes } from "./messages/routes";
+import { noticeRoutes } from "./notices/routes";
+import { offerRoutes } from "./offers/routes";
+import { packageRoutes } from "./packages/routes";
+import { publicRoutes } from "./pages/routes";
+import { partnerRoutes } from "./partners/routes";
+import { routeRoutes } from "./route/routes";
+import type { Storage } from "./storage";
+import { walletRoutes } from "./wallet/routes";
+
+export interface ServerOptions extends HttpOptions, WebAppOptions {
+  now?: () => number;
+  operator?: Operator;
+  pace?: Pace;
+  oneTapAccounts?: OneTapAccount[];
+}
+
+export interface Server {
+  /** Not yet listening. Closing it closes the database. */
+  app: FastifyInstance;
+  ctx: Context;
+  routes: Route[];
+  /** The address to open, once listening. */
+  origin(): string;
+}
+
+/** Brings the storage to the current format, and gives what actions need. */
+export async function openContext(storage: Storage, options: ServerOptions = {}): Promise<Context> {
+  const { database, photos } = storage;
+  const { now = () => Date.now(), operator = UNNAMED_OPERATOR, pace } = options;
+  try {
+    await migrate(database, now());
+  } catch (error) {
+    await database.db.destroy();
+    throw error;
+  }
+  return { db: database.db, wipeRemnants: database.wipeRemnants, photos, now, operator, pace };
+}
+
+export async function buildServer(storage: Storage, options: ServerOptions = {}): Promise<Server> {
+  const ctx = await openContext(storage, options);
+  const app = await createHttp(options, {
+    now: ctx.now,
+    accountOf: (token) => accountOf(ctx, token),
+  });
+  app.addHook("onClose", () => ctx.db.destroy());
+  const origins = () => originsOf(app, options.publicUrl);
+
+  const routes = [
+    ...publicRoutes,
+    ...authRoutes(origins, options.oneTapAccounts ?? []),
+    ...partnerRoutes,
+    ...dutyRoutes(ctx),
+    ...offerRoutes,
+    ...jobRoutes,
+    ...routeRoutes,
+    ...walletRoutes,
+    ...messageRoutes,
+    ...packageRoutes,
+    ...bookingRoutes,
+    ...flagRoutes,
+    ...noticeRoutes,
+    ...deletionRoutes,
+  ];
+  routes.push(openApiRoute(routes));
+  for (const route of routes) if (route.gives !== "page") mount(app, ctx, route);
+  await app.register(async (pages) => {
+    await servePages(pages, origins);
+    for (const route of routes) if (route.gives === "page") mount(pages, ctx, route);
+  });
+  await app.register((scope) => serveWebApp(scope, options));
+  return { app, ctx, routes, origin: () => origins()[0] };
+}

@@ -1,0 +1,55 @@
+import { pageQuery, payoutsQuery } from "core/schemas/queries";
+import { payoutSchema, payoutStatusSchema } from "core/schemas/staff";
+import { route } from "../http/route";
+import { createPayout, movePayout } from "./payouts";
+import { listEntries, listOwnPayouts, listPayouts, payoutForStaff, walletOf } from "./queries";
+
+export const walletRoutes = [
+  route({
+    call: "GET /wallet",
+    summary: "The balance and earnings, with the first pages of entries and payouts",
+    access: "partner",
+    handle: (ctx, { me }) => walletOf(ctx, me.id),
+  }),
+  route({
+    call: "GET /wallet/entries",
+    summary: "Wallet entries, newest first",
+    access: "partner",
+    query: pageQuery,
+    handle: (ctx, { me, query }) => listEntries(ctx, me.id, query.cursor),
+  }),
+  route({
+    call: "GET /wallet/payouts",
+    summary: "The caller's payouts, newest first",
+    access: "partner",
+    query: pageQuery,
+    handle: (ctx, { me, query }) => listOwnPayouts(ctx, me.id, query.cursor),
+  }),
+  route({
+    call: "GET /staff/payouts",
+    summary: "Payouts, newest first",
+    access: "staff",
+    query: payoutsQuery,
+    handle: (ctx, { query }) => listPayouts(ctx, query),
+  }),
+  route({
+    call: "POST /staff/payouts",
+    summary: "Create a payout of up to the balance",
+    access: "staff",
+    body: payoutSchema,
+    async handle(ctx, { body }) {
+      await createPayout(ctx, body);
+      return payoutForStaff(ctx, body.id);
+    },
+  }),
+  route({
+    call: "POST /staff/payouts/{id}/status",
+    summary: "Move a payout on. A failed one goes back to the wallet.",
+    access: "staff",
+    body: payoutStatusSchema,
+    async handle(ctx, { params, body }) {
+      await movePayout(ctx, params.id, body);
+      return payoutForStaff(ctx, params.id);
+    },
+  }),
+];
