@@ -17,6 +17,7 @@ export function createFaults({ random, world, phone, witness, restart }) {
     () => ({ lose: "reply" }),
     () => ({ lateMs: delay() }),
     () => ({ lateMs: 16 * SECOND_MS + delay() }),
+    () => ({ lateMs: random.between(17, 60) * SECOND_MS }),
     () => ({ replyLateMs: delay() }),
     () => ({ replyLateMs: random.between(2, 14) * SECOND_MS }),
     () => ({ repeatsMs: [delay(), random.between(0, 20 * MINUTE_MS)] }),

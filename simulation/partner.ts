@@ -6,7 +6,7 @@ import { NOT_A_PHOTO, SMALL_JPEG } from "./pictures";
 import { PIN } from "./world";
 
 /** Whoever holds the phone. They mostly do the next right thing, and sometimes anything at all. */
-export function createPartner({ random, phone, witness, bookings }) {
+export function createPartner({ random, world, phone, witness, bookings }) {
   const damageOdds = random.pick([0, 0, 0.1]);
   const jobs = () => phone.state().jobs;
   const fix = () => phone.fixAt(random.chance(0.1) ? shifted(PIN, 500, 0) : PIN);
@@ -47,6 +47,20 @@ export function createPartner({ random, phone, witness, bookings }) {
   function remove(job) {
     const photo = random.chance(0.7) ? job.photos.at(-1) : random.pick(job.photos);
     return photo && record(job, { type: "remove_photo", photoId: photo.id });
+  }
+
+  /** A blurred shot, removed while its upload is on its way. */
+  async function shootAndRemove(job) {
+    await shoot(job, currentPhase(job) ?? "before");
+    await world.timeline.advance(random.between(0, 100));
+    const photo = phone.outbox && phone.view(job).job.photos.at(-1);
+    if (photo) await record(job, { type: "remove_photo", photoId: photo.id });
+  }
+
+  /** The read races the step's reply. */
+  function readAndStep(job) {
+    void phone.outbox.refresh();
+    return world.timeline.advance(30).then(() => phone.outbox && nextStep(job));
   }
 
   const anyStep = (job) =>
@@ -110,15 +124,17 @@ export function createPartner({ random, phone, witness, bookings }) {
 
   return {
     actions: [
-      [40, onSomeJob(nextStep)],
-      [4, onSomeJob(remove)],
+      [32, onSomeJob(nextStep)],
+      [8, onSomeJob(readAndStep)],
+      [6, onSomeJob(shootAndRemove)],
+      [2, onSomeJob(remove)],
       [7, onSomeJob(anyStep)],
       [3, unstick],
       [7, accept],
       [6, offerFix],
       [3, () => setDuty(random.chance(0.65))],
       [2, readMe],
-      [6, () => void phone.outbox.refresh()],
+      [2, () => void phone.outbox.refresh()],
     ],
     setDuty,
     offerFix,

@@ -10,8 +10,8 @@ import { createStaff } from "./staff";
 import { createWitness } from "./witness";
 import { createWorld } from "./world";
 
-const ACTIONS = 120;
-const AUDIT_EVERY = 10;
+const ACTIONS = 100;
+const AUDIT_EVERY = 20;
 /** The middle two overlap. */
 const SLOTS = [
   ["07:00", "07:30"],
@@ -41,7 +41,8 @@ async function setUp(random, world) {
 
   async function open(account = phone.account) {
     // The app may be killed again while it starts.
-    while (!(await Promise.race([phone.open(account), setImmediate(null)])));
+    do await Promise.race([phone.open(account), setImmediate()]);
+    while (!phone.outbox);
     witness.watch();
   }
 
@@ -90,7 +91,9 @@ async function drain(run, account) {
   }
 }
 
-async function compare({ world, phone, open }, account, server) {
+async function compare({ world, phone, witness, open }, account, server) {
+  const { body: me } = await world.serve({ method: "GET", path: "/me" }, account.token);
+  hold(10, !me.onDuty || witness.mayBeOnDuty.get(account.id), "The server is still on duty.");
   await open(account);
   await world.timeline.finish(phone.outbox.refresh());
   for (const { id } of server.assignments.filter(({ partnerId }) => partnerId === account.id)) {

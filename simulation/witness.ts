@@ -20,6 +20,7 @@ export function createWitness(phone) {
     retakes: new Set(),
     /** Assignment id to the last view of it. */
     seen: new Map(),
+    mayBeOnDuty,
     interfered: false,
     clockChanged: false,
     hadFullDisk: false,

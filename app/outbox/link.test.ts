@@ -64,9 +64,9 @@ describe("what a reply means", () => {
     expect(link.isOnline()).toBe(true);
   });
 
-  test("JSON that was cut off on the way is a failure", async () => {
+  test.each(['{"id":"1', ""])("JSON that was cut off to '%s' is a failure", async (text) => {
     const { timeline, ask, onMe } = setUp();
-    onMe({ reply: ourReply(timeline, 200, '{"id":"1') });
+    onMe({ reply: ourReply(timeline, 200, text) });
     expect(await ask()).toEqual({ kind: "failed", error: null });
   });
 

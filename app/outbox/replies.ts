@@ -11,10 +11,10 @@ const isErrorBody = (body: unknown): body is ErrorBody =>
   typeof body === "object" && body !== null && "code" in body && "message" in body;
 
 /** What a reply of ours means. */
-export function resultOf<Body>({ status, body }: Reply): Result<Body> {
+export function resultOf<Body>({ status, body, headers }: Reply): Result<Body> {
   if (status >= 200 && status < 300) {
     // JSON that was cut off on the way reaches us as text.
-    const isCutOff = typeof body === "string" && body !== "";
+    const isCutOff = typeof body === "string" && headers["content-type"]?.includes("json");
     return isCutOff ? { kind: "failed", error: null } : { kind: "ok", body: body as Body };
   }
   const error = isErrorBody(body) ? body : null;

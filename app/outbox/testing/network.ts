@@ -96,7 +96,7 @@ export function createNetwork(timeline, serve) {
 export const ourReply = (timeline, status, body) => ({
   status,
   body,
-  headers: { "server-time": String(timeline.now()) },
+  headers: { "server-time": String(timeline.now()), "content-type": "application/json" },
 });
 
 export const ourError = (timeline, status, code = "server_error") =>
