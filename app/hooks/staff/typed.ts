@@ -23,7 +23,9 @@ const echo =
   <Value>(read: (text: string) => Value | Problem, format: (value: Value) => string) =>
   (text: string): string | undefined => {
     const value = readable(read(text));
-    return value === undefined ? value : i18n.t("staff:shared.readAs", { value: format(value) });
+    return value === undefined
+      ? undefined
+      : i18n.t("staff:shared.readAs", { value: format(value) });
   };
 
 export const echoDate = echo(readDate, formatFullDate);

@@ -4,13 +4,13 @@ import { formatPhone } from "core/phone";
 import { bookingForm } from "core/schemas/booking";
 import { newId } from "device/ids";
 import { showToast } from "device/toast";
+import { write } from "hooks/server";
 import { useForm } from "hooks/useForm";
 import { useNav } from "hooks/useNav";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatPlate } from "utils/format";
 import { repeatsOf, typePin } from "./typed";
-import { sendForm } from "./useSend";
 
 const BLANK = {
   customerName: "",
@@ -63,8 +63,7 @@ export function useBookingForm(earlier?: Booking) {
       packageId: typed.packageId || undefined,
     }),
     async submit({ pin, ...details }) {
-      const blame = { date_in_past: "date", unknown_package: "packageId" };
-      const booking = await sendForm<Booking>("/staff/bookings", { ...details, ...pin }, blame);
+      const booking = await write<Booking>("/staff/bookings", { ...details, ...pin });
       showToast(t("bookingForm.created", { count: repeatsOf(details)?.length ?? 1 }));
       if (navigation.isFocused()) navigation.replace("Booking", { bookingId: booking.id });
     },

@@ -7,9 +7,9 @@ import { useNav } from "hooks/useNav";
 /** For each rule that may refuse a form, the field to correct. */
 type Blame = Partial<Record<ProblemCode, string>>;
 
-export async function sendForm<Reply>(path: string, body: unknown, blame: Blame = {}) {
+async function sendForm(path: string, body: unknown, blame: Blame = {}) {
   try {
-    return await write<Reply>(path, body);
+    await write(path, body);
   } catch (error) {
     const refusal = error instanceof CallError ? error.body : null;
     const field = refusal && blame[refusal.code];

@@ -35,7 +35,7 @@ function Form({ stored }: { stored?: Package }) {
       <Field label={t("packages.name")} {...form.field("name")} />
       <Field
         multiline
-        rows={8}
+        numberOfLines={8}
         label={t("packages.checklist")}
         hint={t("packages.checklistHint")}
         {...form.field("checklist")}

@@ -36,7 +36,7 @@ export default function PartnersScreen() {
         header={
           <>
             <SearchField label={t("partners.search")} onSearch={setSearch} />
-            <Filter
+            <Filter<PartnerStatus>
               label={t("shared.status")}
               all={t("shared.all")}
               values={PARTNER_STATUSES}
@@ -54,7 +54,6 @@ export default function PartnersScreen() {
           >
             <Line>
               <PartnerChip partner={partner} />
-              {partner.role === "staff" && <Text quiet>{t("partners.staff")}</Text>}
               {partner.onDuty && <Text quiet>{t("partners.onDuty")}</Text>}
             </Line>
           </Row>

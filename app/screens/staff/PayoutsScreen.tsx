@@ -18,8 +18,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SIZE } from "utils/theme";
 
-const canEarn = ({ role, status, deletedAt, balancePaise }: StaffPartner) =>
-  balancePaise > 0 || (role === "partner" && status === "approved" && !deletedAt);
+const canEarn = ({ status, deletedAt, balancePaise }: StaffPartner) =>
+  balancePaise > 0 || (status === "approved" && !deletedAt);
 
 function Balances() {
   const { t } = useTranslation("staff");

@@ -49,9 +49,7 @@ export default function ReassignScreen({ route }: ScreenProps<"Reassign">) {
 
   if (!booking) return <Unread title={t("reassign.title")} read={read} />;
   const choose = (to: StaffPartner | null) => () => !reassign.isPending && reassign.mutate(to);
-  const items = pages.items?.filter(
-    ({ id, role }) => role === "partner" && id !== booking.partnerId,
-  );
+  const items = pages.items?.filter(({ id }) => id !== booking.partnerId);
 
   function renderPartner(partner: StaffPartner) {
     const last = partner.onDuty && pinOf({ lat: partner.lastLat, lng: partner.lastLng });
