@@ -4,7 +4,7 @@ import type { FastifyReply } from "fastify";
 import { errorBody, startRefusing } from "../http/errors";
 import { renderPage } from "../http/page";
 import type { Refusal } from "../refusal";
-import { say, serverText } from "../text/index";
+import { say, serverText } from "../http/text/index";
 import type { AuthorizeRequest } from "./schemas";
 
 /** An account that the page signs in to with one tap. */

@@ -81,7 +81,7 @@ export function authRoutes(origins: () => [string, ...string[]], oneTapAccounts:
           return reply.redirect(await redirectWithCode(ctx, page.asked, partnerId));
         } catch (refused) {
           if (!(refused instanceof Refusal)) throw refused;
-          const phone = String(body.phone ?? "").slice(0, LIMITS.nameChars);
+          const phone = typeof body.phone === "string" ? body.phone.slice(0, LIMITS.nameChars) : "";
           return signInPage(reply, { ...page, phone, refused });
         }
       },

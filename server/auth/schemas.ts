@@ -10,23 +10,21 @@ const { min, max } = LIMITS.passwordChars;
 
 /** OAuth asks a server to ignore the parameters that it does not know. */
 const parameters = <Shape extends yup.ObjectShape>(shape: Shape) =>
-  yup
-    .object(shape)
-    .transform((raw: Record<string, unknown>) =>
-      Object.fromEntries(Object.keys(shape).map((name) => [name, raw[name]])),
-    );
+  field.record(shape).test({ name: "known", exclusive: true, test: () => true });
 
 /** Text that is taken exactly as it came. */
 const verbatim = (chars: number) =>
   yup
     .string()
+    .strict()
     .typeError(problem("not_text"))
-    .required(problem("required"))
     .max(chars, problem("too_long", { max: chars }));
 
-const parameter = () => verbatim(PARAMETER_CHARS);
+const parameter = () => verbatim(PARAMETER_CHARS).required(problem("required"));
 
-export const password = verbatim(max).min(min, problem("too_short", { min }));
+export const password = verbatim(max)
+  .required(problem("required"))
+  .min(min, problem("too_short", { min }));
 
 const authorizeFields = {
   response_type: field.choice(["code"]),
@@ -34,8 +32,8 @@ const authorizeFields = {
   redirect_uri: parameter(),
   code_challenge: parameter().matches(/^[\w-]{43}$/, { message: problem("bad_challenge") }),
   code_challenge_method: field.choice(["S256"]),
-  state: field.omittable(parameter()),
-  ui_locales: field.omittable(parameter()),
+  state: verbatim(PARAMETER_CHARS),
+  ui_locales: verbatim(PARAMETER_CHARS),
 };
 
 export const authorizeSchema = parameters(authorizeFields);

@@ -6,7 +6,7 @@ import { staffSchema } from "../auth/schemas";
 import { addStaff } from "../auth/staff";
 import type { Context } from "../context";
 import { activeStaffIds } from "../partners/status";
-import { sayProblem } from "../text/index";
+import { sayProblem } from "../http/text/index";
 
 const validate = (name: keyof typeof staffSchema.fields) => (typed: string) => {
   const cause = check(staffSchema.fields[name] as Schema, typed).problems?.[""];

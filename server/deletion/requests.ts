@@ -10,7 +10,7 @@ import { NEVER } from "../db/tables";
 import { handleDeletionNotice, raiseNotice } from "../notices/notices";
 import { withAccount } from "../partners/status";
 import { againstRule, found } from "../refusal";
-import { say } from "../text/index";
+import { say } from "../http/text/index";
 import { erasePartner } from "./erase";
 
 const BLOCKERS: DeletionBlocker[] = ["jobs", "flags", "payouts", "balance", "last_staff"];

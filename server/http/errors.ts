@@ -3,7 +3,7 @@ import type { Language } from "core/language";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { outageOf } from "../db/outage";
 import { Refusal, refusal } from "../refusal";
-import { sayProblem } from "../text/index";
+import { sayProblem } from "./text/index";
 import { languageOf, MEDIA_TYPES } from "./input";
 
 const FIELDS_NAMED = 20;

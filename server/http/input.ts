@@ -30,12 +30,12 @@ export function readJson(text: string, source: string): unknown {
   return value;
 }
 
+/** A route that takes a form takes the same fields as JSON too. */
 export function readBody(request: FastifyRequest, bytes: Buffer, kind: "json" | "form"): unknown {
-  const type = MEDIA_TYPES[kind];
-  if (bytes.length > 0 && !request.headers["content-type"]?.toLowerCase().startsWith(type)) {
-    throw refusal(415, "wrong_content_type", { type });
-  }
-  return kind === "json" ? readJson(bytes.toString(), "body") : { ...parseForm(bytes.toString()) };
+  const is = (type: string) => request.headers["content-type"]?.toLowerCase().startsWith(type);
+  if (kind === "form" && is(MEDIA_TYPES.form)) return { ...parseForm(bytes.toString()) };
+  if (bytes.length === 0 || is(MEDIA_TYPES.json)) return readJson(bytes.toString(), "body");
+  throw refusal(415, "wrong_content_type", { type: MEDIA_TYPES[kind] });
 }
 
 /** `asked` is a page's own choice of language, which comes before the browser's. */

@@ -34,7 +34,6 @@ function convert(field: SchemaFieldDescription, lazy: JsonSchema): JsonSchema {
     schema.required = fields.flatMap(([name, inner]) =>
       "optional" in inner && inner.optional ? [] : name,
     );
-    schema.additionalProperties = !has("known");
   }
   return schema;
 }

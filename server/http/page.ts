@@ -4,7 +4,7 @@ import { APP_SCHEME } from "core/api/common";
 import type { Language } from "core/language";
 import type { FastifyInstance, FastifyReply } from "fastify";
 import Mustache from "mustache";
-import { serverText } from "../text/index";
+import { serverText } from "./text/index";
 import { asRefusal, errorBody, startRefusing } from "./errors";
 import { languageOf } from "./input";
 import { PAGE_STYLE } from "./pageStyle";

@@ -2,7 +2,7 @@ import type { Language } from "core/language";
 import type { Slot } from "core/time";
 import { v7 as newId } from "uuid";
 import { type Context, instantNow } from "../context";
-import { say, type serverText } from "../text/index";
+import { say, type serverText } from "../http/text/index";
 import { partnerAudience } from "./audiences";
 
 type Kind = keyof (typeof serverText)["en"]["messages"];

@@ -3,7 +3,7 @@ import { type Language, LANGUAGE_NAMES, LANGUAGES } from "core/language";
 import { composeNotice, NOTICE_IDS, NOTICE_VERSION } from "core/notices/index";
 import type { FastifyReply } from "fastify";
 import { renderPage } from "../http/page";
-import { say } from "../text/index";
+import { say } from "../http/text/index";
 
 const TEMPLATE = `<h1>{{title}}</h1>
 <nav>{{#languages}}<a href="/privacy?lang={{tag}}" lang="{{tag}}"{{#current}} aria-current="page"{{/current}}>{{name}}</a>{{/languages}}</nav>

@@ -1,0 +1,120 @@
+import { randomUUID } from "node:crypto";
+import { expect, test } from "vitest";
+import { balanceOf, company, HOME, times } from "../testing/fixtures";
+
+const reassign = ({ id }, partnerId) => [`POST /staff/bookings/${id}/reassign`, { partnerId }];
+
+test("a repeat makes one booking for each chosen weekday, however often it is sent", async () => {
+  const { server, staff } = await company();
+  const input = server.bookingInput({ repeatWeekdays: [1, 5], repeatUntil: "2027-03-22" });
+  const replies = await times(4, () => staff.ok("POST /staff/bookings", input));
+  expect(replies[3]).toMatchObject({ id: input.id, date: "2027-03-12", assignments: [] });
+  expect((await staff.all("/staff/bookings")).map(({ date }) => date.slice(8))).toEqual([
+    "22",
+    "19",
+    "15",
+    "12",
+  ]);
+});
+
+test("a past date or an unknown package is refused at its field", async () => {
+  const { server, staff } = await company();
+  for (const wrong of [{ date: "2027-03-09" }, { packageId: randomUUID() }]) {
+    const { status, body } = await staff.call("POST /staff/bookings", server.bookingInput(wrong));
+    expect([status, Object.keys(body.fields)]).toEqual([400, Object.keys(wrong)]);
+  }
+});
+
+test("a booking keeps its checklist when the package is rewritten", async () => {
+  const { server, staff, partner } = await company();
+  const id = randomUUID();
+  await staff.ok("POST /staff/packages", { id, name: "Quick", checklist: ["Dust"] });
+  const booking = await server.booking({ packageId: id });
+  await staff.ok("POST /staff/packages", { id, name: "Quicker", checklist: ["Wipe"] });
+  expect(await staff.all("/staff/packages")).toContainEqual({
+    id,
+    name: "Quicker",
+    checklist: ["Wipe"],
+  });
+  expect(await partner.ok(`POST /bookings/${booking.id}/accept`)).toMatchObject({
+    packageName: "Quick",
+    checklist: ["Dust"],
+  });
+});
+
+test("the list filters by status and date, and finds a plate, name or phone as typed", async () => {
+  const { server, staff, partner } = await company();
+  await times(60, () => server.booking());
+  const customer = {
+    customerName: "Farah Khan",
+    customerPhone: "+919876543210",
+    plate: "mh 12 xy 77",
+  };
+  const { id } = await server.job(partner, { ...customer, date: "2027-03-11" });
+  const ids = async (query) =>
+    (await staff.all(`/staff/bookings?${new URLSearchParams(query)}`)).map((each) => each.id);
+  for (const search of ["MH-12-XY", "farah  KHAN", "+91 98765 43210", "७७ "]) {
+    expect(await ids({ search, status: "accepted" })).toEqual([id]);
+  }
+  expect(await ids({ date: "2027-03-11", status: "", search: "khan" })).toEqual([id]);
+  expect(await ids({ search: "khan", status: "open" })).toEqual([]);
+  expect(await ids({ search: "_%" })).toEqual([]);
+  for (const query of [{ search: "asha" }, { status: "open" }, { date: server.today() }]) {
+    expect(new Set(await ids(query)).size).toBe(60);
+  }
+});
+
+test("reassigning tells both partners, and a refused one leaves the job where it was", async () => {
+  const { server, staff, partner } = await company();
+  const slot = { slotStart: "09:00", slotEnd: "10:00" };
+  const [other, busy] = await times(2, () => server.partner({ at: HOME }));
+  const job = await server.job(partner, slot);
+  await server.job(busy, slot);
+  expect(await staff.outcome(...reassign(job, busy.id))).toBe("422 slot_overlap");
+  expect(await staff.outcome(...reassign(job, (await server.account()).id))).toBe(
+    "422 not_approved",
+  );
+  expect(await job.read()).toMatchObject({ status: "accepted", rev: 1 });
+
+  await times(2, () => staff.ok(...reassign(job, other.id)));
+  const { assignments } = await staff.ok(`GET /staff/bookings/${job.id}`);
+  expect(assignments).toMatchObject([{ partnerId: other.id }, { endedReason: "reassigned" }]);
+  expect(await partner.all("/messages")).toMatchObject([
+    { title: expect.stringMatching("taken back"), urgent: true },
+  ]);
+  expect(await other.all("/messages")).toMatchObject([{ title: expect.stringMatching("New job") }]);
+});
+
+test("a completed booking can be neither cancelled nor reassigned", async () => {
+  const { server, staff, partner } = await company();
+  const job = await server.job(partner);
+  await job.perform();
+  expect(await staff.outcome(`POST /staff/bookings/${job.id}/cancel`, { reason: "Late" })).toBe(
+    "422 booking_closed",
+  );
+  expect(await staff.outcome(...reassign(job, null))).toBe("422 booking_closed");
+  expect(await balanceOf(partner)).toBe(500_00);
+});
+
+test("racing accepts, reassignments and cancellations leave the booking in step with its assignments", async () => {
+  const { server, staff } = await company();
+  const partners = await times(3, () => server.partner({ at: HOME }));
+  for (let round = 0; round < 20; round++) {
+    const booking = await server.booking();
+    const replies = await Promise.all([
+      ...partners.map((partner) => staff.call(...reassign(booking, partner.id))),
+      ...partners.map((partner) => partner.call(`POST /bookings/${booking.id}/accept`)),
+      round % 2
+        ? staff.call(`POST /staff/bookings/${booking.id}/cancel`, { reason: "Racing" })
+        : { status: 200 },
+    ]);
+    expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
+    const { status, assignmentId, assignments } = await staff.ok(
+      `GET /staff/bookings/${booking.id}`,
+    );
+    const live = assignments
+      .filter(({ endedReason }) => !endedReason)
+      .map((each) => each.assignmentId);
+    expect([status, live]).toEqual(round % 2 ? ["cancelled", []] : ["accepted", [assignmentId]]);
+  }
+});
