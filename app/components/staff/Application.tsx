@@ -20,7 +20,7 @@ export default function Application({ partner }: { partner: Partner }) {
           {noticeVersion && noticeLanguage && (
             <Fact
               label={t("partner.noticesShown")}
-              value={`${noticeVersion}, ${t(`partner.language.${noticeLanguage}`)}`}
+              value={t(`partner.version.${noticeLanguage}`, { noticeVersion })}
             />
           )}
         </Card>

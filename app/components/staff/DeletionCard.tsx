@@ -27,7 +27,7 @@ export default function DeletionCard({ request }: { request: StaffDeletionReques
   const { t } = useTranslation("staff");
   const navigation = useNav();
   const { id, partnerId, status, waitingFor } = request;
-  const name = nameOf(request.partnerName);
+  const name = status === "done" ? t("partners.deleted") : nameOf(request.partnerName);
 
   const confirmed = async () =>
     (await ask({

@@ -12,7 +12,12 @@ interface Props<Value> {
   onChoose(value: Value | null): void;
 }
 
-export default function Filter<Value>({ all, values, labelOf, ...choices }: Props<Value>) {
+export default function Filter<Value extends string>({
+  all,
+  values,
+  labelOf,
+  ...choices
+}: Props<Value>) {
   // A mouse cannot swipe a strip, and a wide window has the room to wrap.
   const narrow = useWindowDimensions().width < SIZE.page;
   const options = values.map((value) => ({ value, label: labelOf(value) }));

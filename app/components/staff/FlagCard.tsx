@@ -15,10 +15,14 @@ import { joined, nameOf, whenOf } from "hooks/staff/words";
 import { useNav } from "hooks/useNav";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { formatPlate } from "utils/format";
 import FlagWords from "./FlagWords";
 import LocationPoints from "./LocationPoints";
 import Verdict from "./Verdict";
+
+// Any wider, and a card would not fit a desktop window.
+const PHOTOS = { maxWidth: 400 };
 
 function Points({ job }: { job: FlaggedJob }) {
   const { read, booking, job: work } = useAssignment(job);
@@ -44,10 +48,12 @@ export default function FlagCard({ job, selected, onSelect }: Props) {
       </CheckRow>
       <Line spread>
         <Text>{joined(nameOf(job.partnerName), whenOf(job))}</Text>
-        <StatusChip status={job.status} />
+        {!job.lateCompletedAt && <StatusChip status={job.status} />}
       </Line>
       <FlagWords job={job} />
-      <BeforeAfter photos={photos} />
+      <View style={PHOTOS}>
+        <BeforeAfter photos={photos} />
+      </View>
       {job.photos.length === 0 && <Text quiet>{t("job.noPhotos")}</Text>}
       {more > 0 && <Text quiet>{t("flags.morePhotos", { count: more })}</Text>}
       <Line spread>

@@ -1,8 +1,7 @@
 import Row from "components/Row";
 import type { Assignment, Booking } from "core/api/staff";
 import { formatRupees } from "core/money";
-import { joined, nameOf, whenOf } from "hooks/staff/words";
-import { formatPlate } from "utils/format";
+import { nameOf, whichOf } from "hooks/staff/words";
 
 /** Whose pay is being decided, and for which job. */
 export default function OwedRow({ job, booking }: { job: Assignment; booking: Booking }) {
@@ -10,7 +9,7 @@ export default function OwedRow({ job, booking }: { job: Assignment; booking: Bo
     <Row
       title={nameOf(job.partnerName)}
       value={formatRupees(booking.payoutAmountPaise)}
-      detail={joined(formatPlate(booking.plate), whenOf(booking))}
+      detail={whichOf(booking)}
     />
   );
 }

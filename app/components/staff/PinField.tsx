@@ -7,7 +7,7 @@ import Text from "components/Text";
 import { isProblem } from "core/problem";
 import { readPin } from "core/typed/pin";
 import { hasTileMap } from "device/TileMap";
-import { readable, typePin } from "hooks/staff/typed";
+import { echoPin, readable, typePin } from "hooks/staff/typed";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { describeProblem } from "utils/format";
@@ -33,7 +33,7 @@ export default function PinField(field: Props) {
       <Field
         {...field}
         label={t("bookingForm.pin")}
-        hint={pin ? t("shared.readAs", { value: typePin(pin) }) : advice}
+        hint={pin ? echoPin(field.value, pin) : advice}
         autoCapitalize="none"
         autoCorrect={false}
       />

@@ -44,7 +44,7 @@ export default function Proof({ job, booking }: { job: Assignment; booking: Book
         detail={took ? t("job.took", { time: formatDuration(Math.max(0, took)) }) : null}
         onPress={() => navigation.push("Partner", { partnerId })}
       />
-      {endedReason && (
+      {endedReason && (!job.lateCompletedAt || job.cancelReason !== null) && (
         <Banner
           icon={IconEnded}
           tone="plain"

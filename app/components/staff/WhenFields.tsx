@@ -1,5 +1,6 @@
 import IconRepeat from "@material-symbols/svg-400/rounded/event_repeat.svg";
 import Banner from "components/Banner";
+import CheckRow from "components/CheckRow";
 import Choices from "components/Choices";
 import Field from "components/Field";
 import { Section } from "components/Layout";
@@ -8,7 +9,6 @@ import { addDays, type LocalDate } from "core/time";
 import { readDate } from "core/typed/date";
 import * as typed from "hooks/staff/typed";
 import type { BookingForm } from "hooks/staff/useBookingForm";
-import CheckRow from "components/CheckRow";
 import { useToday } from "hooks/useNow";
 import { useTranslation } from "react-i18next";
 import { formatDate } from "utils/format";
@@ -69,8 +69,9 @@ function RepeatFields({ form }: { form: BookingForm }) {
           tone="plain"
           title={t("bookingForm.makes", { count: dates.length })}
           lines={[
-            [...new Set([dates[0], dates.at(-1)])]
-              .map((date) => formatDate(date ?? ""))
+            dates
+              .filter((_, at) => at === 0 || at === dates.length - 1)
+              .map(formatDate)
               .join(" – "),
           ]}
         />

@@ -15,8 +15,7 @@ export const readable = <Value>(read: Value | Problem): Value | undefined =>
 export const typePin = ({ lat, lng }: Point): string => `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
 export const typeDate = (date: LocalDate): string => date.split("-").reverse().join("/");
 
-export const formatFullDate = (date: LocalDate): string =>
-  `${formatDate(date)} ${date.slice(0, 4)}`;
+const formatFullDate = (date: LocalDate): string => `${formatDate(date)} ${date.slice(0, 4)}`;
 
 /** Says how typed text was read, so that a slip is seen before it is saved. */
 const echo =
@@ -31,6 +30,8 @@ const echo =
 export const echoDate = echo(readDate, formatFullDate);
 export const echoTime = echo(readTime, formatTime);
 export const echoRupees = echo(readRupees, formatRupees);
+export const echoPin = (text: string, pin: Point): string | undefined =>
+  text === typePin(pin) ? undefined : echo(() => pin, typePin)(text);
 
 interface Repeat {
   date?: LocalDate;

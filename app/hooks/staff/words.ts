@@ -3,7 +3,7 @@ import { distanceM, type Point } from "core/geo";
 import { dateOf, type Slot } from "core/time";
 import { serverNow } from "hooks/session";
 import { i18n } from "i18n";
-import { formatDay, formatDistance, formatSlot } from "utils/format";
+import { formatDay, formatDistance, formatPlate, formatSlot } from "utils/format";
 
 /** A name is empty before the application, and after deletion. */
 export const nameOf = (name: string | null): string => name || i18n.t("staff:shared.noName");
@@ -15,6 +15,9 @@ export const carOf = ({ carMake, carModel }: Booking): string => `${carMake} ${c
 
 export const joined = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(" · ");
+
+export const whichOf = (booking: Booking): string =>
+  joined(formatPlate(booking.plate), whenOf(booking));
 
 /** Rounded up as a flag's figure is, so that the two agree. */
 export const distanceBetween = (point: Point, pin: Point): string =>

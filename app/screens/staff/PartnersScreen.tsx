@@ -36,7 +36,7 @@ export default function PartnersScreen() {
         header={
           <>
             <SearchField label={t("partners.search")} onSearch={setSearch} />
-            <Filter<PartnerStatus>
+            <Filter
               label={t("shared.status")}
               all={t("shared.all")}
               values={PARTNER_STATUSES}
@@ -48,7 +48,11 @@ export default function PartnersScreen() {
         }
         render={(partner) => (
           <Row
-            title={nameOf(partner.fullName)}
+            title={
+              partner.appliedAt || partner.deletedAt
+                ? nameOf(partner.fullName)
+                : t("partners.notApplied")
+            }
             detail={joined(formatPhone(partner.phone), partner.city)}
             onPress={() => navigation.navigate("Partner", { partnerId: partner.id })}
           >

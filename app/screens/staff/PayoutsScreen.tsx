@@ -11,6 +11,7 @@ import SearchField from "components/staff/SearchField";
 import type { StaffPartner, StaffPayout } from "core/api/staff";
 import { NEXT_PAYOUT_STATUSES, PAYOUT_STATUSES, type PayoutStatus } from "core/api/wallet";
 import { usePages } from "hooks/server";
+import { useItems } from "hooks/staff/reads";
 import { nameOf } from "hooks/staff/words";
 import { useNav } from "hooks/useNav";
 import { useState } from "react";
@@ -24,7 +25,12 @@ const canEarn = ({ status, deletedAt, balancePaise }: StaffPartner) =>
 function Balances() {
   const { t } = useTranslation("staff");
   const [search, setSearch] = useState("");
-  const pages = usePages<StaffPartner>("/staff/partners", { query: { search }, keepLast: true });
+  // A whole page may hold only applicants, and an empty list asks for no more.
+  const pages = useItems<StaffPartner>(
+    "/staff/partners",
+    { query: { search }, keepLast: true },
+    (some) => some.some(canEarn),
+  );
   return (
     <PagedList
       pages={{ ...pages, items: pages.items?.filter(canEarn) }}

@@ -10,17 +10,17 @@ import Screen from "components/Screen";
 import NoMatch from "components/staff/NoMatch";
 import SearchField from "components/staff/SearchField";
 import Unread from "components/staff/Unread";
+import Text from "components/Text";
 import type { StaffPartner } from "core/api/staff";
 import { pinOf } from "core/job/progress";
 import { ask } from "hooks/prompt";
 import { useAction, usePages } from "hooks/server";
 import { useBooking } from "hooks/staff/reads";
 import { useSend } from "hooks/staff/useSend";
-import { fromPin, joined, nameOf, whenOf } from "hooks/staff/words";
+import { fromPin, joined, nameOf, whichOf } from "hooks/staff/words";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
-import { formatPlate } from "utils/format";
 
 export default function ReassignScreen({ route }: ScreenProps<"Reassign">) {
   const { t } = useTranslation(["staff", "app"]);
@@ -38,7 +38,7 @@ export default function ReassignScreen({ route }: ScreenProps<"Reassign">) {
     const answer = await ask({
       icon: to ? IconPartner : IconReopen,
       title: to ? t("reassign.question", { name }) : t("reassign.reopenQuestion"),
-      lines: [joined(formatPlate(booking.plate), whenOf(booking)), ...(loses ? [loses] : [])],
+      lines: [whichOf(booking), ...(loses ? [loses] : [])],
       main: t(to ? (loses ? "reassign.title" : "reassign.assign") : "reassign.reopen"),
       other: t("app:common.notNow"),
     });
@@ -78,6 +78,7 @@ export default function ReassignScreen({ route }: ScreenProps<"Reassign">) {
         keyOf={(partner) => partner.id}
         header={
           <>
+            <Text kind="strong">{whichOf(booking)}</Text>
             {booking.partnerId && (
               <Row
                 icon={IconReopen}
