@@ -152,6 +152,17 @@ describe("duty", () => {
     expect(m.phone.state().tracking).toBeNull();
   });
 
+  test("going off duty holds when a wrong clock had already timed the duty out", async () => {
+    const m = await startMorning();
+    await m.phone.outbox.setDuty(true);
+    await m.loseSignal();
+    m.phone.skewMs += 48 * HOUR_MS;
+    await m.phone.outbox.setDuty(false);
+    m.mendLink();
+    await m.timeline.advance(MINUTE_MS);
+    expect((await m.server()).duties).toMatchObject([{ endAt: expect.any(String) }]);
+  });
+
   test("sign-out does not wait for a signal", async () => {
     const m = await startMorning();
     await m.loseSignal();

@@ -29,7 +29,7 @@ export function createPartner({ random, world, phone, witness, bookings }) {
     const step = { type: "photo", phase, fix: fix() };
     const before = witness.recorded.size;
     const write = phone.outbox.recordPhoto(job.assignmentId, step, bytes, replaces);
-    if ((await attempt(write)) === null) witness.expectRecorded(before, replaces);
+    if ((await attempt(write)) === null) witness.expectRecorded(before);
   }
 
   function nextStep(job) {

@@ -34,9 +34,8 @@ export function createWitness(phone) {
       if (onDuty || stage === "done") mayBeOnDuty.set(phone.account.id, onDuty);
     },
 
-    expectRecorded(countBefore, replaces) {
+    expectRecorded(countBefore) {
       hold(1, witness.recorded.size > countBefore, "A photo was taken and is not in the queue.");
-      if (replaces) witness.retakes.add([...witness.recorded.keys()].at(-1));
     },
 
     /** Call it each time the app starts. */
@@ -103,7 +102,10 @@ export function createWitness(phone) {
     const before = witness.seen.get(assignmentId);
     if (before?.view === view) return;
     hold(2, !before || before.partnerId === partnerId, "One account sees another's job.");
-    for (const { event } of waiting.filter(({ event }) => !witness.recorded.has(event.id))) {
+    const added = waiting.filter(({ event }) => !witness.recorded.has(event.id));
+    for (const { event } of added) {
+      // Only a retake records two events at once: the old photo's removal and the new photo.
+      if (added.length > 1) witness.retakes.add(event.id);
       const order = witness.recorded.size;
       witness.recorded.set(event.id, { event, assignmentId, partnerId, order });
       if (event.type === "remove_photo") witness.removed.add(event.photoId);

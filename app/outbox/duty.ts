@@ -64,7 +64,9 @@ export async function openDuty({ store, stamper, gate, jobOf, clock, newId, duty
 
     async setDuty(onDuty: boolean) {
       function change(contents: Contents) {
-        const duty = running(contents).find(({ reason }) => reason === "duty");
+        // A duty that only a wrong clock has timed out would come back unless the server is told.
+        const known = onDuty ? running(contents) : watches(contents);
+        const duty = known.find(({ reason }) => reason === "duty");
         if (Boolean(duty) === onDuty) return contents;
         // The server ignores a change that is dated before the duty began.
         const item = { id: newId(), onDuty, ...stamper.stamp(duty?.from) };
