@@ -1,5 +1,7 @@
 import { defineConfig } from "vitest/config";
 import nativeBuilds from "./app/native-tests/vitest.projects";
+import server from "./server/vitest.projects";
+import simulation from "./simulation/vitest.projects";
 
 const suite = (name, folder) => ({
   // No test is timed. The limit only ends one that hangs.
@@ -15,6 +17,8 @@ export default defineConfig({
       suite("core", "core"),
       suite("outbox", "app/outbox"),
       suite("scripts", "scripts"),
+      ...server,
+      ...simulation,
       ...nativeBuilds.map(last),
     ],
   },

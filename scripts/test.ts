@@ -7,7 +7,9 @@ import { APP, runTool } from "./tools";
 const [only, ...args] = process.argv.slice(2);
 
 const suites: Steps = {
-  vitest: () => runTool("vitest", ["run", ...args]),
+  // The warning is about a way of loading the config that is not used here.
+  vitest: () =>
+    runTool("vitest", ["run", ...args], { env: { VITE_CONFIG_NATIVE_IGNORE_WARNING: "true" } }),
   jest: () => runTool("jest", args, { cwd: APP }),
   playwright() {
     const CHROMIUM_PATH = findChromium();
