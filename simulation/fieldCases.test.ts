@@ -1,13 +1,13 @@
-import { mkdtemp, readdir, rename, rm, cp } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { cp, readdir, rename } from "node:fs/promises";
 import { join } from "node:path";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "core/time";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { createDisk } from "../app/outbox/testing/disk";
 import { ourError } from "../app/outbox/testing/network";
 import { eventIdsOf, isPhotoCall } from "./calls";
 import { startMorning } from "./morning";
 import { jpegOf, SMALL_JPEG } from "./pictures";
+import { scratchFolder } from "./scratch";
 import { PIN } from "./world";
 
 test("a photo and a Complete sent five times each give one photo, one completion and one credit", async () => {
@@ -60,9 +60,8 @@ test("a photo that meets four 500s shows Retry, survives a restart, and then com
 });
 
 async function fourPhotosWaitingInAFile() {
-  const root = await mkdtemp(join(tmpdir(), "outbox-"));
-  onTestFinished(() => rm(root, { recursive: true, force: true }));
-  const folder = await mkdtemp(join(root, "app-"));
+  const root = await scratchFolder();
+  const folder = await scratchFolder(root);
   const m = await startMorning(1, { disk: createDisk(join(folder, "work.db")) });
   await m.loseSignal();
   const cached = jpegOf(2000);

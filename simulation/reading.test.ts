@@ -1,13 +1,13 @@
-import { readdir, readFile, mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { LIMITS } from "core/limits";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "core/time";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createDisk } from "../app/outbox/testing/disk";
 import { ourError } from "../app/outbox/testing/network";
 import { startMorning } from "./morning";
 import { jpegOf } from "./pictures";
+import { scratchFolder } from "./scratch";
 
 async function returnAfter(m, ms) {
   m.phone.kill();
@@ -72,8 +72,7 @@ describe("reading jobs", () => {
 
 describe("what leaves the phone", () => {
   test("the customer's details go at once, the photos next day and the job after a week", async () => {
-    const folder = await mkdtemp(join(tmpdir(), "outbox-"));
-    onTestFinished(() => rm(folder, { recursive: true, force: true }));
+    const folder = await scratchFolder();
     const m = await startMorning(1, { disk: createDisk(join(folder, "work.db")) });
     const fileHolds = async (text) => {
       const files = (await readdir(folder)).map((name) => readFile(join(folder, name)));

@@ -1,10 +1,11 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdir, mkdtemp, rm } from "node:fs/promises";
+import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
 import { build } from "esbuild";
 import { onTestFinished } from "vitest";
+import { scratchFolder } from "./scratch";
 
 const ROOT = join(import.meta.dirname, "..");
 
@@ -13,9 +14,7 @@ export async function serverProcessOn(dataDir) {
   // Inside node_modules, so that the bundle finds its packages.
   const cache = join(ROOT, "node_modules", ".cache");
   await mkdir(cache, { recursive: true });
-  const folder = await mkdtemp(join(cache, "server-"));
-  onTestFinished(() => rm(folder, { recursive: true, force: true }));
-  const outfile = join(folder, "cli.mjs");
+  const outfile = join(await scratchFolder(cache), "cli.mjs");
   await build({
     absWorkingDir: ROOT,
     entryPoints: ["server/cli/main.ts"],

@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
 import { HOUR_MS, MINUTE_MS, toInstant } from "core/time";
 import { sql } from "kysely";
@@ -9,6 +6,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { HOME, makeJpeg, manualClock, startServer } from "../server/testing/harness";
 import { readServer } from "./audit";
 import { createRandom } from "./random";
+import { scratchFolder } from "./scratch";
 import { serverProcessOn } from "./serverProcess";
 
 const KILLS = 50;
@@ -59,8 +57,7 @@ function post(origin, token, [line, body, headers]) {
 }
 
 test(`${KILLS} SIGKILLs under upload load lose nothing that was acknowledged, and double nothing`, async () => {
-  const dataDir = await mkdtemp(join(tmpdir(), "sigkill-"));
-  onTestFinished(() => rm(dataDir, { recursive: true, force: true }));
+  const dataDir = await scratchFolder();
   const plans = await plannedWork(dataDir);
   const startProcess = await serverProcessOn(dataDir);
   const random = createRandom("sigkill");

@@ -92,7 +92,10 @@ export interface WaitingEvent {
 
 /** A job that has not changed keeps its identity from one state to the next. */
 export interface JobView {
-  /** The last snapshot with the waiting events replayed on top. `pay` is always the server's. */
+  /**
+   * The last snapshot with the waiting events replayed on top. `pay` is always the server's, and a
+   * photo's `fileUrl` is empty until it is sent.
+   */
   job: Job;
   /** Oldest first. */
   waiting: WaitingEvent[];
@@ -125,7 +128,10 @@ export interface Outbox {
   /** The server's time, as well as the phone knows it. */
   now(): number;
 
-  /** Resolves once committed: to null, or to why the rules refuse it. */
+  /**
+   * Resolves once committed: to null, or to why the rules refuse it. A step whose form the server
+   * would refuse, such as too long a note, rejects with `InvalidStepError`.
+   */
   record(assignmentId: string, step: Step): Promise<Refusal | null>;
   /** `replaces` names a stuck photo, whose place in the queue this one takes. */
   recordPhoto(
