@@ -34,7 +34,7 @@ export default function Header({ title, exit = "back", action }: HeaderProps) {
           </Text>
         ) : null}
       </View>
-      {action}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
 }
@@ -49,4 +49,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   title: { flex: 1 },
+  action: { maxWidth: "75%" },
 });

@@ -26,10 +26,13 @@ function missingFrom(job: Job): string[] {
   ];
 }
 
+const nextType = ({ status }: Job): "arrive" | "start" | "complete" =>
+  status === "accepted" ? "arrive" : status === "arrived" ? "start" : "complete";
+
 async function advance(job: Job): Promise<boolean> {
-  if (job.status === "accepted") return takePlaceStep(job, "arrive");
-  if (job.status === "in_progress") return takePlaceStep(job, "complete");
-  const started = await recordStep(job.assignmentId, { type: "start" });
+  const type = nextType(job);
+  if (type !== "start") return takePlaceStep(job, type);
+  const started = await recordStep(job.assignmentId, { type });
   if (started) feel("success");
   return started;
 }
@@ -57,6 +60,7 @@ export function useNextStep(job: Job) {
   }
 
   return {
+    type: nextType(job),
     busy,
     /** Empty until a tap has been blocked. It then shrinks as the partner catches up. */
     missing: blockedAt === job.status ? missingFrom(job) : [],
@@ -67,3 +71,5 @@ export function useNextStep(job: Job) {
     },
   };
 }
+
+export type NextStep = ReturnType<typeof useNextStep>;

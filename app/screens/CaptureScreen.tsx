@@ -3,7 +3,7 @@ import Button from "components/Button";
 import CameraControls from "components/job/CameraControls";
 import CameraOverlay from "components/job/CameraOverlay";
 import CameraPane from "components/job/CameraPane";
-import NextStepButton from "components/job/NextStepButton";
+import { NextStepButton, WhatIsMissing } from "components/job/NextStep";
 import WithJob from "components/job/WithJob";
 import Plate from "components/Plate";
 import Screen from "components/Screen";
@@ -71,12 +71,15 @@ function Capture({ view, replaces }: Props) {
       exit="close"
       title={t(`photo.${phase}`)}
       action={<Plate small plate={job.plate} />}
-      footer={!replaces && <NextStepButton job={job} step={step} remedy={toChecklist} />}
+      footer={!replaces && <NextStepButton step={step} />}
     >
       <CameraPane
         camera={camera}
         torch={torch && focused}
         overlay={<CameraOverlay view={view} phase={phase} saving={saving} />}
+        message={
+          step.missing.length > 0 && <WhatIsMissing step={step}>{toChecklist}</WhatIsMissing>
+        }
         controls={(ready) => (
           <CameraControls
             ready={ready && !shooting && !step.busy && !(replaces && saving)}

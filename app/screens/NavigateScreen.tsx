@@ -50,7 +50,7 @@ function Navigate({ job }: { job: Job }) {
   // Rounded to about 100 m, so that the route is read again as the partner moves and not at each fix.
   const query = { bookingId: job.id, lat: fix?.lat.toFixed(3), lng: fix?.lng.toFixed(3) };
   const read = useRead<Route>("/route", { query, keepLast: true, everyMs: MINUTE_MS });
-  const { stops = [], direct, from, line } = read.data ?? {};
+  const { stops = [], direct, from, line = [] } = read.data ?? {};
   const pin = pinOf(job);
   const position = fix ?? from;
   const ordered = stops.length > 1 && stops.some((stop) => stop.bookingId === job.id);
@@ -64,6 +64,7 @@ function Navigate({ job }: { job: Job }) {
     : pin
       ? [{ point: pin, label: "", color: palette.action }]
       : [];
+  const fromHere = from && position ? [position, ...line.slice(1)] : line;
   const straight = position && pin ? [position, pin] : [];
   const noEta =
     read.isPending && online ? "common.loading" : read.data ? "offers.locating" : "navigate.noEta";
@@ -86,7 +87,7 @@ function Navigate({ job }: { job: Job }) {
         label={t("navigate.map")}
         pins={pins}
         position={position}
-        line={ordered ? line : straight}
+        line={ordered ? fromHere : straight}
       />
       <Text kind="heading">
         {direct

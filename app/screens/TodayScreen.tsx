@@ -59,12 +59,12 @@ export default function TodayScreen() {
       <DutyCard />
       <LocationCard />
       <TimedOutCard />
+      <UnsentCard />
       {next && (
         <Section title={t(next.job.status === "accepted" ? "today.next" : "today.current")}>
           <NextJobCard view={next} />
         </Section>
       )}
-      <UnsentCard />
       {!next && parts.today.length === 0 && <NoJobs />}
       {list("unfinished")}
       {list("today")}

@@ -31,4 +31,5 @@ export function flagCause(flag: Flag): string {
   }
 }
 
-export const describeFlag = (flag: Flag): string => `${flagTitle(flag)}: ${flagCause(flag)}`;
+export const describeFlag = (flag: Flag): string =>
+  i18n.t("flag.described", { title: flagTitle(flag), cause: flagCause(flag) });

@@ -15,12 +15,14 @@ interface Props {
   torch: boolean;
   /** Laid over the picture. */
   overlay: ReactNode;
+  /** Takes its room from the picture, so that the shutter never moves. */
+  message: ReactNode;
   /** Goes under the picture, and is told whether a photo can be taken yet. */
   controls(ready: boolean): ReactNode;
 }
 
 /** The live picture, or why there is none and what to do about it. */
-export default function CameraPane({ camera, torch, overlay, controls }: Props) {
+export default function CameraPane({ camera, torch, overlay, message, controls }: Props) {
   const { t } = useTranslation();
   const { access, ask } = useCameraAccess();
   const [state, setState] = useState<"opening" | "ready" | "failed">("opening");
@@ -51,6 +53,7 @@ export default function CameraPane({ camera, torch, overlay, controls }: Props) 
             <Button kind="outline" label={t("common.tryAgain")} onPress={tryAgain} />
           )}
         </Hero>
+        {message}
       </ScrollView>
     );
   }
@@ -67,6 +70,7 @@ export default function CameraPane({ camera, torch, overlay, controls }: Props) 
         </View>
         {overlay}
       </View>
+      {message ? <View style={styles.message}>{message}</View> : null}
       {controls(state === "ready")}
     </>
   );
@@ -74,6 +78,7 @@ export default function CameraPane({ camera, torch, overlay, controls }: Props) 
 
 const styles = StyleSheet.create({
   problem: { flexGrow: 1, paddingHorizontal: SIZE.gutter },
+  message: { margin: 8, marginBottom: 0 },
   picture: {
     flex: 1,
     justifyContent: "space-between",

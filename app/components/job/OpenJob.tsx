@@ -18,7 +18,7 @@ import CarHeading from "./CarHeading";
 import Checklist from "./Checklist";
 import JobMap from "./JobMap";
 import JobTimer from "./JobTimer";
-import NextStepButton from "./NextStepButton";
+import { NextStepButton, WhatIsMissing } from "./NextStep";
 import { JobPhotos, JobSteps } from "./ProofList";
 import ReportButton from "./ReportButton";
 import StuckCard from "./StuckCard";
@@ -40,7 +40,10 @@ export default function OpenJob({ view }: { view: JobView }) {
   const footer = needsPhotos ? (
     <Button icon={IconCamera} label={t(`job.take_${phase}`)} onPress={openCamera} />
   ) : (
-    <NextStepButton job={job} step={step} onDone={phase ? undefined : openCamera} />
+    <>
+      <WhatIsMissing step={step} />
+      <NextStepButton step={step} onDone={phase ? undefined : openCamera} />
+    </>
   );
 
   return (

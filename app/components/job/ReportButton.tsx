@@ -13,7 +13,7 @@ export default function ReportButton({ job: { assignmentId, status } }: { job: J
       kind="bare"
       label={t(status === "accepted" ? "report.cancelOrReport" : "report.title")}
       onPress={() => navigation.navigate("Report", { assignmentId })}
-      style={{ flexShrink: 1, paddingHorizontal: 4 }}
+      style={{ paddingHorizontal: 4 }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import Text from "components/Text";
 import Toggle from "device/Toggle";
 import { switchDuty } from "hooks/duty";
+import { useLocationSharing } from "hooks/locationSharing";
 import { useOutbox } from "hooks/useOutbox";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
@@ -12,6 +13,7 @@ export default function DutyCard() {
   const palette = usePalette();
   const since = useOutbox((state) => state.dutyStartAt);
   const inJob = useOutbox((state) => state.tracking === "job");
+  const sharing = useLocationSharing((location) => location.running) && inJob;
   const onDuty = since !== null;
   const ink = onDuty ? palette.good.ink : palette.text;
   const change = () => void switchDuty(!onDuty);
@@ -30,7 +32,7 @@ export default function DutyCard() {
         <Text color={ink}>
           {since
             ? t("duty.since", { time: formatClock(since) })
-            : t(inJob ? "duty.stillSharing" : "duty.hint")}
+            : t(sharing ? "duty.stillSharing" : "duty.hint")}
         </Text>
       </View>
       <Toggle

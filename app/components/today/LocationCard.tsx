@@ -25,7 +25,7 @@ export default function LocationCard() {
       <Button
         small
         kind="outline"
-        label={t(viaSettings ? "common.openSettings" : "common.tryAgain")}
+        label={t(viaSettings ? "common.openSettings" : "location.allow")}
         onPress={() => (viaSettings ? openSettings(access) : ensureLocation())}
       />
     </Banner>
