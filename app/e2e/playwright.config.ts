@@ -1,0 +1,20 @@
+import { defineConfig } from "@playwright/test";
+
+export default defineConfig({
+  testMatch: "*.spec.ts",
+  outputDir: "../../test-results",
+  fullyParallel: true,
+  workers: "50%",
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  // No test is timed. These only end one that hangs on a busy machine.
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  use: {
+    actionTimeout: 30_000,
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH,
+      args: ["--use-fake-device-for-media-stream", "--disable-background-networking"],
+    },
+  },
+});

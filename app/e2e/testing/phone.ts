@@ -1,0 +1,109 @@
+import { expect } from "@playwright/test";
+import { makeJpeg } from "./company";
+
+export const toGeolocation = ({ lat, lng }) => ({ latitude: lat, longitude: lng, accuracy: 10 });
+
+/** What a person can do with the app in one browser. Everything is found by its role and words. */
+export function phoneOf(page) {
+  const context = page.context();
+  const role = (kind, name) => page.getByRole(kind, { name, exact: true });
+  // Screens under the top one stay in the page, hidden from view or from screen readers.
+  const inFront = page.locator(
+    ':visible:not([aria-hidden="true"] *):not([aria-live="polite"]:empty)',
+  );
+  const text = (words) => page.getByText(words).and(inFront);
+
+  const phone = {
+    page,
+    context,
+    role,
+    text,
+    button: (name) => role("button", name),
+    tap: (name) => phone.button(name).first().click(),
+    choose: (name) => role("radio", name).click(),
+    tab: (name) => role("tab", new RegExp(`^${name}`)).click(),
+    sees: (words) => expect(text(words).first()).toBeVisible(),
+    lacks: (words) => expect(text(words)).toHaveCount(0),
+    moveTo: (point) => context.setGeolocation(toGeolocation(point)),
+
+    async fill(fields) {
+      for (const [label, value] of Object.entries(fields)) await role("textbox", label).fill(value);
+    },
+
+    async openSignIn(label = "Sign in") {
+      const [popup] = await Promise.all([page.waitForEvent("popup"), phone.tap(label)]);
+      return popup;
+    },
+
+    async signIn({ phone: number, password }, intent = "Sign in") {
+      const popup = await phone.openSignIn();
+      await popup.getByLabel("Phone number").fill(number);
+      await popup.getByLabel("Password", { exact: true }).fill(password);
+      await popup.getByRole("button", { name: intent }).click();
+      await expect(phone.button("Sign in")).toBeHidden();
+    },
+
+    /** The page can be reloaded with no network once its service worker has taken over. */
+    async loseSignal() {
+      await page.waitForFunction(() => navigator.serviceWorker.controller);
+      await context.setOffline(true);
+    },
+    regainSignal: () => context.setOffline(false),
+
+    async apply(fullName) {
+      await phone.fill({ "Full name": fullName, City: "bangalore" });
+      const [chooser] = await Promise.all([
+        page.waitForEvent("filechooser"),
+        phone.tap("Choose photo"),
+      ]);
+      await chooser.setFiles({ name: "id.jpg", mimeType: "image/jpeg", buffer: await makeJpeg() });
+      await expect(phone.button("ID photo")).toBeVisible();
+      await phone.tap("Send application");
+    },
+
+    duty: role("switch", "On duty"),
+    async goOnDuty() {
+      await phone.duty.click();
+      await expect(phone.duty).toBeChecked();
+    },
+
+    async shoot(...counts) {
+      for (const count of counts) {
+        await phone.tap("Take photo");
+        await phone.sees(`${count} of 2`);
+      }
+    },
+
+    /** From an accepted job's page to its checklist. */
+    async arriveAndStart() {
+      await phone.tap("Mark arrived");
+      await phone.shoot(1, 2);
+      await phone.tap("Start");
+      await expect(phone.button("Take after photos")).toBeVisible();
+    },
+
+    async tickAll() {
+      for (const item of await page.getByRole("checkbox").all()) {
+        await item.click();
+        await expect(item).toBeChecked();
+      }
+    },
+
+    /** From the checklist to the tap on Complete. */
+    async finish() {
+      await expect(phone.button("Take after photos")).toBeVisible();
+      await phone.tickAll();
+      await phone.tap("Take after photos");
+      await phone.shoot(1, 2);
+      await phone.tap("Complete");
+    },
+
+    async signOut(anyway) {
+      await phone.tap("Profile");
+      await phone.tap("Sign out");
+      if (anyway) await phone.tap("Sign out anyway");
+      await expect(phone.button("Sign in")).toBeVisible();
+    },
+  };
+  return phone;
+}
