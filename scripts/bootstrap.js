@@ -81,6 +81,16 @@ function runTypeScript(script, scriptArgs, stdio) {
   if (status) process.exit(status);
 }
 
+/** npm passes a signal to the shell between us, and Debian's shell ends without passing it on. */
+function stopWithParent() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, "SIGTERM");
+  }, 200).unref();
+}
+
 const build = () => runTypeScript("scripts/build.ts", [], ASIDE);
 
 /** @type {Record<string, () => unknown>} */
@@ -95,6 +105,7 @@ const TASKS = {
   },
   // In this process, so that a signal to stop reaches the server itself.
   cli() {
+    stopWithParent();
     build();
     const cli = join(root, "dist/cli.js");
     process.argv = [process.execPath, cli, ...args];
