@@ -68,4 +68,24 @@ jest.mock("react-native-safe-area-context", () => {
   return jest.requireActual("react-native-safe-area-context/jest/mock").default;
 });
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
-jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
+
+// Nothing is laid out here, and a list with no height would draw no rows.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 360, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: box(640),
+    measureFirstChildLayout: box(640),
+    measureItemLayout: box(100),
+  };
+});
+
+// Hermes has neither.
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;
+
+// An app's timers run for as long as it does, and must not keep Jest alive after the last test.
+for (const name of ["setTimeout", "setInterval"]) {
+  const start = globalThis[name];
+  globalThis[name] = (...details) => start(...details).unref();
+}
