@@ -8,8 +8,8 @@ interface Props<Value> {
   all: string;
   values: readonly Value[];
   labelOf(value: Value): string;
-  chosen: Value | null;
-  onChoose(value: Value | null): void;
+  chosen: NoInfer<Value> | null;
+  onChoose(value: NoInfer<Value> | null): void;
 }
 
 export default function Filter<Value extends string>({

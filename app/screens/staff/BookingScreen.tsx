@@ -26,10 +26,7 @@ export default function BookingScreen({ route, navigation }: ScreenProps<"Bookin
     navigation.navigate(screen, { bookingId });
 
   return (
-    <Screen
-      title={t("booking.title")}
-      action={<Button small kind="bare" label={t("booking.again")} onPress={open("NewBooking")} />}
-    >
+    <Screen title={t("booking.title")}>
       <Line spread>
         <Plate small plate={booking.plate} />
         <StatusChip status={status} />
@@ -43,17 +40,20 @@ export default function BookingScreen({ route, navigation }: ScreenProps<"Bookin
           lines={[booking.cancelReason]}
         />
       ) : null}
-      {(status === "open" || isUnfinished(booking)) && (
-        <Line>
-          <Button
-            small
-            kind="outline"
-            label={t(status === "open" ? "reassign.assign" : "reassign.title")}
-            onPress={open("Reassign")}
-          />
-          <Button small kind="danger" label={t("cancel.title")} onPress={open("CancelBooking")} />
-        </Line>
-      )}
+      <Line>
+        {(status === "open" || isUnfinished(booking)) && (
+          <>
+            <Button
+              small
+              kind="outline"
+              label={t(status === "open" ? "reassign.assign" : "reassign.title")}
+              onPress={open("Reassign")}
+            />
+            <Button small kind="danger" label={t("cancel.title")} onPress={open("CancelBooking")} />
+          </>
+        )}
+        <Button small kind="outline" label={t("booking.again")} onPress={open("NewBooking")} />
+      </Line>
       <BookingFacts booking={booking} />
       {status === "open" && <Text quiet>{t("booking.waiting")}</Text>}
       {booking.assignments.map((job) => (

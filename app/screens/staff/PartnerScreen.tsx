@@ -38,17 +38,6 @@ export default function PartnerScreen({ route, navigation }: ScreenProps<"Partne
   return (
     <Screen
       title={t("partner.title")}
-      action={
-        decidable &&
-        turnAway && (
-          <Button
-            small
-            kind="danger"
-            label={t(`${turnAway === "RejectPartner" ? "reject" : "suspend"}.action`)}
-            onPress={() => navigation.navigate(turnAway, { partnerId })}
-          />
-        )
-      }
       footer={
         decidable &&
         status !== "approved" && (
@@ -74,11 +63,17 @@ export default function PartnerScreen({ route, navigation }: ScreenProps<"Partne
       {rejectReason ? (
         <Banner tone="bad" title={t("shared.reason")} lines={[rejectReason]} />
       ) : null}
-      {partner.phone ? (
-        <Line>
-          <CallButton phone={partner.phone} />
-        </Line>
-      ) : null}
+      <Line>
+        {partner.phone ? <CallButton phone={partner.phone} /> : null}
+        {decidable && turnAway && (
+          <Button
+            small
+            kind="danger"
+            label={t(`${turnAway === "RejectPartner" ? "reject" : "suspend"}.action`)}
+            onPress={() => navigation.navigate(turnAway, { partnerId })}
+          />
+        )}
+      </Line>
       {(works || partner.balancePaise > 0) && (
         <BalanceCard partner={partner} title={t("payouts.balance")} />
       )}
