@@ -1,5 +1,8 @@
 import type { Db } from "./tables";
 
+/** The tables that hold a partner's name and phone number, one row to an account. */
+export const NAMED_TABLES = ["partners", "credentials"];
+
 /** An open database, with the few things that differ between SQLite and PostgreSQL. */
 export interface Database {
   db: Db;

@@ -1,6 +1,6 @@
 import { Kysely, PostgresDialect, sql } from "kysely";
 import pg from "pg";
-import type { Database } from "./database";
+import { type Database, NAMED_TABLES } from "./database";
 import type { Tables } from "./tables";
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -26,7 +26,7 @@ export function openPostgres(url: string): Database {
     textType: 'text collate "C"',
     lockForMigration: (transaction) =>
       sql`select pg_advisory_xact_lock(${sql.lit(MIGRATION_LOCK)})`.execute(transaction),
-    // A plain vacuum frees the old rows but leaves their bytes. These two tables are small.
-    wipeRemnants: () => sql`vacuum (full, skip_locked) partners, credentials`.execute(db),
+    // A plain vacuum frees the old rows but leaves their bytes.
+    wipeRemnants: () => sql`vacuum (full, skip_locked) ${sql.raw(NAMED_TABLES.join())}`.execute(db),
   };
 }

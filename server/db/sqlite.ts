@@ -4,13 +4,12 @@ import {
   type DatabaseConnection,
   Kysely,
   type SelectModifierNode,
-  sql,
   SqliteAdapter,
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from "kysely";
-import type { Database } from "./database";
+import { type Database, NAMED_TABLES } from "./database";
 import type { Tables } from "./tables";
 
 export const SQLITE_FILE = "partner-workforce.sqlite";
@@ -46,6 +45,26 @@ function withStatementCache(connection: Sqlite.Database) {
   };
 }
 
+/**
+ * secure_delete zeroes a row where it is, but not the copies left where it used to be. VACUUM would
+ * clear those and stop the server for minutes, so only these small tables are written afresh.
+ */
+function rewriteNamedTables(connection: Sqlite.Database) {
+  const rewrite = connection.transaction(() => {
+    for (const table of NAMED_TABLES) {
+      connection.exec(`create temp table copy as select * from ${table}; delete from ${table};
+        insert into ${table} select * from temp.copy; drop table temp.copy`);
+    }
+  });
+  connection.pragma("foreign_keys = OFF");
+  try {
+    rewrite.immediate();
+  } finally {
+    connection.pragma("foreign_keys = ON");
+  }
+  connection.pragma("wal_checkpoint(truncate)");
+}
+
 /** `file` may be ":memory:". */
 export function openSqlite(file: string): Database {
   const connection = new Sqlite(file);
@@ -53,6 +72,7 @@ export function openSqlite(file: string): Database {
   connection.pragma("synchronous = FULL");
   connection.pragma("foreign_keys = ON");
   connection.pragma("secure_delete = ON");
+  connection.pragma("temp_store = MEMORY");
   const db = new Kysely<Tables>({
     dialect: {
       createDriver: () => new ImmediateDriver({ database: withStatementCache(connection) }),
@@ -65,6 +85,7 @@ export function openSqlite(file: string): Database {
     db,
     textType: "text",
     lockForMigration: async () => {},
-    wipeRemnants: () => sql`pragma wal_checkpoint(truncate)`.execute(db),
+    // Kysely hands out its one connection only between transactions.
+    wipeRemnants: () => db.connection().execute(async () => rewriteNamedTables(connection)),
   };
 }
