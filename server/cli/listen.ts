@@ -38,6 +38,6 @@ export async function listen({ app, ctx, origin }: Server, { host, port }: Setti
     await stopPeriodicWork();
     await app.close();
   }
-  process.on("SIGINT", stop).on("SIGTERM", stop);
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => void stop());
   console.log(`Open ${origin()}${APP_PATH}`);
 }

@@ -22,13 +22,13 @@ export function batched<Input, Output>(
       for (const { reject } of [...batch, ...waiting.splice(0)]) reject(error);
     }
     draining = waiting.length > 0;
-    if (draining) setImmediate(drain);
+    if (draining) setImmediate(() => void drain());
   }
 
   return (input) =>
     new Promise((resolve, reject) => {
       waiting.push({ input, resolve, reject });
-      if (!draining) setImmediate(drain);
+      if (!draining) setImmediate(() => void drain());
       draining = true;
     });
 }

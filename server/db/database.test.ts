@@ -51,7 +51,8 @@ test.skipIf(onPostgres)("no route reads a whole table that grows with history", 
   }
 
   const scans = new Set();
-  for (const query of ran) {
+  // An insert's plan lists a foreign key scan that runs only if a key is already broken.
+  for (const query of ran.filter((each) => !/^insert .* values /.test(each.sql))) {
     const explain = {
       ...query,
       sql: `explain query plan ${query.sql}`,

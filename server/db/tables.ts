@@ -1,10 +1,10 @@
 import type { DeletionRequest, Partner } from "core/api/partner";
-import type { StaffNotice } from "core/api/staff";
+import type { Booking, StaffNotice } from "core/api/staff";
 import type { Payout, WalletEntry } from "core/api/wallet";
 import type { Point } from "core/geo";
 import type { Outcome } from "core/job/events";
-import type { BookingStatus, EndedReason } from "core/job/progress";
-import type { Instant, Slot } from "core/time";
+import type { EndedReason } from "core/job/progress";
+import type { Instant } from "core/time";
 import type { Kysely } from "kysely";
 
 // Columns are text or numbers alone, so a row is the same on SQLite and PostgreSQL.
@@ -18,25 +18,15 @@ export interface PartnerRow extends Omit<Partner, "idPhotoUrl" | "onDuty"> {
   approvedAt: Instant | null;
 }
 
-export interface BookingRow extends Slot, Point {
-  id: string;
-  customerName: string;
-  customerPhone: string;
-  address: string;
-  carMake: string;
-  carModel: string;
-  plate: string;
-  searchText: string;
-  packageId: string;
-  packageName: string;
+/** A booking's times, places and flags are those of its assignment. */
+type Step = "accepted" | "arrived" | "started" | "completed";
+
+export interface BookingRow extends Omit<
+  Booking,
+  "checklist" | "partnerName" | "flags" | `${Step}At` | `${Step}${"Lat" | "Lng"}`
+> {
   checklist: Json;
-  payoutAmountPaise: number;
-  notes: string | null;
-  status: BookingStatus;
-  partnerId: string | null;
-  assignmentId: string | null;
-  cancelReason: string | null;
-  createdBy: string;
+  searchText: string;
   createdAt: Instant;
 }
 

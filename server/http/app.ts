@@ -81,7 +81,10 @@ export async function createHttp(options: HttpOptions, ports: HttpPorts): Promis
     if (request.is404 || access === "public") return app.limit.publicCallsPerAddress(request);
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
     const account = token && (await ports.accountOf(token));
-    if (!account || !access) throw refusal(401, "unauthorized");
+    if (!account || !access) {
+      await app.limit.publicCallsPerAddress(request);
+      throw refusal(401, "unauthorized");
+    }
     request.account = account;
     await app.limit.callsPerAccount(request);
     return requireAccess(account, access);
