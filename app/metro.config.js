@@ -13,6 +13,12 @@ resolver.sourceExts = [...resolver.sourceExts, "svg"];
 // The wasm file is SQLite for the web build.
 resolver.assetExts = [...resolver.assetExts.filter((ext) => ext !== "svg"), "wasm"];
 
+const { resolveRequest } = resolver;
+resolver.resolveRequest = (context, name, platform) =>
+  name === "@sentry-internal/feedback"
+    ? { type: "sourceFile", filePath: require.resolve("./plugins/noFeedbackForm.ts") }
+    : (resolveRequest ?? context.resolveRequest)(context, name, platform);
+
 // These settings are written into the code, so cached code is stale once one of them changes.
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"));
 config.cacheVersion = createHash("sha256").update(JSON.stringify(settings.sort())).digest("hex");
