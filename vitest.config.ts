@@ -15,7 +15,7 @@ export default defineConfig({
   test: {
     projects: [
       suite("core", "core"),
-      suite("outbox", "app/outbox"),
+      suite("app", "app/{i18n,outbox,utils}"),
       suite("scripts", "scripts"),
       ...server,
       ...simulation,
