@@ -57,7 +57,8 @@ test("an account or an address over its rate is told to wait, and others are not
     rateLimits,
     publicUrl: "https://partners.example",
   });
-  const { status, headers } = (await times(6, () => partner.call("GET /me"))).at(-1);
+  await times(few.max, () => partner.call("GET /me"));
+  const { status, headers } = await partner.call("GET /me");
   expect([status, Number(headers["retry-after"]) > 0]).toEqual([429, true]);
   expect(headers["strict-transport-security"]).toBeDefined();
   expect(await staff.outcome("GET /me")).toBe("200");
