@@ -12,6 +12,8 @@ export const LIMITS = {
   checklistItemChars: 120,
   pushTokenChars: 200,
   searchChars: 100,
+  /** Accents and vowel signs in a row. Unicode's own limit for safe text is the same. */
+  marksOnALetter: 30,
   passwordChars: { min: 8, max: 200 },
   radiusKm: { min: 2, max: 15 },
   jobPayoutPaise: 100_000_00,

@@ -19,12 +19,23 @@ export const refusal = (status: number, ...cause: Parameters<typeof problem>) =>
 /** Well-formed, but against a rule. */
 export const againstRule = (...cause: Parameters<typeof problem>) => refusal(422, ...cause);
 
+/** Against a rule, where a form can show the refusal beside the field to correct. */
+export const fieldAgainstRule = (field: string, ...cause: Parameters<typeof problem>) =>
+  new Refusal(422, problem(...cause), { [field]: problem(...cause) });
+
 export const badInput = (fields: FieldProblems) =>
   new Refusal(400, problem("invalid_input"), fields);
 
 export function found<Row>(row: Row | null | undefined): Row {
   if (!row) throw refusal(404, "not_found");
   return row;
+}
+
+/** A create that is sent again does nothing, provided that it asks for what was stored. */
+export function requireSameContent<Stored extends object>(stored: Stored, sent: Partial<Stored>) {
+  const differs = ([name, value]: [string, unknown]) =>
+    stored[name as keyof Stored] !== (value ?? null);
+  if (Object.entries(sent).some(differs)) throw againstRule("id_in_use");
 }
 
 export type Checker<Value> = Pick<Schema<Value>, "validateSync">;

@@ -1,4 +1,4 @@
-import { mkdirSync } from "node:fs";
+import { existsSync, mkdirSync } from "node:fs";
 import { join } from "node:path";
 import type { Database } from "./db/database";
 import { openPostgres } from "./db/postgres";
@@ -19,6 +19,13 @@ export function storedIn(dataDir: string, databaseUrl?: string): Storage {
     database: databaseUrl ? openPostgres(databaseUrl) : openSqlite(join(dataDir, SQLITE_FILE)),
     photos: photosOnDisk(join(dataDir, PHOTO_FOLDER)),
   };
+}
+
+/** For commands that must not take a mistyped folder for a new installation. */
+export function existingSqliteFile(dataDir: string): string {
+  const file = join(dataDir, SQLITE_FILE);
+  if (!existsSync(file)) throw new Error(`There is no database at ${file}. Check DATA_DIR.`);
+  return file;
 }
 
 export const inMemory = (): Storage => ({

@@ -1,4 +1,4 @@
-import { findPostgres, NO_POSTGRES } from "./testing/postgres";
+import { findPostgres, NO_POSTGRES } from "../scripts/postgres.ts";
 
 const hasPostgres = findPostgres() !== undefined;
 if (!hasPostgres) {

@@ -118,3 +118,25 @@ test("racing accepts, reassignments and cancellations leave the booking in step 
     expect([status, live]).toEqual(round % 2 ? ["cancelled", []] : ["accepted", [assignmentId]]);
   }
 });
+
+test("a known id with any other content is refused, also when the two race", async () => {
+  const { server, staff } = await company();
+  const create = (input) => staff.outcome("POST /staff/bookings", input);
+  const repeat = { repeatWeekdays: [1, 5], repeatUntil: "2027-03-22" };
+  const input = server.bookingInput({ ...repeat, notes: "Gate 2" });
+  expect(await create(input)).toBe("200");
+  for (const change of [
+    { payoutAmountPaise: 1_00 },
+    { notes: undefined },
+    { lat: 13 },
+    { repeatUntil: "2027-03-19" },
+    { repeatWeekdays: [1, 2, 5] },
+    { repeatWeekdays: undefined, repeatUntil: undefined, date: "2027-03-12" },
+  ]) {
+    expect(await create({ ...input, ...change }), JSON.stringify(change)).toBe("422 id_in_use");
+  }
+  const raced = server.bookingInput();
+  const outcomes = await times(4, (n) => create({ ...raced, plate: `KA0${n}` }));
+  expect(outcomes.sort()).toEqual(["200", ...Array(3).fill("422 id_in_use")]);
+  expect(await staff.all("/staff/bookings")).toHaveLength(5);
+});

@@ -1,18 +1,49 @@
+import { LIMITS } from "core/limits";
 import { problem } from "core/problem";
 import type { BookingInput } from "core/schemas/booking";
-import { dateOf, repeatDates } from "core/time";
+import { addDays, dateOf, repeatDates } from "core/time";
 import { v5 as derivedId } from "uuid";
 import { type Context, instantNow, inTransaction } from "../context";
 import { searchTextOf } from "../db/search";
-import { badInput } from "../refusal";
+import { badInput, requireSameContent } from "../refusal";
+
+const laterId = (firstId: string, date: string) => derivedId(`${firstId}/${date}`, derivedId.URL);
+
+type Details = Omit<BookingInput, "repeatUntil" | "repeatWeekdays">;
+
+/** Whether this request has been stored before. Refuses one that reuses the id for something else. */
+async function isStored(tx: Context, details: Details, dates: string[]) {
+  const { id } = details;
+  const first = await tx.db
+    .selectFrom("bookings")
+    .selectAll()
+    .where("id", "=", id)
+    .executeTakeFirst();
+  if (!first) return false;
+  const possibleIds = Array.from({ length: LIMITS.repeatDays }, (_, days) =>
+    laterId(id, addDays(first.date, days + 1)),
+  );
+  const later = await tx.db
+    .selectFrom("bookings")
+    .select("date")
+    .where("id", "in", possibleIds)
+    .execute();
+  const storedDates = [first, ...later].map(({ date }) => date).sort();
+  requireSameContent(
+    { ...first, date: storedDates.join() },
+    { ...details, notes: details.notes, date: dates.join() },
+  );
+  return true;
+}
 
 /** Makes a booking, or one for each day of a repeat. The first takes the given id. */
 export const createBookings = (ctx: Context, input: BookingInput, createdBy: string) =>
   inTransaction(ctx, async (tx) => {
-    const { id, repeatUntil, repeatWeekdays = [], ...details } = input;
-    if (await tx.db.selectFrom("bookings").select("id").where("id", "=", id).executeTakeFirst()) {
-      return;
-    }
+    const { repeatUntil, repeatWeekdays = [], ...details } = input;
+    const dates = repeatUntil
+      ? repeatDates(details.date, repeatUntil, repeatWeekdays)
+      : [details.date];
+    if (await isStored(tx, details, dates)) return;
     if (details.date < dateOf(tx.now())) throw badInput({ date: problem("date_in_past") });
     const chosen = await tx.db
       .selectFrom("packages")
@@ -23,21 +54,21 @@ export const createBookings = (ctx: Context, input: BookingInput, createdBy: str
 
     const searchText = searchTextOf(details.customerName, details.plate, details.customerPhone);
     const shared = { ...details, ...chosen, searchText, createdBy, createdAt: instantNow(tx) };
-    const dates = repeatUntil
-      ? repeatDates(details.date, repeatUntil, repeatWeekdays)
-      : [details.date];
-    // The other ids follow from the first, so a racing repeat of the request adds nothing either.
-    const bookings = dates.map((date, index) => ({
+    const [first, ...later] = dates.map((date, index) => ({
       ...shared,
-      id: index === 0 ? id : derivedId(`${id}/${date}`, derivedId.URL),
+      id: index === 0 ? details.id : laterId(details.id, date),
       date,
       status: "open" as const,
     }));
-    await tx.db
+    const isNew = await tx.db
       .insertInto("bookings")
-      .values(bookings)
+      .values(first!)
       .onConflict((repeat) => repeat.doNothing())
-      .execute();
+      .returning("id")
+      .executeTakeFirst();
+    // A request with the same id has just won the race.
+    if (!isNew) return void (await isStored(tx, details, dates));
+    if (later.length > 0) await tx.db.insertInto("bookings").values(later).execute();
     await tx.db
       .insertInto("customers")
       .values({ searchText })

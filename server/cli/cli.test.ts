@@ -1,38 +1,19 @@
-import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { createInterface } from "node:readline";
-import { text } from "node:stream/consumers";
-import { fileURLToPath } from "node:url";
-import { expect, onTestFinished, test } from "vitest";
+import { request } from "node:http";
+import { json } from "node:stream/consumers";
+import { expect, test } from "vitest";
+import { FORMAT_VERSION } from "../db/migrate";
 import { company, filesIn, scratchFolder } from "../testing/fixtures";
+import { run, serverProcess, settingsFor } from "../testing/processes";
 import { readSettings } from "./settings";
-
-const MAIN = fileURLToPath(new URL("main.ts", import.meta.url));
-
-function run(args, env, input = "") {
-  const child = spawn(process.execPath, ["--import", "tsx", MAIN, ...args], {
-    env: { PATH: process.env.PATH, PORT: "0", ...env },
-  });
-  onTestFinished(() => void child.kill("SIGKILL"));
-  child.stdin.end(input);
-  const ended = Promise.all([once(child, "exit"), text(child.stderr)]).then(([[code], errors]) => ({
-    code,
-    errors,
-  }));
-  async function address() {
-    for await (const line of createInterface(child.stdout)) {
-      if (line.startsWith("Open ")) return line.slice("Open ".length);
-    }
-    throw new Error((await ended).errors);
-  }
-  return { child, ended, address };
-}
 
 test("add-staff makes an account that can sign in, and refuses a number that has one", async () => {
   const { server, dataDir, databaseUrl } = await company();
   const env = { DATA_DIR: dataDir, DATABASE_URL: databaseUrl };
   const add = () =>
-    run(["add-staff", "--phone", "98765 43210", "--name", "Meera"], env, " a password \n").ended;
+    run(["add-staff", "--phone", "98765 43210", "--name", "Meera"], env, {
+      input: " a password \n",
+    }).ended;
   expect(await add()).toEqual({ code: 0, errors: "" });
   const staff = await server.signIn({ phone: "9876543210", password: " a password " });
   expect(await staff.ok("GET /me")).toMatchObject({
@@ -61,6 +42,39 @@ test("serve prints its address, gives one line for a busy port, and stops cleanl
   expect(await first.ended).toEqual({ code: 0, errors: "" });
 });
 
+test("a stop lets a request in hand finish, and takes no new ones", async () => {
+  const { partner, ...place } = await company({ clock: Date });
+  const { url, child, ended } = await serverProcess("serve", settingsFor(place));
+  const inHand = request(`${url}/me`, {
+    method: "PATCH",
+    agent: false,
+    headers: {
+      authorization: `Bearer ${partner.token}`,
+      "content-type": "application/json",
+      expect: "100-continue",
+    },
+  });
+  await once(inHand, "continue");
+  child.kill("SIGTERM");
+  const isOpen = () => fetch(`${url}/health`).then(Boolean, () => false);
+  await expect.poll(isOpen, { timeout: 60_000 }).toBe(false);
+  const [reply] = await once(inHand.end('{"radiusKm": 9}'), "response");
+  expect(await json(reply)).toMatchObject({ radiusKm: 9 });
+  expect(await ended).toEqual({ code: 0, errors: "" });
+});
+
+test("data in a newer format is refused in one line, to serve it or to copy it", async () => {
+  const { server, ...place } = await company();
+  const newer = { version: FORMAT_VERSION + 1 };
+  await server.ctx.db.updateTable("format").set(newer).execute();
+  for (const args of [["serve"], ["backup", scratchFolder()]]) {
+    expect(await run(args, settingsFor(place)).ended).toEqual({
+      code: 1,
+      errors: expect.stringMatching(/^[^\n]*Install a newer version\.\n$/),
+    });
+  }
+});
+
 test("the demo touches no stored data", async () => {
   const folder = scratchFolder();
   const { origin } = new URL(await run(["demo"], { DATA_DIR: folder }).address());
@@ -83,6 +97,10 @@ test("a bad setting is named, and a blank one is as good as none", () => {
     expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must be [^\n]*$`));
     expect(readSettings({ [name]: " " })).toEqual(readSettings({}));
   }
+  for (const TRUST_PROXY of ["999.1.1.1", "10.0.0.0/33", "0.0.0.0/0", "::1,"]) {
+    expect(() => readSettings({ TRUST_PROXY })).toThrow("TRUST_PROXY must be");
+  }
+  expect(readSettings({ TRUST_PROXY: "loopback, 10.0.0.0/8,fd00::/8" }).server).toBeDefined();
   expect(readSettings({ PUBLIC_URL: "HTTPS://Partners.example/" }).server.publicUrl).toBe(
     "https://partners.example",
   );

@@ -1,10 +1,12 @@
 import { Command } from "commander";
 import { version } from "../../package.json";
+import { backUp } from "../copy/backup";
+import { moveToPostgres } from "../copy/move";
 import { buildDemo } from "../demo/demo";
 import { errorBody } from "../http/errors";
 import { Refusal } from "../refusal";
 import { buildServer, openContext } from "../server";
-import { type Storage, storedIn } from "../storage";
+import { existingSqliteFile, type Storage, storedIn } from "../storage";
 import { listen } from "./listen";
 import { readSettings, type Settings } from "./settings";
 import { createStaff, offerFirstStaff } from "./staff";
@@ -78,6 +80,34 @@ program
   .action(async (details: { phone: string; name: string }) => {
     const ctx = await withStoredData(readSettings(process.env), openContext);
     await createStaff(ctx, details).finally(() => ctx.db.destroy());
+  });
+
+program
+  .command("backup")
+  .description("copy the stored data, also while it is served, to a folder usable as DATA_DIR")
+  .argument("<folder>", "a new or empty folder")
+  .action(async (folder: string) => {
+    const settings = readSettings(process.env);
+    if (!settings.databaseUrl) existingSqliteFile(settings.dataDir);
+    const storage = await withStoredData(settings, async (opened) => opened);
+    const lost = await backUp(storage, folder).finally(() => storage.database.db.destroy());
+    if (lost.length > 0) {
+      throw new Error(
+        `The backup in ${folder} lacks photos that DATA_DIR does not have: ${lost.length}, such as ${lost[0]}.`,
+      );
+    }
+    console.log(`The backup is in ${folder}.`);
+  });
+
+program
+  .command("move-to-postgres")
+  .description("move the SQLite database in DATA_DIR to the empty database at DATABASE_URL")
+  .action(async () => {
+    const { dataDir, databaseUrl } = readSettings(process.env);
+    if (!databaseUrl) throw new Error("Set DATABASE_URL to the PostgreSQL database to move to.");
+    const setAside = await moveToPostgres(dataDir, databaseUrl);
+    console.log("Moved. Serve with this DATABASE_URL and the same DATA_DIR, which has the photos.");
+    console.log(`Once that works, delete ${setAside}.`);
   });
 
 program.parseAsync().catch((error: unknown) => program.error(oneLine(error)));

@@ -1,3 +1,4 @@
+import { isIP } from "node:net";
 import { fileURLToPath } from "node:url";
 import { DEFAULT_PING_RETENTION_DAYS } from "core/duty";
 import { DEFAULT_PACE } from "core/route/pace";
@@ -11,6 +12,12 @@ export interface Settings {
   dataDir: string;
   databaseUrl?: string;
   server: ServerOptions;
+}
+
+function isProxyAddress(text: string): boolean {
+  const [, address = "", bits = "1"] = /^([^/]*)(?:\/(\d+))?$/.exec(text.trim()) ?? [];
+  const maxBits = isIP(address) === 4 ? 32 : 128;
+  return text.trim() === "loopback" || (isIP(address) > 0 && +bits >= 1 && +bits <= maxBits);
 }
 
 /** Throws one line that names the first bad setting. A blank setting counts as not set. */
@@ -51,9 +58,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     server: {
       publicUrl: publicUrl && new URL(publicUrl).origin,
       trustProxy: setting("TRUST_PROXY", "addresses or ranges, such as 10.0.0.0/8", (value) =>
-        value
-          .split(",")
-          .every((part) => /^(loopback|[\da-f.:]*[.:][\da-f.:]+(\/\d+)?)$/i.test(part.trim())),
+        value.split(",").every(isProxyAddress),
       ),
       webDir: text("WEB_DIR") ?? fileURLToPath(new URL("web", import.meta.url)),
       sentryDsn: url("SENTRY_DSN", "the https:// address that Sentry gives", /^https?:\/\//),

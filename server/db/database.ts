@@ -1,7 +1,17 @@
+import type { RawBuilder } from "kysely";
 import type { Db } from "./tables";
 
-/** The tables that hold a partner's name and phone number, one row to an account. */
-export const NAMED_TABLES = ["partners", "credentials"];
+export type Row = Record<string, string | number | null>;
+
+/** Few enough that the widest table's rows fit in one insert. */
+export const BATCH_ROWS = 500;
+
+/** The database as it was at one instant. */
+export interface Snapshot {
+  db: Db;
+  /** Reads a result of any size, up to `BATCH_ROWS` at a time. */
+  batches<Result>(query: RawBuilder<Result>): AsyncIterable<Result[]>;
+}
 
 /** An open database, with the few things that differ between SQLite and PostgreSQL. */
 export interface Database {
@@ -10,6 +20,8 @@ export interface Database {
   textType: string;
   /** Keeps other processes from migrating until the transaction ends. */
   lockForMigration(transaction: Db): Promise<unknown>;
+  /** Reads without holding up those who write. */
+  snapshot<Result>(read: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
   /** Wipes what erased rows have left behind in the database's files. */
   wipeRemnants(): Promise<unknown>;
 }

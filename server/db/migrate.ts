@@ -8,17 +8,20 @@ import { format1 } from "./format1";
 const MIGRATIONS = [format1];
 export const FORMAT_VERSION = MIGRATIONS.length;
 
+export function requireReadable(version: number): void {
+  if (version <= FORMAT_VERSION) return;
+  throw new Error(
+    `The stored data is in format ${version}, and this version reads up to ${FORMAT_VERSION}. Install a newer version.`,
+  );
+}
+
 /** Brings the database to the current format, in one transaction. */
 export function migrate(database: Database, nowMs: number): Promise<void> {
   return database.db.transaction().execute(async (db) => {
     await database.lockForMigration(db);
     await sql`create table if not exists format (version integer not null)`.execute(db);
     const { version = 0 } = (await db.selectFrom("format").selectAll().executeTakeFirst()) ?? {};
-    if (version > FORMAT_VERSION) {
-      throw new Error(
-        `The stored data is in format ${version}, and this version reads up to ${FORMAT_VERSION}. Install a newer version.`,
-      );
-    }
+    requireReadable(version);
     if (version === FORMAT_VERSION) return;
 
     const statements = MIGRATIONS.slice(version).flatMap((steps) => steps(database.textType));

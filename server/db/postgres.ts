@@ -1,10 +1,24 @@
-import { Kysely, PostgresDialect, sql } from "kysely";
+import { Kysely, PostgresDialect, type RawBuilder, sql } from "kysely";
 import pg from "pg";
-import { type Database, NAMED_TABLES } from "./database";
-import type { Tables } from "./tables";
+import { BATCH_ROWS, type Database } from "./database";
+import type { Db, Tables } from "./tables";
 
 const CONNECT_TIMEOUT_MS = 5000;
 const MIGRATION_LOCK = 7_262_027;
+/** The tables that hold a partner's name and phone number, one row to an account. */
+const NAMED_TABLES = ["partners", "credentials"];
+
+async function* batchesOf<Result>(transaction: Db, query: RawBuilder<Result>) {
+  await sql`declare batches no scroll cursor for ${query}`.execute(transaction);
+  for (;;) {
+    const { rows } = await sql<Result>`fetch ${sql.lit(BATCH_ROWS)} from batches`.execute(
+      transaction,
+    );
+    if (rows.length === 0) break;
+    yield rows;
+  }
+  await sql`close batches`.execute(transaction);
+}
 
 export function openPostgres(url: string): Database {
   const types = new pg.TypeOverrides();
@@ -26,6 +40,11 @@ export function openPostgres(url: string): Database {
     textType: 'text collate "C"',
     lockForMigration: (transaction) =>
       sql`select pg_advisory_xact_lock(${sql.lit(MIGRATION_LOCK)})`.execute(transaction),
+    snapshot: (read) =>
+      db
+        .transaction()
+        .setIsolationLevel("repeatable read")
+        .execute((held) => read({ db: held, batches: (query) => batchesOf(held, query) })),
     // A plain vacuum frees the old rows but leaves their bytes.
     wipeRemnants: () => sql`vacuum (full, skip_locked) ${sql.raw(NAMED_TABLES.join())}`.execute(db),
   };

@@ -3,14 +3,16 @@ import {
   CompiledQuery,
   type DatabaseConnection,
   Kysely,
+  type RawBuilder,
   type SelectModifierNode,
   SqliteAdapter,
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from "kysely";
-import { type Database, NAMED_TABLES } from "./database";
-import type { Tables } from "./tables";
+import { BATCH_ROWS, type Database } from "./database";
+import { scrubberOf } from "./scrub";
+import type { Db, Tables } from "./tables";
 
 export const SQLITE_FILE = "partner-workforce.sqlite";
 const CACHED_STATEMENTS = 500;
@@ -29,10 +31,10 @@ class LocklessCompiler extends SqliteQueryCompiler {
 }
 
 /** Kysely prepares each statement anew, which costs more than running most of ours. */
-function withStatementCache(connection: Sqlite.Database) {
+function withStatementCache(connection: Sqlite.Database, close: () => void) {
   const statements = new Map<string, Sqlite.Statement>();
   return {
-    close: () => void connection.close(),
+    close,
     get inTransaction() {
       return connection.inTransaction;
     },
@@ -45,24 +47,14 @@ function withStatementCache(connection: Sqlite.Database) {
   };
 }
 
-/**
- * secure_delete zeroes a row where it is, but not the copies left where it used to be. VACUUM would
- * clear those and stop the server for minutes, so only these small tables are written afresh.
- */
-function rewriteNamedTables(connection: Sqlite.Database) {
-  const rewrite = connection.transaction(() => {
-    for (const table of NAMED_TABLES) {
-      connection.exec(`create temp table copy as select * from ${table}; delete from ${table};
-        insert into ${table} select * from temp.copy; drop table temp.copy`);
-    }
-  });
-  connection.pragma("foreign_keys = OFF");
-  try {
-    rewrite.immediate();
-  } finally {
-    connection.pragma("foreign_keys = ON");
+async function* batchesOf<Result>(connection: Sqlite.Database, query: CompiledQuery<Result>) {
+  let batch: Result[] = [];
+  for (const row of connection.prepare(query.sql).iterate(query.parameters)) {
+    if (batch.push(row as Result) < BATCH_ROWS) continue;
+    yield batch;
+    batch = [];
   }
-  connection.pragma("wal_checkpoint(truncate)");
+  if (batch.length > 0) yield batch;
 }
 
 /** `file` may be ":memory:". */
@@ -73,9 +65,15 @@ export function openSqlite(file: string): Database {
   connection.pragma("foreign_keys = ON");
   connection.pragma("secure_delete = ON");
   connection.pragma("temp_store = MEMORY");
-  const db = new Kysely<Tables>({
+  // Kysely hands out its one connection only between transactions.
+  const scrubber = scrubberOf(connection, (work) => db.connection().execute(async () => work()));
+  const database = withStatementCache(connection, () => {
+    connection.close();
+    scrubber.close();
+  });
+  const db: Db = new Kysely<Tables>({
     dialect: {
-      createDriver: () => new ImmediateDriver({ database: withStatementCache(connection) }),
+      createDriver: () => new ImmediateDriver({ database }),
       createQueryCompiler: () => new LocklessCompiler(),
       createAdapter: () => new SqliteAdapter(),
       createIntrospector: (kysely) => new SqliteIntrospector(kysely),
@@ -85,7 +83,13 @@ export function openSqlite(file: string): Database {
     db,
     textType: "text",
     lockForMigration: async () => {},
-    // Kysely hands out its one connection only between transactions.
-    wipeRemnants: () => db.connection().execute(async () => rewriteNamedTables(connection)),
+    snapshot: (read) =>
+      db.connection().execute(async (held) => {
+        connection.exec("begin deferred");
+        const batches = <Result>(query: RawBuilder<Result>) =>
+          batchesOf(connection, query.compile(held));
+        return read({ db: held, batches }).finally(() => connection.exec("rollback"));
+      }),
+    wipeRemnants: scrubber.scrub,
   };
 }

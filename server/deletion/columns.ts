@@ -24,6 +24,7 @@ const blanked = (holds: DataKind, blank: string | number | null = null): ColumnC
 const each = <Name extends string>(kind: ColumnClass, ...names: Name[]) =>
   Object.fromEntries(names.map((name) => [name, kind])) as Record<NoInfer<Name>, ColumnClass>;
 
+/** A table comes after those that it refers to, since a copy is made in this order. */
 export const COLUMNS: { [Table in keyof Tables]: Record<keyof Tables[Table], ColumnClass> } = {
   format: { version: PLAIN },
   partners: {

@@ -46,6 +46,9 @@ test("a deduction writes the credit with it, once, and the partner sees the note
   const deduct = (amountPaise) =>
     staff.outcome(flagsCall(job, "deduct"), { amountPaise, note: "Not on site" });
   expect(await deduct(500_01)).toBe("422 exceeds_job_pay");
+  const tooMuch = { amountPaise: 500_01, note: "Far" };
+  const { body } = await staff.call(`POST /staff/flags/${job.assignmentId}/deduct`, tooMuch);
+  expect(body.fields).toEqual({ amountPaise: body.message });
   expect(tally(await times(3, () => deduct(500_00)))).toEqual({ 200: 3 });
   expect(await deduct(1)).toBe("422 already_credited");
   expect((await partner.all("/wallet/entries")).map((entry) => entry.amountPaise)).toEqual([

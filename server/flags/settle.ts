@@ -6,7 +6,7 @@ import { type Context, inTransaction } from "../context";
 import { lockPartners } from "../db/locks";
 import { loadAssignment, saveProgress, type Work } from "../jobs/assignments";
 import { tellAboutJob } from "../messages/system";
-import { againstRule } from "../refusal";
+import { againstRule, fieldAgainstRule } from "../refusal";
 import { creditJob, deductFromJob } from "../wallet/ledger";
 
 /** Settles all of the assignments or none, with their partners locked. */
@@ -60,7 +60,9 @@ export const deduct = (ctx: Context, assignmentId: string, { amountPaise, note }
     if (work.credited) throw againstRule("already_credited");
     if (!isFinishedWork(work.progress)) throw againstRule("not_finished");
     if (amountPaise > work.payoutAmountPaise) {
-      throw againstRule("exceeds_job_pay", { pay: formatRupees(work.payoutAmountPaise) });
+      throw fieldAgainstRule("amountPaise", "exceeds_job_pay", {
+        pay: formatRupees(work.payoutAmountPaise),
+      });
     }
     await creditJob(tx, work);
     await deductFromJob(tx, work, amountPaise, note);

@@ -179,7 +179,7 @@ test.each(["en", "hi"])(
 );
 
 test("the OpenAPI description has every route, with its fields and limits", async () => {
-  const { server } = await company();
+  const { server, partner } = await company();
   const { paths, components } = await server.anonymous.ok("GET /openapi.json");
   const described = Object.entries(paths).flatMap(([path, methods]) =>
     Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
@@ -191,5 +191,26 @@ test("the OpenAPI description has every route, with its fields and limits", asyn
     required: ["id", "title", "body", "urgent"],
     properties: { id: { format: "uuid" }, body: { type: "string", maxLength: 1000 } },
   });
+  expect(paths["/me"].get.responses[200].content["application/json"].schema).toEqual({
+    $ref: "#/components/schemas/Partner",
+  });
+  expect(components.schemas.Partner.required).toEqual(
+    expect.arrayContaining(Object.keys(await partner.ok("GET /me"))),
+  );
   expect(components.schemas.Event.oneOf).toHaveLength(8);
+});
+
+test("piled-up accents are refused before any schema sees them, in JSON and in forms", async () => {
+  const { server, partner } = await company();
+  const piled = (count) => `a${"\u0316".repeat(count)}`;
+  const save = (pushToken) => partner.call("PATCH /me", { pushToken });
+  expect((await save(piled(LIMITS.marksOnALetter))).status).toBe(200);
+  const tooMany = piled(LIMITS.marksOnALetter + 1);
+  const form = new URLSearchParams({ token: tooMany });
+  for (const { body } of [
+    await save(tooMany),
+    await server.anonymous.call("POST /auth/revoke", form),
+  ]) {
+    expect(body.fields).toEqual({ body: expect.stringContaining("cannot be printed") });
+  }
 });

@@ -11,10 +11,20 @@ export const MEDIA_TYPES = {
   form: "application/x-www-form-urlencoded",
 };
 
-const isTooDeep = (value: unknown, levelsLeft: number): boolean =>
-  typeof value === "object" &&
-  value !== null &&
-  (levelsLeft === 0 || Object.values(value).some((inner) => isTooDeep(inner, levelsLeft - 1)));
+// Normalising text takes time in the square of a run's length. The two letters normalise to marks.
+const PILED_MARKS = new RegExp(`(?:\\p{M}|\uff9e|\uff9f){${LIMITS.marksOnALetter + 1}}`, "u");
+
+/** Refuses what would be slow even to check against a schema. */
+function requireTame(value: unknown, source: string, depth = 0): void {
+  if (typeof value === "string" && PILED_MARKS.test(value)) {
+    throw badInput({ [source]: problem("unprintable") });
+  }
+  if (typeof value !== "object" || value === null) return;
+  if (depth === LIMITS.jsonDepth) {
+    throw badInput({ [source]: problem("too_deep", { max: LIMITS.jsonDepth }) });
+  }
+  for (const inner of Object.values(value)) requireTame(inner, source, depth + 1);
+}
 
 /** `source` names the body or the header in a refusal. */
 export function readJson(text: string, source: string): unknown {
@@ -24,16 +34,18 @@ export function readJson(text: string, source: string): unknown {
   } catch {
     throw badInput({ [source]: problem(text ? "bad_json" : "required") });
   }
-  if (isTooDeep(value, LIMITS.jsonDepth)) {
-    throw badInput({ [source]: problem("too_deep", { max: LIMITS.jsonDepth }) });
-  }
+  requireTame(value, source);
   return value;
 }
 
 /** A route that takes a form takes the same fields as JSON too. */
 export function readBody(request: FastifyRequest, bytes: Buffer, kind: "json" | "form"): unknown {
   const is = (type: string) => request.headers["content-type"]?.toLowerCase().startsWith(type);
-  if (kind === "form" && is(MEDIA_TYPES.form)) return { ...parseForm(bytes.toString()) };
+  if (kind === "form" && is(MEDIA_TYPES.form)) {
+    const form = { ...parseForm(bytes.toString()) };
+    requireTame(form, "body");
+    return form;
+  }
   if (bytes.length === 0 || is(MEDIA_TYPES.json)) return readJson(bytes.toString(), "body");
   throw refusal(415, "wrong_content_type", { type: MEDIA_TYPES[kind] });
 }

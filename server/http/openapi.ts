@@ -2,8 +2,11 @@ import { eventSchemas } from "core/schemas/job";
 import { version } from "../../package.json";
 import { MEDIA_TYPES } from "./input";
 import { jsonSchemaOf } from "./jsonSchema";
+import written from "./replies.json";
 import { partsOf, type Route, route } from "./route";
 
+/** `scripts/writeReplies.ts` writes these from the handlers' types. */
+const REPLIES: Record<string, object> = written.replies;
 const REPLY_TYPES = { json: MEDIA_TYPES.json, image: "image/jpeg", page: "text/html" };
 const UPLOAD_TYPES = ["image/jpeg", "image/png", "image/webp"];
 const reference = (name: string) => ({ $ref: `#/components/schemas/${name}` });
@@ -40,7 +43,7 @@ function requestBodyOf({ takes, body }: Route) {
 }
 
 function operationOf(described: Route) {
-  const { summary, access, gives } = described;
+  const { call, summary, access, gives } = described;
   const error =
     gives === "page"
       ? content(REPLY_TYPES.page, {})
@@ -52,7 +55,10 @@ function operationOf(described: Route) {
     parameters: parametersOf(described),
     requestBody: requestBodyOf(described),
     responses: {
-      200: { description: "Success", ...content(REPLY_TYPES[gives ?? "json"], {}) },
+      200: {
+        description: "Success",
+        ...content(REPLY_TYPES[gives ?? "json"], REPLIES[call] ?? {}),
+      },
       default: { description: "A refusal or failure, with its cause", ...error },
     },
   };
@@ -72,6 +78,7 @@ function describe(routes: Route[]) {
     components: {
       securitySchemes: { bearer: { type: "http", scheme: "bearer" } },
       schemas: {
+        ...written.schemas,
         Event: { oneOf: [...eventSchemas.values()].map((schema) => jsonSchemaOf(schema)) },
         Error: {
           type: "object",

@@ -30,7 +30,7 @@ button.outline { background: none; color: var(--green) }
 button:active, a:active { opacity: .7 }
 :focus-visible { outline: 3px solid var(--green); outline-offset: 2px }
 nav { display: flex; flex-wrap: wrap; gap: 0 24px }
-a { padding: 10px 0; color: var(--green) }
+a { display: inline-flex; align-items: center; min-width: 48px; min-height: 48px; color: var(--green) }
 a[aria-current] { color: inherit; font-weight: 700; text-decoration: none }
 .card { margin: 12px 0; padding: 16px; border-radius: 16px; background: var(--card) }
 .card > :first-child { margin-top: 0 }

@@ -3,7 +3,7 @@ import { cityKey } from "core/city";
 import type { BroadcastInput } from "core/schemas/staff";
 import { type Context, instantNow } from "../context";
 import type { MessageRow } from "../db/tables";
-import { againstRule } from "../refusal";
+import { requireSameContent } from "../refusal";
 import { cityAudience, EVERYONE } from "./audiences";
 
 export function countAudience(ctx: Context, city?: string): Promise<Audience> {
@@ -21,15 +21,15 @@ export async function broadcast(
   input: BroadcastInput,
   sentBy: string,
 ): Promise<MessageRow> {
+  const content = {
+    title: input.title,
+    body: input.body,
+    audience: input.audienceCity ? cityAudience(input.audienceCity) : EVERYONE,
+    urgent: input.urgent ? 1 : 0,
+  } as const;
   await ctx.db
     .insertInto("messages")
-    .values({
-      ...input,
-      audience: input.audienceCity ? cityAudience(input.audienceCity) : EVERYONE,
-      urgent: input.urgent ? 1 : 0,
-      sentBy,
-      createdAt: instantNow(ctx),
-    })
+    .values({ ...input, ...content, sentBy, createdAt: instantNow(ctx) })
     .onConflict((repeat) => repeat.column("id").doNothing())
     .execute();
   const sent = await ctx.db
@@ -37,6 +37,6 @@ export async function broadcast(
     .selectAll()
     .where("id", "=", input.id)
     .executeTakeFirstOrThrow();
-  if (sent.template) throw againstRule("id_in_use");
+  requireSameContent(sent, content);
   return sent;
 }

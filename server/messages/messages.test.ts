@@ -64,3 +64,19 @@ test("a system message comes in the reader's language, with staff's words left a
   expect(items).toMatchObject([{ title: "काम रद्द हुआ: KA01ZZ1", sentBy: null }]);
   expect(items[0].body.endsWith(reason)).toBe(true);
 });
+
+test("a known id with any other content is refused", async () => {
+  const { staff, partner } = await company();
+  const message = { id: crypto.randomUUID(), title: "Rain", body: "Wait", urgent: false };
+  const post = (change) => staff.outcome("POST /staff/messages", { ...message, ...change });
+  expect([await post(), await post()]).toEqual(["200", "200"]);
+  for (const change of [
+    { title: "Sun" },
+    { body: "Go" },
+    { urgent: true },
+    { audienceCity: "Pune" },
+  ]) {
+    expect(await post(change)).toBe("422 id_in_use");
+  }
+  expect(await partner.all("/messages")).toMatchObject([{ title: "Rain" }]);
+});

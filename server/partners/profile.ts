@@ -16,7 +16,8 @@ const ID_PHOTO_EDGE_PX = 2000;
 
 export type NewPartner = Pick<PartnerRow, "phone"> & Partial<PartnerRow>;
 
-export const idPhotoFolder = (partnerId: string) => `id/${partnerId}`;
+export const ID_PHOTOS = "id";
+export const idPhotoFolder = (partnerId: string) => `${ID_PHOTOS}/${partnerId}`;
 
 const lookUpKeys = ({
   fullName,

@@ -10,7 +10,7 @@ export interface PhotoStore {
   remove(path: string): Promise<void>;
 }
 
-async function syncFolder(path: string) {
+export async function syncFolder(path: string) {
   // Windows cannot sync a folder, and journals its names anyway.
   if (process.platform === "win32") return;
   const folder = await open(path);

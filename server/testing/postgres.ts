@@ -1,24 +1,13 @@
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { chownSync, existsSync, mkdtempSync, rmSync } from "node:fs";
 import { createServer } from "node:net";
 import { tmpdir } from "node:os";
-import { delimiter, join } from "node:path";
+import { join } from "node:path";
 import pg from "pg";
+import { findPostgres, NO_POSTGRES } from "../../scripts/postgres";
 
-const DEBIAN_VERSIONS = "/usr/lib/postgresql";
-
-export const NO_POSTGRES =
-  "PostgreSQL is not installed. Get it with `apt-get install postgresql`, or put initdb on PATH.";
-
-/** The folder of PostgreSQL's programs, if there is one. */
-export function findPostgres() {
-  const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
-  return [
-    ...versions.sort((a, b) => b - a).map((version) => join(DEBIAN_VERSIONS, version, "bin")),
-    ...(process.env.PATH ?? "").split(delimiter),
-  ].find((folder) => existsSync(join(folder, "initdb")));
-}
+export { findPostgres, NO_POSTGRES };
 
 export async function freePort() {
   const probe = createServer();

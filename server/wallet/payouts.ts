@@ -4,7 +4,7 @@ import type { PayoutInput, PayoutStatusInput } from "core/schemas/staff";
 import { type Context, instantNow, withPartner } from "../context";
 import type { PartnerRow } from "../db/tables";
 import { tellPartner } from "../messages/system";
-import { againstRule, found } from "../refusal";
+import { againstRule, fieldAgainstRule, found, requireSameContent } from "../refusal";
 import { balanceOf, enterPayout } from "./ledger";
 
 const findPayout = (ctx: Context, id: string) =>
@@ -29,13 +29,11 @@ export const createPayout = (ctx: Context, input: PayoutInput) =>
       .returningAll()
       .executeTakeFirst();
     if (!payout) {
-      const first = found(await findPayout(tx, input.id));
-      if (first.partnerId === partner.id && first.amountPaise === input.amountPaise) return;
-      throw againstRule("id_in_use");
+      return requireSameContent(found(await findPayout(tx, input.id)), input);
     }
     const balance = await balanceOf(tx, partner.id);
     if (payout.amountPaise > balance) {
-      throw againstRule("exceeds_balance", { balance: formatRupees(balance) });
+      throw fieldAgainstRule("amountPaise", "exceeds_balance", { balance: formatRupees(balance) });
     }
     await enterPayout(tx, payout);
     await announce(tx, partner, payout);

@@ -19,6 +19,7 @@ test("of a balance of ₹500, a payout of ₹600 is refused and one of ₹500 le
   expect((await staff.call(...payout(partner, 600_00))).body).toEqual({
     code: "exceeds_balance",
     message: "A payout cannot be more than the balance of ₹500.00.",
+    fields: { amountPaise: "A payout cannot be more than the balance of ₹500.00." },
   });
   const [call, body] = payout(partner, 500_00);
   await times(3, () => staff.ok(call, body));

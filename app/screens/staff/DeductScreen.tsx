@@ -24,7 +24,7 @@ export default function DeductScreen({ route }: ScreenProps<"Deduct">) {
     submit(deduction) {
       const done = t("deduct.done", { amount: formatRupees(deduction.amountPaise) });
       const path = `/staff/flags/${job?.assignmentId}/deduct`;
-      return send(path, deduction, done, { exceeds_job_pay: "amountPaise" });
+      return send(path, deduction, done);
     },
   });
   const title = t("deduct.title");

@@ -28,7 +28,7 @@ export default function NewPayoutScreen({ route }: ScreenProps<"NewPayout">) {
     initial: { id, partnerId, amountPaise: "" },
     submit(payout) {
       const done = t("payouts.created", { amount: formatRupees(payout.amountPaise) });
-      return send("/staff/payouts", payout, done, { exceeds_balance: "amountPaise" });
+      return send("/staff/payouts", payout, done);
     },
   });
   const partner = read.data;

@@ -1,0 +1,35 @@
+import { type Kysely, sql } from "kysely";
+import type { Database, Row, Snapshot } from "../db/database";
+import { FORMAT_VERSION, migrate, requireReadable } from "../db/migrate";
+import { COLUMNS } from "../deletion/columns";
+
+/** In an order in which each row comes after those that it refers to. */
+const TABLES = Object.keys(COLUMNS).filter((table) => table !== "format");
+
+/** A copy never migrates its source, which a server of another version may be using. */
+export async function requireCurrentFormat({ db }: Snapshot): Promise<void> {
+  const { version } = await db.selectFrom("format").selectAll().executeTakeFirstOrThrow();
+  requireReadable(version);
+  if (version < FORMAT_VERSION) {
+    throw new Error(`The stored data is in format ${version}. Use the version that serves it.`);
+  }
+}
+
+/** Copies every row into a database that holds no records, in one transaction. */
+export async function copyTables(source: Snapshot, target: Database): Promise<void> {
+  await migrate(target, Date.now());
+  await target.db.transaction().execute(async (transaction) => {
+    await target.lockForMigration(transaction);
+    // Every record but the starter packages comes from an account.
+    if (await transaction.selectFrom("partners").select("id").limit(1).executeTakeFirst()) {
+      throw new Error("The target database already holds records. Give an empty one.");
+    }
+    await transaction.deleteFrom("packages").execute();
+    const db = transaction as unknown as Kysely<Record<string, Row>>;
+    for (const table of TABLES) {
+      for await (const rows of source.batches(sql<Row>`select * from ${sql.table(table)}`)) {
+        await db.insertInto(table).values(rows).execute();
+      }
+    }
+  });
+}

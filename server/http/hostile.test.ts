@@ -1,0 +1,67 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { everyCall } from "../testing/everyCall";
+import { company, dump, PASSWORD } from "../testing/fixtures";
+import { NO_RATE_LIMITS, startServer } from "../testing/harness";
+import { hostileCalls } from "../testing/hostile";
+
+const SEED = Number(process.env.HOSTILE_SEED ?? 1);
+const CALLS_PER_INPUT = 25;
+
+const described = await startServer();
+const { paths, components } = await described.anonymous.ok("GET /openapi.json");
+await described.close();
+const operations = Object.entries(paths).flatMap(([path, methods]) =>
+  Object.entries(methods).map(([method, each]) => [`${method.toUpperCase()} ${path}`, path, each]),
+);
+
+function publicCall(call, server, { phone }) {
+  const { fields, verifier } = server.authorizeRequest();
+  const { client_id, redirect_uri } = fields;
+  const grant = { grant_type: "authorization_code", code: "c", code_verifier: verifier };
+  const forms = {
+    "POST /auth/authorize": { ...fields, phone, password: PASSWORD, intent: "sign-in" },
+    "POST /auth/token": { ...grant, client_id, redirect_uri },
+    "POST /auth/revoke": { token: "t", client_id },
+  };
+  if (call === "GET /auth/authorize") return [`${call}?${new URLSearchParams(fields)}`];
+  return [call, forms[call] && new URLSearchParams(forms[call])];
+}
+
+test.each(operations)(
+  "hostile input to %s gives no 5xx, stays text, and stores nothing when refused",
+  async (call, path, operation) => {
+    const { server, staff, partner, photoFiles } = await company({ rateLimits: NO_RATE_LIMITS });
+    const sound = (await everyCall(server, partner)).get(call) ?? publicCall(call, server, partner);
+    const access = operation["x-access"];
+    const applicant = await server.account();
+    await applicant.ok(
+      "PUT /me/id-photo",
+      await partner.ok(`GET /partners/${partner.id}/id-photo`),
+    );
+    const client = { public: server.anonymous, staff, applicant }[access] ?? partner;
+    // Counting a wrong guess is the one thing that a refusal is meant to store.
+    const stored = async () =>
+      JSON.stringify([{ ...(await dump(server)), sign_in_tries: null }, photoFiles()]);
+
+    const inputs = operation.parameters.length + (operation.requestBody ? 5 : 0);
+    const numRuns = 10 + CALLS_PER_INPUT * inputs;
+    const calls = hostileCalls(path, operation, sound, components);
+    let before = await stored();
+    for (const request of fc.sample(calls, { seed: SEED, numRuns })) {
+      const { status, headers, body } = await client.call(...request);
+      const sent = JSON.stringify([request[0], String(request[1]), request]).slice(0, 1500);
+      expect(status, sent).toBeLessThan(500);
+      expect(headers, sent).not.toHaveProperty("set-cookie");
+      if (headers["content-type"]?.includes("html")) expect(body, sent).not.toContain("<script");
+      const after = await stored();
+      if (status >= 400) expect(after === before, sent).toBe(true);
+      before = after;
+    }
+
+    // What was taken must not break those who read it.
+    for (const list of ["partners", "bookings", "flags", "notices", "payouts", "packages"]) {
+      await staff.all(`/staff/${list}`);
+    }
+  },
+);
