@@ -1,15 +1,14 @@
 // `npm test` runs every suite, and `npm test -- vitest core/route` runs one with its own arguments.
 import { buildAll } from "./build/all";
 import { findChromium, HOW_TO_GET_CHROMIUM } from "./chromium";
+import { findPostgres, NO_POSTGRES } from "./postgres";
 import { runScript, type Steps } from "./steps";
 import { APP, runTool } from "./tools";
 
 const [only, ...args] = process.argv.slice(2);
 
 const suites: Steps = {
-  // The warning is about a way of loading the config that is not used here.
-  vitest: () =>
-    runTool("vitest", ["run", ...args], { env: { VITE_CONFIG_NATIVE_IGNORE_WARNING: "true" } }),
+  vitest: () => runTool("vitest", ["run", ...args]),
   jest: () => runTool("jest", args, { cwd: APP }),
   playwright() {
     const CHROMIUM_PATH = findChromium();
@@ -27,4 +26,7 @@ if (chosen.length === 0) {
   process.exit(1);
 }
 
-await runScript({ build: () => buildAll().then(() => true), ...Object.fromEntries(chosen) });
+const steps: Steps = { build: () => buildAll().then(() => true), ...Object.fromEntries(chosen) };
+if (steps.vitest && !findPostgres())
+  steps["vitest on PostgreSQL"] = () => ({ skipped: NO_POSTGRES });
+await runScript(steps);

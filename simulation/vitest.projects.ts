@@ -1,4 +1,4 @@
-import { MUTATIONS, mutating } from "./mutations";
+import { MUTATIONS, mutating } from "./mutations.ts";
 
 // No test is timed. The limit only ends one that hangs.
 const testTimeout = 600_000;
