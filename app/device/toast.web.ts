@@ -5,7 +5,8 @@ const SHOWN_MS = 3500;
 // A live region is read out only if it was on the page before its text.
 const region = document.body.appendChild(document.createElement("div"));
 region.role = "status";
-region.style.cssText = `position: fixed; inset: auto 16px calc(96px + env(safe-area-inset-bottom));
+// At the top, where it hides no button and no question.
+region.style.cssText = `position: fixed; inset: calc(8px + env(safe-area-inset-top)) 16px auto;
   z-index: 10000; display: flex; justify-content: center; pointer-events: none`;
 
 export const showToast: typeof Native.showToast = (text) => {

@@ -1,6 +1,7 @@
 import { mkdir, readdir, rename, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
+import { sql } from "kysely";
 import { openSqlite, SQLITE_FILE } from "../db/sqlite";
 import { syncFolder } from "../photos/store";
 import { PHOTO_FOLDER, type Storage } from "../storage";
@@ -9,6 +10,8 @@ import { copyTables, requireCurrentFormat } from "./tables";
 
 const PASSES = 20;
 const PAUSE_MS = 250;
+/** Rows reach the indexes in no order, so a small cache would write each page many times. */
+const CACHE_KB = 256 * 1024;
 /** The database takes its real name last, so a backup that was cut off cannot pass for whole. */
 const DRAFT = "unfinished.sqlite";
 
@@ -23,6 +26,7 @@ async function copyInto({ database, photos }: Storage, folder: string): Promise<
       missedBefore = new Set(missing);
       if (!isSettled) return undefined;
       const copy = openSqlite(join(folder, DRAFT));
+      await sql`pragma cache_size = ${sql.lit(-CACHE_KB)}`.execute(copy.db);
       await copyTables(snapshot, copy).finally(() => copy.db.destroy());
       return missing;
     });

@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { chownSync, existsSync, mkdtempSync, rmSync } from "node:fs";
-import { createServer } from "node:net";
+import { type AddressInfo, createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import pg from "pg";
@@ -11,8 +11,8 @@ export { findPostgres, NO_POSTGRES };
 
 export async function freePort() {
   const probe = createServer();
-  await new Promise((resolve) => probe.listen(0, "127.0.0.1", resolve));
-  const { port } = probe.address();
+  await new Promise<void>((resolve) => probe.listen(0, "127.0.0.1", resolve));
+  const { port } = probe.address() as AddressInfo;
   await new Promise((resolve) => probe.close(resolve));
   return port;
 }
@@ -23,10 +23,10 @@ export async function startPostgres({ durable = false } = {}) {
   if (!programs) throw new Error(NO_POSTGRES);
   const folder = mkdtempSync(join(tmpdir(), "partner-postgres-"));
   // PostgreSQL refuses to run as root.
-  const idOf = (flag) => Number(execFileSync("id", [flag, "postgres"]));
+  const idOf = (flag: string) => Number(execFileSync("id", [flag, "postgres"]));
   const user = process.getuid?.() === 0 ? { uid: idOf("-u"), gid: idOf("-g") } : undefined;
   if (user) chownSync(folder, user.uid, user.gid);
-  const run = (program, ...args) =>
+  const run = (program: string, ...args: string[]) =>
     execFileSync(join(programs, program), ["-D", join(folder, "data"), ...args], {
       ...user,
       cwd: folder,
@@ -51,7 +51,7 @@ export async function startPostgres({ durable = false } = {}) {
 }
 
 /** An empty schema in the cluster, as a `databaseUrl`. It is much quicker to make than a database. */
-export async function emptyDatabase(clusterUrl) {
+export async function emptyDatabase(clusterUrl: string) {
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   const client = new pg.Client(clusterUrl);
   await client.connect();
