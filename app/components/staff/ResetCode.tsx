@@ -10,6 +10,15 @@ import { formatInstant } from "utils/format";
 export default function ResetCode({ partnerId }: { partnerId: string }) {
   const { t } = useTranslation(["staff", "app"]);
   const issue = useAction(async () => {
+    const answer = await ask({
+      icon: IconKey,
+      tone: "warn",
+      title: t("partner.resetQuestion"),
+      lines: [t("partner.resetEffect")],
+      main: t("partner.resetIssue"),
+      other: t("app:common.notNow"),
+    });
+    if (answer !== "main") return;
     const { code, expiresAt } = await write<Code>(`/staff/partners/${partnerId}/reset-code`);
     const lines = [t("partner.resetCodeText", { until: formatInstant(expiresAt) })];
     void ask({ icon: IconKey, title: code, lines, main: t("app:common.close") });

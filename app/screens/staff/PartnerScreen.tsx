@@ -7,6 +7,7 @@ import BalanceCard from "components/staff/BalanceCard";
 import CallButton from "components/staff/CallButton";
 import LastLocation from "components/staff/LastLocation";
 import PartnerChip from "components/staff/PartnerChip";
+import RecordDeletion from "components/staff/RecordDeletion";
 import ResetCode from "components/staff/ResetCode";
 import Unread from "components/staff/Unread";
 import Text from "components/Text";
@@ -84,6 +85,7 @@ export default function PartnerScreen({ route, navigation }: ScreenProps<"Partne
           <ResetCode partnerId={partnerId} />
         </Section>
       )}
+      {alive && <RecordDeletion partnerId={partnerId} />}
     </Screen>
   );
 }
