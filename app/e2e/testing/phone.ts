@@ -50,14 +50,15 @@ export function phoneOf(page) {
     },
     regainSignal: () => context.setOffline(false),
 
+    async addIdPhoto({ library, idPhoto } = { library: "Choose photo", idPhoto: "ID photo" }) {
+      const [chooser] = await Promise.all([page.waitForEvent("filechooser"), phone.tap(library)]);
+      await chooser.setFiles({ name: "id.jpg", mimeType: "image/jpeg", buffer: await makeJpeg() });
+      await expect(phone.button(idPhoto)).toBeVisible();
+    },
+
     async apply(fullName) {
       await phone.fill({ "Full name": fullName, City: "bangalore" });
-      const [chooser] = await Promise.all([
-        page.waitForEvent("filechooser"),
-        phone.tap("Choose photo"),
-      ]);
-      await chooser.setFiles({ name: "id.jpg", mimeType: "image/jpeg", buffer: await makeJpeg() });
-      await expect(phone.button("ID photo")).toBeVisible();
+      await phone.addIdPhoto();
       await phone.tap("Send application");
     },
 
