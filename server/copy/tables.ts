@@ -1,4 +1,4 @@
-import { type Kysely, sql } from "kysely";
+import { sql } from "kysely";
 import type { Database, Row, Snapshot } from "../db/database";
 import { FORMAT_VERSION, migrate, requireReadable } from "../db/migrate";
 import { COLUMNS } from "../deletion/columns";
@@ -25,10 +25,9 @@ export async function copyTables(source: Snapshot, target: Database): Promise<vo
       throw new Error("The target database already holds records. Give an empty one.");
     }
     await transaction.deleteFrom("packages").execute();
-    const db = transaction as unknown as Kysely<Record<string, Row>>;
     for (const table of TABLES) {
       for await (const rows of source.batches(sql<Row>`select * from ${sql.table(table)}`)) {
-        await db.insertInto(table).values(rows).execute();
+        await target.insertBatch(transaction, table, rows);
       }
     }
   });

@@ -22,6 +22,8 @@ export interface Database {
   lockForMigration(transaction: Db): Promise<unknown>;
   /** Reads without holding up those who write. */
   snapshot<Result>(read: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
+  /** Inserts a batch of rows that have the same columns, in the way that is quickest here. */
+  insertBatch(transaction: Db, table: string, rows: Row[]): Promise<unknown>;
   /** Wipes what erased rows have left behind in the database's files. */
   wipeRemnants(): Promise<unknown>;
 }

@@ -1,6 +1,6 @@
 import { Kysely, PostgresDialect, type RawBuilder, sql } from "kysely";
 import pg from "pg";
-import { BATCH_ROWS, type Database } from "./database";
+import { BATCH_ROWS, type Database, type Row } from "./database";
 import type { Db, Tables } from "./tables";
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -45,6 +45,11 @@ export function openPostgres(url: string): Database {
         .transaction()
         .setIsolationLevel("repeatable read")
         .execute((held) => read({ db: held, batches: (query) => batchesOf(held, query) })),
+    insertBatch: (transaction, table, rows) =>
+      (transaction as unknown as Kysely<Record<string, Row>>)
+        .insertInto(table)
+        .values(rows)
+        .execute(),
     // A plain vacuum frees the old rows but leaves their bytes.
     wipeRemnants: () => sql`vacuum (full, skip_locked) ${sql.raw(NAMED_TABLES.join())}`.execute(db),
   };

@@ -90,6 +90,14 @@ export function openSqlite(file: string): Database {
           batchesOf(connection, query.compile(held));
         return read({ db: held, batches }).finally(() => connection.exec("rollback"));
       }),
+    // A statement of many rows would first save each page that it touches, so as to undo itself.
+    async insertBatch(_transaction, table, rows) {
+      const columns = Object.keys(rows[0]!);
+      const insert = database.prepare(
+        `insert into "${table}" ("${columns.join('", "')}") values (${columns.map(() => "?").join()})`,
+      );
+      for (const row of rows) insert.run(Object.values(row));
+    },
     wipeRemnants: scrubber.scrub,
   };
 }
