@@ -8,6 +8,8 @@ export function createTransport(token: string | null): Transport {
   const http = axios.create({
     baseURL: SERVER_URL,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
+    // A photo's path can come from the web address, and must never take the token elsewhere.
+    allowAbsoluteUrls: false,
     validateStatus: null,
   });
   return async ({ method, path, body, headers, wantsBytes, timeoutMs }) => {

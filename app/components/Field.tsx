@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { SIZE, usePalette } from "utils/theme";
-import Text, { useTextStyle } from "./Text";
+import Text, { useType } from "./Text";
 
 interface Props extends TextInputProps {
   label: string;
@@ -19,6 +19,7 @@ export function FieldError({ error }: { error?: string }) {
 
 export default function Field({ label, hint, error, ...input }: Props) {
   const palette = usePalette();
+  const type = useType("lead");
   const look = { color: palette.text, borderColor: error ? palette.bad.ink : palette.quiet };
   return (
     <View style={styles.field}>
@@ -26,8 +27,9 @@ export default function Field({ label, hint, error, ...input }: Props) {
       <TextInput
         aria-label={label}
         placeholderTextColor={palette.quiet}
+        maxFontSizeMultiplier={type.growth}
         {...input}
-        style={[styles.input, useTextStyle("lead"), look, input.multiline && styles.tall]}
+        style={[styles.input, type.style, look, input.multiline && styles.tall]}
       />
       <FieldError error={error} />
       {hint && !error ? <Text quiet>{hint}</Text> : null}

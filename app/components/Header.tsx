@@ -20,14 +20,14 @@ export default function Header({ title, exit = "back", action }: HeaderProps) {
   const navigation = useNav();
   return (
     <View style={styles.header}>
-      {exit !== "none" && (
-        <IconButton
-          icon={exit === "back" ? IconBack : IconClose}
-          label={t(`common.${exit}`)}
-          onPress={() => navigation.goBack()}
-        />
-      )}
-      <View style={styles.title}>
+      <View style={styles.lead}>
+        {exit !== "none" && (
+          <IconButton
+            icon={exit === "back" ? IconBack : IconClose}
+            label={t(`common.${exit}`)}
+            onPress={() => navigation.goBack()}
+          />
+        )}
         {title ? (
           <Text kind={exit === "none" ? "title" : "heading"} role="heading" aria-level={1}>
             {title}
@@ -43,11 +43,12 @@ const styles = StyleSheet.create({
   header: {
     minHeight: 64,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: 12,
+    columnGap: 12,
     paddingHorizontal: SIZE.gutter,
     paddingVertical: 8,
   },
-  title: { flex: 1 },
-  action: { maxWidth: "75%" },
+  lead: { flexGrow: 1, maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 12 },
+  action: { maxWidth: "100%", marginLeft: "auto" },
 });

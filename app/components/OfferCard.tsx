@@ -24,7 +24,10 @@ interface Props {
 export default function OfferCard({ offer, today, clash, busy, disabled, onAccept }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const distance = formatDistance(offer.distanceKm * 1000);
+  // The server rounds to 100 m, so that an offer does not give the address away.
+  const distance = offer.distanceKm
+    ? t("offers.away", { distance: formatDistance(offer.distanceKm * 1000) })
+    : t("offers.veryNear");
   return (
     <Card
       role="group"
@@ -33,7 +36,7 @@ export default function OfferCard({ offer, today, clash, busy, disabled, onAccep
     >
       <Line spread>
         <Text kind="title">{formatRupees(offer.payoutAmountPaise)}</Text>
-        <Text kind="strong">{t("offers.away", { distance })}</Text>
+        <Text kind="strong">{distance}</Text>
       </Line>
       <Text kind="heading">{`${formatDay(offer.date, today)}, ${formatSlot(offer)}`}</Text>
       <Text quiet>{starterText(offer.packageName, language)}</Text>

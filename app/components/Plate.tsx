@@ -2,14 +2,18 @@ import { textSize } from "device/textSize";
 import { StyleSheet, Text, View } from "react-native";
 import { formatPlate } from "utils/format";
 import { FIXED } from "utils/theme";
+import { useMaxGrowth } from "./Text";
 
 /** Drawn like the real thing, since it is how a car is found. */
 export default function Plate({ plate, small }: { plate: string; small?: boolean }) {
   const size = small ? 20 : 32;
-  const type = { fontSize: textSize(size), lineHeight: textSize(size * 1.4) };
+  const growth = useMaxGrowth(size, 36);
+  const type = { fontSize: textSize(size, growth), lineHeight: textSize(size * 1.4, growth) };
   return (
     <View style={[styles.plate, small && styles.small]}>
-      <Text style={[styles.letters, type]}>{formatPlate(plate)}</Text>
+      <Text maxFontSizeMultiplier={growth} style={[styles.letters, type]}>
+        {formatPlate(plate)}
+      </Text>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE, usePalette } from "utils/theme";
 import Header, { type HeaderProps } from "./Header";
 import OfflineBanner from "./OfflineBanner";
+import { Cramped } from "./Text";
 
 export interface ScreenFrame extends HeaderProps {
   /** Stays under the header while the rest scrolls. */
@@ -27,10 +28,14 @@ export default function Screen({ pinned, footer, fixed, children, ...header }: S
   };
   return (
     <View style={[styles.fill, frame]}>
-      <OfflineBanner />
+      <Cramped>
+        <OfflineBanner />
+      </Cramped>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        <Header {...header} />
-        {pinned}
+        <Cramped>
+          <Header {...header} />
+          {pinned}
+        </Cramped>
         {fixed ? (
           <View style={styles.fill}>{children}</View>
         ) : (
@@ -42,7 +47,11 @@ export default function Screen({ pinned, footer, fixed, children, ...header }: S
             {children}
           </ScrollView>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <Cramped>{footer}</Cramped>
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -5,7 +5,7 @@ import type { Glyph } from "types";
 import { SIZE, usePalette } from "utils/theme";
 import Icon from "./Icon";
 import Tappable from "./Tappable";
-import { useTextStyle } from "./Text";
+import { useType } from "./Text";
 
 export interface Tab {
   label: string;
@@ -19,7 +19,7 @@ export default function TabBar(props: BottomTabBarProps & { tabs: Record<string,
   const { state, navigation, insets, tabs } = props;
   const { t } = useTranslation();
   const palette = usePalette();
-  const type = useTextStyle("strong");
+  const type = useType("strong").style;
   const frame = { paddingBottom: insets.bottom, borderColor: palette.line };
   return (
     <View style={[styles.bar, frame, { backgroundColor: palette.ground }]}>

@@ -9,8 +9,8 @@ export const connect = (token: string | null, onShutOut: LinkPorts["onShutOut"])
 /** A link for a call or two outside a signed-in session. */
 export async function withLink<Value>(
   token: string | null,
-  use: (link: Link) => Promise<Value>,
+  run: (link: Link) => Promise<Value>,
 ): Promise<Value> {
   const link = connect(token, () => undefined);
-  return use(link).finally(() => link.close());
+  return run(link).finally(() => link.close());
 }

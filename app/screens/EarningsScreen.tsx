@@ -1,5 +1,6 @@
 import IconPayouts from "@material-symbols/svg-400/rounded/account_balance.svg";
 import IconWallet from "@material-symbols/svg-400/rounded/account_balance_wallet.svg";
+import { useFocusEffect } from "@react-navigation/native";
 import Choices from "components/Choices";
 import Hero from "components/Hero";
 import { Card, Fact } from "components/Layout";
@@ -9,9 +10,10 @@ import Text from "components/Text";
 import { EntryRow, PayoutRow, PendingRow } from "components/WalletRows";
 import type { Payout, Wallet, WalletEntry } from "core/api/wallet";
 import { formatRupees } from "core/money";
+import { refreshJobs } from "hooks/record";
 import { usePages, useRead, useRereadOn } from "hooks/server";
 import { useJobs } from "hooks/useOutbox";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { isDoneUnsent } from "utils/sendState";
 
@@ -38,6 +40,8 @@ export default function EarningsScreen() {
   const wallet = useRead<Wallet>("/wallet").data;
   const pages = usePages<WalletEntry | Payout>(`/wallet/${list}`);
   const jobs = useJobs();
+  // A job that staff have just settled must not show as both credited and under review.
+  useFocusEffect(useCallback(() => void refreshJobs(), []));
   const pending = jobs.filter(
     (view) => view.job.pay === "under_review" || (view.job.pay === "none" && isDoneUnsent(view)),
   );

@@ -38,6 +38,8 @@ export default function Navigator({ access }: { access: Access }) {
             key={name}
             name={name as keyof Routes}
             component={screen as ComponentType}
+            // A typed web address may leave its params out.
+            initialParams={{}}
           />
         ))}
       </Stack.Navigator>

@@ -37,7 +37,10 @@ const SECTION_ICONS: Record<SectionId, Glyph> = {
 };
 
 export default function NoticeScreen({ route }: ScreenProps<"Notice">) {
-  const { id, title, point, sections } = useNotice(route.params.id);
+  const { id, title, point, sections } = useNotice(
+    // The id may come from a mistyped web address.
+    route.params.id === "provider" ? "provider" : "dataUse",
+  );
   return (
     <Screen>
       <Hero icon={NOTICE_ICONS[id]} title={title}>

@@ -2,6 +2,7 @@ import IconDenied from "@material-symbols/svg-400/rounded/no_photography.svg";
 import Button from "components/Button";
 import Hero from "components/Hero";
 import { Loading } from "components/ReadState";
+import { Cramped } from "components/Text";
 import { useCameraAccess } from "device/camera";
 import { canOpenSettings, openSettings } from "device/links";
 import Viewfinder, { type ViewfinderHandle } from "device/Viewfinder";
@@ -58,7 +59,7 @@ export default function CameraPane({ camera, torch, overlay, message, controls }
     );
   }
   return (
-    <>
+    <Cramped>
       <View style={styles.picture}>
         <View style={StyleSheet.absoluteFill}>
           <Viewfinder
@@ -72,7 +73,7 @@ export default function CameraPane({ camera, torch, overlay, message, controls }
       </View>
       {message ? <View style={styles.message}>{message}</View> : null}
       {controls(state === "ready")}
-    </>
+    </Cramped>
   );
 }
 
