@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, type RawBuilder, sql } from "kysely";
 import pg from "pg";
 import { BATCH_ROWS, type Database, type Row } from "./database";
+import { withNamedStatements } from "./statements";
 import type { Db, Tables } from "./tables";
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -34,7 +35,9 @@ export function openPostgres(url: string): Database {
   // A lost connection also fails its query, which is where it is reported. Unheard, it would end the process.
   const ignore = () => {};
   pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: withNamedStatements(pool) }),
+  });
   return {
     db,
     textType: 'text collate "C"',

@@ -33,14 +33,17 @@ export function scrubberOf(
   /** Runs `work` while the file holds every page and nobody can write. Gives undefined if it cannot. */
   function withFileAlone<Result>(work: () => Result): Result | undefined {
     const patience = setting("busy_timeout");
+    const isLogEmpty = () => statSync(`${connection.name}-wal`).size === 0;
     connection.pragma("busy_timeout = 0");
     try {
       connection.pragma("wal_checkpoint(truncate)");
+      return connection.transaction(() => (isLogEmpty() ? work() : undefined)).immediate();
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code !== "SQLITE_BUSY") throw error;
+      return undefined;
     } finally {
       connection.pragma(`busy_timeout = ${patience}`);
     }
-    const isLogEmpty = () => statSync(`${connection.name}-wal`).size === 0;
-    return connection.transaction(() => (isLogEmpty() ? work() : undefined)).immediate();
   }
 
   /** Says whether the file goes on after this slice. */

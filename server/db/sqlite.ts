@@ -1,50 +1,25 @@
 import Sqlite from "better-sqlite3";
 import {
-  CompiledQuery,
-  type DatabaseConnection,
+  type CompiledQuery,
   Kysely,
   type RawBuilder,
   type SelectModifierNode,
   SqliteAdapter,
-  SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from "kysely";
 import { BATCH_ROWS, type Database } from "./database";
+import { GroupCommitDriver } from "./groupCommit";
 import { scrubberOf } from "./scrub";
 import type { Db, Tables } from "./tables";
 
 export const SQLITE_FILE = "partner-workforce.sqlite";
-const CACHED_STATEMENTS = 500;
-
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection) {
-    await connection.executeQuery(CompiledQuery.raw("begin immediate"));
-  }
-}
 
 /** An immediate transaction already holds the one write lock, so row locks are left out. */
 class LocklessCompiler extends SqliteQueryCompiler {
   protected override visitSelectModifier(node: SelectModifierNode) {
     if (node.modifier !== "ForNoKeyUpdate") super.visitSelectModifier(node);
   }
-}
-
-/** Kysely prepares each statement anew, which costs more than running most of ours. */
-function withStatementCache(connection: Sqlite.Database, close: () => void) {
-  const statements = new Map<string, Sqlite.Statement>();
-  return {
-    close,
-    get inTransaction() {
-      return connection.inTransaction;
-    },
-    prepare(text: string) {
-      if (statements.size >= CACHED_STATEMENTS) statements.clear();
-      const statement = statements.get(text) ?? connection.prepare(text);
-      statements.set(text, statement);
-      return statement;
-    },
-  };
 }
 
 async function* batchesOf<Result>(connection: Sqlite.Database, query: CompiledQuery<Result>) {
@@ -65,15 +40,19 @@ export function openSqlite(file: string): Database {
   connection.pragma("foreign_keys = ON");
   connection.pragma("secure_delete = ON");
   connection.pragma("temp_store = MEMORY");
-  // Kysely hands out its one connection only between transactions.
-  const scrubber = scrubberOf(connection, (work) => db.connection().execute(async () => work()));
-  const database = withStatementCache(connection, () => {
+  const whenIdle = <Result>(work: (held: Db) => Result | Promise<Result>) =>
+    db.connection().execute(async (held) => {
+      driver.commitGroup();
+      return work(held);
+    });
+  const scrubber = scrubberOf(connection, whenIdle);
+  const driver = new GroupCommitDriver(connection, () => {
     connection.close();
     scrubber.close();
   });
   const db: Db = new Kysely<Tables>({
     dialect: {
-      createDriver: () => new ImmediateDriver({ database }),
+      createDriver: () => driver,
       createQueryCompiler: () => new LocklessCompiler(),
       createAdapter: () => new SqliteAdapter(),
       createIntrospector: (kysely) => new SqliteIntrospector(kysely),
@@ -84,7 +63,7 @@ export function openSqlite(file: string): Database {
     textType: "text",
     lockForMigration: async () => {},
     snapshot: (read) =>
-      db.connection().execute(async (held) => {
+      whenIdle((held) => {
         connection.exec("begin deferred");
         const batches = <Result>(query: RawBuilder<Result>) =>
           batchesOf(connection, query.compile(held));
@@ -93,7 +72,7 @@ export function openSqlite(file: string): Database {
     // A statement of many rows would first save each page that it touches, so as to undo itself.
     async insertBatch(_transaction, table, rows) {
       const columns = Object.keys(rows[0]!);
-      const insert = database.prepare(
+      const insert = connection.prepare(
         `insert into "${table}" ("${columns.join('", "')}") values (${columns.map(() => "?").join()})`,
       );
       for (const row of rows) insert.run(Object.values(row));

@@ -1,0 +1,62 @@
+import type Sqlite from "better-sqlite3";
+import type { PostgresPool, PostgresPoolClient, SqliteStatement } from "kysely";
+import type pg from "pg";
+
+// Kysely has each statement parsed and planned anew, which costs more than running most of ours.
+
+const MOST_STATEMENTS = 500;
+
+/** better-sqlite3's own row objects are slow to make, copy and serialise. Copies of one blank are not. */
+function withQuickRows(statement: Sqlite.Statement<unknown[], unknown[]>) {
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name): [string, unknown] => [name, null]));
+  const all = statement.all.bind(statement);
+  return (parameters: readonly unknown[]) =>
+    all(parameters).map((values) => {
+      const row = { ...blank };
+      for (let at = 0; at < names.length; at++) row[names[at]!] = values[at];
+      return row;
+    });
+}
+
+export function statementCache(connection: Sqlite.Database) {
+  const statements = new Map<string, SqliteStatement>();
+  return (text: string) => {
+    const known = statements.get(text);
+    if (known) return known;
+    if (statements.size >= MOST_STATEMENTS) statements.clear();
+    const statement = connection.prepare<unknown[], unknown[]>(text);
+    if (statement.reader) Object.assign(statement, { all: withQuickRows(statement) });
+    statements.set(text, statement);
+    return statement;
+  };
+}
+
+/** Above this, a statement is a bulk insert or a long list, whose text seldom comes again. */
+const MOST_PARAMETERS = 40;
+
+/** A pool whose connections keep their statements prepared, by giving each text a name. */
+export function withNamedStatements(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  function nameOf(text: string, values: unknown[]) {
+    // One without parameters may be a cursor's fetch, whose columns change under the same text.
+    const isWorthIt = values.length > 0 && values.length <= MOST_PARAMETERS;
+    if (isWorthIt && !names.has(text) && names.size < MOST_STATEMENTS) {
+      names.set(text, `s${names.size}`);
+    }
+    return names.get(text);
+  }
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]) =>
+        client.query({ name: nameOf(text, values), text, values });
+      // Kysely's other use of `query` is for streams, which are not set up.
+      return { query, release: client.release } as unknown as PostgresPoolClient;
+    },
+  };
+}
