@@ -26,8 +26,8 @@ function bookingView(row: InferResult<ReturnType<typeof selectBookings>>[number]
   const { progress: stored, searchText: _, checklist, ...booking } = row;
   const progress = stored ? (JSON.parse(stored) as JobProgress) : null;
   return {
-    ...booking,
     checklist: JSON.parse(checklist),
+    ...booking,
     acceptedAt: progress?.acceptedAt ?? null,
     arrivedAt: progress?.arrivedAt ?? null,
     startedAt: progress?.startedAt ?? null,

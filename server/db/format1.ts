@@ -8,8 +8,9 @@ export const format1 = (text: string): string[] => [
     "lastLat" double precision, "lastLng" double precision, "lastLocAt" ${text},
     "pushToken" ${text}, "appliedAt" ${text}, "approvedAt" ${text}, "noticeVersion" ${text},
     "noticeLanguage" ${text}, "deletedAt" ${text}, "createdAt" ${text} not null)`,
-  `create index partners_newest on partners (role, "createdAt", id)`,
-  `create index partners_by_status on partners (role, status, "createdAt", id)`,
+  // With the search text, so that a search reads the index alone until it has a hit.
+  `create index partners_newest on partners (role, "createdAt", id, "searchText")`,
+  `create index partners_by_status on partners (role, status, "createdAt", id, "searchText")`,
   `create index partners_by_city on partners (role, status, "cityKey")`,
 
   `create table credentials (

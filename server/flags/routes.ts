@@ -20,7 +20,8 @@ async function listFlagged(ctx: Context, cursor?: string) {
     const { status, flagDetails, endedReason, lateCompletedAt } = work.progress;
     const { bookingId, partnerId, partnerName, plate, payoutAmountPaise } = work;
     return {
-      ...{ assignmentId: work.id, bookingId, partnerId, partnerName, plate, payoutAmountPaise },
+      assignmentId: work.id,
+      ...{ bookingId, partnerId, partnerName, plate, payoutAmountPaise },
       ...{ date: work.date, slotStart: work.slotStart, slotEnd: work.slotEnd },
       ...{ status, flagDetails, endedReason, lateCompletedAt },
       flags: openFlagNames(work.progress),

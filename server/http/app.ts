@@ -1,4 +1,3 @@
-import compress from "@fastify/compress";
 import { SERVER_TIME_HEADER } from "core/api/common";
 import { LIMITS } from "core/limits";
 import { MINUTE_MS } from "core/time";
@@ -6,6 +5,7 @@ import Fastify, { type FastifyInstance, type FastifyReply, LogController } from 
 import type { PartnerRow } from "../db/tables";
 import { refusal } from "../refusal";
 import { type Access, requireAccess } from "./access";
+import { compressed } from "./compress";
 import { sendError } from "./errors";
 import { loggerOptions, type LogOptions, logReplies } from "./logging";
 import { addRateLimits, type RateLimits } from "./rateLimits";
@@ -34,7 +34,6 @@ interface HttpPorts {
   accountOf(token: string): Promise<PartnerRow | undefined>;
 }
 
-const COMPRESS_FROM_BYTES = 1400;
 // Long enough for the largest photo that the app takes, on the slowest link.
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 
@@ -66,11 +65,6 @@ export async function createHttp(options: HttpOptions, ports: HttpPorts): Promis
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, body, done) => done(null, body));
   await addRateLimits(app, options.rateLimits);
-  await app.register(compress, {
-    encodings: ["gzip"],
-    threshold: COMPRESS_FROM_BYTES,
-    globalDecompression: false,
-  });
   if (options.log) logReplies(app);
 
   app.addHook("onRoute", ({ url, config }) => {
@@ -89,9 +83,8 @@ export async function createHttp(options: HttpOptions, ports: HttpPorts): Promis
     await app.limit.callsPerAccount(request);
     return requireAccess(account, access);
   });
-  app.addHook("onSend", (_request, reply, payload, done) => {
-    stamp(reply);
-    done(null, payload);
+  app.addHook("onSend", (request, reply, payload, done) => {
+    done(null, compressed(request, stamp(reply), payload));
   });
   return app;
 }

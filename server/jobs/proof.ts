@@ -45,9 +45,9 @@ export async function proofOf(ctx: Context, by: "bookingId" | "id", id: string) 
     .execute();
   return Promise.all(
     rows.map(readWork).map(async (work): Promise<Assignment> => ({
-      ...proofView(work),
       partnerId: work.partnerId,
       partnerName: work.partnerName,
+      ...proofView(work),
       timeline: await timelineOf(ctx, work),
       pings: await pingsDuring(ctx, work),
     })),

@@ -8,13 +8,16 @@ import type { Work } from "./assignments";
 export const openFlagNames = (progress: JobProgress): FlagName[] =>
   openFlags(progress).map(({ name }) => name);
 
+// Here and in other lists' views, no object begins with a spread. Adding fields to one that does
+// is twenty times slower on Node 20.
+
 export const photosView = ({ id, progress }: Work): JobPhoto[] =>
-  progress.photos.map((photo) => ({ ...photo, fileUrl: `/jobs/${id}/photos/${photo.id}` }));
+  progress.photos.map((photo) => ({ fileUrl: `/jobs/${id}/photos/${photo.id}`, ...photo }));
 
 /** What a partner and staff both see of an assignment. */
 export const proofView = (work: Work) => ({
-  ...work.progress,
   assignmentId: work.id,
+  ...work.progress,
   photos: photosView(work),
   pay: payOf(work.progress, work.credited === 1),
   deduction: work.deductionPaise
@@ -25,9 +28,9 @@ export const proofView = (work: Work) => ({
 export function jobView(work: Work): Job {
   const whileUnfinished = <Value>(value: Value) => (isUnfinished(work.progress) ? value : null);
   return {
-    ...proofView(work),
     id: work.bookingId,
     rev: work.rev,
+    ...proofView(work),
     customerName: whileUnfinished(firstName(work.customerName)),
     customerPhone: whileUnfinished(work.customerPhone),
     address: whileUnfinished(work.address),

@@ -2,7 +2,7 @@ import type { Language } from "core/language";
 import type { Slot } from "core/time";
 import { v7 as newId } from "uuid";
 import { type Context, instantNow } from "../context";
-import { say, type serverText } from "../http/text/index";
+import { fillIn, serverText } from "../http/text/index";
 import { partnerAudience } from "./audiences";
 
 type Kind = keyof (typeof serverText)["en"]["messages"];
@@ -40,8 +40,6 @@ export const tellAboutJob = (
 
 export function wordTemplate(template: string, language: Language) {
   const { kind, values } = JSON.parse(template) as { kind: Kind; values: Values };
-  return {
-    title: say(language, `server:messages.${kind}.title`, values),
-    body: say(language, `server:messages.${kind}.body`, values),
-  };
+  const { title, body } = serverText[language].messages[kind];
+  return { title: fillIn(title, language, values), body: fillIn(body, language, values) };
 }

@@ -25,8 +25,8 @@ const staffView = (
   ctx: Context,
   row: PartnerRow & { balancePaise: number | null },
 ): StaffPartner => ({
-  ...partnerView(row, ctx.now()),
   balancePaise: row.balancePaise ?? 0,
+  ...partnerView(row, ctx.now()),
 });
 
 export async function listPartners(ctx: Context, { status, search, cursor }: PartnersQuery) {

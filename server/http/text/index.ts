@@ -31,3 +31,7 @@ export const say = (
 
 export const sayProblem = (language: Language, { code, values }: Problem): string =>
   say(language, `core:problems.${code}`, values);
+
+/** Fills in a sentence that is already at hand. Finding it by its key costs several times as much. */
+export const fillIn = (sentence: string, lng: Language, values: Record<string, string>): string =>
+  i18n.services.interpolator.interpolate(sentence, values, lng, {});
