@@ -7,20 +7,20 @@ export const PAGE_STYLE = `
 }
 * { box-sizing: border-box }
 body { margin: 0; background: var(--ground); color: var(--text); overflow-wrap: anywhere;
-  font: 500 16px/1.5 Montserrat, system-ui, sans-serif }
+  font: 500 1rem/1.5 Montserrat, system-ui, sans-serif }
 main { max-width: 30rem; margin: auto; padding: 20px 24px }
 h1, h2, h3, h4 { margin: 28px 0 8px; font-weight: 700; line-height: 1.3 }
-h1 { margin: 0 0 4px; font-size: 28px }
-h2 { font-size: 21px }
-h3 { font-size: 18px }
+h1 { margin: 0 0 4px; font-size: 1.75rem }
+h2 { font-size: 1.3125rem }
+h3 { font-size: 1.125rem }
 p, li { margin: 0 0 12px }
 ul { margin: 0; padding-left: 20px }
 .product { margin: 0; color: var(--green); font-weight: 700 }
 .quiet, .hint, dt { color: var(--quiet) }
-.hint, .error { margin: 4px 0 12px; font-size: 15px }
+.hint, .error { margin: 4px 0 12px; font-size: 0.9375rem }
 .error { color: var(--red); font-weight: 700 }
 label { display: block; margin-bottom: 4px; font-weight: 700 }
-input, button { width: 100%; min-height: 56px; font: inherit; font-size: 18px }
+input, button { width: 100%; min-height: 56px; font: inherit; font-size: 1.125rem }
 input { padding: 0 16px; border: 1px solid var(--line); border-radius: 16px;
   background: var(--card); color: inherit }
 [aria-invalid] { border: 2px solid var(--red) }
@@ -35,7 +35,7 @@ a[aria-current] { color: inherit; font-weight: 700; text-decoration: none }
 .card { margin: 12px 0; padding: 16px; border-radius: 16px; background: var(--card) }
 .card > :first-child { margin-top: 0 }
 .card > :last-child { margin-bottom: 0 }
-.point { border: 2px solid var(--green); font-size: 18px }
-dt { margin-top: 8px; font-size: 15px }
+.point { border: 2px solid var(--green); font-size: 1.125rem }
+dt { margin-top: 8px; font-size: 0.9375rem }
 dd { margin: 0 }
 `;
