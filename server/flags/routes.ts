@@ -1,31 +1,34 @@
 import type { FlaggedJob } from "core/api/staff";
+import type { JobProgress } from "core/job/progress";
 import { pageQuery } from "core/schemas/queries";
 import { clearManySchema, deductSchema, payByHandSchema } from "core/schemas/staff";
 import type { Context } from "../context";
 import { mapPage, pageOf } from "../db/paging";
 import { route } from "../http/route";
-import { readWork } from "../jobs/assignments";
 import { proofOf, selectNamedWork } from "../jobs/proof";
 import { openFlagNames, photosView } from "../jobs/views";
 import { clearFlags, deduct, payByHand } from "./settle";
 
 async function listFlagged(ctx: Context, cursor?: string) {
   const page = await pageOf(
-    selectNamedWork(ctx).where("reviewSince", "is not", null),
+    selectNamedWork(ctx)
+      .clearSelect()
+      .select(["assignments.id", "reviewSince", "progress", "bookingId", "assignments.partnerId"])
+      .select(["fullName as partnerName", "plate", "payoutAmountPaise"])
+      .select(["date", "slotStart", "slotEnd"])
+      .where("reviewSince", "is not", null),
     { by: ["reviewSince", "assignments.id"], direction: "asc" },
     cursor,
   );
-  return mapPage(page, (row): FlaggedJob => {
-    const work = readWork(row);
-    const { status, flagDetails, endedReason, lateCompletedAt } = work.progress;
-    const { bookingId, partnerId, partnerName, plate, payoutAmountPaise } = work;
+  return mapPage(page, ({ id, reviewSince: _, progress: stored, ...booking }): FlaggedJob => {
+    const progress = JSON.parse(stored) as JobProgress;
+    const { status, flagDetails, endedReason, lateCompletedAt } = progress;
     return {
-      assignmentId: work.id,
-      ...{ bookingId, partnerId, partnerName, plate, payoutAmountPaise },
-      ...{ date: work.date, slotStart: work.slotStart, slotEnd: work.slotEnd },
+      assignmentId: id,
+      ...booking,
       ...{ status, flagDetails, endedReason, lateCompletedAt },
-      flags: openFlagNames(work.progress),
-      photos: photosView(work),
+      flags: openFlagNames(progress),
+      photos: photosView({ id, progress }),
     };
   });
 }

@@ -11,7 +11,7 @@ export const openFlagNames = (progress: JobProgress): FlagName[] =>
 // Here and in other lists' views, no object begins with a spread. Adding fields to one that does
 // is twenty times slower on Node 20.
 
-export const photosView = ({ id, progress }: Work): JobPhoto[] =>
+export const photosView = ({ id, progress }: Pick<Work, "id" | "progress">): JobPhoto[] =>
   progress.photos.map((photo) => ({ fileUrl: `/jobs/${id}/photos/${photo.id}`, ...photo }));
 
 /** What a partner and staff both see of an assignment. */
