@@ -15,11 +15,12 @@ import { restoreAccount } from "hooks/account";
 import { useAccess, useSession } from "hooks/session";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import Navigator from "screens/Navigator";
-import { usePalette } from "utils/theme";
+import { PaletteContext, PALETTES } from "utils/theme";
 
 const OBSTACLE_ICONS = { other_tab: IconTab, newer_format: IconUpdate, storage: IconStorage };
 
@@ -46,16 +47,18 @@ function Content() {
 }
 
 export default function App() {
-  const { ground } = usePalette();
+  const palette = PALETTES[useColorScheme() === "dark" ? "dark" : "light"];
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.ground }}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
-            <CrashGuard>
-              <Content />
-              <PromptSheet />
-            </CrashGuard>
+            <PaletteContext value={palette}>
+              <CrashGuard>
+                <Content />
+                <PromptSheet />
+              </CrashGuard>
+            </PaletteContext>
           </QueryClientProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

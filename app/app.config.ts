@@ -76,7 +76,7 @@ export default {
     infoPlist: texts.ios,
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
-  experiments: { baseUrl: "/app" },
+  experiments: { baseUrl: "/app", reactCompiler: true },
   extra: {
     hasMapsKey: { android: !!env.GOOGLE_MAPS_ANDROID_KEY, ios: !!env.GOOGLE_MAPS_IOS_KEY },
   },

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { SIZE, usePalette } from "utils/theme";
 import Text from "./Text";
@@ -21,6 +21,11 @@ export function Section({ title, children }: { title: string; children?: ReactNo
       {children}
     </View>
   );
+}
+
+/** Drawn just after the rest, so that the answer to a tap is on screen first. */
+export function BelowTheFold({ children }: { children: ReactNode }) {
+  return useDeferredValue(children, null);
 }
 
 /** A label and its value. */

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactNode, use } from "react";
+import { type ReactNode, use, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -15,12 +15,19 @@ export interface ScreenFrame extends HeaderProps {
   footer?: ReactNode;
   /** For content that scrolls by itself, such as a list, or fills the screen. */
   fixed?: boolean;
+  /** When this changes, the page goes back to its top. */
+  step?: unknown;
   children?: ReactNode;
 }
 
-export default function Screen({ pinned, footer, fixed, children, ...header }: ScreenFrame) {
+export default function Screen({ pinned, footer, fixed, step, children, ...header }: ScreenFrame) {
   const insets = useSafeAreaInsets();
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  const page = useRef<ScrollView>(null);
+  const firstStep = useRef(step);
+  useEffect(() => {
+    if (step !== firstStep.current) page.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
   const frame = {
     backgroundColor: usePalette().ground,
     paddingTop: insets.top,
@@ -40,6 +47,7 @@ export default function Screen({ pinned, footer, fixed, children, ...header }: S
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
+            ref={page}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}

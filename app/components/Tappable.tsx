@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
 import { SIZE } from "utils/theme";
 
 interface Props extends Omit<PressableProps, "style"> {
@@ -11,11 +17,12 @@ export default function Tappable({ style, ...props }: Props) {
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [
-        { minHeight: SIZE.target, minWidth: SIZE.target },
-        style,
-        pressed && { opacity: 0.6 },
-      ]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: SIZE.target, minWidth: SIZE.target },
+  pressed: { opacity: 0.6 },
+});

@@ -1,7 +1,7 @@
 import { textSize } from "device/textSize";
 import { useLanguage } from "hooks/useLanguage";
 import { createContext, type ReactNode, use } from "react";
-import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from "react-native";
 import { usePalette } from "utils/theme";
 
 // With the system's large text, reading sizes double. Titles grow less, or they would fill the screen.
@@ -13,6 +13,15 @@ const KINDS = {
   strong: { size: 15, largest: 30, bold: true },
   body: { size: 15, largest: 30, bold: false },
 };
+
+const styles = new Map<string, TextStyle>();
+
+/** There are few looks and many texts, and a registered style is far cheaper to draw than a new one. */
+function registered(key: string, make: () => TextStyle): TextStyle {
+  const style = styles.get(key) ?? StyleSheet.create({ made: make() }).made;
+  styles.set(key, style);
+  return style;
+}
 
 const GrowthLimit = createContext(Infinity);
 
@@ -30,13 +39,13 @@ export function useType(kind: keyof typeof KINDS) {
   const growth = useMaxGrowth(size, largest);
   // Montserrat has no Devanagari, and the phone's fallback for it would lose the weight.
   const hindi = useLanguage() === "hi";
-  const style: TextStyle = {
+  const style = registered(`${kind} ${hindi} ${growth}`, () => ({
     fontSize: textSize(hindi && size < 18 ? size + 1 : size, growth),
     lineHeight: textSize(Math.round(size * (hindi ? 1.55 : size > 20 ? 1.22 : 1.42)), growth),
     ...(hindi
       ? { fontWeight: bold ? "700" : "400" }
       : { fontFamily: bold ? "Montserrat-Bold" : "Montserrat-Medium" }),
-  };
+  }));
   return { style, growth };
 }
 
@@ -50,12 +59,13 @@ interface Props extends TextProps {
 export default function Text({ kind = "body", color, quiet, centred, style, ...props }: Props) {
   const palette = usePalette();
   const type = useType(kind);
-  const look: TextStyle = {
-    color: color ?? (quiet ? palette.quiet : palette.text),
-    textAlign: centred ? "center" : undefined,
+  const ink = color ?? (quiet ? palette.quiet : palette.text);
+  const look = registered(`${ink} ${centred}`, () => ({
+    color: ink,
+    textAlign: centred ? "center" : "auto",
     flexShrink: 1,
     maxWidth: "100%",
-  };
+  }));
   return (
     <NativeText {...props} maxFontSizeMultiplier={type.growth} style={[type.style, look, style]} />
   );

@@ -13,6 +13,8 @@ const DOUBLE_TAP_SCALE = 2.5;
 
 /** A photo that can be pinched, dragged and double-tapped, to check that the plate is legible. */
 export default function Zoomable({ uri, label }: { uri: string; label: string }) {
+  // The compiler would move the callbacks to where Reanimated no longer takes them for worklets.
+  "use no memo";
   const scale = useSharedValue(1);
   const shift = useSharedValue({ x: 0, y: 0 });
   const box = useSharedValue({ width: 0, height: 0 });

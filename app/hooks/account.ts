@@ -6,6 +6,7 @@ import { eraseSecret, readSecret, writeSecret } from "device/secrets";
 import { NewerFormatError } from "outbox";
 import { eraseAccountFile, openAccountFile } from "./accountFile";
 import { connect, withLink } from "./connect";
+import { dismissPrompt } from "./prompt";
 import { revokeOldTokens, revokeToken } from "./revoke";
 import { type Account, useSession } from "./session";
 import { saveSettings, useSettings } from "./settings";
@@ -99,6 +100,7 @@ async function end(account: Account, farewell: "expired" | "deleted" | null, era
   // Sign-in is held back until the file is closed, since the same account may open it again.
   useSession.setState({ account: null, farewell, online: true, obstacle: "starting" });
   queryClient.clear();
+  dismissPrompt();
   try {
     await eraseSecret(TOKEN);
     const waitingJobs = { ...useSettings.getState().waitingJobs, [id]: unsent };

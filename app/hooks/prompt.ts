@@ -21,9 +21,11 @@ export const usePrompt = create<{ open: (Question & { answer(answer: Answer): vo
   () => ({ open: null }),
 );
 
+export const dismissPrompt = () => usePrompt.getState().open?.answer(null);
+
 /** Puts a question in a sheet over the screen. `Alert` would do nothing in a browser. */
 export function ask(question: Question): Promise<Answer> {
-  usePrompt.getState().open?.answer(null);
+  dismissPrompt();
   return new Promise((resolve) => {
     const answer = (given: Answer) => {
       usePrompt.setState({ open: null });

@@ -1,11 +1,15 @@
 import { queryClient } from "api/queryClient";
-import { type Language, pickLanguage } from "core/language";
+import type { Language } from "core/language";
 import { setPageLanguage } from "device/pageLanguage";
-import { i18n } from "i18n";
-import { useTranslation } from "react-i18next";
+import { currentLanguage, i18n } from "i18n";
+import { create } from "zustand";
 import { saveSettings } from "./settings";
 
-export const useLanguage = (): Language => pickLanguage([useTranslation().i18n.language]);
+// Every piece of text asks for the language, and `useTranslation` is too heavy for that.
+const useSpoken = create(() => ({ language: currentLanguage() }));
+i18n.on("languageChanged", () => useSpoken.setState({ language: currentLanguage() }));
+
+export const useLanguage = (): Language => useSpoken((spoken) => spoken.language);
 
 export async function chooseLanguage(language: Language): Promise<void> {
   await i18n.changeLanguage(language);

@@ -5,7 +5,7 @@ import { SECOND_MS } from "core/time";
 import { feel } from "device/haptics";
 import { showToast } from "device/toast";
 import { i18n } from "i18n";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 import { stored } from "./record";
 import { usePages } from "./server";
 import { outbox, signedIn } from "./session";
@@ -69,10 +69,7 @@ export function useOffers() {
     setGone((ids) => ids.filter((id) => id !== offer.id));
   }
 
-  const items = useMemo(
-    () => pages.items?.filter(({ id }) => !gone.includes(id)),
-    [pages.items, gone],
-  );
+  const items = pages.items?.filter(({ id }) => !gone.includes(id));
   return {
     pages: { ...pages, items },
     locating: !pingedOnDuty || pages.read.data?.pages[0]?.located === false,

@@ -1,5 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
 import type { JobView, OutboxState } from "outbox/types";
-import { useSyncExternalStore } from "react";
+import { useCallback, useSyncExternalStore } from "react";
 import { useSession } from "./session";
 
 /** What staff see, and what a screen sees for the instant between sign-out and its removal. */
@@ -15,14 +16,24 @@ const NOTHING: OutboxState = {
   lastSentPingAt: null,
 };
 
-const neverChanges = () => () => undefined;
-
-/** `pick` must give a part of the state, or a plain value, and not a new object. */
+/**
+ * `pick` must give a part of the state, or a plain value, and not a new object. A screen that is
+ * under another is not drawn again until it returns, which keeps each tap quick on a cheap phone.
+ */
 export function useOutbox<Part>(pick: (state: OutboxState) => Part): Part {
   const outbox = useSession((session) => session.account?.outbox);
-  return useSyncExternalStore(outbox?.subscribe ?? neverChanges, () =>
-    pick(outbox?.getState() ?? NOTHING),
+  const screen = useNavigation();
+  const subscribe = useCallback(
+    (redraw: () => void) => {
+      const stops = [
+        outbox?.subscribe(() => screen.isFocused() && redraw()),
+        screen.addListener("focus", redraw),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [outbox, screen],
   );
+  return useSyncExternalStore(subscribe, () => pick(outbox?.getState() ?? NOTHING));
 }
 
 export const findJob = (state: OutboxState, assignmentId?: string): JobView | undefined =>

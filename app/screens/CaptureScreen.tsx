@@ -18,7 +18,7 @@ import { useCapture } from "hooks/useCapture";
 import { useNav } from "hooks/useNav";
 import { useNextStep } from "hooks/useNextStep";
 import type { JobView } from "outbox/types";
-import { useEffect, useState } from "react";
+import { useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
 
@@ -47,7 +47,7 @@ function Capture({ view, replaces }: Props) {
 
   // Start, Complete, a retake and losing the job all end this screen the same way.
   const over = phaseFor({ view, replaces }) !== phase;
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (over && focused) navigation.popTo("Job", { assignmentId });
   }, [over, focused, navigation, assignmentId]);
 

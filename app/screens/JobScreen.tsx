@@ -7,14 +7,7 @@ import type { ScreenProps } from "types";
 export default function JobScreen({ route }: ScreenProps<"Job">) {
   return (
     <WithJob assignmentId={route.params.assignmentId}>
-      {(view) =>
-        isUnfinished(view.job) ? (
-          // Each step begins at the top of the page.
-          <OpenJob key={view.job.startedAt ? "working" : "coming"} view={view} />
-        ) : (
-          <ClosedJob view={view} />
-        )
-      }
+      {(view) => (isUnfinished(view.job) ? <OpenJob view={view} /> : <ClosedJob view={view} />)}
     </WithJob>
   );
 }

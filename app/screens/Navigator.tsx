@@ -2,7 +2,8 @@ import { DefaultTheme, type LinkingOptions, NavigationContainer } from "@react-n
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { APP_PATH } from "core/api/common";
 import type { Access } from "hooks/session";
-import { type ComponentType, useMemo } from "react";
+import { useLanguage } from "hooks/useLanguage";
+import { type ComponentType, Fragment, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useReducedMotion } from "react-native-reanimated";
 import type { Routes } from "types";
@@ -20,6 +21,13 @@ function linkingFor(names: string[]): LinkingOptions<Routes> {
   return { prefixes: [], config: { path: APP_PATH, initialRouteName: "Home", screens } };
 }
 
+/** Dates and amounts are worded outside React, so a new language draws each screen afresh. */
+function InLanguage({ children }: { children: ReactNode }) {
+  return <Fragment key={useLanguage()}>{children}</Fragment>;
+}
+
+const inLanguage = ({ children }: { children: ReactNode }) => <InLanguage>{children}</InLanguage>;
+
 export default function Navigator({ access }: { access: Access }) {
   const { t } = useTranslation();
   const { ground } = usePalette();
@@ -32,7 +40,7 @@ export default function Navigator({ access }: { access: Access }) {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }}
       documentTitle={{ formatter: () => t("signIn.title") }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }} screenLayout={inLanguage}>
         {Object.entries(screens).map(([name, screen]) => (
           <Stack.Screen
             key={name}

@@ -1,7 +1,7 @@
 import IconCar from "@material-symbols/svg-400/rounded/directions_car.svg";
 import Button from "components/Button";
 import Hero from "components/Hero";
-import { Section } from "components/Layout";
+import { BelowTheFold, Section } from "components/Layout";
 import PartnerTab from "components/PartnerTab";
 import ReadState from "components/ReadState";
 import DutyCard from "components/today/DutyCard";
@@ -66,10 +66,13 @@ export default function TodayScreen() {
         </Section>
       )}
       {!next && parts.today.length === 0 && <NoJobs />}
-      {list("unfinished")}
-      {list("today")}
-      {list("tomorrow")}
-      {list("later")}
+      <BelowTheFold>
+        {" "}
+        {list("unfinished")}
+        {list("today")}
+        {list("tomorrow")}
+        {list("later")}
+      </BelowTheFold>
     </PartnerTab>
   );
 }

@@ -1,4 +1,4 @@
-import { useColorScheme } from "react-native";
+import { createContext, use } from "react";
 
 const light = {
   ground: "#FFFFFF",
@@ -45,4 +45,6 @@ export const SIZE = {
   page: 760,
 } as const;
 
-export const usePalette = () => (useColorScheme() === "dark" ? dark : light);
+export const PaletteContext = createContext(light);
+
+export const usePalette = () => use(PaletteContext);

@@ -2,6 +2,7 @@ import IconEnded from "@material-symbols/svg-400/rounded/block.svg";
 import IconDone from "@material-symbols/svg-400/rounded/check.svg";
 import Button from "components/Button";
 import { IconDisc } from "components/Icon";
+import { BelowTheFold } from "components/Layout";
 import Plate from "components/Plate";
 import Screen from "components/Screen";
 import Text from "components/Text";
@@ -41,8 +42,11 @@ export default function ClosedJob({ view }: { view: JobView }) {
       {endedReason && job.photos.length > 0 && <Text kind="strong">{t("ended.photosKept")}</Text>}
       <StuckCard view={view} />
       <PayCard view={view} />
-      <JobPhotos view={view} />
-      <JobSteps view={view} />
+      <BelowTheFold>
+        {" "}
+        <JobPhotos view={view} />
+        <JobSteps view={view} />
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import IconReview from "@material-symbols/svg-400/rounded/hourglass_top.svg";
 import IconCamera from "@material-symbols/svg-400/rounded/photo_camera.svg";
 import Banner from "components/Banner";
 import Button from "components/Button";
-import { Line } from "components/Layout";
+import { BelowTheFold, Line } from "components/Layout";
 import Screen from "components/Screen";
 import { openFlags } from "core/job/progress";
 import { currentPhase, photosMissing } from "core/job/transitions";
@@ -47,7 +47,7 @@ export default function OpenJob({ view }: { view: JobView }) {
   );
 
   return (
-    <Screen action={<ReportButton job={job} />} footer={footer}>
+    <Screen action={<ReportButton job={job} />} footer={footer} step={startedAt}>
       <CarHeading view={view} />
       <StuckCard view={view} />
       {job.cannotDoAt && (
@@ -61,30 +61,32 @@ export default function OpenJob({ view }: { view: JobView }) {
       {startedAt && <Checklist view={view} />}
       <Whereabouts job={job} />
       {!startedAt && <Checklist view={view} />}
-      <JobMap job={job} />
-      {flags.length > 0 && (
-        <Banner icon={IconReview} title={t("hold.title")} lines={flags.map(flagCause)} />
-      )}
-      <JobPhotos view={view} />
-      {phase && (
-        <Line>
-          <Button
-            small
-            kind="outline"
-            icon={IconCamera}
-            label={t("job.camera")}
-            onPress={openCamera}
-          />
-          <Button
-            small
-            kind="outline"
-            icon={IconNote}
-            label={t("note.add")}
-            onPress={() => navigation.navigate("Note", { assignmentId })}
-          />
-        </Line>
-      )}
-      <JobSteps view={view} />
+      <BelowTheFold>
+        <JobMap job={job} />
+        {flags.length > 0 && (
+          <Banner icon={IconReview} title={t("hold.title")} lines={flags.map(flagCause)} />
+        )}
+        <JobPhotos view={view} />
+        {phase && (
+          <Line>
+            <Button
+              small
+              kind="outline"
+              icon={IconCamera}
+              label={t("job.camera")}
+              onPress={openCamera}
+            />
+            <Button
+              small
+              kind="outline"
+              icon={IconNote}
+              label={t("note.add")}
+              onPress={() => navigation.navigate("Note", { assignmentId })}
+            />
+          </Line>
+        )}
+        <JobSteps view={view} />
+      </BelowTheFold>
     </Screen>
   );
 }

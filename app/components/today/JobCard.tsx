@@ -39,8 +39,6 @@ export function NextJobCard({ view }: { view: JobView }) {
 }
 
 export const JobCard = memo(function JobCard({ view, today }: { view: JobView; today: LocalDate }) {
-  // Only to be drawn again when the language changes.
-  useTranslation();
   const open = useOpenJob(view);
   const { job } = view;
   const day = job.date === today ? "" : `${formatDay(job.date, today)}, `;
