@@ -172,6 +172,7 @@ test("the language follows the phone, and the sign-in page follows the app", asy
   const page = await phone.openSignIn("साइन इन करें");
   await expect(page.locator("html")).toHaveAttribute("lang", "hi");
   await page.close();
+  await expect(phone.button("साइन इन करें")).toBeEnabled();
   await phone.choose("English");
   await expect((await phone.openSignIn()).getByLabel("Phone number")).toBeVisible();
 });

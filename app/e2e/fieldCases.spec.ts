@@ -119,7 +119,11 @@ test("a full disk at the second photo keeps the count at 1, names storage and bl
   await phone.sees("Take 1 more.");
 
   await database.evaluate(() => self.freeSpace());
+  await phone.loseSignal();
   await phone.shoot(2);
+  await phone.page.reload();
+  await phone.sees("2 of 2");
+  await phone.regainSignal();
   await phone.tap("Start");
   await expect
     .poll(async () => (await (await company.staff()).all("/staff/bookings"))[0].status)

@@ -29,7 +29,9 @@ export const test = base.extend({
         ...options,
       });
       contexts.push(context);
-      context.on("weberror", (failure) => errors.push(failure.error().stack));
+      context.on("weberror", (failure) =>
+        errors.push(failure.error().stack || String(failure.error())),
+      );
       if (server.clock) await context.clock.install({ time: server.clock.now() });
       const phone = phoneOf(await context.newPage());
       /** Moves the phone's clock and the server's together. */
