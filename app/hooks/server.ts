@@ -15,11 +15,13 @@ interface ReadOptions {
   keepLast?: boolean;
 }
 
+const LIVE_PAGES = 3;
+
 const get = <Body>(path: string, query?: Query) =>
   call<Body>({ method: "GET", path: withQuery(path, query) });
 
 /** A screen reads only while it is in front, and again each time it comes back. */
-function useWhileInFront(path: string, { enabled = true, everyMs, keepLast }: ReadOptions) {
+function useWhileInFront(path: string, { enabled = true, keepLast }: ReadOptions) {
   const focused = useIsFocused();
   useFocusEffect(
     useCallback(() => {
@@ -28,7 +30,6 @@ function useWhileInFront(path: string, { enabled = true, everyMs, keepLast }: Re
   );
   return {
     enabled: enabled && focused,
-    refetchInterval: everyMs,
     placeholderData: keepLast ? keepPreviousData : undefined,
   };
 }
@@ -37,6 +38,7 @@ export function useRead<Body>(path: string, options: ReadOptions = {}) {
   return useQuery<Body>({
     queryKey: [path, options.query],
     queryFn: () => get<Body>(path, options.query),
+    refetchInterval: options.everyMs,
     ...useWhileInFront(path, options),
   });
 }
@@ -52,6 +54,9 @@ export function usePages<Item, Body extends Page<Item> = Page<Item>>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
     ...useWhileInFront(path, options),
+    // Reading again means reading every page, which is too much once the list is scrolled far.
+    refetchInterval: ({ state }) =>
+      (state.data?.pages.length ?? 0) <= LIVE_PAGES && (options.everyMs ?? false),
   });
   const items = useMemo(() => read.data?.pages.flatMap((page) => page.items), [read.data]);
   return { read, items };
