@@ -253,3 +253,25 @@ test("a mistyped web address gives a message and a way back", async ({ company, 
     await desk.sees("No bookings yet");
   }
 });
+
+test("a list under another screen draws no more rows, and keeps its place", async ({
+  company,
+  desk,
+}) => {
+  for (let booking = 0; booking < 120; booking++) await company.booking();
+  await desk.page.reload();
+  await desk.sees("KA 01 AB");
+  const topRow = () =>
+    desk.page.evaluate(() => document.elementFromPoint(180, 200).closest("button")?.textContent);
+  const rows = desk.page.getByText("KA 01 AB");
+  await desk.page.mouse.move(180, 400);
+  await desk.page.mouse.wheel(0, 2000);
+  await expect.poll(topRow).toContain("KA 01 AB");
+  const before = await topRow();
+
+  await desk.tap("New booking");
+  await desk.sees("Edit packages");
+  expect(await rows.count()).toBeLessThan(30);
+  await desk.tap("Close");
+  await expect.poll(topRow).toBe(before);
+});

@@ -25,6 +25,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its size. With none, its list would draw every row and lose its place. */
+      #root [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0b1230;

@@ -1,9 +1,10 @@
 import { execFile } from "node:child_process";
 import { createRequire } from "node:module";
 import { join } from "node:path";
+import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 
-export const APP = join(import.meta.dirname, "../..");
+export const APP = fileURLToPath(new URL("../..", import.meta.url));
 const CLI = createRequire(join(APP, "package.json")).resolve("expo/bin/cli");
 const OWN_SETTING = /^(EXPO_|APP_|APPLE_|GOOGLE_MAPS_|SENTRY_|NODE_ENV$)/;
 
