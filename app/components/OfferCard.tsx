@@ -5,7 +5,7 @@ import { starterText } from "core/starterPackages";
 import type { LocalDate, Slot } from "core/time";
 import { useLanguage } from "hooks/useLanguage";
 import { useTranslation } from "react-i18next";
-import { formatDay, formatDistance, formatSlot } from "utils/format";
+import { formatDistance, formatSlot, formatWhen } from "utils/format";
 import Button from "./Button";
 import Chip from "./Chip";
 import { Card, Line } from "./Layout";
@@ -38,7 +38,7 @@ export default function OfferCard({ offer, today, clash, busy, disabled, onAccep
         <Text kind="title">{formatRupees(offer.payoutAmountPaise)}</Text>
         <Text kind="strong">{distance}</Text>
       </Line>
-      <Text kind="heading">{`${formatDay(offer.date, today)}, ${formatSlot(offer)}`}</Text>
+      <Text kind="heading">{formatWhen(offer, today)}</Text>
       <Text quiet>{starterText(offer.packageName, language)}</Text>
       {clash && (
         <Chip

@@ -65,7 +65,7 @@ export function usePages<Item, Body extends Page<Item> = Page<Item>>(
 export type Pages<Item> = ReturnType<typeof usePages<Item>>;
 
 /** Reads everything under a path again whenever `sign` changes. */
-export function useRereadOn(path: string, sign: string | boolean): void {
+export function useRereadOn(path: string, sign: string): void {
   useEffect(() => {
     void queryClient.invalidateQueries(
       { predicate: ({ queryKey }) => String(queryKey[0]).startsWith(path) },

@@ -22,8 +22,7 @@ export function useCapture(assignmentId: string, phase: Phase, replaces?: string
   const [shooting, setShooting] = useState(false);
   const [saving, setSaving] = useState(0);
 
-  /** Resolves to whether the photo was stored. */
-  async function shoot(): Promise<boolean> {
+  async function shoot(): Promise<void> {
     const queue = outbox();
     const step = { type: "photo", phase, fix: usePosition.getState().fix } as const;
     feel("tap");
@@ -31,16 +30,14 @@ export function useCapture(assignmentId: string, phase: Phase, replaces?: string
     setSaving((count) => count + 1);
     const taking = camera.current?.capture().catch(() => null);
     void taking?.then(() => setShooting(false));
-    const saved = await inTurn(async () => {
+    await inTurn(async () => {
       const shot = await taking;
-      if (!shot) showToast(i18n.t("capture.shotFailed"));
-      if (!shot) return false;
-      return stored(async () =>
+      if (!shot) return showToast(i18n.t("capture.shotFailed"));
+      await stored(async () =>
         queue.recordPhoto(assignmentId, step, await compress(shot), replaces),
       );
     });
     setSaving((count) => count - 1);
-    return saved;
   }
 
   return { camera, shoot, shooting, saving };

@@ -1,6 +1,14 @@
 import type { Problem } from "core/problem";
-import { addDays, dateOf, type Instant, type LocalDate, type LocalTime } from "core/time";
-import { MINUTE_MS, type Slot, timeOf } from "core/time";
+import {
+  addDays,
+  dateOf,
+  type Instant,
+  type LocalDate,
+  type LocalTime,
+  MINUTE_MS,
+  type Slot,
+  timeOf,
+} from "core/time";
 import dayjs from "dayjs";
 import { currentLanguage, i18n } from "i18n";
 
@@ -27,6 +35,13 @@ export function formatSlot({ slotStart, slotEnd }: Omit<Slot, "date">): string {
   return i18n.t("time.at", { clock: `${from.clock} – ${to.clock}`, part: to.part });
 }
 
+export const formatWhen = (slot: Slot, today: LocalDate): string =>
+  `${formatDay(slot.date, today)}, ${formatSlot(slot)}`;
+
+/** A partner's jobs are nearly all today's, so only another day is named. */
+export const formatJobTime = (slot: Slot, today: LocalDate): string =>
+  slot.date === today ? formatSlot(slot) : formatWhen(slot, today);
+
 export const formatClock = (at: Instant): string => formatTime(timeOf(Date.parse(at)));
 
 export const formatInstant = (at: Instant): string =>
@@ -46,6 +61,9 @@ export const formatDistance = (metres: number): string =>
 /** Groups a stored plate as it is painted: KA01AB1234 reads KA 01 AB 1234. */
 export const formatPlate = (plate: string): string =>
   plate.match(/[A-Z]+|\d{1,4}?(?=\d{4}$)|\d+/g)?.join(" ") ?? plate;
+
+export const formatCar = (car: { carMake: string; carModel: string }): string =>
+  `${car.carMake} ${car.carModel}`;
 
 export const describeProblem = ({ code, values }: Problem): string =>
   i18n.t(`core:problems.${code}`, { ...values, defaultValue: code });

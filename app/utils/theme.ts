@@ -38,7 +38,6 @@ export type Tone = "good" | "warn" | "bad" | "plain";
 export const SIZE = {
   gutter: 16,
   corner: 16,
-  pill: 999,
   target: 48,
   button: 56,
   row: 72,

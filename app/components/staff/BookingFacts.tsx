@@ -3,9 +3,9 @@ import Text from "components/Text";
 import type { Booking } from "core/api/staff";
 import { formatRupees } from "core/money";
 import { starterText } from "core/starterPackages";
-import { carOf } from "hooks/staff/words";
 import { useLanguage } from "hooks/useLanguage";
 import { useTranslation } from "react-i18next";
+import { formatCar } from "utils/format";
 import CallButton from "./CallButton";
 import MapsButton from "./MapsButton";
 
@@ -16,7 +16,7 @@ export default function BookingFacts({ booking }: { booking: Booking }) {
     <Card>
       <Fact label={t("bookingForm.customer")} value={booking.customerName} />
       <Fact label={t("bookingForm.address")} value={booking.address} />
-      <Fact label={t("bookingForm.car")} value={carOf(booking)} />
+      <Fact label={t("bookingForm.car")} value={formatCar(booking)} />
       <Fact label={t("bookingForm.packageId")} value={starterText(booking.packageName, language)} />
       <Fact label={t("booking.payout")} value={formatRupees(booking.payoutAmountPaise)} />
       {booking.notes ? <Text selectable>{booking.notes}</Text> : null}

@@ -6,9 +6,9 @@ import StatusChip from "components/StatusChip";
 import Text from "components/Text";
 import type { Booking } from "core/api/staff";
 import { formatRupees } from "core/money";
-import { carOf, joined, nameOf, whenOf } from "hooks/staff/words";
+import { joined, nameOf, whenOf } from "hooks/staff/words";
 import { useTranslation } from "react-i18next";
-import { formatPlate } from "utils/format";
+import { formatCar, formatPlate } from "utils/format";
 
 export default function BookingRow({ booking, onPress }: { booking: Booking; onPress?(): void }) {
   const { t } = useTranslation("staff");
@@ -19,7 +19,7 @@ export default function BookingRow({ booking, onPress }: { booking: Booking; onP
       onPress={onPress}
     >
       <Text>{whenOf(booking)}</Text>
-      <Text quiet>{joined(booking.customerName, carOf(booking))}</Text>
+      <Text quiet>{joined(booking.customerName, formatCar(booking))}</Text>
       <Line>
         <StatusChip status={booking.status} />
         {booking.flags.length > 0 && (

@@ -11,7 +11,7 @@ import type { JobView } from "outbox/types";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
-import { formatDay, formatSlot } from "utils/format";
+import { formatCar, formatJobTime } from "utils/format";
 import { usePalette } from "utils/theme";
 
 function useOpenJob({ job: { assignmentId } }: JobView) {
@@ -41,17 +41,16 @@ export function NextJobCard({ view }: { view: JobView }) {
 export const JobCard = memo(function JobCard({ view, today }: { view: JobView; today: LocalDate }) {
   const open = useOpenJob(view);
   const { job } = view;
-  const day = job.date === today ? "" : `${formatDay(job.date, today)}, `;
   return (
     <Tappable onPress={open}>
       <Card>
         <Line spread>
-          <Text kind="strong">{day + formatSlot(job)}</Text>
+          <Text kind="strong">{formatJobTime(job, today)}</Text>
           <JobChips view={view} />
         </Line>
         <Line>
           <Plate small plate={job.plate} />
-          <Text kind="strong">{`${job.carMake} ${job.carModel}`}</Text>
+          <Text kind="strong">{formatCar(job)}</Text>
         </Line>
         {job.address && (
           <Text quiet numberOfLines={2}>

@@ -3,15 +3,12 @@ import { distanceM, type Point } from "core/geo";
 import { dateOf, type Slot } from "core/time";
 import { serverNow } from "hooks/session";
 import { i18n } from "i18n";
-import { formatDay, formatDistance, formatPlate, formatSlot } from "utils/format";
+import { formatDistance, formatPlate, formatWhen } from "utils/format";
 
 /** A name is empty before the application, and after deletion. */
 export const nameOf = (name: string | null): string => name || i18n.t("staff:shared.noName");
 
-export const whenOf = (slot: Slot): string =>
-  `${formatDay(slot.date, dateOf(serverNow()))}, ${formatSlot(slot)}`;
-
-export const carOf = ({ carMake, carModel }: Booking): string => `${carMake} ${carModel}`;
+export const whenOf = (slot: Slot): string => formatWhen(slot, dateOf(serverNow()));
 
 export const joined = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(" · ");
