@@ -67,7 +67,6 @@ export default function TodayScreen() {
       )}
       {!next && parts.today.length === 0 && <NoJobs />}
       <BelowTheFold>
-        {" "}
         {list("unfinished")}
         {list("today")}
         {list("tomorrow")}

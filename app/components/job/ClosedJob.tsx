@@ -43,7 +43,6 @@ export default function ClosedJob({ view }: { view: JobView }) {
       <StuckCard view={view} />
       <PayCard view={view} />
       <BelowTheFold>
-        {" "}
         <JobPhotos view={view} />
         <JobSteps view={view} />
       </BelowTheFold>
