@@ -96,6 +96,12 @@ export interface FlaggedJob
   photos: JobPhoto[];
 }
 
+/** `POST /staff/flags/clear`. A job in `stillHeld` has a hold that was not seen, and is untouched. */
+export interface Cleared {
+  assignmentIds: string[];
+  stillHeld: string[];
+}
+
 /** `GET /staff/payouts?partnerId=&status=`, newest first. */
 export interface StaffPayout extends Payout {
   partnerName: string;

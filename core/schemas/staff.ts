@@ -1,5 +1,6 @@
 import type { InferType, StringSchema } from "yup";
 import { DELETION_STATUSES } from "../api/partner";
+import { HOLDS } from "../job/holds";
 import { LIMITS } from "../limits";
 import { problem } from "../problem";
 import { paise, typedRupees } from "./amounts";
@@ -19,9 +20,15 @@ export const partnerStatusSchema = field.record({
   reason: neededFor(["rejected", "suspended"], note),
 });
 
-/** `POST /staff/flags/clear`, for several jobs at once */
+const seenJob = field.record({
+  assignmentId: field.id(),
+  holds: field.list(field.choice(HOLDS), 0, HOLDS.length),
+});
+
+/** `POST /staff/flags/clear`, for several jobs at once. `seen` is what staff were shown of each. */
 export const clearManySchema = field.record({
   assignmentIds: field.list(field.id(), 1, LIMITS.flagsPerRequest),
+  seen: field.list(seenJob, 0, LIMITS.flagsPerRequest).optional(),
 });
 
 const deduction = paise(LIMITS.jobPayoutPaise);
@@ -59,6 +66,7 @@ export const payoutStatusSchema = field.record({
 export const deletionStatusSchema = field.record({ status: field.choice(DELETION_STATUSES) });
 
 export type PartnerStatusInput = InferType<typeof partnerStatusSchema>;
+export type ClearInput = InferType<typeof clearManySchema>;
 export type DeductInput = InferType<typeof deductSchema>;
 export type BroadcastInput = InferType<typeof broadcastSchema>;
 export type PayoutInput = InferType<typeof payoutSchema>;

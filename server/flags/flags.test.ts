@@ -1,3 +1,4 @@
+import { holdsOf } from "core/job/holds";
 import { SECOND_MS } from "core/time";
 import { expect, test } from "vitest";
 import { balanceOf, company, HOME, northOfHome, tally, times } from "../testing/fixtures";
@@ -72,6 +73,81 @@ test("several jobs are cleared together or not at all", async () => {
     "200",
   ]);
   expect([await balanceOf(partner), await balanceOf(other)]).toEqual([500_00, 500_00]);
+});
+
+/** Reads the list as staff would, and gives a way to clear it as it was then. */
+async function readFlags(staff) {
+  const jobs = await staff.all("/staff/flags");
+  return () =>
+    staff.ok("POST /staff/flags/clear", {
+      assignmentIds: jobs.map(({ assignmentId }) => assignmentId),
+      seen: jobs.map((job) => ({ assignmentId: job.assignmentId, holds: holdsOf(job) })),
+    });
+}
+
+test("a flag raised after staff read the list keeps its job held, and the rest are cleared", async () => {
+  const { server, staff, partner } = await company();
+  const [finished, hurried] = [await server.job(partner), await server.job(partner)];
+  await finished.perform(FAR);
+  await hurried.start(FAR.at);
+  const clearAsRead = await readFlags(staff);
+  await hurried.complete({ afterMs: 60 * SECOND_MS });
+
+  const reply = { assignmentIds: [finished.assignmentId], stillHeld: [hurried.assignmentId] };
+  expect([await clearAsRead(), await clearAsRead()]).toEqual([reply, reply]);
+  expect(await hurried.read()).toMatchObject({
+    flags: ["arrival_far", "too_fast"],
+    pay: "under_review",
+  });
+  expect(await balanceOf(partner)).toBe(500_00);
+
+  const clearAfterLooking = await readFlags(staff);
+  expect((await clearAfterLooking()).stillHeld).toEqual([]);
+  expect(await balanceOf(partner)).toBe(1000_00);
+});
+
+test("a job that became late work after staff read the list is not paid by that verdict", async () => {
+  const { server, staff, partner } = await company();
+  const job = await server.job(partner);
+  await job.start(FAR.at);
+  const clearAsRead = await readFlags(staff);
+  await staff.ok(`POST /staff/bookings/${job.id}/reassign`, { partnerId: null });
+  await job.complete();
+  expect((await clearAsRead()).stillHeld).toEqual([job.assignmentId]);
+  expect(await balanceOf(partner)).toBe(0);
+});
+
+test("work that went on with no new flag does not undo a verdict", async () => {
+  const { server, staff, partner } = await company();
+  const job = await server.job(partner);
+  await job.start(FAR.at);
+  const clearAsRead = await readFlags(staff);
+  await job.complete();
+  expect((await clearAsRead()).stillHeld).toEqual([]);
+  expect(await balanceOf(partner)).toBe(500_00);
+});
+
+test("a job that `seen` leaves out counts as unseen", async () => {
+  const { server, staff, partner } = await company();
+  const job = await server.job(partner);
+  await job.perform(FAR);
+  const assignmentIds = [job.assignmentId];
+  expect(await staff.ok("POST /staff/flags/clear", { assignmentIds, seen: [] })).toEqual({
+    assignmentIds: [],
+    stillHeld: assignmentIds,
+  });
+});
+
+test("finished work gains no flag, so a deduction settles only what staff saw", async () => {
+  const { server, staff, partner } = await company();
+  const [hurried, late] = [await server.job(partner), await server.job(partner)];
+  await hurried.perform({ afterMs: 60 * SECOND_MS });
+  await staff.ok(`POST /staff/bookings/${late.id}/reassign`, { partnerId: null });
+  await late.perform();
+  const holds = async () => (await staff.all("/staff/flags")).map(holdsOf);
+  expect(await holds()).toEqual([["too_fast"], ["late_work"]]);
+  for (const job of [hurried, late]) await job.perform({ ...FAR, afterMs: 0 });
+  expect(await holds()).toEqual([["too_fast"], ["late_work"]]);
 });
 
 test("work on a job that staff cancelled is kept as late work, and pays only when cleared", async () => {

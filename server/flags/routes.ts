@@ -45,20 +45,17 @@ export const flagRoutes = [
   }),
   route({
     call: "POST /staff/flags/clear",
-    summary: "Clear several jobs at once",
+    summary: "Clear several jobs at once, except any with a hold that `seen` lacks",
     access: "staff",
     body: clearManySchema,
-    async handle(ctx, { body }) {
-      await clearFlags(ctx, body.assignmentIds);
-      return body;
-    },
+    handle: (ctx, { body }) => clearFlags(ctx, body),
   }),
   route({
     call: "POST /staff/flags/{assignmentId}/clear",
-    summary: "Clear a job's flags, and pay it if it is finished",
+    summary: "Clear whatever flags a job has now, and pay it if it is finished",
     access: "staff",
     async handle(ctx, { params: { assignmentId } }) {
-      await clearFlags(ctx, [assignmentId]);
+      await clearFlags(ctx, { assignmentIds: [assignmentId] });
       return assignment(ctx, assignmentId);
     },
   }),

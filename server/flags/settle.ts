@@ -1,7 +1,9 @@
+import type { Cleared } from "core/api/staff";
+import { holdsOf } from "core/job/holds";
 import { isFinishedWork } from "core/job/pay";
 import type { JobProgress } from "core/job/progress";
 import { formatRupees } from "core/money";
-import type { DeductInput } from "core/schemas/staff";
+import type { ClearInput, DeductInput } from "core/schemas/staff";
 import { type Context, inTransaction } from "../context";
 import { lockPartners } from "../db/locks";
 import { loadAssignment, saveProgress, type Work } from "../jobs/assignments";
@@ -46,14 +48,27 @@ async function payInFull(tx: Context, work: Work, note?: string) {
   await tellAboutJob(tx, work, "cleared", { amount: formatRupees(work.payoutAmountPaise) });
 }
 
+function hasUnseenHold({ id, progress }: Work, seen: NonNullable<ClearInput["seen"]>) {
+  const shown = seen.find(({ assignmentId }) => assignmentId === id)?.holds;
+  return holdsOf(progress).some((hold) => !shown?.includes(hold));
+}
+
 /** Finished work is paid. An unfinished job only loses its flags, and is paid on completion. */
-export const clearFlags = (ctx: Context, assignmentIds: string[]) =>
-  settleEach(ctx, assignmentIds, async (tx, work) => {
+export async function clearFlags(
+  ctx: Context,
+  { assignmentIds, seen }: ClearInput,
+): Promise<Cleared> {
+  const stillHeld: string[] = [];
+  await settleEach(ctx, assignmentIds, async (tx, work) => {
     if (!work.reviewSince) return;
-    if (isFinishedWork(work.progress)) await payInFull(tx, work);
+    if (seen && hasUnseenHold(work, seen)) stillHeld.push(work.id);
+    else if (isFinishedWork(work.progress)) await payInFull(tx, work);
     else await saveProgress(tx, work, settled(work.progress));
   });
+  return { assignmentIds: assignmentIds.filter((id) => !stillHeld.includes(id)), stillHeld };
+}
 
+/** Finished work gains no more holds, so whoever saw it finished saw all that this settles. */
 export const deduct = (ctx: Context, assignmentId: string, { amountPaise, note }: DeductInput) =>
   settleEach(ctx, [assignmentId], async (tx, work) => {
     if (work.deductionPaise === amountPaise && work.deductionNote === note) return;

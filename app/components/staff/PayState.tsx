@@ -21,7 +21,7 @@ const LOOKS: Record<Pay, ChipLook> = {
 export default function PayState({ job, booking }: { job: Assignment; booking: Booking }) {
   const { t } = useTranslation("staff");
   const navigation = useNav();
-  const { id: bookingId, payoutAmountPaise } = booking;
+  const { id: bookingId, plate, payoutAmountPaise } = booking;
   const { assignmentId, pay, deduction } = job;
   return (
     <Card>
@@ -36,7 +36,7 @@ export default function PayState({ job, booking }: { job: Assignment; booking: B
         </>
       )}
       {needsReview(job, pay === "credited") && (
-        <Verdict job={{ ...job, bookingId, payoutAmountPaise }} />
+        <Verdict job={{ ...job, bookingId, plate, payoutAmountPaise }} />
       )}
       {job.endedReason && pay === "none" && (
         <Button

@@ -1,15 +1,24 @@
 import IconClear from "@material-symbols/svg-400/rounded/check_circle.svg";
-import type { FlaggedJob } from "core/api/staff";
+import IconHeld from "@material-symbols/svg-400/rounded/flag.svg";
+import type { Cleared, FlaggedJob } from "core/api/staff";
+import { holdsOf } from "core/job/holds";
 import { isFinishedWork } from "core/job/pay";
 import { formatRupees } from "core/money";
 import { showToast } from "device/toast";
 import { ask } from "hooks/prompt";
 import { useAction, write } from "hooks/server";
 import { useTranslation } from "react-i18next";
+import { formatPlate } from "utils/format";
 
 export type Judged = Pick<
   FlaggedJob,
-  "assignmentId" | "bookingId" | "status" | "lateCompletedAt" | "payoutAmountPaise"
+  | "assignmentId"
+  | "bookingId"
+  | "status"
+  | "flagDetails"
+  | "lateCompletedAt"
+  | "plate"
+  | "payoutAmountPaise"
 >;
 
 /** Clearing pays, and pay cannot be taken back, so it first says how much. */
@@ -30,7 +39,22 @@ export function useClearFlags() {
       other: t("app:common.notNow"),
     });
     if (answer !== "main") return;
-    await write("/staff/flags/clear", { assignmentIds: jobs.map((job) => job.assignmentId) });
-    showToast(t("flags.cleared", { count: jobs.length }));
+    const { assignmentIds, stillHeld } = await write<Cleared>("/staff/flags/clear", {
+      assignmentIds: jobs.map((job) => job.assignmentId),
+      seen: jobs.map((job) => ({ assignmentId: job.assignmentId, holds: holdsOf(job) })),
+    });
+    if (stillHeld.length === 0) return showToast(t("flags.cleared", { count: jobs.length }));
+
+    const held = jobs.filter((job) => stillHeld.includes(job.assignmentId));
+    await ask({
+      icon: IconHeld,
+      tone: "warn",
+      title: t("flags.stillHeld", { count: held.length }),
+      lines: [
+        t("flags.stillHeldText", { plates: held.map((job) => formatPlate(job.plate)).join(", ") }),
+        ...(assignmentIds.length ? [t("flags.restCleared")] : []),
+      ],
+      main: t("flags.lookAgain"),
+    });
   });
 }

@@ -8,6 +8,7 @@ import ProfileButton from "components/ProfileButton";
 import Screen from "components/Screen";
 import FlagCard from "components/staff/FlagCard";
 import type { FlaggedJob } from "core/api/staff";
+import { holdsOf } from "core/job/holds";
 import { LIMITS } from "core/limits";
 import { usePages } from "hooks/server";
 import { LIVE } from "hooks/staff/reads";
@@ -16,7 +17,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 /** A job that gains a flag or is finished after it was selected must be looked at again. */
-const markOf = (job: FlaggedJob) => [job.assignmentId, job.status, ...job.flags].join();
+const markOf = (job: FlaggedJob) => [job.assignmentId, job.status, ...holdsOf(job)].join();
 
 export default function FlagsScreen() {
   const { t } = useTranslation("staff");
