@@ -12,6 +12,8 @@ export const LIMITS = {
   checklistItemChars: 120,
   pushTokenChars: 200,
   searchChars: 100,
+  /** An amount, date, time or pin in a form. A maps link is the longest. */
+  typedValueChars: 4000,
   /** Accents and vowel signs in a row. Unicode's own limit for safe text is the same. */
   marksOnALetter: 30,
   passwordChars: { min: 8, max: 200 },

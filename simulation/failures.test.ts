@@ -171,6 +171,7 @@ describe("failures", () => {
 describe("what the server could never take is not queued", () => {
   test.each([
     [{ type: "note", text: "x".repeat(301) }, { text: { code: "too_long" } }],
+    [{ type: "note", text: `a${"\u0316".repeat(31)}` }, { text: { code: "unprintable" } }],
     [{ type: "cancel", reason: "  " }, { reason: { code: "required" } }],
   ])("%j", async (step, problems) => {
     const m = await startMorning();

@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { codesOf, ID } from "../testing/inputs";
 import { check } from "./check";
 import * as field from "./fields";
@@ -71,4 +71,24 @@ test("an oversized list is refused without a look at each item", () => {
   const items = Array(100_000).fill(true);
   Object.defineProperty(items, 50, { get: () => expect.unreachable() });
   expect(codesOf(FIELDS.list, items)).toEqual({ "": "too_many" });
+});
+
+test("a letter takes 30 marks and no more, counted as it is typed and as it is stored", () => {
+  const codesFor = (marks) => codesOf(field.line(100), `1${marks}`);
+  expect(codesFor("\u0316".repeat(30))).toEqual({});
+  // The last is one mark that normalises to two.
+  for (const marks of ["\u0316".repeat(31), "\uff9e".repeat(31), "\u0344".repeat(16)]) {
+    expect(codesFor(marks)).toEqual({ "": "unprintable" });
+  }
+});
+
+test("a great pile of marks is refused without being normalised", () => {
+  const normalize = vi.spyOn(String.prototype, "normalize");
+  const pile = "\u0301\u0316".repeat(60_000);
+  const normalised = (text) => text.normalize();
+  const line = field.line(100).transform(field.tidied(normalised));
+  expect(codesOf(line, pile)).toEqual({ "": "unprintable" });
+  expect(codesOf(field.typed(line, normalised), pile)).toEqual({ "": "too_long" });
+  expect(normalize.mock.contexts.filter((text) => text.length > 100)).toEqual([]);
+  normalize.mockRestore();
 });

@@ -16,14 +16,22 @@ export const tidied = (tidy: (text: string) => string) => (value: unknown) =>
 
 const anyText = () => uncoerced(yup.string()).typeError(problem("not_text")).required(REQUIRED);
 
-const UNPRINTABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+const CONTROLS = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+/** Normalising takes time in the square of a pile's height. The two letters normalise to marks. */
+export const PILED_MARKS = new RegExp(`[\\p{M}\uff9e\uff9f]{${LIMITS.marksOnALetter + 1}}`, "u");
+
+const isPrintable = (text = "") => !CONTROLS.test(text) && !PILED_MARKS.test(text);
+
+// yup runs every transform before any test, so text with a pile is cut to just enough to refuse.
+const tidyParagraph = (typed: string) =>
+  PILED_MARKS.exec(typed)?.[0] ?? typed.normalize().replace(/\r\n?/g, "\n").trim();
 
 /** Text that may run over several lines. */
 export const paragraph = (max: number) =>
   anyText()
-    .transform(tidied((typed) => typed.normalize().replace(/\r\n?/g, "\n").trim()))
+    .transform(tidied(tidyParagraph))
     .max(max, problem("too_long", { max }))
-    .test("printable", problem("unprintable"), (value) => !UNPRINTABLE.test(value ?? ""));
+    .test("printable", problem("unprintable"), isPrintable);
 
 export const line = (max: number) =>
   paragraph(max).transform(tidied((typed) => typed.replace(/[\s\u200b]+/g, " ").trim()));
@@ -145,8 +153,11 @@ export function typed<Field extends yup.Schema>(
   field: Field,
   read: (text: string) => yup.InferType<Field> | Problem,
 ): yup.Lazy<yup.InferType<Field>> {
+  const max = LIMITS.typedValueChars;
+  const readShort = (text: string) =>
+    text.length > max ? problem("too_long", { max }) : read(text);
   return yup.lazy((raw: unknown) => {
-    const value = typeof raw === "string" && raw.trim() ? read(raw) : undefined;
+    const value = typeof raw === "string" && raw.trim() ? readShort(raw) : undefined;
     return isProblem(value)
       ? yup.mixed().test("typed", value, () => false)
       : field.transform(() => value);
