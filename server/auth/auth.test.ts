@@ -6,23 +6,14 @@ import { company, dump, PASSWORD, tally, times } from "../testing/fixtures";
 
 const form = (fields) => new URLSearchParams(fields);
 
-function submit(server, typed, asked) {
+/** Posts the hosted page's form. `redeem` gives the call that trades the reply's code. */
+async function submit(server, typed, asked) {
   const { fields, verifier } = server.authorizeRequest(asked);
   const sent = form({ ...fields, intent: "sign-in", password: PASSWORD, ...typed });
-  return server.anonymous.call("POST /auth/authorize", sent).then((reply) => {
-    const code = reply.headers.location && new URL(reply.headers.location).searchParams.get("code");
-    const redeem = (changes) => [
-      "POST /auth/token",
-      form({
-        ...fields,
-        grant_type: "authorization_code",
-        code,
-        code_verifier: verifier,
-        ...changes,
-      }),
-    ];
-    return { ...reply, redeem };
-  });
+  const reply = await server.anonymous.call("POST /auth/authorize", sent);
+  const code = reply.headers.location && new URL(reply.headers.location).searchParams.get("code");
+  const grant = { ...fields, grant_type: "authorization_code", code, code_verifier: verifier };
+  return { ...reply, redeem: (changes) => ["POST /auth/token", form({ ...grant, ...changes })] };
 }
 
 test("a new account is pending, and signs in again however the number is spelt", async () => {
@@ -96,6 +87,9 @@ test("a code works once, for five minutes, and only with its verifier", async ()
   const { server, partner, clock } = await company();
   const { outcome, call } = server.anonymous;
   const fresh = async () => (await submit(server, { phone: partner.phone })).redeem;
+  const { body, headers } = await call(...(await fresh())());
+  expect(body).toEqual({ access_token: expect.any(String), token_type: "Bearer" });
+  expect(headers["cache-control"]).toContain("no-store");
   const raced = await fresh();
   expect(tally(await times(5, () => outcome(...raced())))).toEqual({ 200: 1, "400 bad_grant": 4 });
   const wrong = await call(...(await fresh())({ code_verifier: "x".repeat(43) }));

@@ -60,6 +60,12 @@ const modelFor = (ctx: Context): Partial<OAuth2Server.AuthorizationCodeModel> =>
   }),
 });
 
+/** There is no `expires_in`, since a token lasts for as long as it is used. */
+interface Token {
+  access_token: string;
+  token_type: "Bearer";
+}
+
 export async function redeemCode(ctx: Context, request: FastifyRequest, body: TokenRequest) {
   const model = modelFor(ctx) as OAuth2Server.AuthorizationCodeModel;
   const response = new OAuth2Server.Response();
@@ -73,5 +79,5 @@ export async function redeemCode(ctx: Context, request: FastifyRequest, body: To
     if (error instanceof OAuth2Server.ServerError) throw inner ?? error;
     throw refusal(400, "bad_grant", { cause: message });
   }
-  return response.body as unknown;
+  return response.body as Token;
 }
