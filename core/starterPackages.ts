@@ -18,6 +18,10 @@ const HINDI = {
 
 type Starter = keyof typeof HINDI;
 
+const TRANSLATIONS: Record<Exclude<Language, "en">, Record<Starter, string>> = { hi: HINDI };
+
+const isStarter = (text: string): text is Starter => Object.hasOwn(HINDI, text);
+
 /** The packages that a new installation begins with. They are stored in English. */
 export const STARTER_PACKAGES: { id: string; name: Starter; checklist: Starter[] }[] = [
   {
@@ -48,8 +52,6 @@ export const STARTER_PACKAGES: { id: string; name: Starter; checklist: Starter[]
   },
 ];
 
-const inHindi = new Map(Object.entries(HINDI));
-
 /** A starter package's name or item in the reader's language. What staff wrote stays as it is. */
 export const starterText = (text: string, language: Language): string =>
-  (language === "hi" && inHindi.get(text)) || text;
+  language !== "en" && isStarter(text) ? TRANSLATIONS[language][text] : text;

@@ -26,11 +26,11 @@ const wordsOf = (notices) =>
     .map(([, text]) => text)
     .join("\n");
 
-test("Hindi has every text and placeholder that English has, and no other", () => {
-  expect(translationFaults(noticeText.en, noticeText.hi)).toEqual([]);
-});
-
 describe.each(LANGUAGES)("in %s", (language) => {
+  test("there is every text and placeholder of the English, and no other", () => {
+    expect(translationFaults(noticeText.en, noticeText[language])).toEqual([]);
+  });
+
   test.each([OPERATOR, UNNAMED_OPERATOR])("nothing is left unfilled for $name", (operator) => {
     const words = wordsOf(noticesIn(language, operator));
     expect(words).not.toMatch(/[{}]|undefined|null|NaN|^$| {2}| [.,।]/m);

@@ -1,10 +1,14 @@
 import { expect, test } from "vitest";
+import { LANGUAGES } from "../language";
 import { translationFaults } from "../testing/translations";
 import { coreText } from "./index";
 
-test("Hindi has every text and placeholder that English has, and no other", () => {
-  expect(translationFaults(coreText.en, coreText.hi)).toEqual([]);
-});
+test.each(LANGUAGES)(
+  "%s has every text and placeholder of the English, and no other",
+  (language) => {
+    expect(translationFaults(coreText.en, coreText[language])).toEqual([]);
+  },
+);
 
 test("that comparison notices a missing text, a spare one and a changed placeholder", () => {
   const english = { a: "A", b: { lines: ["{{max}} at most"] } };
