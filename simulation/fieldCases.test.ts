@@ -4,10 +4,10 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from "core/time";
 import { expect, test } from "vitest";
 import { createDisk } from "../app/outbox/testing/disk";
 import { ourError } from "../app/outbox/testing/network";
+import { scratchFolder } from "../server/testing/fixtures";
 import { eventIdsOf, isPhotoCall } from "./calls";
 import { startMorning } from "./morning";
 import { jpegOf, SMALL_JPEG } from "./pictures";
-import { scratchFolder } from "./scratch";
 import { PIN } from "./world";
 
 test("a photo and a Complete sent five times each give one photo, one completion and one credit", async () => {
@@ -60,8 +60,8 @@ test("a photo that meets four 500s shows Retry, survives a restart, and then com
 });
 
 async function fourPhotosWaitingInAFile() {
-  const root = await scratchFolder();
-  const folder = await scratchFolder(root);
+  const root = scratchFolder();
+  const folder = scratchFolder(root);
   const m = await startMorning(1, { disk: createDisk(join(folder, "work.db")) });
   await m.loseSignal();
   const cached = jpegOf(2000);

@@ -5,9 +5,9 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from "core/time";
 import { describe, expect, test } from "vitest";
 import { createDisk } from "../app/outbox/testing/disk";
 import { ourError } from "../app/outbox/testing/network";
+import { scratchFolder } from "../server/testing/fixtures";
 import { startMorning } from "./morning";
 import { jpegOf } from "./pictures";
-import { scratchFolder } from "./scratch";
 
 async function returnAfter(m, ms) {
   m.phone.kill();
@@ -72,7 +72,7 @@ describe("reading jobs", () => {
 
 describe("what leaves the phone", () => {
   test("the customer's details go at once, the photos next day and the job after a week", async () => {
-    const folder = await scratchFolder();
+    const folder = scratchFolder();
     const m = await startMorning(1, { disk: createDisk(join(folder, "work.db")) });
     const fileHolds = async (text) => {
       const files = (await readdir(folder)).map((name) => readFile(join(folder, name)));

@@ -1,13 +1,17 @@
+import { mkdir } from "node:fs/promises";
+import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
 import { HOUR_MS, MINUTE_MS, toInstant } from "core/time";
 import { sql } from "kysely";
 import sharp from "sharp";
 import { expect, onTestFinished, test } from "vitest";
+import { buildCli } from "../scripts/build/cli";
+import { ROOT } from "../scripts/tools";
+import { scratchFolder } from "../server/testing/fixtures";
 import { HOME, makeJpeg, manualClock, startServer } from "../server/testing/harness";
+import { serverProcess } from "../server/testing/processes";
 import { readServer } from "./audit";
 import { createRandom } from "./random";
-import { scratchFolder } from "./scratch";
-import { serverProcessOn } from "./serverProcess";
 
 const KILLS = 50;
 const PARTNERS = 8;
@@ -43,33 +47,30 @@ async function plannedWork(dataDir) {
   return plans;
 }
 
-/** Resolves to null when the server died before it had answered. */
-function post(origin, token, [line, body, headers]) {
-  const isPhoto = body instanceof Uint8Array;
-  const type = isPhoto ? "image/jpeg" : "application/json";
-  return fetch(origin + line.split(" ")[1], {
-    method: "POST",
-    headers: { ...headers, authorization: `Bearer ${token}`, "content-type": type },
-    body: isPhoto ? body : JSON.stringify(body),
-  })
-    .then(async (reply) => ({ status: reply.status, job: await reply.json() }))
-    .catch(() => null);
+/** A bundle starts much faster than the source. Inside node_modules, it finds its packages. */
+async function bundledCli() {
+  const cache = join(ROOT, "node_modules/.cache");
+  await mkdir(cache, { recursive: true });
+  const cli = join(scratchFolder(cache), "cli.mjs");
+  await buildCli(cli);
+  return cli;
 }
 
 test(`${KILLS} SIGKILLs under upload load lose nothing that was acknowledged, and double nothing`, async () => {
-  const dataDir = await scratchFolder();
+  const dataDir = scratchFolder();
   const plans = await plannedWork(dataDir);
-  const startProcess = await serverProcessOn(dataDir);
+  const entry = [await bundledCli()];
   const random = createRandom("sigkill");
   const acknowledged = new Set();
 
   /** Like a phone, it never sends again what was acknowledged. Resolves to whether it was cut off. */
-  async function upload(origin, { token, requests }, onAnswer) {
+  async function upload(running, { token, requests }, onAnswer) {
     while (requests.length) {
-      const reply = await post(origin, token, requests[0]);
+      const { call } = running.client(token);
+      const reply = await call(...requests[0]).catch(() => null);
       if (!reply) return true;
-      expect(reply.status, JSON.stringify(reply.job)).toBeLessThan(300);
-      for (const id of Object.keys(reply.job.outcomes)) acknowledged.add(id);
+      expect(reply.status, JSON.stringify(reply.body)).toBeLessThan(300);
+      for (const id of Object.keys(reply.body.outcomes)) acknowledged.add(id);
       requests.shift();
       onAnswer();
     }
@@ -77,13 +78,15 @@ test(`${KILLS} SIGKILLs under upload load lose nothing that was acknowledged, an
   }
 
   for (let life = 0; life <= KILLS; life++) {
-    const { origin, kill } = await startProcess();
+    const running = await serverProcess("serve", { DATA_DIR: dataDir }, { entry });
+    const kill = () => running.child.kill("SIGKILL");
     let answersLeft = life < KILLS ? random.between(4, 16) : Infinity;
     // The pause only spreads the kills over the stages of a request.
     const onAnswer = () => --answersLeft === 0 && setTimeout(random.between(0, 8)).then(kill);
-    const cutOff = await Promise.all(plans.map((plan) => upload(origin, plan, onAnswer)));
+    const cutOff = await Promise.all(plans.map((plan) => upload(running, plan, onAnswer)));
     expect(cutOff.includes(true)).toBe(life < KILLS);
-    await kill();
+    kill();
+    await running.ended;
   }
 
   const server = await startServer({ dataDir, clock: Date });
@@ -102,10 +105,7 @@ test(`${KILLS} SIGKILLs under upload load lose nothing that was acknowledged, an
   const files = events.flatMap(({ photoFile }) => photoFile ?? []);
   expect(new Set(files).size).toBe(4 * jobs);
   for (const file of files) {
-    expect(
-      await sharp(await photos.get(file))
-        .raw()
-        .toBuffer(),
-    ).toHaveLength(640 * 480 * 3);
+    const picture = sharp(await photos.get(file));
+    expect(await picture.raw().toBuffer()).toHaveLength(640 * 480 * 3);
   }
 });

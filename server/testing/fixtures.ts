@@ -13,8 +13,9 @@ export const onPostgres = inject("postgresUrl") !== undefined;
 
 export const northOfHome = (metres) => shifted(HOME, metres, 0);
 
-export function scratchFolder() {
-  const folder = mkdtempSync(join(tmpdir(), "partner-test-"));
+/** An empty folder that is removed when the test ends. */
+export function scratchFolder(parent = tmpdir()) {
+  const folder = mkdtempSync(join(parent, "partner-test-"));
   onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
 }
