@@ -19,7 +19,7 @@ const TESTS = [
   "simulation/**",
 ];
 
-const INFRASTRUCTURE = ["db", "photos", "http", "text"];
+const INFRASTRUCTURE = ["db", "photos", "http"];
 const ENTRY_POINTS = ["cli", "demo"];
 const FEATURES = readdirSync(join(root, "server"), { withFileTypes: true })
   .filter((entry) => entry.isDirectory())

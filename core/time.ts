@@ -4,7 +4,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 // Asia/Kolkata has no daylight saving, and Hermes's time zone support varies by phone.
-export const ZONE_OFFSET_MS = 5.5 * HOUR_MS;
+const ZONE_OFFSET_MS = 5.5 * HOUR_MS;
 
 /** An ISO 8601 instant in UTC. */
 export type Instant = string;

@@ -1,6 +1,6 @@
 import { announce } from "./tools";
 
-export type Verdict = boolean | { skipped: string };
+type Verdict = boolean | { skipped: string };
 export type Steps = Record<string, () => Verdict | Promise<Verdict>>;
 
 async function verdictOf(step: Steps[string]): Promise<Verdict> {

@@ -1,4 +1,4 @@
-export const INVARIANTS = {
+const INVARIANTS = {
   1: "Every recorded event is on the phone or the server, unless the partner removed it.",
   2: "Each id has one outcome, in order, under its own assignment and account.",
   3: "Without outside interference no event is refused.",

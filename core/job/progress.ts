@@ -13,7 +13,7 @@ export const BOOKING_STATUSES = [
 ] as const;
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 
-export const UNFINISHED_STATUSES = ["accepted", "arrived", "in_progress"] as const;
+const UNFINISHED_STATUSES: BookingStatus[] = ["accepted", "arrived", "in_progress"];
 
 export type EndedReason = "partner_cancelled" | "staff_cancelled" | "reassigned" | "suspended";
 
@@ -75,7 +75,7 @@ export const endProgress = <J extends JobProgress>(
 ): J => ({ ...job, status: "cancelled", endedReason, endedAt, cancelReason });
 
 export const isUnfinished = (job: { status: BookingStatus }): boolean =>
-  (UNFINISHED_STATUSES as readonly BookingStatus[]).includes(job.status);
+  UNFINISHED_STATUSES.includes(job.status);
 
 export const photosOf = <P extends { phase: Phase }>(job: { photos: P[] }, phase: Phase): P[] =>
   job.photos.filter((photo) => photo.phase === phase);

@@ -9,7 +9,7 @@ export interface Pace {
 
 export const DEFAULT_PACE: Pace = { baseMinutes: 3, minutesPerKm: 4 };
 
-export type Leg = NonNullable<Route["direct"]>;
+type Leg = NonNullable<Route["direct"]>;
 
 /** A trip in a straight line, to the metre and the minute. */
 export function directLeg(from: Point, to: Point, pace: Pace = DEFAULT_PACE): Leg {

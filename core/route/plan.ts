@@ -9,18 +9,18 @@ import type { Tour } from "./tour";
 // A slot is kept when the partner gets there by its end. Work never begins before the slot does,
 // so an early partner waits, and the ETA is then the slot's start. A job is taken to last
 // SERVICE_MS, and one in progress to be half done. A job whose slot is missed is still done.
-export const SERVICE_MS = 20 * MINUTE_MS;
+const SERVICE_MS = 20 * MINUTE_MS;
 
 /** Any jobs beyond so many follow in slot order, which bounds the work. No real day has them. */
 export const MAX_ORDERED_JOBS = 100;
 
-export interface RouteJob extends Point, Slot {
+interface RouteJob extends Point, Slot {
   bookingId: string;
   assignmentId: string;
   status: BookingStatus;
 }
 
-export interface Day {
+interface Day {
   from: Point | null;
   nowMs: number;
   /** Today's unfinished jobs, in any order. */

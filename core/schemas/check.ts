@@ -4,7 +4,7 @@ import { isProblem, type Problem, problem } from "../problem";
 /** By the field's path. A problem with the input as a whole is under "". */
 export type FieldProblems = Record<string, Problem>;
 
-export type Checked<Value> = { value: Value; problems?: never } | { problems: FieldProblems };
+type Checked<Value> = { value: Value; problems?: never } | { problems: FieldProblems };
 
 /** The tidied value, or the first problem of each field. Forms and the server both call this. */
 export function check<Value>(

@@ -22,7 +22,7 @@ const verbatim = (chars: number) =>
 
 const parameter = () => verbatim(PARAMETER_CHARS).required(problem("required"));
 
-export const password = verbatim(max)
+const password = verbatim(max)
   .required(problem("required"))
   .min(min, problem("too_short", { min }));
 

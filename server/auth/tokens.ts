@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, toInstant } from "core/time";
 import { type Context, instantNow, withPartner } from "../context";
 import { NEVER, type PartnerRow } from "../db/tables";
 import { endDuty } from "../duty/sessions";
+import { updatePartner } from "../partners/profile";
 import { digestOf, newSecret } from "./secrets";
 
 const TOKEN_LIFE_MS = 30 * DAY_MS;
@@ -42,13 +43,9 @@ export async function accountOf(ctx: Context, token: string): Promise<PartnerRow
   return account;
 }
 
-async function leavePhone(tx: Context, partnerId: string) {
+async function endDutyAndPush(tx: Context, partnerId: string) {
   await endDuty(tx, partnerId, tx.now());
-  await tx.db
-    .updateTable("partners")
-    .set({ pushToken: null })
-    .where("id", "=", partnerId)
-    .execute();
+  await updatePartner(tx, partnerId, { pushToken: null });
 }
 
 export async function signOut(ctx: Context, token: string): Promise<void> {
@@ -56,7 +53,7 @@ export async function signOut(ctx: Context, token: string): Promise<void> {
   if (!account) return;
   await withPartner(ctx, account.id, async (tx) => {
     await tx.db.deleteFrom("tokens").where("hash", "=", digestOf(token)).execute();
-    await leavePhone(tx, account.id);
+    await endDutyAndPush(tx, account.id);
   });
 }
 
@@ -64,7 +61,7 @@ export async function signOut(ctx: Context, token: string): Promise<void> {
 export async function signOutEverywhere(tx: Context, partnerId: string): Promise<void> {
   await tx.db.deleteFrom("tokens").where("partnerId", "=", partnerId).execute();
   await tx.db.deleteFrom("auth_codes").where("partnerId", "=", partnerId).execute();
-  await leavePhone(tx, partnerId);
+  await endDutyAndPush(tx, partnerId);
 }
 
 /** A deleted account's tokens open nothing. They stay so that its phone is told to erase its copy. */

@@ -4,6 +4,22 @@ import { DEFAULT_PING_RETENTION_DAYS } from "core/duty";
 import { DEFAULT_PACE } from "core/route/pace";
 import type { ServerOptions } from "../server";
 
+export const SETTINGS_HELP = `
+Settings are environment variables:
+  PORT, HOST            where to listen (8080, 127.0.0.1)
+  DATA_DIR              the folder of photos and the SQLite database (./data)
+  DATABASE_URL          a PostgreSQL database to use in place of SQLite
+  PUBLIC_URL            the address that people open (the local one)
+  TRUST_PROXY           proxies whose X-Forwarded-For is believed (loopback)
+  OPERATOR_NAME         the company's name, for the notices
+  OPERATOR_CONTACT      how partners reach the company
+  PING_RETENTION_DAYS   how long location pings are kept (365)
+  ETA_BASE_MINUTES      minutes that any trip takes (3)
+  ETA_MINUTES_PER_KM    minutes more for each straight km (4)
+  SENTRY_DSN            lets the web app send crash reports there
+  WEB_DIR               the built web app (the one in this package)
+  LOG_LEVEL             debug, info, warn, error or silent (info)`;
+
 const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"];
 
 export interface Settings {

@@ -18,7 +18,7 @@ export async function activeStaffIds(ctx: Context): Promise<string[]> {
   return staff.map(({ id }) => id);
 }
 
-export const isLastStaff = async (ctx: Context, account: PartnerRow): Promise<boolean> =>
+const isLastStaff = async (ctx: Context, account: PartnerRow): Promise<boolean> =>
   isActiveStaff(account) && (await activeStaffIds(ctx)).length === 1;
 
 /** Like `withPartner`, but locks the staff too, so that two of them cannot remove each other. */

@@ -38,7 +38,7 @@ let passwordHash;
 let phones = 0;
 
 /** A valid number that this process has not given out before. */
-export const nextPhone = () => `+9198${String(10_000_000 + ++phones)}`;
+const nextPhone = () => `+9198${String(10_000_000 + ++phones)}`;
 
 /**
  * The real server, with helpers to make what a test needs.

@@ -48,7 +48,7 @@ function edgesOf({ format, enum: choices = [], minimum, maximum, maxLength }) {
 }
 
 /** Values for a schema of the OpenAPI description: `sound` with one part spoilt, or made afresh. */
-export function hostile(schema, sound, components) {
+function hostile(schema, sound, components) {
   const inner = (part, value) => hostile(part, value, components);
   if (schema.$ref) return inner(components.schemas[schema.$ref.split("/").at(-1)], sound);
   if (schema.oneOf) {

@@ -7,9 +7,7 @@ import { join } from "node:path";
 import pg from "pg";
 import { findPostgres, NO_POSTGRES } from "../../scripts/postgres";
 
-export { findPostgres, NO_POSTGRES };
-
-export async function freePort() {
+async function freePort() {
   const probe = createServer();
   await new Promise<void>((resolve) => probe.listen(0, "127.0.0.1", resolve));
   const { port } = probe.address() as AddressInfo;
