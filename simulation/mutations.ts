@@ -15,8 +15,8 @@ export const MUTATIONS = {
   },
   "one transaction to record": {
     file: "app/outbox/store.ts",
-    find: "await inTransaction(database, async () => {",
-    put: "await ((work) => work())(async () => {",
+    find: "inTransaction(database, runAll)",
+    put: "runAll()",
     breaks: [1],
   },
   "the rev check": {

@@ -61,6 +61,16 @@ describe("reading jobs", () => {
     expect(statements.filter((sql) => sql.includes("photos"))).toEqual([]);
   });
 
+  test("a step is one statement, also after news from the server", async () => {
+    const m = await startMorning();
+    m.phone.link.probe();
+    await m.timeline.advance(SECOND_MS);
+    const statements = [];
+    m.phone.diskOf(m.account).onStatement = (sql) => statements.push(sql);
+    await m.arrive(m.job);
+    expect(statements).toEqual(["INSERT OR REPLACE INTO jobs VALUES (?, ?)"]);
+  });
+
   test("each waiting event says whether it is on its way", async () => {
     const m = await startMorning();
     await m.begin(m.job);

@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
 import type { Database } from "outbox/types";
 import pLimit from "p-limit";
 import { prepareStorage } from "./storage";
@@ -9,13 +9,26 @@ const inTurn = pLimit(1);
 export async function openDatabase(name: string): Promise<Database & { close(): Promise<void> }> {
   await prepareStorage();
   const file = await inTurn(() => openDatabaseAsync(name));
+  // A tap waits for its write, and a prepared one is a single trip to SQLite's thread, not three.
+  const prepared = new Map<string, SQLiteStatement>();
   return {
     exec: (sql) => file.execAsync(sql),
     async run(sql, params) {
-      await file.runAsync(sql, params);
+      const statement = prepared.get(sql) ?? (await file.prepareAsync(sql));
+      prepared.set(sql, statement);
+      await statement.executeAsync(params).catch(async (error: unknown) => {
+        // A failed statement would repeat its error at its next use.
+        prepared.delete(sql);
+        await statement.finalizeAsync().catch(() => {});
+        throw error;
+      });
     },
     all: (sql, params) => file.getAllAsync(sql, params),
-    close: () => file.closeAsync(),
+    async close() {
+      for (const statement of prepared.values()) await statement.finalizeAsync();
+      prepared.clear();
+      await file.closeAsync();
+    },
   };
 }
 

@@ -32,21 +32,36 @@ export async function openStore(database: Database, link: Pick<Link, "lastReply"
   async function save(next: Contents, extra: Statement[]) {
     const erasing = erasures(saved, next);
     const leavesTraces = erasing.length > 0 || dropsCustomer(saved, next);
-    await inTransaction(database, async () => {
-      for (const [sql, params] of [...erasing, ...updates(saved, next), ...extra]) {
-        await database.run(sql, params);
-      }
-    });
+    const statements = [...erasing, ...updates(saved, next), ...extra];
+    async function runAll() {
+      for (const [sql, params] of statements) await database.run(sql, params);
+    }
+    // A step is one statement, which is a transaction by itself.
+    await (statements.length > 1 ? inTransaction(database, runAll) : runAll());
     saved = next;
     // The log still holds a copy of what was erased. The commit stands whether or not this works.
     if (leavesTraces) await database.exec("PRAGMA wal_checkpoint(TRUNCATE)").catch(() => {});
   }
 
-  async function apply(change: Change, write: (next: Contents) => Promise<void>) {
+  function withLastReply(next: Contents): Contents {
+    const lastReply = link.lastReply() ?? next.memo.lastReply;
+    return lastReply === next.memo.lastReply ? next : withMemo(next, { lastReply });
+  }
+
+  /** A tap does not wait for a second statement only to say that the server has answered since. */
+  function withNewOffset(next: Contents): Contents {
+    const isKnown = link.lastReply()?.offsetMs === next.memo.lastReply?.offsetMs;
+    return isKnown && next.memo === saved.memo ? next : withLastReply(next);
+  }
+
+  async function apply(
+    change: Change,
+    withClock: (next: Contents) => Contents,
+    write: (next: Contents) => Promise<void>,
+  ) {
     const changed = await change(current);
     if (changed === current) return;
-    const lastReply = link.lastReply() ?? changed.memo.lastReply;
-    const next = lastReply === changed.memo.lastReply ? changed : withMemo(changed, { lastReply });
+    const next = withClock(changed);
     await write(next);
     current = next;
     notify();
@@ -60,10 +75,11 @@ export async function openStore(database: Database, link: Pick<Link, "lastReply"
       const extra: Statement[] = photo
         ? [["INSERT INTO photos VALUES (?, ?)", [photo.id, photo.bytes]]]
         : [];
-      await queue(apply, change, (next) => save(next, extra));
+      await queue(apply, change, withNewOffset, (next) => save(next, extra));
     },
     async remember(change) {
-      if (!closed) await queue(apply, change, (next) => save(next, []).catch(() => {}));
+      if (!closed)
+        await queue(apply, change, withLastReply, (next) => save(next, []).catch(() => {}));
     },
     async photoBytes(id) {
       if (closed) return null;
