@@ -34,9 +34,13 @@ export default function Choices<Value>({ label, options, chosen, onChoose, strip
             role={several ? "checkbox" : "radio"}
             aria-checked={on}
             onPress={() => onChoose(option.value)}
-            style={[styles.pill, { backgroundColor: on ? palette.text : palette.plain.fill }]}
+            style={[
+              styles.pill,
+              on && styles.chosen,
+              { backgroundColor: on ? palette.text : palette.plain.fill },
+            ]}
           >
-            {on && <Icon of={IconChosen} size={20} color={ink} />}
+            {on && <Icon of={IconChosen} size={18} color={ink} />}
             <Text kind="strong" color={ink}>
               {option.label}
             </Text>
@@ -63,9 +67,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: 4,
-    paddingHorizontal: SIZE.gutter,
+    gap: 2,
+    paddingHorizontal: 19,
     paddingVertical: 4,
     borderRadius: SIZE.target / 2,
   },
+  // The tick takes its room from the padding, so that choosing moves no pill.
+  chosen: { paddingLeft: 7, paddingRight: 11 },
 });

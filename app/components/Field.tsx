@@ -1,3 +1,5 @@
+import { ShownErrors } from "hooks/useFirstError";
+import { use, useEffect, useRef } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { SIZE, usePalette } from "utils/theme";
 import Text, { useType } from "./Text";
@@ -10,11 +12,22 @@ interface Props extends TextInputProps {
 
 export function FieldError({ error }: { error?: string }) {
   const { bad } = usePalette();
-  return error ? (
-    <Text kind="strong" color={bad.ink} aria-live="polite">
-      {error}
-    </Text>
-  ) : null;
+  const shown = use(ShownErrors);
+  const holder = useRef<View>(null);
+  useEffect(() => {
+    const view = holder.current;
+    if (!view || !error) return undefined;
+    shown?.set(view, error);
+    return () => void shown?.delete(view);
+  }, [shown, error]);
+  if (!error) return null;
+  return (
+    <View ref={holder} collapsable={false} aria-live="polite">
+      <Text kind="strong" color={bad.ink}>
+        {error}
+      </Text>
+    </View>
+  );
 }
 
 export default function Field({ label, hint, error, ...input }: Props) {

@@ -2,21 +2,33 @@ import IconOffline from "@material-symbols/svg-400/rounded/cloud_off.svg";
 import { useAccess, useOnline } from "hooks/session";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SIZE, usePalette } from "utils/theme";
+import { FIXED, SIZE } from "utils/theme";
 import Icon from "./Icon";
-import Text from "./Text";
+import Text, { Cramped } from "./Text";
 
-export default function OfflineBanner() {
+function Offline() {
   const { t } = useTranslation();
-  const { text, ground } = usePalette();
   const queues = useAccess() === "partner";
-  if (useOnline()) return null;
   return (
-    <View role="status" aria-live="polite" style={[styles.strip, { backgroundColor: text }]}>
-      <Icon of={IconOffline} size={20} color={ground} />
-      <Text kind="strong" color={ground}>
+    <View style={styles.strip}>
+      <Icon of={IconOffline} size={20} color={FIXED.white} />
+      <Text kind="strong" color={FIXED.white}>
         {t(queues ? "offline.saved" : "offline.title")}
       </Text>
+    </View>
+  );
+}
+
+export default function OfflineBanner() {
+  const online = useOnline();
+  // A live region is read out only if it was there before its words.
+  return (
+    <View aria-live="polite">
+      {!online && (
+        <Cramped>
+          <Offline />
+        </Cramped>
+      )}
     </View>
   );
 }
@@ -29,5 +41,6 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: SIZE.gutter,
     paddingVertical: 5,
+    backgroundColor: FIXED.ink,
   },
 });

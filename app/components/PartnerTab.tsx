@@ -4,5 +4,7 @@ import UrgentBanner from "./UrgentBanner";
 
 /** The frame that the partner's four tabs share. */
 export default function PartnerTab(frame: ScreenFrame) {
-  return <Screen exit="none" action={<ProfileButton />} pinned={<UrgentBanner />} {...frame} />;
+  return (
+    <Screen noKeyboard exit="none" action={<ProfileButton />} news={<UrgentBanner />} {...frame} />
+  );
 }

@@ -8,7 +8,7 @@ import Button from "./Button";
 import { IconDisc } from "./Icon";
 import IconButton from "./IconButton";
 import { Line } from "./Layout";
-import Text from "./Text";
+import Text, { Cramped } from "./Text";
 
 /** Shows the open question. A tap outside it does nothing, since that is often a drop of water. */
 export default function PromptSheet() {
@@ -40,8 +40,16 @@ export default function PromptSheet() {
               <Text key={line}>{line}</Text>
             ))}
           </ScrollView>
-          {other && <Button kind="outline" label={other} onPress={() => answer("other")} />}
-          <Button label={main} onPress={() => answer("main")} />
+          <Cramped>
+            {other && (
+              <Button
+                kind={tone === "bad" ? "danger" : "outline"}
+                label={other}
+                onPress={() => answer("other")}
+              />
+            )}
+            <Button label={main} onPress={() => answer("main")} />
+          </Cramped>
         </View>
       </View>
     </Modal>

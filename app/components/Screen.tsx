@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactNode, use, useEffect, useRef } from "react";
+import { type ReactNode, type Ref, use } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,58 +9,60 @@ import OfflineBanner from "./OfflineBanner";
 import { Cramped } from "./Text";
 
 export interface ScreenFrame extends HeaderProps {
-  /** Stays under the header while the rest scrolls. */
-  pinned?: ReactNode;
+  /** Goes just above the footer, where it can come and go without moving anything. */
+  news?: ReactNode;
   /** Pinned at the bottom, above the keyboard: the main button, and the answer to its last tap. */
   footer?: ReactNode;
   /** For content that scrolls by itself, such as a list, or fills the screen. */
   fixed?: boolean;
-  /** When this changes, the page goes back to its top. */
-  step?: unknown;
+  /** A screen with nothing to type opens sooner if it does not follow the keyboard. */
+  noKeyboard?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
-export default function Screen({ pinned, footer, fixed, step, children, ...header }: ScreenFrame) {
+export default function Screen(props: ScreenFrame) {
+  const { news, footer, fixed, noKeyboard, scrollRef, children, ...header } = props;
   const insets = useSafeAreaInsets();
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
-  const page = useRef<ScrollView>(null);
-  const firstStep = useRef(step);
-  useEffect(() => {
-    if (step !== firstStep.current) page.current?.scrollTo({ y: 0, animated: false });
-  }, [step]);
   const frame = {
     backgroundColor: usePalette().ground,
     paddingTop: insets.top,
     paddingBottom: inTabs ? 0 : insets.bottom,
   };
+  const page = (
+    <>
+      <Cramped>
+        <Header {...header} />
+      </Cramped>
+      {fixed ? (
+        <View style={styles.fill}>{children}</View>
+      ) : (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+      )}
+      <Cramped>
+        {news}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Cramped>
+    </>
+  );
   return (
     <View style={[styles.fill, frame]}>
-      <Cramped>
-        <OfflineBanner />
-      </Cramped>
-      <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        <Cramped>
-          <Header {...header} />
-          {pinned}
-        </Cramped>
-        {fixed ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <ScrollView
-            ref={page}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {footer ? (
-          <View style={styles.footer}>
-            <Cramped>{footer}</Cramped>
-          </View>
-        ) : null}
-      </KeyboardAvoidingView>
+      <OfflineBanner />
+      {noKeyboard ? (
+        <View style={styles.page}>{page}</View>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.page}>
+          {page}
+        </KeyboardAvoidingView>
+      )}
     </View>
   );
 }

@@ -1,27 +1,50 @@
 import IconUrgent from "@material-symbols/svg-400/rounded/campaign.svg";
+import IconNext from "@material-symbols/svg-400/rounded/chevron_right.svg";
+import type { Message } from "core/api/message";
 import { useInbox } from "hooks/inbox";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
-import { SIZE } from "utils/theme";
-import Banner from "./Banner";
+import { StyleSheet, type ViewStyle } from "react-native";
+import { SIZE, usePalette } from "utils/theme";
+import Icon from "./Icon";
 import Tappable from "./Tappable";
+import Text from "./Text";
 
-/** Stays until the message has been opened. */
-export default function UrgentBanner() {
+interface Props {
+  style?: ViewStyle;
+}
+
+function Urgent({ message: { id, title }, style }: Props & { message: Message }) {
   const { t } = useTranslation();
   const navigation = useNav();
-  const message = useInbox((inbox) => inbox.urgent);
-  if (!message) return null;
+  const { ink, fill } = usePalette().bad;
   return (
     <Tappable
-      onPress={() => navigation.navigate("Message", { id: message.id })}
-      style={{ marginHorizontal: SIZE.gutter, marginBottom: 12 }}
+      onPress={() => navigation.navigate("Message", { id })}
+      style={[styles.strip, { backgroundColor: fill }, style]}
     >
-      <Banner
-        icon={IconUrgent}
-        tone="bad"
-        title={t("inbox.urgentBanner", { title: message.title })}
-      />
+      <Icon of={IconUrgent} color={ink} />
+      <Text kind="strong" color={ink} numberOfLines={2} style={styles.title}>
+        {t("inbox.urgentBanner", { title })}
+      </Text>
+      <Icon of={IconNext} color={ink} />
     </Tappable>
   );
 }
+
+/** Stays until the message has been opened. */
+export default function UrgentBanner({ style }: Props) {
+  const message = useInbox((inbox) => inbox.urgent);
+  return message && <Urgent message={message} style={style} />;
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingHorizontal: SIZE.gutter,
+    paddingVertical: 6,
+  },
+  title: { flex: 1 },
+});

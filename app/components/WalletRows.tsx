@@ -31,15 +31,17 @@ export function EntryRow({ entry }: { entry: WalletEntry }) {
       jobs.find(({ job }) => job.id === entry.bookingId && job.pay === "credited")?.job
         .assignmentId,
   );
+  const car = formatPlate(plate ?? "");
   const kind = type === "payout" && amountPaise > 0 ? "reversal" : type;
   return (
     <Row
       {...LOOKS[type]}
-      title={t(`earnings.${kind}`, { plate: formatPlate(plate ?? "") })}
+      title={kind === "job_credit" ? car : t(`earnings.${kind}`)}
       value={(amountPaise > 0 ? "+" : "") + formatRupees(amountPaise)}
       detail={formatInstant(entry.createdAt)}
       onPress={assignmentId ? () => navigation.navigate("Job", { assignmentId }) : undefined}
     >
+      {type === "deduction" && <Text kind="strong">{car}</Text>}
       {note && <Text>{note}</Text>}
     </Row>
   );

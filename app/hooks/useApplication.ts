@@ -34,6 +34,7 @@ export function useApplication(partner: Partner, onSent: () => void) {
         radiusKm: String(partner.radiusKm),
       },
   );
+  const idPhoto = useAction(sendIdPhoto);
   const form = useForm({
     schema: applicationSchema,
     initial,
@@ -43,7 +44,8 @@ export function useApplication(partner: Partner, onSent: () => void) {
       noticeLanguage: currentLanguage(),
     }),
     async submit(application) {
-      if (!partner.idPhotoUrl) throw new Error(i18n.t("application.photoNeeded"));
+      idPhoto.reset();
+      if (!partner.idPhotoUrl) return;
       const applied = await write<Partner>("/application", application);
       await saveSettings({ applicationDraft: null });
       onSent();
@@ -56,9 +58,13 @@ export function useApplication(partner: Partner, onSent: () => void) {
     if (dirty) void saveSettings({ applicationDraft: values });
   }, [values, dirty]);
 
-  const idPhoto = useAction(sendIdPhoto);
   const { mutate } = idPhoto;
   useEffect(() => mutate("recovered"), [mutate]);
 
-  return { form, idPhoto };
+  return {
+    // Leaving needs no question, because what was typed is kept as a draft.
+    form: { ...form, dirty: false, failure: idPhoto.error?.message ?? form.failure },
+    idPhoto,
+    photoMissing: form.refusals > 0 && !partner.idPhotoUrl,
+  };
 }

@@ -1,6 +1,6 @@
 import { CallError } from "api/request";
 import { check } from "core/schemas/check";
-import { type FormikErrors, type FormikValues, useFormik } from "formik";
+import { type FormikValues, useFormik } from "formik";
 import { i18n } from "i18n";
 import { useState } from "react";
 import { describeProblem } from "utils/format";
@@ -14,43 +14,47 @@ interface FormOptions<Typed, Value> {
   submit(value: Value): Promise<unknown>;
 }
 
-const byField = (entries: [string, string][]) =>
+type Errors = Record<string, string | undefined>;
+
+const byField = (entries: [string, string][]): Errors =>
   // Reversed, so that the first problem in a list is the one shown at its field.
   Object.fromEntries(entries.map(([path, text]) => [path.split(/[.[]/)[0], text]).reverse());
 
 /** Formik over a schema from `core`. What was typed stays, whatever goes wrong. */
 export function useForm<Typed extends FormikValues, Value>(options: FormOptions<Typed, Value>) {
-  const [failure, setFailure] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ message: string; errors: Errors } | null>(null);
   const checked = (typed: Typed) => check(options.schema, options.toInput?.(typed) ?? typed);
 
   const formik = useFormik<Typed>({
     initialValues: options.initial,
-    validate(typed) {
-      const problems = Object.entries(checked(typed).problems ?? {});
-      return byField(problems.map(([path, cause]) => [path, describeProblem(cause)]));
-    },
-    async onSubmit(typed, { setErrors }) {
+    async onSubmit(typed) {
+      setFailure(null);
       const result = checked(typed);
       if (result.problems) return;
-      setFailure(null);
       try {
         await options.submit(result.value);
       } catch (error) {
         const fields = error instanceof CallError ? error.body?.fields : undefined;
-        setErrors(byField(Object.entries(fields ?? {})) as FormikErrors<Typed>);
-        setFailure((error as Error).message);
+        const errors = byField(Object.entries(fields ?? {}));
+        setFailure({ message: (error as Error).message, errors });
       }
     },
   });
 
+  // Not Formik's own errors, which go stale when one tap sets two fields.
+  const problems = formik.submitCount > 0 ? checked(formik.values).problems : undefined;
+  const errors = byField(
+    Object.entries(problems ?? {}).map(([path, cause]) => [path, describeProblem(cause)]),
+  );
+
   type Name = keyof Typed & string;
-  const errorAt = (name: Name) =>
-    formik.submitCount > 0 ? (formik.errors[name] as string | undefined) : undefined;
+  const errorAt = (name: Name) => errors[name] ?? failure?.errors[name];
   const set = <Key extends Name>(name: Key, value: Typed[Key]) => {
     setFailure(null);
     void formik.setFieldValue(name, value);
   };
-  const invalid = formik.submitCount > 0 && !formik.isValid;
+  // The first error is scrolled into view, so only further ones need pointing out.
+  const several = Object.keys(errors).length > 1;
 
   return {
     values: formik.values,
@@ -65,8 +69,13 @@ export function useForm<Typed extends FormikValues, Value>(options: FormOptions<
     submit: () => void formik.submitForm(),
     busy: formik.isSubmitting,
     dirty: formik.dirty,
-    failure: failure ?? (invalid ? i18n.t("form.checkFields") : null),
+    /** Changes each time that a try has ended with the form still open. It is 0 during one. */
+    refusals: formik.isSubmitting ? 0 : formik.submitCount,
+    failure: failure?.message ?? (several ? i18n.t("form.checkFields") : null),
   };
 }
 
-export type FormState = Pick<ReturnType<typeof useForm>, "submit" | "busy" | "dirty" | "failure">;
+export type FormState = Pick<
+  ReturnType<typeof useForm>,
+  "submit" | "busy" | "dirty" | "refusals" | "failure"
+>;

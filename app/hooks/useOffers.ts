@@ -5,7 +5,7 @@ import { SECOND_MS } from "core/time";
 import { feel } from "device/haptics";
 import { showToast } from "device/toast";
 import { i18n } from "i18n";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { stored } from "./record";
 import { usePages } from "./server";
 import { outbox, signedIn } from "./session";
@@ -14,7 +14,9 @@ import { useJobs, useOutbox } from "./useOutbox";
 
 const REFRESH_MS = 30 * SECOND_MS;
 
-const refreshOffers = () => queryClient.invalidateQueries({ queryKey: ["/offers"] });
+const OFFERS = { queryKey: ["/offers"] };
+
+const refreshOffers = () => queryClient.invalidateQueries(OFFERS);
 
 /** Resolves to what the partner is told, and whether the offer is gone. It is never sent later. */
 async function claim({ id }: Offer): Promise<{ news: string; gone: boolean }> {
@@ -54,8 +56,11 @@ export function useOffers() {
   );
 
   // Offers depend on the duty's first ping, so they are read again the moment that it lands.
+  const waiting = useRef(false);
   useEffect(() => {
-    if (pingedOnDuty) void refreshOffers();
+    // A read that left before the ping is of no use.
+    if (pingedOnDuty && waiting.current) void queryClient.cancelQueries(OFFERS).then(refreshOffers);
+    waiting.current = !pingedOnDuty;
   }, [pingedOnDuty]);
 
   async function accept(offer: Offer) {

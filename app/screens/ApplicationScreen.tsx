@@ -1,14 +1,13 @@
 import IconLibrary from "@material-symbols/svg-400/rounded/image.svg";
 import IconCamera from "@material-symbols/svg-400/rounded/photo_camera.svg";
-import { Failure } from "components/Banner";
 import Button from "components/Button";
-import Field from "components/Field";
+import Field, { FieldError } from "components/Field";
+import FormScreen from "components/FormScreen";
 import { Line, Section } from "components/Layout";
 import NoticeCards from "components/NoticeCards";
 import Photo from "components/Photo";
 import ProfileButton from "components/ProfileButton";
 import RadiusField from "components/RadiusField";
-import Screen from "components/Screen";
 import Text from "components/Text";
 import type { Partner } from "core/api/partner";
 import { usePartner } from "hooks/session";
@@ -20,7 +19,10 @@ function Application({ partner }: { partner: Partner }) {
   const { t } = useTranslation();
   const navigation = useNav();
   const editing = partner.appliedAt !== null;
-  const { form, idPhoto } = useApplication(partner, () => editing && navigation.goBack());
+  const { form, idPhoto, photoMissing } = useApplication(
+    partner,
+    () => editing && navigation.goBack(),
+  );
   const photoUrl = partner.idPhotoUrl;
   const pickButton = (source: "camera" | "library") => (
     <Button
@@ -30,27 +32,16 @@ function Application({ partner }: { partner: Partner }) {
       label={t(`application.${source}`)}
       busy={idPhoto.isPending && idPhoto.variables === source}
       onPress={() => idPhoto.mutate(source)}
+      style={{ flexGrow: 1 }}
     />
   );
-  // Leaving needs no question, because what was typed is kept as a draft.
   return (
-    <Screen
+    <FormScreen
       title={t("application.title")}
       exit={editing ? "close" : "none"}
       action={!editing && <ProfileButton />}
-      footer={
-        <>
-          <Failure message={idPhoto.error?.message ?? form.failure} />
-          <Button
-            label={t("application.send")}
-            busy={form.busy}
-            onPress={() => {
-              idPhoto.reset();
-              form.submit();
-            }}
-          />
-        </>
-      }
+      form={form}
+      submitLabel={t("application.send")}
     >
       <Field
         label={t("application.fullName")}
@@ -83,8 +74,9 @@ function Application({ partner }: { partner: Partner }) {
           {pickButton("camera")}
           {pickButton("library")}
         </Line>
+        {photoMissing && <FieldError error={t("application.photoNeeded")} />}
       </Section>
-    </Screen>
+    </FormScreen>
   );
 }
 

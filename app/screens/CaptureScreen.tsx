@@ -7,6 +7,8 @@ import { NextStepButton, WhatIsMissing } from "components/job/NextStep";
 import WithJob from "components/job/WithJob";
 import Plate from "components/Plate";
 import Screen from "components/Screen";
+import { Cramped } from "components/Text";
+import UrgentBanner from "components/UrgentBanner";
 import type { Phase } from "core/job/events";
 import { photosOf, unticked } from "core/job/progress";
 import { MAX_PHOTOS } from "core/job/thresholds";
@@ -68,17 +70,27 @@ function Capture({ view, replaces }: Props) {
   return (
     <Screen
       fixed
+      noKeyboard
       exit="close"
       title={t(`photo.${phase}`)}
       action={<Plate small plate={job.plate} />}
       footer={!replaces && <NextStepButton step={step} />}
     >
+      {/* Up here it takes its room from the picture, and is far from the shutter. */}
+      <Cramped>
+        <UrgentBanner style={{ marginBottom: 8 }} />
+      </Cramped>
       <CameraPane
         camera={camera}
         torch={torch && focused}
         overlay={<CameraOverlay view={view} phase={phase} saving={saving} />}
         message={
-          step.missing.length > 0 && <WhatIsMissing step={step}>{toChecklist}</WhatIsMissing>
+          step.missing.length > 0 && (
+            <>
+              <WhatIsMissing step={step} />
+              {toChecklist}
+            </>
+          )
         }
         controls={(ready) => (
           <CameraControls

@@ -7,6 +7,7 @@ import Plate from "components/Plate";
 import Row from "components/Row";
 import Screen from "components/Screen";
 import Text from "components/Text";
+import UrgentBanner from "components/UrgentBanner";
 import type { Job, Route, RouteStop } from "core/api/job";
 import { distanceM } from "core/geo";
 import { pinOf } from "core/job/progress";
@@ -71,7 +72,9 @@ function Navigate({ job }: { job: Job }) {
 
   return (
     <Screen
+      noKeyboard
       title={t("job.navigate")}
+      news={<UrgentBanner />}
       footer={
         pin && (
           <Button

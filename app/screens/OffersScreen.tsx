@@ -6,6 +6,7 @@ import Hero from "components/Hero";
 import OfferCard from "components/OfferCard";
 import PagedList from "components/PagedList";
 import PartnerTab from "components/PartnerTab";
+import Text from "components/Text";
 import LocationCard from "components/today/LocationCard";
 import { slotsOverlap } from "core/time";
 import { switchDuty } from "hooks/duty";
@@ -57,8 +58,13 @@ export default function OffersScreen() {
   const { t } = useTranslation();
   const onDuty = useOnDuty();
   const goOnDuty = <Button label={t("duty.goOn")} onPress={() => switchDuty(true)} />;
+  const whyDisabled = !useOnline() && (
+    <Text kind="strong" centred>
+      {t("offers.needsSignal")}
+    </Text>
+  );
   return (
-    <PartnerTab title={t("offers.title")} fixed={onDuty} footer={!onDuty && goOnDuty}>
+    <PartnerTab title={t("offers.title")} fixed={onDuty} footer={onDuty ? whyDisabled : goOnDuty}>
       {onDuty ? (
         <OfferList />
       ) : (

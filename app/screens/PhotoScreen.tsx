@@ -24,7 +24,7 @@ export default function PhotoScreen({ navigation, route: { params } }: ScreenPro
     />
   );
   return (
-    <Screen fixed exit="close" title={t("photo.title")} footer={remove}>
+    <Screen fixed noKeyboard exit="close" title={t("photo.title")} footer={remove}>
       {read.data ? (
         <Zoomable uri={read.data} label={t("photo.title")} />
       ) : (

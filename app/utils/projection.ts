@@ -23,14 +23,24 @@ export function fitToBox(points: Point[], width: number, height: number) {
   );
   const power = 10 ** Math.floor(Math.log10(MAX_GRID_PX * metresPerPx));
   const gridM = power * ([5, 2].find((step) => step * power <= MAX_GRID_PX * metresPerPx) ?? 1);
+  const toScreen = (point: Point) => ({
+    x: width / 2 + ((point.lng - centre.lng) * eastM) / metresPerPx,
+    y: height / 2 - ((point.lat - centre.lat) * METRES_PER_DEGREE) / metresPerPx,
+  });
   return {
+    width,
+    height,
     gridM,
     gridPx: gridM / metresPerPx,
-    toScreen: (point: Point) => ({
-      x: width / 2 + ((point.lng - centre.lng) * eastM) / metresPerPx,
-      y: height / 2 - ((point.lat - centre.lat) * METRES_PER_DEGREE) / metresPerPx,
-    }),
+    toScreen,
+    /** Whether a point is clear of the margins. */
+    holds(point: Point) {
+      const { x, y } = toScreen(point);
+      return Math.min(x, width - x) >= MARGIN_PX.x && Math.min(y, height - y) >= MARGIN_PX.y;
+    },
     toPoint: ({ x, y }: { x: number; y: number }) =>
       shifted(centre, (height / 2 - y) * metresPerPx, (x - width / 2) * metresPerPx),
   };
 }
+
+export type Projection = ReturnType<typeof fitToBox>;

@@ -30,7 +30,7 @@ const dark: typeof light = {
 
 export const PALETTES = { light, dark };
 
-/** Colours that stay the same in light and dark: a number plate, and whatever lies over a photo. */
+/** Colours that stay the same in light and dark: a plate, the offline strip, and what lies on a photo. */
 export const FIXED = { white: light.ground, ink: light.text, black: "#000000", scrim: "#000000B3" };
 
 export type Tone = "good" | "warn" | "bad" | "plain";

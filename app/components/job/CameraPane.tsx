@@ -78,8 +78,8 @@ export default function CameraPane({ camera, torch, overlay, message, controls }
 }
 
 const styles = StyleSheet.create({
-  problem: { flexGrow: 1, paddingHorizontal: SIZE.gutter },
-  message: { margin: 8, marginBottom: 0 },
+  problem: { flexGrow: 1, gap: 8, paddingHorizontal: SIZE.gutter },
+  message: { gap: 8, margin: 8, marginBottom: 0 },
   picture: {
     flex: 1,
     justifyContent: "space-between",

@@ -4,7 +4,7 @@ import Text from "components/Text";
 import { formatRupees } from "core/money";
 import { useToday } from "hooks/useNow";
 import type { JobView } from "outbox/types";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { formatCar, formatJobTime } from "utils/format";
 import JobChips from "./JobChips";
 
@@ -13,10 +13,12 @@ export default function CarHeading({ view }: { view: JobView }) {
   const { job } = view;
   const today = useToday();
   return (
-    <View style={{ gap: 8 }}>
+    <View style={styles.heading}>
       <Plate plate={job.plate} />
       <Line spread>
-        <Text kind="heading">{formatCar(job)}</Text>
+        <Text kind="heading" style={styles.car}>
+          {formatCar(job)}
+        </Text>
         <Text kind="heading">{formatRupees(job.payoutAmountPaise)}</Text>
       </Line>
       <Line spread>
@@ -26,3 +28,9 @@ export default function CarHeading({ view }: { view: JobView }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { gap: 8 },
+  // A long name wraps beside the pay. Only large text sends the pay to a line of its own.
+  car: { flexGrow: 1, flexBasis: "60%" },
+});

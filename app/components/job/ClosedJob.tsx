@@ -1,32 +1,33 @@
 import IconEnded from "@material-symbols/svg-400/rounded/block.svg";
 import IconDone from "@material-symbols/svg-400/rounded/check.svg";
-import Button from "components/Button";
 import { IconDisc } from "components/Icon";
 import { BelowTheFold } from "components/Layout";
 import Plate from "components/Plate";
-import Screen from "components/Screen";
 import Text from "components/Text";
-import { useNav } from "hooks/useNav";
+import { announce } from "device/announce";
 import type { JobView } from "outbox/types";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import BackToToday from "./BackToToday";
+import JobFrame from "./JobFrame";
+import JobPhotos from "./JobPhotos";
+import JobSteps from "./JobSteps";
 import PayCard from "./PayCard";
-import { JobPhotos, JobSteps } from "./ProofList";
-import ReportButton from "./ReportButton";
 import StuckCard from "./StuckCard";
 
 /** The closing screen of a job that was completed, cancelled or taken away. */
 export default function ClosedJob({ view }: { view: JobView }) {
   const { t } = useTranslation();
-  const navigation = useNav();
   const { job } = view;
   const { endedReason, cancelReason } = job;
-  const toToday = () => navigation.popTo("Home", { screen: "Today" });
+  const title = t(endedReason ? `ended.${endedReason}` : "job.done");
+  // A job can be taken away while its page is open.
+  useEffect(() => {
+    if (endedReason) announce(title);
+  }, [endedReason, title]);
   return (
-    <Screen
-      action={<ReportButton job={job} />}
-      footer={<Button label={t("job.backToToday")} onPress={toToday} />}
-    >
+    <JobFrame job={job} footer={<BackToToday />}>
       <View style={styles.top}>
         <IconDisc
           of={endedReason ? IconEnded : IconDone}
@@ -34,7 +35,7 @@ export default function ClosedJob({ view }: { view: JobView }) {
           size={64}
         />
         <Text kind="title" role="heading" aria-level={1}>
-          {t(endedReason ? `ended.${endedReason}` : "job.done")}
+          {title}
         </Text>
       </View>
       <Plate plate={job.plate} />
@@ -46,7 +47,7 @@ export default function ClosedJob({ view }: { view: JobView }) {
         <JobPhotos view={view} />
         <JobSteps view={view} />
       </BelowTheFold>
-    </Screen>
+    </JobFrame>
   );
 }
 

@@ -23,7 +23,7 @@ export default function JobTimer({ startedAt }: { startedAt: Instant }) {
       <Text kind="title" color={ink} style={styles.clock}>
         {[...clock.filter(Boolean), twoDigits((ms / SECOND_MS) % 60)].join(":")}
       </Text>
-      <Text color={ink} style={styles.note}>
+      <Text color={ink}>
         {t(early ? "job.timerEarly" : "job.timerEnough", { minutes: MIN_JOB_MS / MINUTE_MS })}
       </Text>
     </View>
@@ -35,11 +35,10 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: 8,
+    columnGap: 6,
     paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: SIZE.corner,
   },
-  clock: { fontVariant: ["tabular-nums"], flexShrink: 0 },
-  note: { flexGrow: 1, flexBasis: 150, textAlign: "right" },
+  clock: { fontVariant: ["tabular-nums"], flexGrow: 1, flexShrink: 0 },
 });

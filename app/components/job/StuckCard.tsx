@@ -24,8 +24,9 @@ export default function StuckCard({ view: { job, waiting, stuck } }: { view: Job
         <Button
           small
           kind="danger"
-          label={t("send.retry")}
+          label={t("send.again")}
           onPress={() => retryJob(assignmentId)}
+          style={{ flexGrow: 1 }}
         />
         {stuck.permanent && isPhoto && (
           <Button
@@ -35,6 +36,7 @@ export default function StuckCard({ view: { job, waiting, stuck } }: { view: Job
             onPress={() =>
               navigation.navigate("Capture", { assignmentId, replaces: stuck.eventId })
             }
+            style={{ flexGrow: 1 }}
           />
         )}
       </Line>

@@ -1,7 +1,5 @@
 import IconCall from "@material-symbols/svg-400/rounded/call.svg";
 import IconNavigate from "@material-symbols/svg-400/rounded/near_me.svg";
-import IconNote from "@material-symbols/svg-400/rounded/sticky_note_2.svg";
-import Banner from "components/Banner";
 import Button from "components/Button";
 import { Card, Line } from "components/Layout";
 import Text from "components/Text";
@@ -10,7 +8,9 @@ import { maskPhone } from "core/phone";
 import { dial } from "device/links";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
+
+const unbroken = (text: string) => text.replaceAll(" ", "\u00a0");
 
 /** The address, the customer, and how to reach both. */
 export default function Whereabouts({ job }: { job: Job }) {
@@ -18,36 +18,35 @@ export default function Whereabouts({ job }: { job: Job }) {
   const navigation = useNav();
   const { assignmentId, customerName, customerPhone } = job;
   return (
-    <>
-      <Card>
-        <Text selectable>{job.address}</Text>
+    <Card>
+      <Text selectable>{job.address}</Text>
+      {customerPhone && (
+        <Text quiet>{`${customerName}  ${unbroken(maskPhone(customerPhone))}`}</Text>
+      )}
+      <Line>
         {job.status === "accepted" && (
           <Button
+            small
             kind="outline"
             icon={IconNavigate}
             label={t("job.navigate")}
             onPress={() => navigation.navigate("Navigate", { assignmentId })}
+            style={styles.wide}
           />
         )}
         {customerPhone && (
-          <Line spread>
-            <View style={{ flexShrink: 1 }}>
-              <Text kind="strong">{customerName}</Text>
-              <Text quiet>{maskPhone(customerPhone)}</Text>
-            </View>
-            <Button
-              small
-              kind="outline"
-              icon={IconCall}
-              label={t("job.call")}
-              onPress={() => dial(customerPhone)}
-            />
-          </Line>
+          <Button
+            small
+            kind="outline"
+            icon={IconCall}
+            label={t("job.call")}
+            onPress={() => dial(customerPhone)}
+            style={styles.wide}
+          />
         )}
-      </Card>
-      {job.notes && (
-        <Banner icon={IconNote} tone="plain" title={t("job.notes")} lines={[job.notes]} />
-      )}
-    </>
+      </Line>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ wide: { flexGrow: 1 } });

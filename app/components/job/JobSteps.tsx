@@ -1,4 +1,3 @@
-import BeforeAfter from "components/BeforeAfter";
 import { Card, Line, Section } from "components/Layout";
 import Text from "components/Text";
 import type { JobEvent } from "core/job/events";
@@ -9,15 +8,6 @@ import { View } from "react-native";
 import { formatClock } from "utils/format";
 import { type SendState, sendState, sendStateOf } from "utils/sendState";
 import SendMark from "./SendMark";
-
-export function JobPhotos({ view }: { view: JobView }) {
-  return (
-    <BeforeAfter
-      photos={view.job.photos}
-      caption={({ id }) => <SendMark state={sendStateOf(view, id)} />}
-    />
-  );
-}
 
 function Step({ title, detail, state }: { title: string; detail: string; state: SendState }) {
   return (
@@ -32,7 +22,7 @@ function Step({ title, detail, state }: { title: string; detail: string; state: 
 }
 
 /** Each step that the partner has taken, and whether the server has it. */
-export function JobSteps({ view }: { view: JobView }) {
+export default function JobSteps({ view }: { view: JobView }) {
   const { t } = useTranslation();
   const { job } = view;
   const ofType = (type: JobEvent["type"]) => sendState(view, (event) => event.type === type);

@@ -1,13 +1,16 @@
 import Button from "components/Button";
+import Screen, { type ScreenFrame } from "components/Screen";
+import UrgentBanner from "components/UrgentBanner";
 import type { Job } from "core/api/job";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
 
-/** It sits in the header, as far from the main button as the screen allows. */
-export default function ReportButton({ job: { assignmentId, status } }: { job: Job }) {
+/** The frame of a job's page. Cancel and Report are as far from the main button as it allows. */
+export default function JobFrame({ job, ...frame }: ScreenFrame & { job: Job }) {
   const { t } = useTranslation();
   const navigation = useNav();
-  return (
+  const { assignmentId, status } = job;
+  const report = (
     <Button
       small
       kind="bare"
@@ -16,4 +19,5 @@ export default function ReportButton({ job: { assignmentId, status } }: { job: J
       style={{ paddingHorizontal: 4 }}
     />
   );
+  return <Screen noKeyboard action={report} news={<UrgentBanner />} {...frame} />;
 }

@@ -1,17 +1,14 @@
 import IconUnsent from "@material-symbols/svg-400/rounded/cloud_upload.svg";
-import IconTimedOut from "@material-symbols/svg-400/rounded/timer_off.svg";
 import Banner from "components/Banner";
 import Button from "components/Button";
-import { TRACKING_MAX_MS } from "core/duty";
-import { HOUR_MS } from "core/time";
-import { dismissTimedOut, retryJob } from "hooks/record";
+import { retryJob } from "hooks/record";
 import { useOnline } from "hooks/session";
 import { useJobs, useOutbox } from "hooks/useOutbox";
 import { useTranslation } from "react-i18next";
 import { describeUnsent } from "utils/sendState";
 
 /** How much the server does not have yet. */
-export function UnsentCard() {
+export default function UnsentCard() {
   const { t } = useTranslation();
   const online = useOnline();
   const unsent = useOutbox((state) => state.unsent);
@@ -27,22 +24,8 @@ export function UnsentCard() {
       lines={[t(next)]}
     >
       {stuck.length > 0 && (
-        <Button small kind="danger" label={t("send.retry")} onPress={retryAll} />
+        <Button small kind="danger" label={t("send.again")} onPress={retryAll} />
       )}
-    </Banner>
-  );
-}
-
-export function TimedOutCard() {
-  const { t } = useTranslation();
-  const what = useOutbox((state) => state.timedOut);
-  if (!what) return null;
-  return (
-    <Banner
-      icon={IconTimedOut}
-      title={t(`duty.timedOut_${what}`, { hours: TRACKING_MAX_MS / HOUR_MS })}
-    >
-      <Button small kind="outline" label={t("common.ok")} onPress={dismissTimedOut} />
     </Banner>
   );
 }
