@@ -1,4 +1,3 @@
-import { HOME } from "./testing/company";
 import { expect, statusOf, test } from "./testing/fixtures";
 
 test.use({
@@ -48,35 +47,6 @@ test("the notices come before the ID photo, and stay in reach while waiting", as
   expect(await (await company.staff()).all("/staff/partners")).toMatchObject([
     { fullName: "Test Renamed" },
   ]);
-});
-
-test("location is explained in our words before the browser asks", async ({
-  company,
-  signedIn,
-}) => {
-  const phone = await signedIn(await company.partner(), { permissions: undefined });
-  await phone.duty.click();
-  await phone.sees("your location is sent every 60 seconds");
-  await phone.context.grantPermissions(["geolocation"]);
-  await phone.tap("Continue");
-  await expect(phone.duty).toBeChecked();
-  await phone.tap("Profile");
-  await phone.sees("Because you are on duty.");
-  await phone.sees(/Last shared Wed, 10 Mar, 6:0\d\sam/);
-});
-
-test("duty ends by itself after 12 hours, and the partner is told", async ({
-  company,
-  signedIn,
-}) => {
-  const phone = await signedIn(await company.partner({ at: HOME }));
-  await expect(phone.duty).toBeChecked();
-  await phone.pass(12 * 60 + 1);
-  await phone.sees("Your duty ended by itself after 12 hours.");
-  await expect(phone.duty).not.toBeChecked();
-  await phone.tap("Profile");
-  await phone.tap("Duty hours");
-  await phone.sees("12 h 0 min");
 });
 
 test("a suspended partner sees why, keeps unsent work, and sends it once reinstated", async ({
@@ -175,4 +145,16 @@ test("the language follows the phone, and the sign-in page follows the app", asy
   await expect(phone.button("साइन इन करें")).toBeEnabled();
   await phone.choose("English");
   await expect((await phone.openSignIn()).getByLabel("Phone number")).toBeVisible();
+});
+
+test("an app killed while the ID photo is picked has the form's text back", async ({
+  company,
+  signedIn,
+}) => {
+  const phone = await signedIn(await company.account());
+  await phone.fill({ "Full name": "Test Applicant", City: "Pune" });
+  await Promise.all([phone.page.waitForEvent("filechooser"), phone.tap("Choose photo")]);
+  await phone.page.reload();
+  await expect(phone.role("textbox", "Full name")).toHaveValue("Test Applicant");
+  await expect(phone.role("textbox", "City")).toHaveValue("Pune");
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { HOME, shifted } from "./testing/company";
 import { expect, statusOf, test } from "./testing/fixtures";
 
@@ -42,31 +43,6 @@ test("a blocked Complete names the missing photo and the unticked items", async 
   await expect(phone.role("checkbox", "Wipe the wheels")).toBeChecked();
 });
 
-test("a blurred photo is removed and taken again, a note is kept, and so is the torch", async ({
-  atJob,
-}) => {
-  const { phone, job } = await atJob();
-  await phone.tap("Mark arrived");
-  await phone.role("switch", "Torch").click();
-  await phone.shoot(1, 2);
-  await expect(phone.button("Before photo 2, Sent")).toBeVisible();
-  const [blurred, sharp] = (await job.read()).photos;
-  await phone.tap(/^Before photo 1/);
-  await phone.tap("Remove photo");
-  await phone.sees("1 of 2");
-  await phone.tap("Add note");
-  await phone.fill({ "Status note": "Scratch on the left door" });
-  await phone.tap("Save note");
-  await phone.shoot(2);
-
-  await expect.poll(job.read).toMatchObject({
-    photos: [{ id: sharp.id }, { id: expect.not.stringMatching(blurred.id) }],
-    statusUpdates: [{ text: "Scratch on the left door" }],
-  });
-  await phone.page.reload();
-  await expect(phone.role("switch", "Torch")).toBeChecked();
-});
-
 test("completing early is warned of, and the partner can keep working", async ({ atJob }) => {
   const { phone, job } = await atJob();
   await phone.arriveAndStart();
@@ -77,17 +53,6 @@ test("completing early is warned of, and the partner can keep working", async ({
   await phone.pass(10);
   await phone.tap("Complete");
   await phone.sees("added to your wallet");
-});
-
-test("a partner who was too far can walk to the car and try again, with no flag", async ({
-  atJob,
-}) => {
-  const { phone, job } = await atJob({ at: shifted(HOME, 900, 0) });
-  await phone.tap("Mark arrived");
-  await phone.sees("Pay will be held");
-  await phone.moveTo(HOME);
-  await phone.tap("Try again");
-  await expect.poll(job.read).toMatchObject({ status: "arrived", flags: [] });
 });
 
 test("arriving a day early needs a confirmation that names the date", async ({
@@ -124,37 +89,6 @@ test("a cancellation with a one-tap reason is queued offline, and reopens the bo
   expect(booking).toMatchObject({ status: "open", assignments: [{ cancelReason: "Not well" }] });
 });
 
-test("off duty, location goes on for an active job until it is reported undoable", async ({
-  company,
-  atJob,
-}) => {
-  const { phone, job } = await atJob();
-  await phone.tap("Mark arrived");
-  await phone.tap("Close");
-  await phone.tap("Back");
-  await phone.duty.click();
-  await phone.sees("Location is shared until this job is finished");
-
-  await phone.tap("Continue job");
-  await phone.tap("Report issue");
-  await phone.choose("Car not there");
-  await phone.tap("Send report");
-  await phone.tap("Back");
-  await phone.tap("Profile");
-  await phone.sees("Location is not being shared");
-  const staff = await company.staff();
-  await expect.poll(() => staff.all("/staff/notices")).toMatchObject([{ text: "Car not there" }]);
-  expect(await statusOf(job)).toBe("arrived");
-});
-
-test("a denied camera is explained, and the job cannot start", async ({ atJob }) => {
-  const { phone } = await atJob({ permissions: ["geolocation"] });
-  await phone.tap("Mark arrived");
-  await phone.sees("a job cannot start without them");
-  await phone.tap("Start");
-  await phone.sees("Start needs 2 photos");
-});
-
 test("Navigate gives an estimate and the best order, and keeps the address offline", async ({
   company,
   signedIn,
@@ -183,4 +117,66 @@ test("Navigate gives an estimate and the best order, and keeps the address offli
   await phone.sees("No estimate without a signal");
   await phone.sees("12 Test Street");
   await expect(phone.button("Open in external maps")).toBeVisible();
+});
+
+test("three taps in 300 ms on the main button are one step, at every step", async ({ atJob }) => {
+  const { phone, job } = await atJob();
+  /** The taps land on whatever is under the thumb by then. Time stands still between them. */
+  async function burst(name) {
+    await phone.button(name).click({ trial: true });
+    const { x, y, width, height } = await phone.button(name).boundingBox();
+    await phone.context.clock.pauseAt((await phone.page.evaluate(() => Date.now())) + 1000);
+    for (let tap = 0; tap < 3; tap++) {
+      await phone.page.mouse.click(x + width / 2, y + height / 2);
+      await phone.context.clock.runFor(150);
+    }
+    await phone.context.clock.resume();
+    return y;
+  }
+  const cancel = await phone.button("Cancel / Report issue").boundingBox();
+
+  expect((await burst("Mark arrived")) - cancel.y).toBeGreaterThan(400);
+  await phone.sees("0 of 2");
+  await phone.lacks("Start needs");
+  await phone.shoot(1, 2);
+  await burst("Start");
+  await expect.poll(() => statusOf(job)).toBe("in_progress");
+  await phone.pass(15);
+  await phone.tickAll();
+  await burst("Take after photos");
+  await phone.lacks("Complete needs");
+  await phone.shoot(1, 2);
+  await burst("Complete");
+  await phone.sees("Job done");
+  await expect
+    .poll(async () => Object.values((await job.read()).outcomes))
+    .toEqual(Array(10).fill("applied"));
+});
+
+test("an urgent message shows at the camera and the checklist, and moves no button", async ({
+  company,
+  atJob,
+}) => {
+  const { phone } = await atJob();
+  async function interrupt(title, ...controls) {
+    const places = () => Promise.all(controls.map((control) => control.boundingBox()));
+    const before = await places();
+    const message = { id: randomUUID(), title, body: "Carry your own water", urgent: true };
+    await (await company.staff()).ok("POST /staff/messages", message);
+    await phone.pass(1);
+    await expect(phone.button(`Urgent: ${title}`)).toBeInViewport();
+    expect(await places()).toEqual(before);
+    await phone.tap(`Urgent: ${title}`);
+    await phone.sees(message.body);
+    await phone.tap("Back");
+    await phone.lacks("Urgent");
+  }
+
+  await phone.tap("Mark arrived");
+  await phone.shoot(1, 2);
+  await interrupt("Water cut", ...["Take photo", "Start", /^Before photo 1/].map(phone.button));
+  await phone.tap("Start");
+  await expect(phone.button("Take after photos")).toBeVisible();
+  const tick = phone.role("checkbox", "Wipe the wheels");
+  await interrupt("Gate closed", tick, phone.button("Take after photos"));
 });

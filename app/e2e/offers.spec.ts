@@ -56,3 +56,19 @@ test("with no position yet, Offers says that it is finding one", async ({ compan
   await phone.moveTo(HOME);
   await expect(phone.button("Accept")).toBeVisible();
 });
+
+test("opening Offers on duty reads them once", async ({ company, signedIn }) => {
+  await company.booking();
+  const phone = await signedIn(await company.partner());
+  const pinged = phone.page.waitForResponse(/\/pings$/);
+  await phone.goOnDuty();
+  await pinged;
+  await phone.tap("Profile");
+  await phone.sees("Last shared");
+  await phone.tap("Back");
+  let reads = 0;
+  phone.page.on("request", (request) => (reads += request.url().includes("/offers") ? 1 : 0));
+  await phone.tab("Offers");
+  await expect(phone.button("Accept")).toBeVisible();
+  expect(reads).toBe(1);
+});

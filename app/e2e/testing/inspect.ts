@@ -41,16 +41,23 @@ function layoutFaults() {
   return faults;
 }
 
+/** What axe finds serious, by all its rules or by those named. */
+async function accessFaults(page, rules) {
+  if (rules?.length === 0) return [];
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] });
+  const { violations } = await (rules ? axe.withRules(rules) : axe).analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
+}
+
 /** Checks what is on screen, and saves a picture of it when SCREENSHOT_DIR is set. */
-export async function inspect(page, name) {
+export async function inspect(page, name, { rules } = {}) {
   await expect(
     page.locator('[role=progressbar]:visible:not([aria-hidden="true"] *, [aria-busy="true"] *)'),
   ).toHaveCount(0);
   const folder = process.env.SCREENSHOT_DIR;
   if (folder) await page.screenshot({ path: `${folder}/${name}.png` });
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const serious = violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
-  expect.soft([...serious, ...(await page.evaluate(layoutFaults))], name).toEqual([]);
+  const faults = [...(await accessFaults(page, rules)), ...(await page.evaluate(layoutFaults))];
+  expect.soft(faults, name).toEqual([]);
 }

@@ -8,9 +8,8 @@ export function phoneOf(page) {
   const context = page.context();
   const role = (kind, name) => page.getByRole(kind, { name, exact: true });
   // Screens under the top one stay in the page, hidden from view or from screen readers.
-  const inFront = page.locator(
-    ':visible:not([aria-hidden="true"] *):not([aria-live="polite"]:empty)',
-  );
+  // What is only announced is not on screen either.
+  const inFront = page.locator(':visible:not([aria-hidden="true"] *):not(body > [aria-live])');
   const text = (words) => page.getByText(words).and(inFront);
 
   const phone = {
