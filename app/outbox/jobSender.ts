@@ -1,6 +1,6 @@
 import type { Job } from "core/api/job";
 import type { JobEvent } from "core/job/events";
-import { bySlot } from "core/time";
+import { bySlot, SECOND_MS } from "core/time";
 import { absorbJob } from "./absorb";
 import { type Lane, withStuck } from "./contents";
 import type { Gate } from "./gate";
@@ -10,9 +10,15 @@ import type { Store } from "./store";
 import type { Clock, Result } from "./types";
 
 /** With the duty lane and a refresh, this stays within the five that Android runs per host. */
-const MOST_IN_FLIGHT = { photos: 1, steps: 2 };
+const MOST_IN_FLIGHT = 3;
+const MOST_ALIKE = 2;
+/**
+ * On a link that took a photo this quickly, a second one fills the pause after each. On a slower
+ * one they go singly, so that a dropped signal wastes less.
+ */
+const QUICK_PHOTO_MS = 10 * SECOND_MS;
 
-const kindOf = (batch: JobEvent[]) => (batch[0]?.type === "photo" ? "photos" : "steps");
+const isPhoto = (batch: JobEvent[]) => batch[0]?.type === "photo";
 
 interface SenderParts {
   store: Store;
@@ -27,11 +33,22 @@ export function createJobSender({ store, gate, clock, onChange }: SenderParts) {
   const inFlight = new Map<string, JobEvent[]>();
   const failedTries = new Map<string, number>();
   const rests = createRests(clock, onChange);
+  let isQuick = false;
 
   async function request(job: Job, first: JobEvent, batch: JobEvent[]): Promise<Result<Job>> {
     if (first.type !== "photo") return gate.call(stepsCall(job, batch, clock.now()));
     const bytes = await store.photoBytes(first.id).catch(() => null);
-    return bytes ? gate.call(photoCall(job, first, bytes)) : { kind: "failed", error: null };
+    if (!bytes) return { kind: "failed", error: null };
+    const askedMs = clock.now();
+    const result = await gate.call<Job>(photoCall(job, first, bytes));
+    isQuick = result.kind === "ok" && clock.now() - askedMs < QUICK_PHOTO_MS;
+    return result;
+  }
+
+  function hasRoomFor(batch: JobEvent[]): boolean {
+    const alike = [...inFlight.values()].filter((other) => isPhoto(other) === isPhoto(batch));
+    const most = isPhoto(batch) && !isQuick ? 1 : MOST_ALIKE;
+    return inFlight.size < MOST_IN_FLIGHT && alike.length < most;
   }
 
   async function fail(assignmentId: string, stuck: NonNullable<Lane["stuck"]>) {
@@ -89,10 +106,7 @@ export function createJobSender({ store, gate, clock, onChange }: SenderParts) {
         const { assignmentId } = lane.snapshot;
         if (inFlight.has(assignmentId) || rests.isResting(assignmentId)) continue;
         const batch = nextBatch(lane);
-        const kind = kindOf(batch);
-        const alike = [...inFlight.values()].filter((other) => kindOf(other) === kind);
-        if (batch[0] && alike.length < MOST_IN_FLIGHT[kind])
-          void fly(lane.snapshot, batch[0], batch);
+        if (batch[0] && hasRoomFor(batch)) void fly(lane.snapshot, batch[0], batch);
       }
     },
     sending: (assignmentId: string) => inFlight.get(assignmentId),
