@@ -24,6 +24,9 @@ export interface Database {
   snapshot<Result>(read: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
   /** Inserts a batch of rows that have the same columns, in the way that is quickest here. */
   insertBatch(transaction: Db, table: string, rows: Row[]): Promise<unknown>;
-  /** Wipes what erased rows have left behind in the database's files. */
-  wipeRemnants(): Promise<unknown>;
+  /**
+   * Runs `erase` in a transaction, and wipes what the old rows leave in the database's files. In a
+   * large SQLite file that goes on afterwards. Without `erase`, it takes up a wipe that was cut off.
+   */
+  wipeRemnants(erase?: (transaction: Db) => Promise<void>): Promise<void>;
 }

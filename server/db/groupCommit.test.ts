@@ -70,4 +70,14 @@ describe.skipIf(onPostgres)("writes that SQLite is given together", () => {
     expect([outageOf(first.reason), last.status]).toEqual(["database_down", "fulfilled"]);
     expect(committed()).toEqual(["c"]);
   });
+
+  test("keep nothing of a transaction that goes on after SQLite has undone it", async () => {
+    const { db, add, committed } = notes();
+    const goOn = async (own) => {
+      await sql`insert or rollback into notes (text) values ('a')`.execute(own).catch(() => {});
+      await add("b", own);
+    };
+    const outcomes = await statusesOf(add("a"), db.transaction().execute(goOn));
+    expect([outcomes, committed()]).toEqual([["rejected", "rejected"], []]);
+  });
 });

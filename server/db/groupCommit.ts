@@ -5,6 +5,8 @@ import { statementCache } from "./statements";
 const run = async (connection: DatabaseConnection, text: string) =>
   void (await connection.executeQuery(CompiledQuery.raw(text)));
 
+const undone = () => Object.assign(new Error("The write was undone."), { code: "SQLITE_BUSY" });
+
 /**
  * A disk sync takes longer than most requests, so all that is written in one turn of the event loop
  * shares one: each transaction is a savepoint in a common one. Whoever has used the connection
@@ -38,11 +40,13 @@ export class GroupCommitDriver extends SqliteDriver {
 
   #joinGroup() {
     if (this.#sqlite.inTransaction) return;
+    // The holder's transaction is gone, and this write would be committed without the rest of it.
+    if (this.#commit) throw undone();
     this.#sqlite.exec("begin immediate");
     this.#commit = new Promise((resolve, reject) => (this.#settle = { resolve, reject }));
     // A group of one may fail before anyone waits for it.
     this.#commit.catch(() => {});
-    setImmediate(() => void this.#commitInTurn());
+    setImmediate(() => void this.whenIdle(() => {}));
   }
 
   async #takeTurn() {
@@ -53,10 +57,15 @@ export class GroupCommitDriver extends SqliteDriver {
     this.#leave = leave;
   }
 
-  async #commitInTurn() {
+  /** Runs `work` in its turn, with the connection in no transaction. */
+  async whenIdle<Result>(work: () => Result): Promise<Result> {
     await this.#takeTurn();
-    this.commitGroup();
-    this.#leave();
+    try {
+      this.commitGroup();
+      return work();
+    } finally {
+      this.#leave();
+    }
   }
 
   /** Leaves the connection in no transaction. Call it while holding the connection. */
@@ -67,8 +76,8 @@ export class GroupCommitDriver extends SqliteDriver {
       this.#sqlite.exec("commit");
       this.#settle?.resolve();
     } catch (error) {
-      if (this.#sqlite.inTransaction) this.#sqlite.exec("rollback");
       this.#settle?.reject(error);
+      if (this.#sqlite.inTransaction) this.#sqlite.exec("rollback");
     }
   }
 
@@ -81,9 +90,7 @@ export class GroupCommitDriver extends SqliteDriver {
     if (this.#commit && !this.#sqlite.inTransaction) {
       // This holder met a full or failing disk, and SQLite undid the whole group.
       this.#commit = undefined;
-      this.#settle?.reject(
-        Object.assign(new Error("The write was undone."), { code: "SQLITE_BUSY" }),
-      );
+      this.#settle?.reject(undone());
     }
     const commit = this.#commit;
     await super.releaseConnection();
@@ -101,12 +108,14 @@ export class GroupCommitDriver extends SqliteDriver {
   }
 
   override async rollbackTransaction(connection: DatabaseConnection) {
+    // If SQLite has undone it already, an error here would hide the cause.
+    if (!this.#sqlite.inTransaction) return;
     await run(connection, "rollback to own");
     await run(connection, "release own");
   }
 
   override async destroy() {
-    await this.#commitInTurn();
+    await this.whenIdle(() => {});
     await super.destroy();
   }
 }

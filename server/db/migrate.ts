@@ -15,9 +15,9 @@ export function requireReadable(version: number): void {
   );
 }
 
-/** Brings the database to the current format, in one transaction. */
-export function migrate(database: Database, nowMs: number): Promise<void> {
-  return database.db.transaction().execute(async (db) => {
+/** Brings the database to the current format, in one transaction, and takes up an unfinished wipe. */
+export async function migrate(database: Database, nowMs: number): Promise<void> {
+  await database.db.transaction().execute(async (db) => {
     await database.lockForMigration(db);
     await sql`create table if not exists format (version integer not null)`.execute(db);
     const { version = 0 } = (await db.selectFrom("format").selectAll().executeTakeFirst()) ?? {};
@@ -37,4 +37,5 @@ export function migrate(database: Database, nowMs: number): Promise<void> {
     }));
     await db.insertInto("packages").values(starters).execute();
   });
+  await database.wipeRemnants();
 }

@@ -53,7 +53,11 @@ export function openPostgres(url: string): Database {
         .insertInto(table)
         .values(rows)
         .execute(),
-    // A plain vacuum frees the old rows but leaves their bytes.
-    wipeRemnants: () => sql`vacuum (full, skip_locked) ${sql.raw(NAMED_TABLES.join())}`.execute(db),
+    async wipeRemnants(erase) {
+      if (!erase) return;
+      await db.transaction().execute(erase);
+      // A plain vacuum frees the old rows but leaves their bytes.
+      await sql`vacuum (full, skip_locked) ${sql.raw(NAMED_TABLES.join())}`.execute(db);
+    },
   };
 }

@@ -10,7 +10,7 @@ import {
 } from "kysely";
 import { BATCH_ROWS, type Database } from "./database";
 import { GroupCommitDriver } from "./groupCommit";
-import { scrubberOf } from "./scrub";
+import { sweeperOf } from "./sweep";
 import type { Db, Tables } from "./tables";
 
 export const SQLITE_FILE = "partner-workforce.sqlite";
@@ -40,15 +40,10 @@ export function openSqlite(file: string): Database {
   connection.pragma("foreign_keys = ON");
   connection.pragma("secure_delete = ON");
   connection.pragma("temp_store = MEMORY");
-  const whenIdle = <Result>(work: (held: Db) => Result | Promise<Result>) =>
-    db.connection().execute(async (held) => {
-      driver.commitGroup();
-      return work(held);
-    });
-  const scrubber = scrubberOf(connection, whenIdle);
-  const driver = new GroupCommitDriver(connection, () => {
+  const sweeper = sweeperOf(connection, (work) => driver.whenIdle(work));
+  const driver: GroupCommitDriver = new GroupCommitDriver(connection, () => {
     connection.close();
-    scrubber.close();
+    sweeper.close();
   });
   const db: Db = new Kysely<Tables>({
     dialect: {
@@ -63,7 +58,8 @@ export function openSqlite(file: string): Database {
     textType: "text",
     lockForMigration: async () => {},
     snapshot: (read) =>
-      whenIdle((held) => {
+      db.connection().execute((held) => {
+        driver.commitGroup();
         connection.exec("begin deferred");
         const batches = <Result>(query: RawBuilder<Result>) =>
           batchesOf(connection, query.compile(held));
@@ -77,6 +73,9 @@ export function openSqlite(file: string): Database {
       );
       for (const row of rows) insert.run(Object.values(row));
     },
-    wipeRemnants: scrubber.scrub,
+    async wipeRemnants(erase) {
+      if (erase) await db.transaction().execute((held) => erase(held).then(sweeper.owe));
+      await sweeper.sweep();
+    },
   };
 }

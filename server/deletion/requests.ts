@@ -6,7 +6,7 @@ import type { InferResult } from "kysely";
 import { v7 as newId } from "uuid";
 import { type Context, instantNow, withPartner } from "../context";
 import { mapPage, newestFirst, ONE, pageOf } from "../db/paging";
-import { NEVER } from "../db/tables";
+import { type Db, NEVER } from "../db/tables";
 import { handleDeletionNotice, raiseNotice } from "../notices/notices";
 import { withAccount } from "../partners/status";
 import { againstRule, found } from "../refusal";
@@ -96,14 +96,10 @@ export const requestDeletion = (ctx: Context, partnerId: string) =>
     return readRequest(tx, "partnerId", partnerId);
   });
 
-export async function moveRequest(
-  ctx: Context,
-  id: string,
-  status: DeletionRequest["status"],
-  language: Language,
-): Promise<StaffDeletionRequest> {
-  const { partnerId } = await readRequest(ctx, "id", id);
-  await withAccount(ctx, partnerId, async (tx, partner) => {
+type Move = Pick<DeletionRequest, "id" | "partnerId" | "status">;
+
+const move = (ctx: Context, { id, partnerId, status }: Move, language: Language) =>
+  withAccount(ctx, partnerId, async (tx, partner) => {
     const request = await readRequest(tx, "id", id);
     if (request.status === status) return;
     if (request.status === "done") throw againstRule("partner_deleted");
@@ -118,6 +114,15 @@ export async function moveRequest(
     await erasePartner(tx, partner);
     await handleDeletionNotice(tx, partnerId);
   });
-  if (status === "done") await ctx.wipeRemnants();
+
+export async function moveRequest(
+  ctx: Context,
+  id: string,
+  status: DeletionRequest["status"],
+  language: Language,
+): Promise<StaffDeletionRequest> {
+  const { partnerId } = await readRequest(ctx, "id", id);
+  const moveOn = (db: Db) => move({ ...ctx, db }, { id, partnerId, status }, language);
+  await (status === "done" ? ctx.wipeRemnants(moveOn) : moveOn(ctx.db));
   return readRequest(ctx, "id", id);
 }
