@@ -1,5 +1,5 @@
+import type { Page } from "core/api/common";
 import type { Booking, BookingDetail } from "core/api/staff";
-import type { JobProgress } from "core/job/progress";
 import { LIMITS } from "core/limits";
 import type { BookingsQuery } from "core/schemas/queries";
 import { type InferResult, sql } from "kysely";
@@ -7,6 +7,7 @@ import type { Context } from "../context";
 import { mapPage, type Order, PAGE_AND_ONE, pageOf } from "../db/paging";
 import { searchPattern } from "../db/search";
 import { proofOf } from "../jobs/proof";
+import { skimProgress } from "../jobs/storedProgress";
 import { openFlagNames } from "../jobs/views";
 import { found } from "../refusal";
 
@@ -22,12 +23,39 @@ const selectBookings = (ctx: Context) =>
     .select(["progress", "arrivedLat", "arrivedLng", "completedLat", "completedLng"])
     .select("partners.fullName as partnerName");
 
-function bookingView(row: InferResult<ReturnType<typeof selectBookings>>[number]): Booking {
-  const { progress: stored, searchText: _, checklist, ...booking } = row;
-  const progress = stored ? (JSON.parse(stored) as JobProgress) : null;
+type Selected = InferResult<ReturnType<typeof selectBookings>>[number];
+
+function bookingView(row: Selected): Booking & Pick<Selected, "createdAt"> {
+  const progress = row.progress ? skimProgress(row.progress) : null;
   return {
-    checklist: JSON.parse(checklist),
-    ...booking,
+    id: row.id,
+    customerName: row.customerName,
+    customerPhone: row.customerPhone,
+    address: row.address,
+    lat: row.lat,
+    lng: row.lng,
+    carMake: row.carMake,
+    carModel: row.carModel,
+    plate: row.plate,
+    packageId: row.packageId,
+    packageName: row.packageName,
+    checklist: JSON.parse(row.checklist),
+    date: row.date,
+    slotStart: row.slotStart,
+    slotEnd: row.slotEnd,
+    payoutAmountPaise: row.payoutAmountPaise,
+    notes: row.notes,
+    status: row.status,
+    partnerId: row.partnerId,
+    partnerName: row.partnerName,
+    assignmentId: row.assignmentId,
+    cancelReason: row.cancelReason,
+    createdBy: row.createdBy,
+    createdAt: row.createdAt,
+    arrivedLat: row.arrivedLat,
+    arrivedLng: row.arrivedLng,
+    completedLat: row.completedLat,
+    completedLng: row.completedLng,
     acceptedAt: progress?.acceptedAt ?? null,
     arrivedAt: progress?.arrivedAt ?? null,
     startedAt: progress?.startedAt ?? null,
@@ -50,7 +78,10 @@ async function fewCustomers(ctx: Context, pattern: string): Promise<string[] | n
   return rows.length > LIMITS.pageItems ? null : rows.map(({ searchText }) => searchText);
 }
 
-export async function listBookings(ctx: Context, { status, date, search, cursor }: BookingsQuery) {
+export async function listBookings(
+  ctx: Context,
+  { status, date, search, cursor }: BookingsQuery,
+): Promise<Page<Booking>> {
   let query = selectBookings(ctx);
   const pattern = search && searchPattern(search);
   const customers = pattern && !date ? await fewCustomers(ctx, pattern) : null;

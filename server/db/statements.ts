@@ -6,20 +6,15 @@ import type pg from "pg";
 
 const MOST_STATEMENTS = 500;
 
-/** better-sqlite3's own row objects are slow to make, copy and serialise. Copies of one blank are not. */
-function withQuickRows(statement: Sqlite.Statement<unknown[], unknown[]>) {
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  const blank = Object.fromEntries(names.map((name): [string, unknown] => [name, null]));
-  const all = statement.all.bind(statement);
-  return (parameters: readonly unknown[]) =>
-    all(parameters).map((values) => {
-      const row = { ...blank };
-      for (let at = 0; at < names.length; at++) row[names[at]!] = values[at];
-      return row;
-    });
+type RowMaker = (values: unknown[]) => object;
+
+/**
+ * Both drivers fill a row field by field, which takes a tenth of a list's time. This writes the
+ * object literal for a statement's columns, whose names come from our SQL and never from a caller.
+ */
+function rowMaker(columns: { name: string }[]) {
+  const fields = columns.map(({ name }, at) => `${JSON.stringify(name)}: values[${at}]`);
+  return new Function("values", `return { ${fields.join()} }`) as RowMaker;
 }
 
 export function statementCache(connection: Sqlite.Database) {
@@ -29,7 +24,11 @@ export function statementCache(connection: Sqlite.Database) {
     if (known) return known;
     if (statements.size >= MOST_STATEMENTS) statements.clear();
     const statement = connection.prepare<unknown[], unknown[]>(text);
-    if (statement.reader) Object.assign(statement, { all: withQuickRows(statement) });
+    if (statement.reader) {
+      const all = statement.raw().all.bind(statement);
+      const makeRow = rowMaker(statement.columns());
+      Object.assign(statement, { all: (parameters: unknown[]) => all(parameters).map(makeRow) });
+    }
     statements.set(text, statement);
     return statement;
   };
@@ -40,21 +39,26 @@ const MOST_PARAMETERS = 40;
 
 /** A pool whose connections keep their statements prepared, by giving each text a name. */
 export function withNamedStatements(pool: pg.Pool): PostgresPool {
-  const names = new Map<string, string>();
-  function nameOf(text: string, values: unknown[]) {
+  const statements = new Map<string, { name: string; makeRow?: RowMaker }>();
+
+  async function run(client: pg.PoolClient, text: string, values: unknown[]) {
     // One without parameters may be a cursor's fetch, whose columns change under the same text.
     const isWorthIt = values.length > 0 && values.length <= MOST_PARAMETERS;
-    if (isWorthIt && !names.has(text) && names.size < MOST_STATEMENTS) {
-      names.set(text, `s${names.size}`);
+    if (isWorthIt && !statements.has(text) && statements.size < MOST_STATEMENTS) {
+      statements.set(text, { name: `s${statements.size}` });
     }
-    return names.get(text);
+    const statement = statements.get(text);
+    if (!statement) return client.query(text, values);
+    const query = { name: statement.name, text, values, rowMode: "array" as const };
+    const { command, rowCount, rows, fields } = await client.query(query);
+    return { command, rowCount, rows: rows.map((statement.makeRow ??= rowMaker(fields))) };
   }
+
   return {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
-      const query = (text: string, values: unknown[]) =>
-        client.query({ name: nameOf(text, values), text, values });
+      const query = (text: string, values: unknown[]) => run(client, text, values);
       // Kysely's other use of `query` is for streams, which are not set up.
       return { query, release: client.release } as unknown as PostgresPoolClient;
     },

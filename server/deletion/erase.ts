@@ -5,6 +5,7 @@ import { retireTokens } from "../auth/tokens";
 import { type Context, instantNow } from "../context";
 import type { PartnerRow, Tables } from "../db/tables";
 import { endDuty } from "../duty/sessions";
+import { readProgress } from "../jobs/storedProgress";
 import { partnerAudience } from "../messages/audiences";
 import { idPhotoFolder, updatePartner } from "../partners/profile";
 import { type ColumnClass, COLUMNS } from "./columns";
@@ -41,7 +42,7 @@ async function eraseWordsFromJobs(tx: Context, partnerId: string) {
     .where((eb) => eb("progress", "like", '%"createdAt"%').or("endedAt", "is not", null))
     .execute();
   for (const { id, progress } of worded) {
-    const job = JSON.parse(progress) as JobProgress;
+    const job = readProgress(progress);
     const wordless: JobProgress = {
       ...job,
       statusUpdates: job.statusUpdates.map((update) => ({ ...update, text: "" })),

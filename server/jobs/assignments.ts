@@ -14,6 +14,7 @@ import { type Context, instantNow } from "../context";
 import { type AssignmentRow, type BookingRow, NEVER } from "../db/tables";
 import { againstRule, found, refusal } from "../refusal";
 import { creditJob } from "../wallet/ledger";
+import { readProgress } from "./storedProgress";
 
 // Every write here needs the lock of the assignment's partner.
 
@@ -46,10 +47,9 @@ export const selectWork = (ctx: Context) =>
     .selectAll("assignments")
     .select(BOOKING_FIELDS);
 
-export const readWork = <Row extends Joined>(row: Row) => ({
-  ...row,
-  progress: JSON.parse(row.progress) as JobProgress,
-});
+/** Changes the row in place, since copying so wide a row would double the cost. */
+export const readWork = <Row extends Joined>(row: Row, read = readProgress) =>
+  Object.assign(row as Omit<Row, "progress">, { progress: read(row.progress) });
 
 export const loadAssignment = async (ctx: Context, id: string): Promise<Work> =>
   readWork(found(await selectWork(ctx).where("assignments.id", "=", id).executeTakeFirst()));
@@ -65,7 +65,7 @@ export async function unfinishedAssignments(ctx: Context, partnerId: string): Pr
     .where("assignments.partnerId", "=", partnerId)
     .where("listedUntil", "=", NEVER)
     .execute();
-  return rows.map(readWork);
+  return rows.map((row) => readWork(row));
 }
 
 export async function assign(tx: Context, booking: BookingRow, partnerId: string): Promise<Work> {

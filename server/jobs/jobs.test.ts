@@ -156,6 +156,19 @@ test("the list holds unfinished and recent jobs, and with since only those that 
   ]);
 });
 
+test("each job in the list is as it is alone, whatever its partner wrote", async () => {
+  const { server, partner } = await company();
+  const texts = ['"outcomes":{}', '","outcomes":{"a":"$&"}', "}\\"];
+  const jobs = [];
+  for (const text of texts) {
+    jobs.push(await server.job(partner));
+    await jobs.at(-1).send({ type: "note", text }, { type: "start" });
+  }
+  jobs.push(await server.job(partner));
+  const alone = await Promise.all(jobs.map((job) => job.read()));
+  expect(await partner.all("/jobs")).toEqual(alone.reverse());
+});
+
 test("a job that has hit the limit of steps can still be reported", async () => {
   const { server, partner } = await company();
   const job = await server.job(partner);

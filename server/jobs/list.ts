@@ -4,25 +4,25 @@ import { SECOND_MS, toInstant } from "core/time";
 import { type Context, instantNow } from "../context";
 import { mapPage, pageOf } from "../db/paging";
 import { readWork, selectWork } from "./assignments";
+import { restoreOutcomes, skimProgress } from "./storedProgress";
 import { jobView } from "./views";
 
 /** A change is dated a moment before it commits, and perhaps by another machine's clock. */
 const SINCE_OVERLAP_MS = 20 * SECOND_MS;
 
-export async function listJobs(
-  ctx: Context,
-  partnerId: string,
-  query: JobsQuery,
-): Promise<JobPage> {
+/** The page lacks its jobs' outcomes until `serialise` writes it. */
+export async function listJobs(ctx: Context, partnerId: string, query: JobsQuery) {
   const since = toInstant(ctx.now() - SINCE_OVERLAP_MS);
   const [column, from] = query.since
     ? (["changedAt", toInstant(Date.parse(query.since))] as const)
     : (["listedUntil", instantNow(ctx)] as const);
-  const page = await pageOf(
+  const rows = await pageOf(
     selectWork(ctx).where("assignments.partnerId", "=", partnerId).where(column, ">=", from),
     // In either order, a job that changes between two pages moves later, and is not skipped.
     { by: [column, "assignments.id"], direction: query.since ? "asc" : "desc" },
     query.cursor,
   );
-  return { ...mapPage(page, (row) => jobView(readWork(row))), since };
+  const stored = rows.items.map(({ progress }) => progress);
+  const page: JobPage = { since, ...mapPage(rows, (row) => jobView(readWork(row, skimProgress))) };
+  return { page, serialise: () => restoreOutcomes(JSON.stringify(page), stored) };
 }

@@ -10,7 +10,8 @@ export const selectNamedWork = (ctx: Context) =>
     .innerJoin("partners", "partners.id", "assignments.partnerId")
     .select("partners.fullName as partnerName");
 
-async function timelineOf(ctx: Context, { id }: Work) {
+async function timelineOf(ctx: Context, { id, progress }: Work) {
+  if (Object.keys(progress.outcomes).length === 0) return [];
   const rows = await ctx.db
     .selectFrom("job_events")
     .select(["event", "fix", "words", "outcome", "at", "receivedAt"])
@@ -44,12 +45,14 @@ export async function proofOf(ctx: Context, by: "bookingId" | "id", id: string) 
     .orderBy("assignments.id", "desc")
     .execute();
   return Promise.all(
-    rows.map(readWork).map(async (work): Promise<Assignment> => ({
-      partnerId: work.partnerId,
-      partnerName: work.partnerName,
-      ...proofView(work),
-      timeline: await timelineOf(ctx, work),
-      pings: await pingsDuring(ctx, work),
-    })),
+    rows
+      .map((row) => readWork(row))
+      .map(async (work): Promise<Assignment> => ({
+        partnerId: work.partnerId,
+        partnerName: work.partnerName,
+        ...proofView(work),
+        timeline: await timelineOf(ctx, work),
+        pings: await pingsDuring(ctx, work),
+      })),
   );
 }

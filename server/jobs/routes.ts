@@ -1,6 +1,7 @@
 import { photoHeaderSchema, statusSchema } from "core/schemas/job";
 import { jobsQuery, photoQuery } from "core/schemas/queries";
 import { isActiveStaff } from "../http/access";
+import { MEDIA_TYPES } from "../http/input";
 import { route } from "../http/route";
 import { photoReply } from "../photos/send";
 import { found } from "../refusal";
@@ -15,7 +16,11 @@ export const jobRoutes = [
     summary: "Unfinished and recent jobs, or with `since` those that have changed",
     access: "partner",
     query: jobsQuery,
-    handle: (ctx, { me, query }) => listJobs(ctx, me.id, query),
+    async handle(ctx, { me, query, reply }) {
+      const { page, serialise } = await listJobs(ctx, me.id, query);
+      reply.type(MEDIA_TYPES.json).serializer(serialise);
+      return page;
+    },
   }),
   route({
     call: "GET /jobs/{assignmentId}",

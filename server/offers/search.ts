@@ -3,7 +3,7 @@ import { distanceM, METRES_PER_DEGREE, metresPerDegreeEast, type Point } from "c
 import { pinOf } from "core/job/progress";
 import { LIMITS } from "core/limits";
 import { problem } from "core/problem";
-import { addDays, dateOf, type LocalDate } from "core/time";
+import { dateOf, DAY_MS, type LocalDate } from "core/time";
 import { sql } from "kysely";
 import type { Context } from "../context";
 import { PAGE_AND_ONE } from "../db/paging";
@@ -18,7 +18,7 @@ const SLACK_M = 1;
 
 const lastLocation = (partner: PartnerRow) => pinOf({ lat: partner.lastLat, lng: partner.lastLng });
 
-const offeredDates = (nowMs: number): LocalDate[] => [dateOf(nowMs), addDays(dateOf(nowMs), 1)];
+const offeredDates = (nowMs: number): LocalDate[] => [dateOf(nowMs), dateOf(nowMs + DAY_MS)];
 
 export function isOfferedTo(partner: PartnerRow, booking: BookingRow, nowMs: number): boolean {
   const from = lastLocation(partner);
@@ -49,31 +49,36 @@ async function positionOf(ctx: Context, from: Point, id: string) {
   return position;
 }
 
-function nearestInBox(ctx: Context, from: Point, reachM: number) {
+type Position = Awaited<ReturnType<typeof positionOf>>;
+type OpenBooking = Omit<Offer, "distanceKm"> & Point;
+
+/** Written as SQL, because Kysely's builder would add a tenth to the most frequent call. */
+async function nearestInBox(ctx: Context, from: Point, reachM: number, after?: Position) {
   const north = reachM / METRES_PER_DEGREE;
   const east = reachM / metresPerDegreeEast(Math.min(89.9, Math.abs(from.lat) + north));
-  return ctx.db
-    .selectFrom("bookings")
-    .select([
-      "id",
-      "lat",
-      "lng",
-      "date",
-      "slotStart",
-      "slotEnd",
-      "packageName",
-      "payoutAmountPaise",
-    ])
-    .select(squaredDistance(from).as("squared"))
-    .where("status", "=", sql.lit("open"))
-    .where("date", "in", offeredDates(ctx.now()))
-    .where("lat", ">=", from.lat - north)
-    .where("lat", "<=", from.lat + north)
-    .where("lng", ">=", from.lng - east)
-    .where("lng", "<=", from.lng + east)
-    .orderBy("squared")
-    .orderBy("id")
-    .limit(PAGE_AND_ONE);
+  const [today, tomorrow] = offeredDates(ctx.now());
+  const squared = squaredDistance(from);
+  const { rows } = await sql<OpenBooking>`
+    select id, lat, lng, date, "slotStart", "slotEnd", "packageName", "payoutAmountPaise"
+    from bookings
+    where status = 'open' and date in (${today}, ${tomorrow})
+      and lat between ${from.lat - north} and ${from.lat + north}
+      and lng between ${from.lng - east} and ${from.lng + east}
+      ${after ? sql`and (${squared}, id) > (${after.squared}, ${after.id})` : sql``}
+    order by ${squared}, id limit ${PAGE_AND_ONE}`.execute(ctx.db);
+  return rows;
+}
+
+function offersWithin(from: Point, reachM: number, bookings: OpenBooking[]): Offer[] {
+  const offers = [];
+  for (const booking of bookings) {
+    const metres = distanceM(from, booking);
+    if (metres > reachM) continue;
+    const { id, date, slotStart, slotEnd, packageName, payoutAmountPaise } = booking;
+    const distanceKm = Math.round(metres / 100) / 10;
+    offers.push({ id, distanceKm, date, slotStart, slotEnd, packageName, payoutAmountPaise });
+  }
+  return offers;
 }
 
 export async function listOffers(
@@ -89,19 +94,7 @@ export async function listOffers(
   let offers: Offer[] = [];
   for (const widthM of RING_WIDTHS_M) {
     const reachM = Math.min(radiusM, Math.sqrt(after?.squared ?? 0) + widthM);
-    let query = nearestInBox(ctx, from, reachM + SLACK_M);
-    if (after) {
-      query = query.where(
-        sql<boolean>`(${squaredDistance(from)}, id) > (${after.squared}, ${after.id})`,
-      );
-    }
-    offers = (await query.execute()).flatMap((row) => {
-      const metres = distanceM(from, row);
-      if (metres > reachM) return [];
-      const { id, date, slotStart, slotEnd, packageName, payoutAmountPaise } = row;
-      const distanceKm = Math.round(metres / 100) / 10;
-      return { id, distanceKm, date, slotStart, slotEnd, packageName, payoutAmountPaise };
-    });
+    offers = offersWithin(from, reachM, await nearestInBox(ctx, from, reachM + SLACK_M, after));
     if (offers.length > LIMITS.pageItems || reachM === radiusM) break;
   }
   const items = offers.slice(0, LIMITS.pageItems);
