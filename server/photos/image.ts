@@ -1,5 +1,7 @@
+import { availableParallelism } from "node:os";
 import { LIMITS } from "core/limits";
-import sharp from "sharp";
+import fastq from "fastq";
+import sharp, { type Sharp } from "sharp";
 import { refusal } from "../refusal";
 
 const STORED_QUALITY = 72;
@@ -8,6 +10,14 @@ const THUMBNAIL_EDGE_PX = 320;
 // Each upload is seen once, and photos already run side by side on the thread pool.
 sharp.cache(false);
 sharp.concurrency(1);
+
+/** Other calls keep a core, and one of the pool's four threads for files and passwords. */
+const IMAGES_AT_ONCE = Math.max(1, Math.min(availableParallelism(), 4) - 1);
+
+const encoder = fastq.promise(
+  (image: Sharp) => image.jpeg({ quality: STORED_QUALITY }).toBuffer(),
+  IMAGES_AT_ONCE,
+);
 
 /** Judged by its first bytes, so that no other decoder (SVG, HEIC, TIFF) ever sees an upload. */
 function isAllowedFormat(bytes: Buffer): boolean {
@@ -23,12 +33,10 @@ export async function cleanPhoto(bytes: Buffer, longEdgePx: number): Promise<Buf
   if (bytes.length === 0) throw refusal(400, "photo_empty");
   if (!isAllowedFormat(bytes)) throw refusal(415, "photo_format");
   try {
-    return await sharp(bytes, { limitInputPixels: LIMITS.photoPixels })
-      .rotate()
-      .resize(within(longEdgePx))
-      .flatten({ background: "white" })
-      .jpeg({ quality: STORED_QUALITY })
-      .toBuffer();
+    const image = sharp(bytes, { limitInputPixels: LIMITS.photoPixels });
+    return await encoder.push(
+      image.rotate().resize(within(longEdgePx)).flatten({ background: "white" }),
+    );
   } catch (error) {
     throw String(error).includes("exceeds pixel limit")
       ? refusal(413, "photo_pixels", { max: LIMITS.photoPixels / 1e6 })
@@ -37,4 +45,4 @@ export async function cleanPhoto(bytes: Buffer, longEdgePx: number): Promise<Buf
 }
 
 export const thumbnailOf = (jpeg: Buffer): Promise<Buffer> =>
-  sharp(jpeg).resize(within(THUMBNAIL_EDGE_PX)).jpeg({ quality: STORED_QUALITY }).toBuffer();
+  encoder.push(sharp(jpeg).resize(within(THUMBNAIL_EDGE_PX)));

@@ -6,7 +6,7 @@ export interface PhotoStore {
   /** Resolves once the bytes would survive a power cut. */
   put(file: string, bytes: Buffer): Promise<void>;
   get(file: string): Promise<Buffer | undefined>;
-  /** Removes a file, or a folder with all that it holds. */
+  /** Removes a file, or a folder with all that it holds, so that a power cut cannot bring it back. */
   remove(path: string): Promise<void>;
 }
 
@@ -17,9 +17,18 @@ export async function syncFolder(path: string) {
   await folder.sync().finally(() => folder.close());
 }
 
+function ignoreMissing(error: NodeJS.ErrnoException) {
+  if (error.code !== "ENOENT") throw error;
+  return undefined;
+}
+
 export function photosOnDisk(folder: string): PhotoStore {
   const root = resolve(folder);
-  const remove = (path: string) => rm(join(root, path), { recursive: true, force: true });
+  async function remove(name: string) {
+    const path = join(root, name);
+    await rm(path, { recursive: true, force: true });
+    await syncFolder(dirname(path)).catch(ignoreMissing);
+  }
   return {
     async put(file, bytes) {
       const path = join(root, file);
@@ -35,11 +44,7 @@ export function photosOnDisk(folder: string): PhotoStore {
         await syncFolder(dirname(made));
       }
     },
-    get: (file) =>
-      readFile(join(root, file)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code !== "ENOENT") throw error;
-        return undefined;
-      }),
+    get: (file) => readFile(join(root, file)).catch(ignoreMissing),
     remove,
   };
 }
