@@ -27,6 +27,7 @@ export default function DateFilter({ choice, onChange }: Props) {
   return (
     <>
       <Filter
+        strip
         label={t("bookingForm.date")}
         all={t("bookings.anyDate")}
         values={DAYS}

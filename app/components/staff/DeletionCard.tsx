@@ -8,8 +8,8 @@ import Chip, { type ChipLook } from "components/Chip";
 import { Card, Line } from "components/Layout";
 import Text from "components/Text";
 import type { StaffDeletionRequest } from "core/api/staff";
-import { ask } from "hooks/prompt";
 import { useAction, write } from "hooks/server";
+import { confirmWarily } from "hooks/staff/confirm";
 import { nameOf } from "hooks/staff/words";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
@@ -29,19 +29,18 @@ export default function DeletionCard({ request }: { request: StaffDeletionReques
   const { id, partnerId, status, waitingFor } = request;
   const name = status === "done" ? t("partners.deleted") : nameOf(request.partnerName);
 
-  const confirmed = async () =>
-    (await ask({
+  const confirmErasing = () =>
+    confirmWarily({
       icon: IconDelete,
       tone: "bad",
       title: t("deletions.question", { name }),
       lines: [t("deletions.erases"), t("deletions.keeps"), t("deletions.final")],
-      main: t("deletions.keep"),
-      other: t("deletions.erase"),
-    })) === "other";
+      main: t("deletions.erase"),
+    });
 
   const move = useAction(async (to: Status) => {
     if (to === "done" && waitingFor.length) throw new Error(t("deletions.blocked"));
-    if (to === "done" && !(await confirmed())) return;
+    if (to === "done" && !(await confirmErasing())) return;
     await write(`/staff/deletion-requests/${id}/status`, { status: to });
   });
   const step = (to: "in_progress" | "done") => ({

@@ -10,12 +10,15 @@ interface Props<Value> {
   labelOf(value: Value): string;
   chosen: NoInfer<Value> | null;
   onChoose(value: NoInfer<Value> | null): void;
+  /** Keeps to one line on a phone, where several filters would leave no room for the list. */
+  strip?: boolean;
 }
 
 export default function Filter<Value extends string>({
   all,
   values,
   labelOf,
+  strip,
   ...choices
 }: Props<Value>) {
   // A mouse cannot swipe a strip, and a wide window has the room to wrap.
@@ -24,7 +27,7 @@ export default function Filter<Value extends string>({
   return (
     <Choices<Value | null>
       {...choices}
-      strip={narrow}
+      strip={strip && narrow}
       options={[{ value: null, label: all }, ...options]}
     />
   );

@@ -11,7 +11,7 @@ import { photosOf } from "core/job/progress";
 import { MIN_PHOTOS } from "core/job/thresholds";
 import { formatRupees } from "core/money";
 import { useAssignment } from "hooks/staff/reads";
-import { joined, nameOf, whenOf } from "hooks/staff/words";
+import { nameOf, whenOf } from "hooks/staff/words";
 import { useNav } from "hooks/useNav";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,7 +19,7 @@ import { View } from "react-native";
 import { formatPlate } from "utils/format";
 import FlagWords from "./FlagWords";
 import LocationPoints from "./LocationPoints";
-import Verdict from "./Verdict";
+import VerdictButtons from "./VerdictButtons";
 
 // Any wider, and a card would not fit a desktop window.
 const PHOTOS = { maxWidth: 400 };
@@ -43,11 +43,13 @@ export default function FlagCard({ job, selected, onSelect }: Props) {
   const more = job.photos.length - photos.length;
   return (
     <Card role="article" aria-label={formatPlate(job.plate)}>
-      <CheckRow label={formatPlate(job.plate)} checked={selected} onChange={onSelect}>
-        <Text kind="strong">{formatRupees(job.payoutAmountPaise)}</Text>
-      </CheckRow>
+      <CheckRow label={formatPlate(job.plate)} checked={selected} onChange={onSelect} />
       <Line spread>
-        <Text>{joined(nameOf(job.partnerName), whenOf(job))}</Text>
+        <Text kind="strong">{nameOf(job.partnerName)}</Text>
+        <Text kind="strong">{formatRupees(job.payoutAmountPaise)}</Text>
+      </Line>
+      <Line spread>
+        <Text>{whenOf(job)}</Text>
         {!job.lateCompletedAt && <StatusChip status={job.status} />}
       </Line>
       <FlagWords job={job} />
@@ -71,7 +73,7 @@ export default function FlagCard({ job, selected, onSelect }: Props) {
         />
       </Line>
       {points && <Points job={job} />}
-      <Verdict job={job} />
+      <VerdictButtons job={job} />
     </Card>
   );
 }

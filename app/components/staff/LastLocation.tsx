@@ -4,7 +4,6 @@ import Text from "components/Text";
 import type { Partner } from "core/api/partner";
 import { pinOf } from "core/job/progress";
 import { typePin } from "hooks/staff/typed";
-import { joined } from "hooks/staff/words";
 import { useTranslation } from "react-i18next";
 import { formatInstant } from "utils/format";
 import { usePalette } from "utils/theme";
@@ -19,7 +18,10 @@ export default function LastLocation({ partner }: { partner: Partner }) {
     <Section title={title}>
       {point && partner.lastLocAt ? (
         <>
-          <Text selectable>{joined(formatInstant(partner.lastLocAt), typePin(point))}</Text>
+          <Text>{formatInstant(partner.lastLocAt)}</Text>
+          <Text quiet selectable>
+            {typePin(point)}
+          </Text>
           <MapCard still label={title} height={140} pins={[{ point, label: "", color: action }]} />
           <Line>
             <MapsButton point={point} />

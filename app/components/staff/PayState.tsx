@@ -10,7 +10,7 @@ import { needsReview, type Pay } from "core/job/pay";
 import { formatRupees } from "core/money";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
-import Verdict from "./Verdict";
+import VerdictButtons from "./VerdictButtons";
 
 const LOOKS: Record<Pay, ChipLook> = {
   none: { icon: IconUnpaid, tone: "plain" },
@@ -36,7 +36,7 @@ export default function PayState({ job, booking }: { job: Assignment; booking: B
         </>
       )}
       {needsReview(job, pay === "credited") && (
-        <Verdict job={{ ...job, bookingId, plate, payoutAmountPaise }} />
+        <VerdictButtons job={{ ...job, bookingId, plate, payoutAmountPaise }} />
       )}
       {job.endedReason && pay === "none" && (
         <Button

@@ -1,25 +1,24 @@
 import IconDelete from "@material-symbols/svg-400/rounded/delete.svg";
 import { Failure } from "components/Banner";
 import Button from "components/Button";
-import { ask } from "hooks/prompt";
 import { useAction, write } from "hooks/server";
+import { confirmWarily } from "hooks/staff/confirm";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
 
 /** For a partner who asks for deletion by contacting the operator, as the statement says they may. */
 export default function RecordDeletion({ partnerId }: { partnerId: string }) {
-  const { t } = useTranslation(["staff", "app"]);
+  const { t } = useTranslation("staff");
   const navigation = useNav();
   const record = useAction(async () => {
-    const answer = await ask({
+    const confirmed = await confirmWarily({
       icon: IconDelete,
       tone: "warn",
       title: t("partner.recordDeletionQuestion"),
       lines: [t("partner.recordDeletionText")],
-      main: t("app:common.notNow"),
-      other: t("partner.recordDeletion"),
+      main: t("partner.recordDeletion"),
     });
-    if (answer !== "other") return;
+    if (!confirmed) return;
     await write(`/staff/partners/${partnerId}/deletion-request`);
     navigation.navigate("DeletionRequests");
   });

@@ -4,21 +4,21 @@ import Button from "components/Button";
 import type { ResetCode as Code } from "core/api/staff";
 import { ask } from "hooks/prompt";
 import { useAction, write } from "hooks/server";
+import { confirm } from "hooks/staff/confirm";
 import { useTranslation } from "react-i18next";
 import { formatInstant } from "utils/format";
 
 export default function ResetCode({ partnerId }: { partnerId: string }) {
   const { t } = useTranslation(["staff", "app"]);
   const issue = useAction(async () => {
-    const answer = await ask({
+    const confirmed = await confirm({
       icon: IconKey,
       tone: "warn",
       title: t("partner.resetQuestion"),
       lines: [t("partner.resetEffect")],
       main: t("partner.resetIssue"),
-      other: t("app:common.notNow"),
     });
-    if (answer !== "main") return;
+    if (!confirmed) return;
     const { code, expiresAt } = await write<Code>(`/staff/partners/${partnerId}/reset-code`);
     const lines = [t("partner.resetCodeText", { until: formatInstant(expiresAt) })];
     void ask({ icon: IconKey, title: code, lines, main: t("app:common.close") });

@@ -1,3 +1,4 @@
+import type { Query } from "api/request";
 import type { BookingDetail, Package, StaffPartner } from "core/api/staff";
 import { SECOND_MS } from "core/time";
 import { usePages, useRead } from "hooks/server";
@@ -25,11 +26,15 @@ export function useItems<Item>(
   return { read, items: short ? undefined : items };
 }
 
-const useCount = (path: string, query?: { handled: boolean }) =>
-  useItems(path, { ...LIVE, query }, (items) => items.length >= MOST_COUNTED).items?.length;
+const useWaiting = <Item>(path: string, query?: Query) =>
+  useItems<Item>(path, { ...LIVE, query }, (items) => items.length >= MOST_COUNTED).items;
 
-export const useFlagCount = () => useCount("/staff/flags");
-export const useNoticeCount = () => useCount("/staff/notices", { handled: false });
+export const useFlagCount = () => useWaiting("/staff/flags")?.length;
+export const useNoticeCount = () => useWaiting("/staff/notices", { handled: false })?.length;
+export const useApplicantCount = () =>
+  useWaiting<StaffPartner>("/staff/partners", { status: "pending" })?.filter(
+    ({ appliedAt }) => appliedAt,
+  ).length;
 
 export const usePackages = () => useItems<Package>("/staff/packages");
 

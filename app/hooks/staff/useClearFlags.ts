@@ -9,6 +9,7 @@ import { ask } from "hooks/prompt";
 import { useAction, write } from "hooks/server";
 import { useTranslation } from "react-i18next";
 import { formatPlate } from "utils/format";
+import { confirm } from "./confirm";
 
 export type Judged = Pick<
   FlaggedJob,
@@ -23,12 +24,12 @@ export type Judged = Pick<
 
 /** Clearing pays, and pay cannot be taken back, so it first says how much. */
 export function useClearFlags() {
-  const { t } = useTranslation(["staff", "app"]);
+  const { t } = useTranslation("staff");
   return useAction(async (jobs: Judged[]) => {
     const finished = jobs.filter(isFinishedWork);
     const amount = formatRupees(finished.reduce((sum, job) => sum + job.payoutAmountPaise, 0));
     const waiting = jobs.length - finished.length;
-    const answer = await ask({
+    const confirmed = await confirm({
       icon: IconClear,
       title: t("flags.clearTitle", { count: jobs.length }),
       lines: [
@@ -36,9 +37,8 @@ export function useClearFlags() {
         ...(waiting ? [t("flags.clearUnfinished", { count: waiting })] : []),
       ],
       main: t("flags.clear"),
-      other: t("app:common.notNow"),
     });
-    if (answer !== "main") return;
+    if (!confirmed) return;
     const { assignmentIds, stillHeld } = await write<Cleared>("/staff/flags/clear", {
       assignmentIds: jobs.map((job) => job.assignmentId),
       seen: jobs.map((job) => ({ assignmentId: job.assignmentId, holds: holdsOf(job) })),

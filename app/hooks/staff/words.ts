@@ -13,7 +13,7 @@ export const whenOf = (slot: Slot): string => formatWhen(slot, dateOf(serverNow(
 export const joined = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(" · ");
 
-export const whichOf = (booking: Booking): string =>
+export const plateAndSlot = (booking: Booking): string =>
   joined(formatPlate(booking.plate), whenOf(booking));
 
 /** Rounded up as a flag's figure is, so that the two agree. */

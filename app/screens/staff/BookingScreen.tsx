@@ -5,8 +5,8 @@ import { Line } from "components/Layout";
 import Plate from "components/Plate";
 import Screen from "components/Screen";
 import BookingFacts from "components/staff/BookingFacts";
+import LoadingScreen from "components/staff/LoadingScreen";
 import Proof from "components/staff/Proof";
-import Unread from "components/staff/Unread";
 import StatusChip from "components/StatusChip";
 import Text from "components/Text";
 import { isUnfinished } from "core/job/progress";
@@ -20,7 +20,7 @@ export default function BookingScreen({ route, navigation }: ScreenProps<"Bookin
   const { bookingId } = route.params;
   const read = useBooking(bookingId);
   const booking = read.data;
-  if (!booking) return <Unread title={t("booking.title")} read={read} />;
+  if (!booking) return <LoadingScreen title={t("booking.title")} read={read} />;
   const { status } = booking;
   const open = (screen: "Reassign" | "CancelBooking" | "NewBooking") => () =>
     navigation.navigate(screen, { bookingId });

@@ -46,6 +46,7 @@ export default function BookingsScreen() {
             <SearchField label={t("bookings.search")} onSearch={setSearch} />
             <DateFilter choice={dateChoice} onChange={setDateChoice} />
             <Filter
+              strip
               label={t("shared.status")}
               all={t("shared.all")}
               values={BOOKING_STATUSES}

@@ -11,9 +11,9 @@ import { LIMITS } from "core/limits";
 import { city } from "core/schemas/partner";
 import { broadcastSchema } from "core/schemas/staff";
 import { newId } from "device/ids";
-import { ask } from "hooks/prompt";
 import { useRead } from "hooks/server";
-import { useSend } from "hooks/staff/useSend";
+import { confirm } from "hooks/staff/confirm";
+import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { useForm } from "hooks/useForm";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,8 +22,8 @@ import { useTranslation } from "react-i18next";
 const toCitySchema = broadcastSchema.shape({ audienceCity: city });
 
 export default function BroadcastScreen() {
-  const { t } = useTranslation(["staff", "app"]);
-  const send = useSend();
+  const { t } = useTranslation("staff");
+  const send = useSendAndClose();
   const [id] = useState(newId);
   const [toCity, setToCity] = useState(false);
 
@@ -34,14 +34,13 @@ export default function BroadcastScreen() {
     async submit(message): Promise<void> {
       const count = (await audience.refetch({ throwOnError: true })).data?.recipients;
       if (!count) throw new Error(t("broadcast.nobody"));
-      const answer = await ask({
+      const confirmed = await confirm({
         icon: IconBroadcast,
         title: t("broadcast.question", { count }),
         lines: [message.title, t("broadcast.final")],
         main: t("broadcast.send"),
-        other: t("app:common.notNow"),
       });
-      if (answer === "main") await send("/staff/messages", message, t("broadcast.sent", { count }));
+      if (confirmed) await send("/staff/messages", message, t("broadcast.sent", { count }));
     },
   });
 
@@ -88,6 +87,7 @@ export default function BroadcastScreen() {
       <Field label={t("broadcast.messageTitle")} {...form.field("title")} />
       <Field
         multiline
+        numberOfLines={6}
         label={t("broadcast.body")}
         hint={t("broadcast.length", { used: body.length, max: LIMITS.messageBodyChars })}
         {...form.field("body")}

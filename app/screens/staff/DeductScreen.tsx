@@ -1,22 +1,22 @@
 import Field from "components/Field";
 import FormScreen from "components/FormScreen";
 import AmountField from "components/staff/AmountField";
-import OwedRow from "components/staff/OwedRow";
-import Unread from "components/staff/Unread";
+import JobPayRow from "components/staff/JobPayRow";
+import LoadingScreen from "components/staff/LoadingScreen";
 import Text from "components/Text";
 import { formatRupees } from "core/money";
 import { deductForm } from "core/schemas/staff";
 import { readRupees } from "core/typed/amount";
 import { useAssignment } from "hooks/staff/reads";
 import { readable } from "hooks/staff/typed";
-import { useSend } from "hooks/staff/useSend";
+import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { useForm } from "hooks/useForm";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
 
 export default function DeductScreen({ route }: ScreenProps<"Deduct">) {
   const { t } = useTranslation("staff");
-  const send = useSend();
+  const send = useSendAndClose();
   const { read, booking, job } = useAssignment(route.params);
   const form = useForm({
     schema: deductForm,
@@ -28,13 +28,14 @@ export default function DeductScreen({ route }: ScreenProps<"Deduct">) {
     },
   });
   const title = t("deduct.title");
-  if (!booking || !job) return <Unread title={title} read={read} missing={Boolean(booking)} />;
+  if (!booking || !job)
+    return <LoadingScreen title={title} read={read} missing={Boolean(booking)} />;
   const deducted = readable(readRupees(form.values.amountPaise)) ?? Infinity;
   const left = booking.payoutAmountPaise - deducted;
 
   return (
     <FormScreen form={form} title={title} submitLabel={title}>
-      <OwedRow job={job} booking={booking} />
+      <JobPayRow job={job} booking={booking} />
       <AmountField
         label={t("shared.amount")}
         hint={t("shared.upTo", { amount: formatRupees(booking.payoutAmountPaise) })}

@@ -1,28 +1,42 @@
 import Field from "components/Field";
 import FormScreen from "components/FormScreen";
-import Unread from "components/staff/Unread";
+import LoadingScreen from "components/staff/LoadingScreen";
 import Text from "components/Text";
 import type { Package } from "core/api/staff";
 import { packageSchema } from "core/schemas/booking";
+import { starterText } from "core/starterPackages";
 import { newId } from "device/ids";
 import { usePackages } from "hooks/staff/reads";
-import { useSend } from "hooks/staff/useSend";
+import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { useForm } from "hooks/useForm";
+import { useLanguage } from "hooks/useLanguage";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
 
 function Form({ stored }: { stored?: Package }) {
   const { t } = useTranslation("staff");
-  const send = useSend();
+  const send = useSendAndClose();
   const [id] = useState(() => stored?.id ?? newId());
+  const language = useLanguage();
+  const shown = (text: string) => starterText(text, language);
+  // A starter line that was left alone is stored as it was, so everyone reads it in their language.
+  const storedLines = stored ? [stored.name, ...stored.checklist] : [];
+  const toStore = (typed: string) =>
+    storedLines.find((line) => shown(line) === typed.trim()) ?? typed;
   const form = useForm({
     schema: packageSchema,
-    initial: { name: stored?.name ?? "", checklist: stored?.checklist.join("\n") ?? "" },
+    initial: {
+      name: shown(stored?.name ?? ""),
+      checklist: stored?.checklist.map(shown).join("\n") ?? "",
+    },
     toInput: ({ name, checklist }) => ({
       id,
-      name,
-      checklist: checklist.split("\n").filter((line) => line.trim()),
+      name: toStore(name),
+      checklist: checklist
+        .split("\n")
+        .filter((line) => line.trim())
+        .map(toStore),
     }),
     submit: (value) => send("/staff/packages", value, t("packages.saved")),
   });
@@ -51,5 +65,5 @@ export default function EditPackageScreen({ route }: ScreenProps<"EditPackage">)
   const id = route.params?.packageId;
   const stored = items?.find((one) => one.id === id);
   if (!id || stored) return <Form stored={stored} />;
-  return <Unread title={t("packages.editOne")} read={read} missing={Boolean(items)} />;
+  return <LoadingScreen title={t("packages.editOne")} read={read} missing={Boolean(items)} />;
 }

@@ -2,10 +2,9 @@ import Field from "components/Field";
 import FormScreen from "components/FormScreen";
 import { Section } from "components/Layout";
 import AmountField from "components/staff/AmountField";
+import LoadingScreen from "components/staff/LoadingScreen";
 import PackageField from "components/staff/PackageField";
-import Pair from "components/staff/Pair";
 import PinField from "components/staff/PinField";
-import Unread from "components/staff/Unread";
 import WhenFields from "components/staff/WhenFields";
 import type { Booking } from "core/api/staff";
 import { useBooking } from "hooks/staff/reads";
@@ -14,26 +13,16 @@ import { useBookingForm } from "hooks/staff/useBookingForm";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
 
-const MOST_NAMED = 3;
-
 function Form({ earlier }: { earlier?: Booking }) {
   const { t } = useTranslation("staff");
   const form = useBookingForm(earlier);
-  type Name = Exclude<keyof typeof form.values, "repeats">;
+  type Name = Exclude<keyof typeof form.values, "repeats" | "repeatWeekdays">;
   const field = (name: Name) => ({ ...form.field(name), label: t(`bookingForm.${name}`) });
   const count = (form.values.repeats && typedRepeats(form.values)?.length) || 1;
 
-  // The form is several screens long, so the message by the button says where to look.
-  const wrong = (Object.keys(form.values) as Name[]).filter(form.errorAt);
-  const fields = wrong.slice(0, MOST_NAMED).map((name) => field(name).label);
-  if (wrong.length > MOST_NAMED) fields.push("…");
-  const failure = wrong.length
-    ? t("bookingForm.check", { fields: fields.join(", ") })
-    : form.failure;
-
   return (
     <FormScreen
-      form={{ ...form, failure }}
+      form={form}
       title={t("bookingForm.title")}
       submitLabel={t("bookingForm.create", { count })}
     >
@@ -44,10 +33,8 @@ function Form({ earlier }: { earlier?: Booking }) {
         <PinField {...form.field("pin")} />
       </Section>
       <Section title={t("bookingForm.car")}>
-        <Pair>
-          <Field autoCapitalize="words" {...field("carMake")} />
-          <Field autoCapitalize="words" {...field("carModel")} />
-        </Pair>
+        <Field autoCapitalize="words" {...field("carMake")} />
+        <Field autoCapitalize="words" {...field("carModel")} />
         <Field autoCapitalize="characters" autoCorrect={false} {...field("plate")} />
       </Section>
       <Section title={t("bookingForm.packageId")}>
@@ -68,7 +55,7 @@ function BookAgain({ bookingId }: { bookingId: string }) {
   return read.data ? (
     <Form earlier={read.data} />
   ) : (
-    <Unread title={t("bookingForm.title")} read={read} />
+    <LoadingScreen title={t("bookingForm.title")} read={read} />
   );
 }
 

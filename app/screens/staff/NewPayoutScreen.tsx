@@ -2,14 +2,14 @@ import Button from "components/Button";
 import FormScreen from "components/FormScreen";
 import { Card, Fact, Line } from "components/Layout";
 import AmountField from "components/staff/AmountField";
-import Unread from "components/staff/Unread";
+import LoadingScreen from "components/staff/LoadingScreen";
 import Text from "components/Text";
 import { formatRupees } from "core/money";
 import { formatPhone } from "core/phone";
 import { payoutForm } from "core/schemas/staff";
 import { newId } from "device/ids";
 import { useStaffPartner } from "hooks/staff/reads";
-import { useSend } from "hooks/staff/useSend";
+import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { nameOf } from "hooks/staff/words";
 import { useForm } from "hooks/useForm";
 import { useState } from "react";
@@ -18,7 +18,7 @@ import type { ScreenProps } from "types";
 
 export default function NewPayoutScreen({ route }: ScreenProps<"NewPayout">) {
   const { t } = useTranslation("staff");
-  const send = useSend();
+  const send = useSendAndClose();
   const { partnerId } = route.params;
   const read = useStaffPartner(partnerId);
   const [id] = useState(newId);
@@ -33,7 +33,7 @@ export default function NewPayoutScreen({ route }: ScreenProps<"NewPayout">) {
   });
   const partner = read.data;
   const title = t("payouts.create");
-  if (!partner) return <Unread title={title} read={read} />;
+  if (!partner) return <LoadingScreen title={title} read={read} />;
   const balance = formatRupees(partner.balancePaise);
 
   return (

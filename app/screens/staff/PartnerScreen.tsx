@@ -6,10 +6,10 @@ import Application from "components/staff/Application";
 import BalanceCard from "components/staff/BalanceCard";
 import CallButton from "components/staff/CallButton";
 import LastLocation from "components/staff/LastLocation";
+import LoadingScreen from "components/staff/LoadingScreen";
 import PartnerChip from "components/staff/PartnerChip";
 import RecordDeletion from "components/staff/RecordDeletion";
 import ResetCode from "components/staff/ResetCode";
-import Unread from "components/staff/Unread";
 import Text from "components/Text";
 import { showToast } from "device/toast";
 import { useAction, write } from "hooks/server";
@@ -26,7 +26,7 @@ export default function PartnerScreen({ route, navigation }: ScreenProps<"Partne
     await write(`/staff/partners/${id}/status`, { status: "approved" });
     showToast(t("partner.approved", { name: partner?.fullName }));
   });
-  if (!partner) return <Unread title={t("partner.title")} read={read} />;
+  if (!partner) return <LoadingScreen title={t("partner.title")} read={read} />;
 
   const { id: partnerId, status, role, rejectReason } = partner;
   const alive = !partner.deletedAt;

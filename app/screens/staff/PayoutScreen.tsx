@@ -2,21 +2,21 @@ import Choices from "components/Choices";
 import Field, { FieldError } from "components/Field";
 import FormScreen from "components/FormScreen";
 import { Section } from "components/Layout";
+import LoadingScreen from "components/staff/LoadingScreen";
 import PayoutRow from "components/staff/PayoutRow";
-import Unread from "components/staff/Unread";
 import Text from "components/Text";
 import type { StaffPayout } from "core/api/staff";
 import { NEXT_PAYOUT_STATUSES } from "core/api/wallet";
 import { payoutStatusSchema } from "core/schemas/staff";
 import { useItems } from "hooks/staff/reads";
-import { useSend } from "hooks/staff/useSend";
+import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { useForm } from "hooks/useForm";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
 
 export default function PayoutScreen({ route }: ScreenProps<"Payout">) {
   const { t } = useTranslation(["staff", "app"]);
-  const send = useSend();
+  const send = useSendAndClose();
   const { partnerId, payoutId } = route.params;
   const find = (payouts?: StaffPayout[]) => payouts?.find(({ id }) => id === payoutId);
   const { read, items } = useItems<StaffPayout>(
@@ -36,7 +36,7 @@ export default function PayoutScreen({ route }: ScreenProps<"Payout">) {
     submit: (change) => send(`/staff/payouts/${payout?.id}/status`, change, t("payouts.saved")),
   });
   const title = t("payouts.one");
-  if (!payout) return <Unread title={title} read={read} missing={Boolean(items)} />;
+  if (!payout) return <LoadingScreen title={title} read={read} missing={Boolean(items)} />;
   const { status } = form.values;
 
   return (

@@ -7,57 +7,53 @@ import PagedList from "components/PagedList";
 import { Loading } from "components/ReadState";
 import Row from "components/Row";
 import Screen from "components/Screen";
+import LoadingScreen from "components/staff/LoadingScreen";
 import NoMatch from "components/staff/NoMatch";
 import SearchField from "components/staff/SearchField";
-import Unread from "components/staff/Unread";
 import Text from "components/Text";
-import type { StaffPartner } from "core/api/staff";
+import type { Booking, StaffPartner } from "core/api/staff";
 import { pinOf } from "core/job/progress";
-import { ask } from "hooks/prompt";
 import { useAction, usePages } from "hooks/server";
+import { confirm } from "hooks/staff/confirm";
 import { useBooking } from "hooks/staff/reads";
-import { useSend } from "hooks/staff/useSend";
-import { fromPin, joined, nameOf, whichOf } from "hooks/staff/words";
+import { useSendAndClose } from "hooks/staff/useSendAndClose";
+import { fromPin, joined, nameOf, plateAndSlot } from "hooks/staff/words";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
 
-export default function ReassignScreen({ route }: ScreenProps<"Reassign">) {
-  const { t } = useTranslation(["staff", "app"]);
-  const send = useSend();
-  const read = useBooking(route.params.bookingId);
-  const booking = read.data;
+function PartnerChoice({ booking }: { booking: Booking }) {
+  const { t } = useTranslation("staff");
+  const send = useSendAndClose();
   const [search, setSearch] = useState("");
   const query = { status: "approved", search };
   const pages = usePages<StaffPartner>("/staff/partners", { query, keepLast: true });
 
-  const reassign = useAction(async (to: StaffPartner | null) => {
-    if (!booking) return;
-    const name = to?.fullName;
-    const loses = booking.partnerId && t("reassign.loses", { name: nameOf(booking.partnerName) });
-    const answer = await ask({
-      icon: to ? IconPartner : IconReopen,
-      title: to ? t("reassign.question", { name }) : t("reassign.reopenQuestion"),
-      lines: [whichOf(booking), ...(loses ? [loses] : [])],
-      main: t(to ? (loses ? "reassign.title" : "reassign.assign") : "reassign.reopen"),
-      other: t("app:common.notNow"),
-    });
-    if (answer !== "main") return;
-    const done = to ? t("reassign.done", { name }) : t("reassign.reopened");
-    await send(`/staff/bookings/${booking.id}/reassign`, { partnerId: to?.id ?? null }, done);
+  const reassign = useAction((to: StaffPartner | null) => {
+    const done = to ? t("reassign.done", { name: to.fullName }) : t("reassign.reopened");
+    return send(`/staff/bookings/${booking.id}/reassign`, { partnerId: to?.id ?? null }, done);
   });
 
-  if (!booking) return <Unread title={t("reassign.title")} read={read} />;
-  const choose = (to: StaffPartner | null) => () => !reassign.isPending && reassign.mutate(to);
+  async function choose(to: StaffPartner | null) {
+    if (reassign.isPending) return;
+    const name = to?.fullName;
+    const loses = booking.partnerId && t("reassign.loses", { name: nameOf(booking.partnerName) });
+    const confirmed = await confirm({
+      icon: to ? IconPartner : IconReopen,
+      title: to ? t("reassign.question", { name }) : t("reassign.reopenQuestion"),
+      lines: [plateAndSlot(booking), ...(loses ? [loses] : [])],
+      main: t(to ? (loses ? "reassign.title" : "reassign.assign") : "reassign.reopen"),
+    });
+    if (confirmed) reassign.mutate(to);
+  }
+
   const items = pages.items?.filter(({ id }) => id !== booking.partnerId);
 
   function renderPartner(partner: StaffPartner) {
     const last = partner.onDuty && pinOf({ lat: partner.lastLat, lng: partner.lastLng });
     const duty = t(partner.onDuty ? "partners.onDuty" : "partners.offDuty");
-    const detail = joined(partner.city, duty, last && booking && fromPin(last, booking));
-    return (
-      <Row icon={IconPartner} title={partner.fullName} detail={detail} onPress={choose(partner)} />
-    );
+    const detail = joined(partner.city, duty, last && fromPin(last, booking));
+    return <Row title={partner.fullName} detail={detail} onPress={() => choose(partner)} />;
   }
 
   return (
@@ -78,14 +74,14 @@ export default function ReassignScreen({ route }: ScreenProps<"Reassign">) {
         keyOf={(partner) => partner.id}
         header={
           <>
-            <Text kind="strong">{whichOf(booking)}</Text>
+            <Text kind="strong">{plateAndSlot(booking)}</Text>
             {booking.partnerId && (
               <Row
                 icon={IconReopen}
                 tone="plain"
                 title={t("reassign.reopen")}
                 detail={t("reassign.reopenText")}
-                onPress={choose(null)}
+                onPress={() => choose(null)}
               />
             )}
             <SearchField label={t("partners.search")} onSearch={setSearch} />
@@ -98,4 +94,11 @@ export default function ReassignScreen({ route }: ScreenProps<"Reassign">) {
       />
     </Screen>
   );
+}
+
+export default function ReassignScreen({ route }: ScreenProps<"Reassign">) {
+  const { t } = useTranslation("staff");
+  const read = useBooking(route.params.bookingId);
+  if (!read.data) return <LoadingScreen title={t("reassign.title")} read={read} />;
+  return <PartnerChoice booking={read.data} />;
 }

@@ -4,7 +4,7 @@ import IconPartners from "@material-symbols/svg-400/rounded/group.svg";
 import IconMore from "@material-symbols/svg-400/rounded/menu.svg";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import TabBar from "components/TabBar";
-import { useFlagCount, useNoticeCount } from "hooks/staff/reads";
+import { useApplicantCount, useFlagCount, useNoticeCount } from "hooks/staff/reads";
 import { useTranslation } from "react-i18next";
 import BookingsScreen from "./BookingsScreen";
 import FlagsScreen from "./FlagsScreen";
@@ -17,7 +17,7 @@ export default function StaffTabs() {
   const { t } = useTranslation("staff");
   const tabs = {
     Bookings: { label: t("bookings.title"), icon: IconBookings },
-    Partners: { label: t("partners.title"), icon: IconPartners },
+    Partners: { label: t("partners.title"), icon: IconPartners, badge: useApplicantCount() },
     Flags: { label: t("flags.title"), icon: IconFlags, badge: useFlagCount() },
     More: { label: t("more.title"), icon: IconMore, badge: useNoticeCount() },
   };

@@ -1,10 +1,9 @@
-import IconPartner from "@material-symbols/svg-400/rounded/person.svg";
 import Row from "components/Row";
+import LoadingScreen from "components/staff/LoadingScreen";
 import ReasonForm from "components/staff/ReasonForm";
-import Unread from "components/staff/Unread";
 import { formatPhone } from "core/phone";
 import { useStaffPartner } from "hooks/staff/reads";
-import { useSend } from "hooks/staff/useSend";
+import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { nameOf } from "hooks/staff/words";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
@@ -17,12 +16,12 @@ const KINDS = {
 /** Reject or Suspend, with the reason that the partner will read. */
 export default function TurnAwayScreen({ route }: ScreenProps<keyof typeof KINDS>) {
   const { t } = useTranslation("staff");
-  const send = useSend();
+  const send = useSendAndClose();
   const { words, status } = KINDS[route.name];
   const read = useStaffPartner(route.params.partnerId);
   const partner = read.data;
   const title = t(`${words}.title`);
-  if (!partner) return <Unread title={title} read={read} />;
+  if (!partner) return <LoadingScreen title={title} read={read} />;
   const name = nameOf(partner.fullName);
   const path = `/staff/partners/${partner.id}/status`;
   return (
@@ -32,7 +31,7 @@ export default function TurnAwayScreen({ route }: ScreenProps<keyof typeof KINDS
       submitLabel={t(`${words}.action`)}
       submit={(reason) => send(path, { status, reason }, t(`${words}.done`, { name }))}
     >
-      <Row icon={IconPartner} tone="plain" title={name} detail={formatPhone(partner.phone)} />
+      <Row title={name} detail={formatPhone(partner.phone)} />
     </ReasonForm>
   );
 }

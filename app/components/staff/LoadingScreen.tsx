@@ -10,7 +10,7 @@ interface Props extends ComponentProps<typeof ReadState> {
 }
 
 /** A screen whose record has not come. */
-export default function Unread({ title, read, missing }: Props) {
+export default function LoadingScreen({ title, read, missing }: Props) {
   const { t } = useTranslation("core");
   const error = missing ? { message: t("problems.not_found") } : read.error;
   return (

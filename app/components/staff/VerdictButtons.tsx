@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 const WIDE = { flexGrow: 1 };
 
 /** Clear and Deduct, for one job that waits for review. */
-export default function Verdict({ job }: { job: Judged }) {
+export default function VerdictButtons({ job }: { job: Judged }) {
   const { t } = useTranslation("staff");
   const navigation = useNav();
   const clear = useClearFlags();

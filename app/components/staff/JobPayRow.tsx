@@ -1,15 +1,15 @@
 import Row from "components/Row";
 import type { Assignment, Booking } from "core/api/staff";
 import { formatRupees } from "core/money";
-import { nameOf, whichOf } from "hooks/staff/words";
+import { nameOf, plateAndSlot } from "hooks/staff/words";
 
 /** Whose pay is being decided, and for which job. */
-export default function OwedRow({ job, booking }: { job: Assignment; booking: Booking }) {
+export default function JobPayRow({ job, booking }: { job: Assignment; booking: Booking }) {
   return (
     <Row
       title={nameOf(job.partnerName)}
       value={formatRupees(booking.payoutAmountPaise)}
-      detail={whichOf(booking)}
+      detail={plateAndSlot(booking)}
     />
   );
 }
