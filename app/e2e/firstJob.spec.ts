@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { HOME, PASSWORD, runCommand, serveCommand } from "./testing/company";
+import { confirm, DESK } from "./testing/desk";
 import { expect, test } from "./testing/fixtures";
 
 test("an empty database becomes a credited job, through the command and the screens", async ({
@@ -17,7 +18,7 @@ test("an empty database becomes a credited job, through the command and the scre
     await phone.apply("Test Applicant");
     await phone.sees("Awaiting approval");
 
-    const desk = await openPhone(server, { viewport: { width: 1280, height: 800 } });
+    const desk = await openPhone(server, { viewport: DESK });
     await desk.signIn({ phone: "+91 98450-00001", password: PASSWORD });
     await desk.tab("Partners");
     await desk.tap(/Test Applicant/);
@@ -61,7 +62,7 @@ test("an empty database becomes a credited job, through the command and the scre
     await desk.page.goto(server.url);
     await desk.tab("Flags");
     await desk.tap("Clear");
-    await desk.page.getByRole("dialog").getByRole("button", { name: "Clear" }).click();
+    await confirm(desk, "Clear");
     await desk.sees("Nothing to review");
     await phone.page.reload();
     await phone.sees("₹1,250.50 added to your wallet");

@@ -1,4 +1,5 @@
 import { HOME, shifted } from "./testing/company";
+import { confirm, DESK } from "./testing/desk";
 import { balanceOf, expect, test } from "./testing/fixtures";
 
 const PLATES = [1, 2, 3, 4, 5, 6, 7, 8].map((car) => `KA01AB100${car}`);
@@ -22,8 +23,7 @@ test("a morning of eight cars, half of them offline, is settled and paid out", a
   for (const plate of PLATES)
     bookings.push(await company.booking({ plate, payoutAmountPaise: 120_00 }));
   const phone = await signedIn(partner);
-  const desk = await signedIn(await company.staff(), { viewport: { width: 1280, height: 800 } });
-  const confirm = (name) => desk.page.getByRole("dialog").getByRole("button", { name }).click();
+  const desk = await signedIn(await company.staff(), { viewport: DESK });
 
   await phone.goOnDuty();
   await phone.tab("Offers");
@@ -66,7 +66,7 @@ test("a morning of eight cars, half of them offline, is settled and paid out", a
   await desk.page.goto(`${company.url}/app/booking?bookingId=${bookings[5].id}`);
   await desk.tap("Reassign");
   await desk.tap(/Other Partner/);
-  await confirm("Reassign");
+  await confirm(desk, "Reassign");
   await clean().then(leave);
 
   await clean();
@@ -97,7 +97,7 @@ test("a morning of eight cars, half of them offline, is settled and paid out", a
   await expect(desk.role("article", painted(PLATES[5]))).toContainText("Late work");
   await desk.role("checkbox", "Select all 2").click();
   await desk.tap("Clear 2 selected");
-  await confirm("Clear");
+  await confirm(desk, "Clear");
   await desk.sees("Nothing to review");
   await desk.tab("More");
   await desk.tap(/^Staff notices/);
