@@ -53,7 +53,7 @@ function PartnerChoice({ booking }: { booking: Booking }) {
     const last = partner.onDuty && pinOf({ lat: partner.lastLat, lng: partner.lastLng });
     const duty = t(partner.onDuty ? "partners.onDuty" : "partners.offDuty");
     const detail = joined(partner.city, duty, last && fromPin(last, booking));
-    return <Row title={partner.fullName} detail={detail} onPress={() => choose(partner)} />;
+    return <Row title={partner.fullName} detail={detail} onPress={() => void choose(partner)} />;
   }
 
   return (
@@ -81,7 +81,7 @@ function PartnerChoice({ booking }: { booking: Booking }) {
                 tone="plain"
                 title={t("reassign.reopen")}
                 detail={t("reassign.reopenText")}
-                onPress={() => choose(null)}
+                onPress={() => void choose(null)}
               />
             )}
             <SearchField label={t("partners.search")} onSearch={setSearch} />
