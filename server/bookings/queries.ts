@@ -89,10 +89,15 @@ export async function listBookings(
   if (customers) query = query.where("bookings.searchText", "in", customers);
   else if (pattern) query = query.where("bookings.searchText", "like", pattern);
   if (date) query = query.where("date", "=", date);
-  if (status) {
+  if (status && (date || customers)) {
     // A day or a customer has few bookings and a status has years of them, so its index is hidden.
-    const column = date || customers ? sql`bookings.status || ''` : sql`bookings.status`;
-    query = query.where(column, "=", status);
+    query = query.where(sql`bookings.status || ''`, "=", status);
+  } else if (status) {
+    // Only its index gives this order. Given a plain equality, PostgreSQL would sooner read every
+    // booking from the newest, through all those to come, before it found a completed one.
+    query = query
+      .where("bookings.status", "in", [status, status])
+      .orderBy("bookings.status", "desc");
   }
   return mapPage(await pageOf(query, date ? BY_SLOT : NEWEST, cursor), bookingView);
 }

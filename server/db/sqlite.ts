@@ -1,6 +1,7 @@
 import Sqlite from "better-sqlite3";
 import {
   type CompiledQuery,
+  type FunctionNode,
   Kysely,
   type RawBuilder,
   type SelectModifierNode,
@@ -10,13 +11,19 @@ import {
 } from "kysely";
 import { BATCH_ROWS, type Database } from "./database";
 import { GroupCommitDriver } from "./groupCommit";
+import { JSON_OBJECT } from "./json";
 import { sweeperOf } from "./sweep";
 import type { Db, Tables } from "./tables";
 
 export const SQLITE_FILE = "partner-workforce.sqlite";
 
-/** An immediate transaction already holds the one write lock, so row locks are left out. */
-class LocklessCompiler extends SqliteQueryCompiler {
+/** Queries are written for PostgreSQL, and differ here in two things. */
+class Compiler extends SqliteQueryCompiler {
+  protected override visitFunction(node: FunctionNode) {
+    super.visitFunction(node.func === JSON_OBJECT ? { ...node, func: "json_object" } : node);
+  }
+
+  /** An immediate transaction already holds the one write lock, so row locks are left out. */
   protected override visitSelectModifier(node: SelectModifierNode) {
     if (node.modifier !== "ForNoKeyUpdate") super.visitSelectModifier(node);
   }
@@ -48,7 +55,7 @@ export function openSqlite(file: string): Database {
   const db: Db = new Kysely<Tables>({
     dialect: {
       createDriver: () => driver,
-      createQueryCompiler: () => new LocklessCompiler(),
+      createQueryCompiler: () => new Compiler(),
       createAdapter: () => new SqliteAdapter(),
       createIntrospector: (kysely) => new SqliteIntrospector(kysely),
     },

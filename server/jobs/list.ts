@@ -3,6 +3,7 @@ import type { JobsQuery } from "core/schemas/queries";
 import { SECOND_MS, toInstant } from "core/time";
 import { type Context, instantNow } from "../context";
 import { mapPage, pageOf } from "../db/paging";
+import type { Written } from "../http/json";
 import { readWork, selectWork } from "./assignments";
 import { restoreOutcomes, skimProgress } from "./storedProgress";
 import { jobView } from "./views";
@@ -10,8 +11,11 @@ import { jobView } from "./views";
 /** A change is dated a moment before it commits, and perhaps by another machine's clock. */
 const SINCE_OVERLAP_MS = 20 * SECOND_MS;
 
-/** The page lacks its jobs' outcomes until `serialise` writes it. */
-export async function listJobs(ctx: Context, partnerId: string, query: JobsQuery) {
+export async function listJobs(
+  ctx: Context,
+  partnerId: string,
+  query: JobsQuery,
+): Promise<Written<JobPage>> {
   const since = toInstant(ctx.now() - SINCE_OVERLAP_MS);
   const [column, from] = query.since
     ? (["changedAt", toInstant(Date.parse(query.since))] as const)
@@ -24,5 +28,5 @@ export async function listJobs(ctx: Context, partnerId: string, query: JobsQuery
   );
   const stored = rows.items.map(({ progress }) => progress);
   const page: JobPage = { since, ...mapPage(rows, (row) => jobView(readWork(row, skimProgress))) };
-  return { page, serialise: () => restoreOutcomes(JSON.stringify(page), stored) };
+  return restoreOutcomes(JSON.stringify(page), stored);
 }

@@ -1,7 +1,7 @@
 import { photoHeaderSchema, statusSchema } from "core/schemas/job";
 import { jobsQuery, photoQuery } from "core/schemas/queries";
 import { isActiveStaff } from "../http/access";
-import { MEDIA_TYPES } from "../http/input";
+import { sendWritten } from "../http/json";
 import { route } from "../http/route";
 import { photoReply } from "../photos/send";
 import { found } from "../refusal";
@@ -16,11 +16,8 @@ export const jobRoutes = [
     summary: "Unfinished and recent jobs, or with `since` those that have changed",
     access: "partner",
     query: jobsQuery,
-    async handle(ctx, { me, query, reply }) {
-      const { page, serialise } = await listJobs(ctx, me.id, query);
-      reply.type(MEDIA_TYPES.json).serializer(serialise);
-      return page;
-    },
+    handle: async (ctx, { me, query, reply }) =>
+      sendWritten(reply, await listJobs(ctx, me.id, query)),
   }),
   route({
     call: "GET /jobs/{assignmentId}",

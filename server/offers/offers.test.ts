@@ -49,11 +49,10 @@ test("the pages hold exactly the bookings within the radius, nearest first", asy
     [-15_000.1, 0],
   ];
   const oneBasement = Array(70).fill([300, 300]);
-  const bookings = await Promise.all(
-    [...scattered, ...edge, ...oneBasement].map(([north, east]) =>
-      server.booking(shifted(HOME, north, east)),
-    ),
-  );
+  const bookings = [];
+  for (const [north, east] of [...scattered, ...edge, ...oneBasement]) {
+    bookings.push(await server.booking(shifted(HOME, north, east)));
+  }
   const metres = new Map(bookings.map((booking) => [booking.id, distanceM(HOME, booking)]));
   for (const radiusKm of [2, 7, 15]) {
     await partner.ok("PATCH /me", { radiusKm });

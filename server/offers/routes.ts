@@ -1,4 +1,5 @@
 import { offersQuery } from "core/schemas/queries";
+import { sendWritten } from "../http/json";
 import { route } from "../http/route";
 import { jobView } from "../jobs/views";
 import { acceptOffer } from "./accept";
@@ -10,7 +11,8 @@ export const offerRoutes = [
     summary: "Open bookings within the radius, nearest first. Empty off duty.",
     access: "partner",
     query: offersQuery,
-    handle: (ctx, { me, query }) => listOffers(ctx, me, query.cursor),
+    handle: async (ctx, { me, query, reply }) =>
+      sendWritten(reply, await listOffers(ctx, me, query.cursor)),
   }),
   route({
     call: "POST /bookings/{id}/accept",

@@ -6,14 +6,16 @@ import { problem } from "core/problem";
 import { dateOf, DAY_MS, type LocalDate } from "core/time";
 import { sql } from "kysely";
 import type { Context } from "../context";
+import { jsonText } from "../db/json";
 import { PAGE_AND_ONE } from "../db/paging";
 import type { BookingRow, PartnerRow } from "../db/tables";
 import { isOnDuty } from "../duty/windows";
+import type { Written } from "../http/json";
 import { badInput } from "../refusal";
 
 /** A busy city fills a page within the first ring, and is spared a search of the whole radius. */
 const RING_WIDTHS_M = [2000, 5000, Infinity];
-/** More than the flat distance can differ from the haversine, which has the last word. */
+/** The search's flat distance is within a centimetre of the haversine, and must not offer in vain. */
 const SLACK_M = 1;
 
 const lastLocation = (partner: PartnerRow) => pinOf({ lat: partner.lastLat, lng: partner.lastLng });
@@ -26,7 +28,7 @@ export function isOfferedTo(partner: PartnerRow, booking: BookingRow, nowMs: num
     isOnDuty(partner, nowMs) &&
     offeredDates(nowMs).includes(booking.date) &&
     from !== null &&
-    distanceM(from, booking) <= partner.radiusKm * 1000
+    distanceM(from, booking) <= partner.radiusKm * 1000 + SLACK_M
   );
 }
 
@@ -50,33 +52,44 @@ async function positionOf(ctx: Context, from: Point, id: string) {
 }
 
 type Position = Awaited<ReturnType<typeof positionOf>>;
-type OpenBooking = Omit<Offer, "distanceKm"> & Point;
+
+const OFFER = jsonText<Offer>({
+  id: sql`id`,
+  distanceKm: sql`round(sqrt(squared) / 100) / 10`,
+  date: sql`date`,
+  slotStart: sql`"slotStart"`,
+  slotEnd: sql`"slotEnd"`,
+  packageName: sql`"packageName"`,
+  payoutAmountPaise: sql`"payoutAmountPaise"`,
+});
 
 /** Written as SQL, because Kysely's builder would add a tenth to the most frequent call. */
-async function nearestInBox(ctx: Context, from: Point, reachM: number, after?: Position) {
-  const north = reachM / METRES_PER_DEGREE;
-  const east = reachM / metresPerDegreeEast(Math.min(89.9, Math.abs(from.lat) + north));
+async function offersWithin(ctx: Context, from: Point, reachM: number, after?: Position) {
+  const north = (reachM + SLACK_M) / METRES_PER_DEGREE;
+  const east = (reachM + SLACK_M) / metresPerDegreeEast(Math.min(89.9, Math.abs(from.lat) + north));
   const [today, tomorrow] = offeredDates(ctx.now());
   const squared = squaredDistance(from);
-  const { rows } = await sql<OpenBooking>`
-    select id, lat, lng, date, "slotStart", "slotEnd", "packageName", "payoutAmountPaise"
-    from bookings
-    where status = 'open' and date in (${today}, ${tomorrow})
-      and lat between ${from.lat - north} and ${from.lat + north}
-      and lng between ${from.lng - east} and ${from.lng + east}
-      ${after ? sql`and (${squared}, id) > (${after.squared}, ${after.id})` : sql``}
-    order by ${squared}, id limit ${PAGE_AND_ONE}`.execute(ctx.db);
-  return rows;
+  const { rows } = await sql<{ offer: Written<Offer> }>`
+    select ${OFFER} as offer from (
+      select id, date, "slotStart", "slotEnd", "packageName", "payoutAmountPaise", ${squared} as squared
+      from bookings
+      where status = 'open' and date in (${today}, ${tomorrow})
+        and lat between ${from.lat - north} and ${from.lat + north}
+        and lng between ${from.lng - east} and ${from.lng + east}
+        ${after ? sql`and (${squared}, id) > (${after.squared}, ${after.id})` : sql``}
+      order by squared, id limit ${PAGE_AND_ONE}
+    ) as nearest
+    where squared <= ${reachM ** 2} order by squared, id`.execute(ctx.db);
+  return rows.map(({ offer }) => offer);
 }
 
-function offersWithin(from: Point, reachM: number, bookings: OpenBooking[]): Offer[] {
-  const offers = [];
-  for (const booking of bookings) {
-    const metres = distanceM(from, booking);
-    if (metres > reachM) continue;
-    const { id, date, slotStart, slotEnd, packageName, payoutAmountPaise } = booking;
-    const distanceKm = Math.round(metres / 100) / 10;
-    offers.push({ id, distanceKm, date, slotStart, slotEnd, packageName, payoutAmountPaise });
+async function nearestOffers(ctx: Context, from: Point, radiusM: number, cursor?: string) {
+  const after = cursor ? await positionOf(ctx, from, cursor) : undefined;
+  let offers: Written<Offer>[] = [];
+  for (const widthM of RING_WIDTHS_M) {
+    const reachM = Math.min(radiusM, Math.sqrt(after?.squared ?? 0) + widthM);
+    offers = await offersWithin(ctx, from, reachM, after);
+    if (offers.length > LIMITS.pageItems || reachM === radiusM) break;
   }
   return offers;
 }
@@ -85,18 +98,11 @@ export async function listOffers(
   ctx: Context,
   me: PartnerRow,
   cursor?: string,
-): Promise<OfferPage> {
+): Promise<Written<OfferPage>> {
   const from = lastLocation(me);
-  if (!from || !isOnDuty(me, ctx.now())) return { items: [], next: null, located: from !== null };
-  const radiusM = me.radiusKm * 1000;
-  const after = cursor ? await positionOf(ctx, from, cursor) : undefined;
-
-  let offers: Offer[] = [];
-  for (const widthM of RING_WIDTHS_M) {
-    const reachM = Math.min(radiusM, Math.sqrt(after?.squared ?? 0) + widthM);
-    offers = offersWithin(from, reachM, await nearestInBox(ctx, from, reachM + SLACK_M, after));
-    if (offers.length > LIMITS.pageItems || reachM === radiusM) break;
-  }
+  const isOffered = from && isOnDuty(me, ctx.now());
+  const offers = isOffered ? await nearestOffers(ctx, from, me.radiusKm * 1000, cursor) : [];
   const items = offers.slice(0, LIMITS.pageItems);
-  return { items, next: offers.length > items.length ? items.at(-1)!.id : null, located: true };
+  const next = offers.length > items.length ? (JSON.parse(items.at(-1)!) as Offer).id : null;
+  return `{"items":[${items.join()}],"next":${JSON.stringify(next)},"located":${from !== null}}`;
 }
