@@ -64,6 +64,21 @@ test("the list filters by status and date, and finds a plate, name or phone as t
   }
 });
 
+test("a search finds a customer by any part of a field, in any script", async () => {
+  const { server, staff } = await company();
+  const names = ["Venkatanarasimharajuvaripeta", "Venkatanarasimharajulu", "𑀅𑀰𑁄𑀓 मौर्य"];
+  const bookings = await times(3, (n) => server.booking({ customerName: names[n] }));
+  const fields = names.map((name) => [...name.toLowerCase().replace(" ", "")]);
+  const parts = fields.flatMap((chars) =>
+    chars.flatMap((_, at) => [chars.slice(at), chars.slice(0, at + 2)]),
+  );
+  for (const search of parts.map((part) => part.join("")).filter((part) => part.length > 2)) {
+    const found = await staff.all(`/staff/bookings?${new URLSearchParams({ search })}`);
+    const holders = bookings.filter((_, n) => fields[n].join("").includes(search));
+    expect(found.map(({ id }) => id).sort(), search).toEqual(holders.map(({ id }) => id).sort());
+  }
+});
+
 test("reassigning tells both partners, and a refused one leaves the job where it was", async () => {
   const { server, staff, partner } = await company();
   const slot = { slotStart: "09:00", slotEnd: "10:00" };

@@ -6,6 +6,7 @@ import { v5 as derivedId } from "uuid";
 import { type Context, instantNow, inTransaction } from "../context";
 import { searchTextOf } from "../db/search";
 import { badInput, requireSameContent } from "../refusal";
+import { indexCustomer } from "./customers";
 
 const laterId = (firstId: string, date: string) => derivedId(`${firstId}/${date}`, derivedId.URL);
 
@@ -53,6 +54,7 @@ export const createBookings = (ctx: Context, input: BookingInput, createdBy: str
     if (!chosen) throw badInput({ packageId: problem("unknown_package") });
 
     const searchText = searchTextOf(details.customerName, details.plate, details.customerPhone);
+    await indexCustomer(tx, searchText);
     const shared = { ...details, ...chosen, searchText, createdBy, createdAt: instantNow(tx) };
     const [first, ...later] = dates.map((date, index) => ({
       ...shared,
@@ -69,9 +71,4 @@ export const createBookings = (ctx: Context, input: BookingInput, createdBy: str
     // A request with the same id has just won the race.
     if (!isNew) return void (await isStored(tx, details, dates));
     if (later.length > 0) await tx.db.insertInto("bookings").values(later).execute();
-    await tx.db
-      .insertInto("customers")
-      .values({ searchText })
-      .onConflict((known) => known.doNothing())
-      .execute();
   });

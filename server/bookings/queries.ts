@@ -1,15 +1,15 @@
 import type { Page } from "core/api/common";
 import type { Booking, BookingDetail } from "core/api/staff";
-import { LIMITS } from "core/limits";
 import type { BookingsQuery } from "core/schemas/queries";
 import { type InferResult, sql } from "kysely";
 import type { Context } from "../context";
-import { mapPage, type Order, PAGE_AND_ONE, pageOf } from "../db/paging";
+import { mapPage, type Order, pageOf } from "../db/paging";
 import { searchPattern } from "../db/search";
 import { proofOf } from "../jobs/proof";
 import { skimProgress } from "../jobs/storedProgress";
 import { openFlagNames } from "../jobs/views";
 import { found } from "../refusal";
+import { fewCustomers } from "./customers";
 
 const NEWEST: Order = { by: ["bookings.createdAt", "date", "bookings.id"], direction: "desc" };
 const BY_SLOT: Order = { by: ["slotStart", "bookings.id"], direction: "asc" };
@@ -62,20 +62,6 @@ function bookingView(row: Selected): Booking & Pick<Selected, "createdAt"> {
     completedAt: progress?.completedAt ?? null,
     flags: progress ? openFlagNames(progress) : [],
   };
-}
-
-/**
- * Customers are searched first, since their number does not grow with history. Null if many
- * match: hits are then so common that reading the newest bookings soon fills a page.
- */
-async function fewCustomers(ctx: Context, pattern: string): Promise<string[] | null> {
-  const rows = await ctx.db
-    .selectFrom("customers")
-    .selectAll()
-    .where("searchText", "like", pattern)
-    .limit(PAGE_AND_ONE)
-    .execute();
-  return rows.length > LIMITS.pageItems ? null : rows.map(({ searchText }) => searchText);
 }
 
 export async function listBookings(

@@ -68,7 +68,5 @@ test.skipIf(onPostgres)("no route reads a whole table that grows with history", 
     }
   }
   expect(ran.length).toBeGreaterThan(200);
-  expect([...scans].filter((scan) => !/^SCAN (packages|customers|auth_codes)/.test(scan))).toEqual(
-    [],
-  );
+  expect([...scans].filter((scan) => !/^SCAN (packages|auth_codes)/.test(scan))).toEqual([]);
 });

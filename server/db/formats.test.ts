@@ -1,7 +1,8 @@
 import { cpSync, readFileSync } from "node:fs";
 import { expect, onTestFinished, test } from "vitest";
+import { fragmentRows } from "../bookings/customers";
 import { moveToPostgres } from "../copy/move";
-import { scratchStorage } from "../testing/fixtures";
+import { dump, scratchStorage } from "../testing/fixtures";
 import { manualClock, startServer } from "../testing/harness";
 import { FORMAT_VERSION } from "./migrate";
 
@@ -28,6 +29,10 @@ test.each(FORMATS)(
       if (Buffer.isBuffer(reply)) expect(reply.toString("base64"), line).toBe(body);
       else expect(reply, line).toMatchObject(body);
     }
+    const { bookings, customer_fragments } = await dump(server);
+    const texts = [...new Set(bookings.map(({ searchText }) => searchText))];
+    expect(new Set(customer_fragments)).toEqual(new Set(texts.flatMap(fragmentRows)));
+
     const partner = await server.signIn({ phone });
     const started = (await partner.all("/jobs")).find(({ status }) => status !== "completed");
     expect(await server.drive(partner, started).complete()).toMatchObject({ status: "completed" });

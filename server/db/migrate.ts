@@ -3,9 +3,10 @@ import { toInstant } from "core/time";
 import { sql } from "kysely";
 import type { Database } from "./database";
 import { format1 } from "./format1";
+import { format2 } from "./format2";
 
 /** A released migration never changes. A new format is one more entry. */
-const MIGRATIONS = [format1];
+const MIGRATIONS = [format1, format2];
 export const FORMAT_VERSION = MIGRATIONS.length;
 
 export function requireReadable(version: number): void {

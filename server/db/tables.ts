@@ -121,8 +121,8 @@ export interface Tables {
   };
   packages: { id: string; name: string; checklist: Json; createdAt: Instant };
   bookings: BookingRow;
-  /** Each distinct `searchText` of the bookings: one row for a customer's whole subscription. */
-  customers: { searchText: string };
+  /** Each distinct `searchText` of the bookings, once for each place in it. */
+  customer_fragments: { fragment: string; searchText: string };
   assignments: AssignmentRow;
   job_events: JobEventRow;
   payouts: Payout;

@@ -68,7 +68,7 @@ export const COLUMNS: { [Table in keyof Tables]: Record<keyof Tables[Table], Col
     ...each(CUSTOMER, "carMake", "carModel", "plate", "notes", "cancelReason"),
     ...each(kept("work"), "partnerId", "assignmentId", "createdBy"),
   },
-  customers: { searchText: CUSTOMER },
+  customer_fragments: each(CUSTOMER, "fragment", "searchText"),
   assignments: {
     ...each(PLAIN, "id", "bookingId", "rev", "listedUntil", "changedAt"),
     ...each(kept("work"), "partnerId", "endedReason", "endedAt", "reviewSince"),
