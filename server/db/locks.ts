@@ -1,3 +1,4 @@
+import type { OperandExpression } from "kysely";
 import type { Db, PartnerRow } from "./tables";
 
 /**
@@ -5,13 +6,11 @@ import type { Db, PartnerRow } from "./tables";
  * statement of its own, so that later statements see what the last holder wrote. Partners are
  * locked in order of id and before any booking, which rules out deadlock.
  */
-export const lockPartners = (db: Db, ids: string[]): Promise<PartnerRow[]> =>
-  ids.length === 0
-    ? Promise.resolve([])
-    : db
-        .selectFrom("partners")
-        .selectAll()
-        .where("id", "in", ids)
-        .orderBy("id")
-        .forNoKeyUpdate()
-        .execute();
+export async function lockPartners(
+  db: Db,
+  ids: string[] | OperandExpression<string>,
+): Promise<PartnerRow[]> {
+  if (Array.isArray(ids) && ids.length === 0) return [];
+  const partners = db.selectFrom("partners").selectAll().where("id", "in", ids);
+  return partners.orderBy("id").forNoKeyUpdate().execute();
+}

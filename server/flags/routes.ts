@@ -1,37 +1,10 @@
-import type { FlaggedJob } from "core/api/staff";
-import type { JobProgress } from "core/job/progress";
 import { pageQuery } from "core/schemas/queries";
 import { clearManySchema, deductSchema, payByHandSchema } from "core/schemas/staff";
 import type { Context } from "../context";
-import { mapPage, pageOf } from "../db/paging";
 import { route } from "../http/route";
-import { proofOf, selectNamedWork } from "../jobs/proof";
-import { openFlagNames, photosView } from "../jobs/views";
+import { proofOf } from "../jobs/proof";
+import { listFlagged } from "./list";
 import { clearFlags, deduct, payByHand } from "./settle";
-
-async function listFlagged(ctx: Context, cursor?: string) {
-  const page = await pageOf(
-    selectNamedWork(ctx)
-      .clearSelect()
-      .select(["assignments.id", "reviewSince", "progress", "bookingId", "assignments.partnerId"])
-      .select(["fullName as partnerName", "plate", "payoutAmountPaise"])
-      .select(["date", "slotStart", "slotEnd"])
-      .where("reviewSince", "is not", null),
-    { by: ["reviewSince", "assignments.id"], direction: "asc" },
-    cursor,
-  );
-  return mapPage(page, ({ id, reviewSince: _, progress: stored, ...booking }): FlaggedJob => {
-    const progress = JSON.parse(stored) as JobProgress;
-    const { status, flagDetails, endedReason, lateCompletedAt } = progress;
-    return {
-      assignmentId: id,
-      ...booking,
-      ...{ status, flagDetails, endedReason, lateCompletedAt },
-      flags: openFlagNames(progress),
-      photos: photosView({ id, progress }),
-    };
-  });
-}
 
 const assignment = async (ctx: Context, id: string) => (await proofOf(ctx, "id", id))[0];
 

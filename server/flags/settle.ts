@@ -9,7 +9,7 @@ import { lockPartners } from "../db/locks";
 import { loadAssignment, saveProgress, type Work } from "../jobs/assignments";
 import { tellAboutJob } from "../messages/system";
 import { againstRule, fieldAgainstRule } from "../refusal";
-import { creditJob, deductFromJob } from "../wallet/ledger";
+import { creditJob, creditJobLess } from "../wallet/ledger";
 
 /** Settles all of the assignments or none, with their partners locked. */
 const settleEach = (
@@ -18,22 +18,12 @@ const settleEach = (
   settle: (tx: Context, work: Work, partnerDeleted: boolean) => Promise<void>,
 ) =>
   inTransaction(ctx, async (tx) => {
-    const owners = await tx.db
-      .selectFrom("assignments")
-      .select("partnerId")
-      .where("id", "in", ids)
-      .execute();
-    const partners = await lockPartners(
-      tx.db,
-      owners.map(({ partnerId }) => partnerId),
-    );
+    const owners = tx.db.selectFrom("assignments").select("partnerId").where("id", "in", ids);
+    const partners = await lockPartners(tx.db, owners);
     for (const id of ids) {
       const work = await loadAssignment(tx, id);
-      await settle(
-        tx,
-        work,
-        partners.some((each) => each.id === work.partnerId && each.deletedAt),
-      );
+      const isDeleted = partners.some((each) => each.id === work.partnerId && each.deletedAt);
+      await settle(tx, work, isDeleted);
     }
   });
 
@@ -79,8 +69,7 @@ export const deduct = (ctx: Context, assignmentId: string, { amountPaise, note }
         pay: formatRupees(work.payoutAmountPaise),
       });
     }
-    await creditJob(tx, work);
-    await deductFromJob(tx, work, amountPaise, note);
+    await creditJobLess(tx, work, amountPaise, note);
     await saveProgress(tx, work, settled(work.progress), {
       credited: 1,
       deductionPaise: amountPaise,

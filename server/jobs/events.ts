@@ -134,12 +134,14 @@ export async function recordPhoto(
   { id, phase, at, clockOffsetMs, fix }: Omit<PhotoHeader, "assignmentId">,
   bytes: Buffer,
 ): Promise<Work> {
-  const work = await loadJob(ctx, address);
+  const cleaning = cleanPhoto(bytes, PHOTO_LONG_EDGE_PX);
+  // A fault in the image is raised further down, since a repeat succeeds whatever its bytes.
+  const [work] = await Promise.all([loadJob(ctx, address), cleaning.catch(() => {})]);
   if (id in work.progress.outcomes) return work;
 
   // Each upload has a file of its own, so a racing repeat cannot overwrite one that was acknowledged.
   const photoFile = `jobs/${dateOf(ctx.now())}/${newId()}.jpg`;
-  await ctx.photos.put(photoFile, await cleanPhoto(bytes, PHOTO_LONG_EDGE_PX));
+  await ctx.photos.put(photoFile, await cleaning);
   const event: JobEvent = { type: "photo", id, phase, at, clockOffsetMs, fix };
   try {
     const { after, rows } = await applyEvents(ctx, address, [event], { photoFile });

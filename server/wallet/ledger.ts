@@ -7,7 +7,7 @@ import { NEVER, type WalletEntryRow } from "../db/tables";
 
 // Every write here needs the partner's lock.
 
-type NewEntry = Pick<WalletEntryRow, "partnerId" | "type" | "amountPaise" | "onceKey"> &
+type NewEntry = Pick<WalletEntryRow, "type" | "amountPaise" | "onceKey"> &
   Partial<Pick<WalletEntryRow, "bookingId" | "payoutId" | "note">>;
 
 interface PaidJob {
@@ -33,50 +33,52 @@ export async function totalsBefore(ctx: Context, partnerId: string, instant: Ins
 export const balanceOf = async (ctx: Context, partnerId: string): Promise<number> =>
   (await totalsBefore(ctx, partnerId)).balancePaise;
 
-async function append(tx: Context, entry: NewEntry): Promise<void> {
-  const last = await totalsBefore(tx, entry.partnerId);
-  await tx.db
-    .insertInto("wallet_entries")
-    .values({
-      ...entry,
-      id: newId(),
+async function append(tx: Context, partnerId: string, entries: NewEntry[]): Promise<void> {
+  let last = await totalsBefore(tx, partnerId);
+  const rows = entries.map((entry) => {
+    last = {
       balancePaise: last.balancePaise + entry.amountPaise,
       earnedPaise: last.earnedPaise + (entry.type === "payout" ? 0 : entry.amountPaise),
       // Always after the entry before, so that time is also the ledger's order.
       createdAt: toInstant(Math.max(tx.now(), Date.parse(last.createdAt) + 1)),
-    })
-    .execute();
+    };
+    return { id: newId(), partnerId, ...entry, ...last };
+  });
+  await tx.db.insertInto("wallet_entries").values(rows).execute();
 }
 
-export const creditJob = (tx: Context, job: PaidJob, note?: string) =>
-  append(tx, {
-    partnerId: job.partnerId,
-    bookingId: job.bookingId,
-    type: "job_credit",
-    amountPaise: job.payoutAmountPaise,
-    onceKey: `credit ${job.id}`,
-    note,
-  });
+const creditOf = (job: PaidJob, note: string | null = null): NewEntry => ({
+  bookingId: job.bookingId,
+  type: "job_credit",
+  amountPaise: job.payoutAmountPaise,
+  onceKey: `credit ${job.id}`,
+  note,
+});
 
-export const deductFromJob = (tx: Context, job: PaidJob, amountPaise: number, note: string) =>
-  append(tx, {
-    partnerId: job.partnerId,
-    bookingId: job.bookingId,
-    type: "deduction",
-    amountPaise: -amountPaise,
-    onceKey: `deduction ${job.id}`,
-    note,
-  });
+export const creditJob = (tx: Context, job: PaidJob, note?: string) =>
+  append(tx, job.partnerId, [creditOf(job, note)]);
+
+export const creditJobLess = (tx: Context, job: PaidJob, deductionPaise: number, note: string) =>
+  append(tx, job.partnerId, [
+    creditOf(job),
+    {
+      bookingId: job.bookingId,
+      type: "deduction",
+      amountPaise: -deductionPaise,
+      onceKey: `deduction ${job.id}`,
+      note,
+    },
+  ]);
 
 /** A new payout takes its amount from the wallet, and a failed one gives it back. */
 export function enterPayout(tx: Context, payout: Payout) {
   const failed = payout.status === "failed";
-  return append(tx, {
-    partnerId: payout.partnerId,
+  const entry: NewEntry = {
     payoutId: payout.id,
     type: "payout",
     amountPaise: failed ? payout.amountPaise : -payout.amountPaise,
     onceKey: `${failed ? "reversal" : "payout"} ${payout.id}`,
     note: payout.failureReason,
-  });
+  };
+  return append(tx, payout.partnerId, [entry]);
 }
