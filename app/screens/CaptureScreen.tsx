@@ -59,13 +59,20 @@ function Capture({ view, replaces }: Props) {
     else void shoot();
   }
 
-  const toChecklist = phase === "after" && unticked(job).length > 0 && (
-    <Button
-      small
-      kind="outline"
-      label={t("capture.toChecklist")}
-      onPress={() => navigation.popTo("Job", { assignmentId })}
-    />
+  const blocked = step.missing.length > 0;
+  const ticksMissing = blocked && phase === "after" && unticked(job).length > 0;
+  const message = blocked && (
+    <>
+      <WhatIsMissing step={step} />
+      {ticksMissing && (
+        <Button
+          small
+          kind="outline"
+          label={t("capture.toChecklist")}
+          onPress={() => navigation.popTo("Job", { assignmentId })}
+        />
+      )}
+    </>
   );
   return (
     <Screen
@@ -83,15 +90,8 @@ function Capture({ view, replaces }: Props) {
       <CameraPane
         camera={camera}
         torch={torch && focused}
-        overlay={<CameraOverlay view={view} phase={phase} saving={saving} />}
-        message={
-          step.missing.length > 0 && (
-            <>
-              <WhatIsMissing step={step} />
-              {toChecklist}
-            </>
-          )
-        }
+        overlay={<CameraOverlay view={view} phase={phase} saving={saving} short={ticksMissing} />}
+        message={message}
         controls={(ready) => (
           <CameraControls
             ready={ready && !shooting && !step.busy && !(replaces && saving)}

@@ -19,17 +19,19 @@ interface Props {
   phase: Phase;
   /** How many shots are still being saved. They count only once they are. */
   saving: number;
+  /** The picture has too little height for the photo to match. */
+  short: boolean;
 }
 
 /** The count, the before photo to match, and the photos taken so far. */
-export default function CameraOverlay({ view, phase, saving }: Props) {
+export default function CameraOverlay({ view, phase, saving, short }: Props) {
   const { t } = useTranslation();
   const strip = useRef<ScrollView>(null);
   const { job } = view;
   const taken = photosOf(job, phase);
   const count = taken.length;
   const enough = count >= MIN_PHOTOS;
-  const match = phase === "after" ? photosOf(job, "before")[count + saving] : undefined;
+  const match = phase === "after" && !short ? photosOf(job, "before")[count + saving] : undefined;
   return (
     <>
       <View style={styles.top}>

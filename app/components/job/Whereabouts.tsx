@@ -10,8 +10,6 @@ import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-const unbroken = (text: string) => text.replaceAll(" ", "\u00a0");
-
 /** The address, the customer, and how to reach both. */
 export default function Whereabouts({ job }: { job: Job }) {
   const { t } = useTranslation();
@@ -21,7 +19,10 @@ export default function Whereabouts({ job }: { job: Job }) {
     <Card>
       <Text selectable>{job.address}</Text>
       {customerPhone && (
-        <Text quiet>{`${customerName}  ${unbroken(maskPhone(customerPhone))}`}</Text>
+        <Line spread style={styles.customer}>
+          <Text kind="strong">{customerName}</Text>
+          <Text quiet>{maskPhone(customerPhone)}</Text>
+        </Line>
       )}
       <Line>
         {job.status === "accepted" && (
@@ -49,4 +50,4 @@ export default function Whereabouts({ job }: { job: Job }) {
   );
 }
 
-const styles = StyleSheet.create({ wide: { flexGrow: 1 } });
+const styles = StyleSheet.create({ customer: { rowGap: 0 }, wide: { flexGrow: 1 } });
