@@ -22,13 +22,3 @@ export async function request<Body>(link: Link, call: Call): Promise<Body> {
   if (result.kind !== "ok") throw new CallError(result);
   return result.body;
 }
-
-export type Query = Record<string, string | number | boolean | null | undefined>;
-
-/** Blank values are left out. */
-export function withQuery(path: string, query: Query = {}): string {
-  const pairs = Object.entries(query).flatMap(([name, value]): [string, string][] =>
-    value === null || value === undefined || value === "" ? [] : [[name, String(value)]],
-  );
-  return pairs.length ? `${path}?${new URLSearchParams(pairs).toString()}` : path;
-}

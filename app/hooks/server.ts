@@ -1,8 +1,8 @@
 import { useFocusEffect, useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import { queryClient } from "api/queryClient";
-import { type Query, withQuery } from "api/request";
 import type { Page } from "core/api/common";
+import { type Query, withQuery } from "core/api/query";
 import { useCallback, useEffect, useMemo } from "react";
 import { call } from "./session";
 

@@ -1,4 +1,5 @@
 import type { JobPage } from "core/api/job";
+import { withQuery } from "core/api/query";
 import { dateOf, type LocalDate, MINUTE_MS } from "core/time";
 import { absorbJob } from "./absorb";
 import { type Contents, withMemo } from "./contents";
@@ -11,13 +12,6 @@ import type { Clock, Link, Result } from "./types";
 
 const REFRESH_MS = MINUTE_MS;
 const KEY = "refresh";
-
-function jobsPath(query: { since: string | null; cursor: string | null }): string {
-  const pairs = Object.entries(query).flatMap(([name, value]) =>
-    value === null ? [] : [`${name}=${encodeURIComponent(value)}`],
-  );
-  return pairs.length ? `/jobs?${pairs.join("&")}` : "/jobs";
-}
 
 interface RefresherParts {
   store: Store;
@@ -49,7 +43,7 @@ export function createRefresher({ store, gate, link, stamper, clock, onChange }:
     let nextSince: string | null = null;
     let cursor: string | null = null;
     do {
-      const path: string = jobsPath({ since, cursor });
+      const path: string = withQuery("/jobs", { since, cursor });
       const result = await gate.call<JobPage>({ method: "GET", path });
       if (result.kind !== "ok") return result.kind;
       const { items, next } = result.body;

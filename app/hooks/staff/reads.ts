@@ -1,4 +1,4 @@
-import type { Query } from "api/request";
+import type { Query } from "core/api/query";
 import type { BookingDetail, Package, StaffPartner } from "core/api/staff";
 import { SECOND_MS } from "core/time";
 import { usePages, useRead } from "hooks/server";
