@@ -1,3 +1,5 @@
+const { SENTRY_STAND_IN, UNUSED_SENTRY } = require("./plugins/unusedSentry");
+
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   // Only the top level may have these.
@@ -10,6 +12,7 @@ const project = (platform) => {
     setupFiles: [...preset.setupFiles, "<rootDir>/native-tests/phone/install.ts"],
     moduleNameMapper: {
       "\\.svg$": "<rootDir>/native-tests/phone/Icon.tsx",
+      [UNUSED_SENTRY]: SENTRY_STAND_IN,
       ...preset.moduleNameMapper,
     },
     // The last two are published only as ES modules.

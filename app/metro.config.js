@@ -1,6 +1,7 @@
 const { createHash } = require("node:crypto");
 const { getSentryExpoConfig } = require("@sentry/react-native/metro");
 const { getDefaultConfig } = require("expo/metro-config");
+const { SENTRY_STAND_IN, UNUSED_SENTRY } = require("./plugins/unusedSentry");
 
 // Sentry's variant ties a bundle to its source map. Session replay is never used.
 const config = process.env.EXPO_PUBLIC_SENTRY_DSN
@@ -15,8 +16,8 @@ resolver.assetExts = [...resolver.assetExts.filter((ext) => ext !== "svg"), "was
 
 const { resolveRequest } = resolver;
 resolver.resolveRequest = (context, name, platform) =>
-  name === "@sentry-internal/feedback"
-    ? { type: "sourceFile", filePath: require.resolve("./plugins/noFeedbackForm.ts") }
+  context.originModulePath.includes("@sentry") && name.match(UNUSED_SENTRY)
+    ? { type: "sourceFile", filePath: SENTRY_STAND_IN }
     : (resolveRequest ?? context.resolveRequest)(context, name, platform);
 
 // These settings are written into the code, so cached code is stale once one of them changes.
