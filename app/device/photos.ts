@@ -7,8 +7,6 @@ export interface Shot {
   toJpeg(): Promise<Uint8Array>;
 }
 
-export const compress = (shot: Shot): Promise<Uint8Array> => shot.toJpeg();
-
 function pickedJpeg(result: ImagePicker.ImagePickerResult) {
   const picked = result.assets?.[0];
   return picked ? toJpeg(picked) : null;

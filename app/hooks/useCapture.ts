@@ -1,6 +1,5 @@
 import type { Phase } from "core/job/events";
 import { feel } from "device/haptics";
-import { compress } from "device/photos";
 import { showToast } from "device/toast";
 import type { ViewfinderHandle } from "device/Viewfinder";
 import { i18n } from "i18n";
@@ -34,7 +33,7 @@ export function useCapture(assignmentId: string, phase: Phase, replaces?: string
       const shot = await taking;
       if (!shot) return showToast(i18n.t("capture.shotFailed"));
       await stored(async () =>
-        queue.recordPhoto(assignmentId, step, await compress(shot), replaces),
+        queue.recordPhoto(assignmentId, step, await shot.toJpeg(), replaces),
       );
     });
     setSaving((count) => count - 1);

@@ -1,6 +1,6 @@
 import { act, render, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { useCameraAccess } from "device/camera";
-import { compress, pickIdPhoto, recoverIdPhoto } from "device/photos";
+import { pickIdPhoto, recoverIdPhoto } from "device/photos";
 import Viewfinder from "device/Viewfinder";
 import { createRef } from "react";
 import sharp from "sharp";
@@ -36,7 +36,7 @@ test("a shot becomes an upright JPEG of 1280 px with no metadata", async () => {
   const viewfinder = await openViewfinder();
   expect(screen.getByTestId("camera").props.enableTorch).toBe(true);
   const { format, width, height, exif } = await sharp(
-    await compress(await viewfinder.capture()),
+    await (await viewfinder.capture()).toJpeg(),
   ).metadata();
   expect([format, width, height, exif]).toEqual(["jpeg", isAndroid ? 960 : 720, 1280, undefined]);
 });
@@ -46,7 +46,7 @@ test("the next shot can be taken before the last is compressed, also after the c
   const shots = [await viewfinder.capture(), await viewfinder.capture()];
   screen.unmount();
   await expect(viewfinder.capture()).rejects.toThrow("closed");
-  expect(await Promise.all(shots.map(compress))).toEqual([
+  expect(await Promise.all(shots.map((shot) => shot.toJpeg()))).toEqual([
     expect.any(Uint8Array),
     expect.any(Uint8Array),
   ]);
