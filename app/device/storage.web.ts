@@ -11,10 +11,9 @@ const SPARE_FILES = 12;
 async function growPool() {
   const root = await navigator.storage.getDirectory();
   const pool = await root.getDirectoryHandle(POOL_FOLDER, { create: true });
-  let spare = 0;
-  for await (const entry of pool.values()) {
-    if (entry.kind === "file" && (await entry.getFile()).size <= POOL_HEADER_BYTES) spare += 1;
-  }
+  const files = [];
+  for await (const entry of pool.values()) if (entry.kind === "file") files.push(entry.getFile());
+  let spare = (await Promise.all(files)).filter(({ size }) => size <= POOL_HEADER_BYTES).length;
   for (; spare < SPARE_FILES; spare += 1) {
     await pool.getFileHandle(crypto.randomUUID(), { create: true });
   }
