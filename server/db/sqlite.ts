@@ -11,7 +11,7 @@ import {
 } from "kysely";
 import { BATCH_ROWS, type Database } from "./database";
 import { GroupCommitDriver } from "./groupCommit";
-import { JSON_OBJECT } from "./json";
+import { TO_JSON } from "./json";
 import { sweeperOf } from "./sweep";
 import type { Db, Tables } from "./tables";
 
@@ -20,7 +20,7 @@ export const SQLITE_FILE = "partner-workforce.sqlite";
 /** Queries are written for PostgreSQL, and differ here in two things. */
 class Compiler extends SqliteQueryCompiler {
   protected override visitFunction(node: FunctionNode) {
-    super.visitFunction(node.func === JSON_OBJECT ? { ...node, func: "json_object" } : node);
+    super.visitFunction(node.func === TO_JSON ? { ...node, func: "json_quote" } : node);
   }
 
   /** An immediate transaction already holds the one write lock, so row locks are left out. */

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { distanceM, shifted } from "core/geo";
 import { addDays, DAY_MS } from "core/time";
 import fc from "fast-check";
@@ -16,6 +17,14 @@ test("a booking 3 km away is offered at a 5 km radius and not at 2 km, and names
   await partner.ok("PATCH /me", { radiusKm: 2 });
   expect(await partner.all("/offers")).toEqual([]);
   expect(await accept(partner, booking)).toBe("422 not_offered");
+});
+
+test("a package's name stays text in an offer, and the distance has one decimal", async () => {
+  const { server, staff, partner } = await company();
+  const [id, name] = [randomUUID(), 'धुलाई "A\\B", {"id":1} 🚗'];
+  await staff.ok("POST /staff/packages", { id, name, checklist: ["Wash"] });
+  await server.booking({ packageId: id, ...northOfHome(2290) });
+  expect(await partner.all("/offers")).toMatchObject([{ packageName: name, distanceKm: 2.3 }]);
 });
 
 test("only today's and tomorrow's bookings are offered, and only on duty with a location", async () => {

@@ -6,7 +6,7 @@ import { problem } from "core/problem";
 import { dateOf, DAY_MS, type LocalDate } from "core/time";
 import { sql } from "kysely";
 import type { Context } from "../context";
-import { jsonText } from "../db/json";
+import { asJsonString } from "../db/json";
 import { PAGE_AND_ONE } from "../db/paging";
 import type { BookingRow, PartnerRow } from "../db/tables";
 import { isOnDuty } from "../duty/windows";
@@ -53,15 +53,15 @@ async function positionOf(ctx: Context, from: Point, id: string) {
 
 type Position = Awaited<ReturnType<typeof positionOf>>;
 
-const OFFER = jsonText<Offer>({
-  id: sql`id`,
-  distanceKm: sql`round(sqrt(squared) / 100) / 10`,
-  date: sql`date`,
-  slotStart: sql`"slotStart"`,
-  slotEnd: sql`"slotEnd"`,
-  packageName: sql`"packageName"`,
-  payoutAmountPaise: sql`"payoutAmountPaise"`,
-});
+/**
+ * An `Offer` as JSON, which costs far less to fetch and send than its values one by one. Only the
+ * package's name is free text.
+ */
+const OFFER = sql`concat(
+  '{"id":"', id, '","distanceKm":', round(sqrt(squared) / 100) / 10,
+  ',"date":"', date, '","slotStart":"', "slotStart", '","slotEnd":"', "slotEnd",
+  '","packageName":', ${asJsonString("packageName")},
+  ',"payoutAmountPaise":', "payoutAmountPaise", '}')`;
 
 /** Written as SQL, because Kysely's builder would add a tenth to the most frequent call. */
 async function offersWithin(ctx: Context, from: Point, reachM: number, after?: Position) {
