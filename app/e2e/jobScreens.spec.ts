@@ -49,7 +49,10 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
     await phone.tap(common.close);
     await step(capture.shutter, taken(2));
     await step(job.start, job.take_after, "working");
-    await step(job.take_after, capture.sameAngle, "after");
+    await phone.tap(job.take_after);
+    await phone.sees(capture.sameAngle);
+    await expect(phone.button(capture.shutter)).toBeEnabled();
+    await phone.inspect("after");
     await step(job.complete, capture.toChecklist, "complete-blocked");
     await step(capture.toChecklist, job.take_after);
     await phone.tickAll();

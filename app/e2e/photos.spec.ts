@@ -8,7 +8,7 @@ test("a photo that fails four times shows Retry, survives a restart, and then go
 }) => {
   const { phone, job } = await atJob();
   failPhotos(company, 500, "The server is broken.");
-  await phone.arriveAndStart();
+  await phone.arriveAndStart({ stuck: true });
   await expect(async () => {
     await phone.pass(0.5);
     await expect(phone.button("Retry")).toBeVisible({ timeout: 500 });
@@ -29,7 +29,7 @@ test("a photo that the server can never take is retaken in its place", async ({
   const { phone, job } = await atJob();
   let spoiled;
   failPhotos(company, 422, "The photo is cut off.", ({ id }) => (spoiled ??= id) === id);
-  await phone.arriveAndStart();
+  await phone.arriveAndStart({ stuck: true });
   await phone.sees("The photo is cut off.");
   await phone.tap("Retake photo");
   await phone.tap("Take photo");

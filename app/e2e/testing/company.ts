@@ -21,7 +21,10 @@ function runningClock() {
   return { now: () => Date.now() + offset, skip: (ms) => void (offset += ms) };
 }
 
-/** The real server on a port of its own. `fault`, when set, may answer a request in its place. */
+/**
+ * The real server on a port of its own. `fault`, when set, may answer a request in its place.
+ * New requests wait for the promise `paused`.
+ */
 export async function startCompany(options = {}) {
   const company = await startServer({
     clock: runningClock(),
@@ -32,7 +35,8 @@ export async function startCompany(options = {}) {
   const { server } = company.app;
   const [serve] = server.listeners("request");
   server.removeAllListeners("request");
-  server.on("request", (request, reply) => {
+  server.on("request", async (request, reply) => {
+    await company.paused;
     if (!company.fault?.(request, reply)) serve(request, reply);
   });
   return company;

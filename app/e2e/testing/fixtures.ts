@@ -34,10 +34,11 @@ export const test = base.extend({
       );
       if (server.clock) await context.clock.install({ time: server.clock.now() });
       const phone = phoneOf(await context.newPage());
-      /** Moves the phone's clock and the server's together. */
+      /** Moves both clocks. A call answered in between would look like a changed phone clock. */
       phone.pass = (minutes) => {
-        server.clock.skip(minutes * 60_000);
-        return context.clock.fastForward(minutes * 60_000);
+        const ms = minutes * 60_000;
+        server.paused = context.clock.fastForward(ms).then(() => server.clock.skip(ms));
+        return server.paused;
       };
       await prepare?.(phone);
       await phone.page.goto(server.url);

@@ -74,12 +74,15 @@ export function phoneOf(page) {
       }
     },
 
-    /** From an accepted job's page to its checklist. */
-    async arriveAndStart() {
+    /** From an accepted job's page to its checklist. `stuck` says that Start will not get through. */
+    async arriveAndStart({ stuck = false } = {}) {
       await phone.tap("Mark arrived");
       await phone.shoot(1, 2);
       await phone.tap("Start");
       await expect(phone.button("Take after photos")).toBeVisible();
+      // A Start still on its way when a test moves the clocks would be flagged as a changed clock.
+      if (!stuck && (await page.evaluate(() => navigator.onLine)))
+        await expect(text(/^Started$/).locator("../..")).toContainText("Sent");
     },
 
     async tickAll() {
