@@ -11,8 +11,8 @@ const THUMBNAIL_EDGE_PX = 320;
 sharp.cache(false);
 sharp.concurrency(1);
 
-/** Other calls keep a core, and one of the pool's four threads for files and passwords. */
-const IMAGES_AT_ONCE = Math.max(1, Math.min(availableParallelism(), 4) - 1);
+/** Other calls keep half the cores, and one of the pool's four threads for files and passwords. */
+const IMAGES_AT_ONCE = Math.min(3, Math.ceil(availableParallelism() / 2));
 
 const encoder = fastq.promise(
   (image: Sharp) => image.jpeg({ quality: STORED_QUALITY }).toBuffer(),
