@@ -1,6 +1,6 @@
+import { formatPlate } from "core/plate";
 import { textSize } from "device/textSize";
 import { StyleSheet, Text } from "react-native";
-import { formatPlate } from "utils/format";
 import { FIXED } from "utils/theme";
 import { useMaxGrowth } from "./Text";
 

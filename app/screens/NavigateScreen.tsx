@@ -11,6 +11,7 @@ import UrgentBanner from "components/UrgentBanner";
 import type { Job, Route, RouteStop } from "core/api/job";
 import { distanceM } from "core/geo";
 import { pinOf } from "core/job/progress";
+import { formatPlate } from "core/plate";
 import { MINUTE_MS } from "core/time";
 import { openExternalMaps } from "device/links";
 import { usePosition, useWarmFix } from "hooks/position";
@@ -20,7 +21,7 @@ import { useNav } from "hooks/useNav";
 import { useJob } from "hooks/useOutbox";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
-import { formatClock, formatDistance, formatDuration, formatPlate, formatSlot } from "utils/format";
+import { formatClock, formatDistance, formatDuration, formatSlot } from "utils/format";
 import { usePalette } from "utils/theme";
 
 function Stop({ stop, number }: { stop: RouteStop; number: number }) {

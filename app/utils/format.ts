@@ -58,10 +58,6 @@ export const formatDistance = (metres: number): string =>
     ? i18n.t("distance.m", { m: Math.round(metres) })
     : i18n.t("distance.km", { km: (metres / 1000).toFixed(1) });
 
-/** Groups a stored plate as it is painted: KA01AB1234 reads KA 01 AB 1234. */
-export const formatPlate = (plate: string): string =>
-  plate.match(/[A-Z]+|\d{1,4}?(?=\d{4}$)|\d+/g)?.join(" ") ?? plate;
-
 export const formatCar = (car: { carMake: string; carModel: string }): string =>
   `${car.carMake} ${car.carModel}`;
 

@@ -61,7 +61,7 @@ test("a system message comes in the reader's language, with staff's words left a
   const { items } = await partner.ok("GET /messages", undefined, {
     "accept-language": "hi-IN,en;q=0.8",
   });
-  expect(items).toMatchObject([{ title: "काम रद्द हुआ: KA01ZZ1", sentBy: null }]);
+  expect(items).toMatchObject([{ title: "काम रद्द हुआ: KA 01 ZZ 1", sentBy: null }]);
   expect(items[0].body.endsWith(reason)).toBe(true);
 });
 

@@ -1,4 +1,5 @@
 import type { Language } from "core/language";
+import { formatPlate } from "core/plate";
 import type { Slot } from "core/time";
 import { v7 as newId } from "uuid";
 import { type Context, instantNow } from "../context";
@@ -32,7 +33,7 @@ export const tellAboutJob = (
   values: Values = {},
 ) =>
   tellPartner(tx, job.partnerId, kind, {
-    plate: job.plate,
+    plate: formatPlate(job.plate),
     date: job.date.split("-").reverse().join("/"),
     time: job.slotStart,
     ...values,

@@ -6,9 +6,10 @@ import StatusChip from "components/StatusChip";
 import Text from "components/Text";
 import type { Booking } from "core/api/staff";
 import { formatRupees } from "core/money";
+import { formatPlate } from "core/plate";
 import { joined, nameOf, whenOf } from "hooks/staff/words";
 import { useTranslation } from "react-i18next";
-import { formatCar, formatPlate } from "utils/format";
+import { formatCar } from "utils/format";
 
 export default function BookingRow({ booking, onPress }: { booking: Booking; onPress?(): void }) {
   const { t } = useTranslation("staff");

@@ -10,13 +10,13 @@ import { PHASES } from "core/job/events";
 import { photosOf } from "core/job/progress";
 import { MIN_PHOTOS } from "core/job/thresholds";
 import { formatRupees } from "core/money";
+import { formatPlate } from "core/plate";
 import { useAssignment } from "hooks/staff/reads";
 import { nameOf, whenOf } from "hooks/staff/words";
 import { useNav } from "hooks/useNav";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { formatPlate } from "utils/format";
 import FlagWords from "./FlagWords";
 import LocationPoints from "./LocationPoints";
 import VerdictButtons from "./VerdictButtons";
@@ -53,6 +53,10 @@ export default function FlagCard({ job, selected, onSelect }: Props) {
         {!job.lateCompletedAt && <StatusChip status={job.status} />}
       </Line>
       <FlagWords job={job} />
+      {job.lateCompletedAt && <Text quiet>{t("flags.lateUnchecked")}</Text>}
+      {job.lateCompletedAt && job.endedReason !== "staff_cancelled" && (
+        <Text quiet>{t("flags.lateStillBooked")}</Text>
+      )}
       <View style={PHOTOS}>
         <BeforeAfter photos={photos} />
       </View>

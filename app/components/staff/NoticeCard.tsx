@@ -4,11 +4,12 @@ import { Card, Line } from "components/Layout";
 import Text from "components/Text";
 import type { StaffNotice } from "core/api/staff";
 import { CANCELLATION_NOTICE } from "core/job/thresholds";
+import { formatPlate } from "core/plate";
 import { useAction, write } from "hooks/server";
 import { nameOf } from "hooks/staff/words";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
-import { formatInstant, formatPlate } from "utils/format";
+import { formatInstant } from "utils/format";
 
 export default function NoticeCard({ notice }: { notice: StaffNotice }) {
   const { t } = useTranslation("staff");

@@ -1,6 +1,7 @@
 import type { Booking } from "core/api/staff";
 import { formatRupees } from "core/money";
 import { formatPhone } from "core/phone";
+import { formatPlate } from "core/plate";
 import { bookingForm } from "core/schemas/booking";
 import { newId } from "device/ids";
 import { showToast } from "device/toast";
@@ -9,7 +10,6 @@ import { useForm } from "hooks/useForm";
 import { useNav } from "hooks/useNav";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { formatPlate } from "utils/format";
 import { repeatsOf, typePin } from "./typed";
 
 const BLANK = {

@@ -4,11 +4,11 @@ import type { Cleared, FlaggedJob } from "core/api/staff";
 import { holdsOf } from "core/job/holds";
 import { isFinishedWork } from "core/job/pay";
 import { formatRupees } from "core/money";
+import { formatPlate } from "core/plate";
 import { showToast } from "device/toast";
 import { ask } from "hooks/prompt";
 import { useAction, write } from "hooks/server";
 import { useTranslation } from "react-i18next";
-import { formatPlate } from "utils/format";
 import { confirm } from "./confirm";
 
 export type Judged = Pick<

@@ -1,9 +1,10 @@
 import type { Booking } from "core/api/staff";
 import { distanceM, type Point } from "core/geo";
+import { formatPlate } from "core/plate";
 import { dateOf, type Slot } from "core/time";
 import { serverNow } from "hooks/session";
 import { i18n } from "i18n";
-import { formatDistance, formatPlate, formatWhen } from "utils/format";
+import { formatDistance, formatWhen } from "utils/format";
 
 /** A name is empty before the application, and after deletion. */
 export const nameOf = (name: string | null): string => name || i18n.t("staff:shared.noName");
