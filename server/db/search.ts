@@ -9,6 +9,11 @@ const squeeze = (text: string) =>
 
 export const searchTextOf = (...fields: string[]): string => fields.map(squeeze).join(" ");
 
+/** Only so long a number may have a prefix to read, and trying is slow. */
+const WHOLE_PHONE = /(\d\D*){10}/;
+
 /** The LIKE pattern for what someone typed. Punctuation alone matches nothing. */
-export const searchPattern = (typed: string): string =>
-  `%${squeeze(readPhone(typed) ?? typed) || "?"}%`;
+export function searchPattern(typed: string): string {
+  const phone = WHOLE_PHONE.test(squeeze(typed)) ? readPhone(typed) : null;
+  return `%${squeeze(phone ?? typed) || "?"}%`;
+}
