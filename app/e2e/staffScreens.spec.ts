@@ -120,8 +120,8 @@ for (const [language, { staff, looks }] of Object.entries(STAFF_LANGUAGES)) {
       const partner = await company.partner({ fullName: NAME, at: HOME });
       await finishedJob(company, partner, { ...LONG, at: FAR, payoutAmountPaise: 12_500_50 });
       const late = await company.job(partner);
-      const reason = { reason: LONG.notes };
-      await (await company.staff()).ok(`POST /staff/bookings/${late.id}/cancel`, reason);
+      const reopen = { partnerId: null };
+      await (await company.staff()).ok(`POST /staff/bookings/${late.id}/reassign`, reopen);
       await late.perform();
       const hurried = await company.job(partner);
       await hurried.start(FAR);

@@ -26,7 +26,13 @@ export default function Proof({ job, booking }: { job: Assignment; booking: Book
   const { t } = useTranslation("staff");
   const language = useLanguage();
   const navigation = useNav();
-  const { partnerId, endedReason, startedAt, checklist, ticked } = job;
+  const { partnerId, endedReason, checklist, ticked } = job;
+  // Late work has no statuses, so its Start is only in the timeline.
+  const startedAt =
+    job.startedAt ??
+    job.timeline.find(
+      ({ event, outcome }) => event.type === "start" && outcome === "assignment_ended",
+    )?.at;
   const finishedAt = job.completedAt ?? job.lateCompletedAt;
   const took = startedAt && finishedAt && Date.parse(finishedAt) - Date.parse(startedAt);
 
@@ -85,7 +91,7 @@ export default function Proof({ job, booking }: { job: Assignment; booking: Book
           ))}
         </Section>
       )}
-      {(job.arrivedAt || job.pings.length > 0) && (
+      {(job.arrivedAt || job.lateCompletedAt || job.pings.length > 0) && (
         <Section title={t("points.title")}>
           <LocationPoints job={job} pin={booking} />
         </Section>
