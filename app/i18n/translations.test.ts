@@ -1,10 +1,16 @@
+import { LANGUAGES } from "core/language";
 import { translationFaults } from "core/testing/translations";
 import { expect, test } from "vitest";
-import en from "./en.json";
-import enStaff from "./en.staff.json";
-import hi from "./hi.json";
-import hiStaff from "./hi.staff.json";
 
-test("the Hindi has every key and placeholder of the English, and no others", () => {
-  expect(translationFaults({ en, enStaff }, { en: hi, enStaff: hiStaff })).toEqual([]);
+const textIn = async (language) => ({
+  app: (await import(`./${language}.json`)).default,
+  staff: (await import(`./${language}.staff.json`)).default,
+  native: (await import(`./native/${language}.json`)).default,
 });
+
+test.for(LANGUAGES)(
+  "%s has every key and placeholder of the English, and no others",
+  async (language) => {
+    expect(translationFaults(await textIn("en"), await textIn(language))).toEqual([]);
+  },
+);
