@@ -28,8 +28,16 @@ test("a morning of eight cars, half of them offline, is settled and paid out", a
   await phone.goOnDuty();
   await phone.tab("Offers");
   for (let held = 1; held <= PLATES.length; held++) {
-    await phone.tap("Accept");
-    await expect.poll(() => partner.all("/jobs")).toHaveLength(held);
+    const offer = phone.page
+      .getByRole("group")
+      .filter({ has: phone.button("Accept") })
+      .first();
+    const slot = await offer.getByText(/^Today/).textContent();
+    await offer.getByRole("button").click();
+    await phone.lacks(slot);
+    expect(await partner.all("/jobs")).toHaveLength(held);
+    // Accept rests for a moment, while the next offer slides under the thumb.
+    await phone.pass(1);
   }
   await phone.sees("No offers right now");
   await phone.tab("Today");
@@ -86,7 +94,7 @@ test("a morning of eight cars, half of them offline, is settled and paid out", a
 
   await phone.regainSignal();
   await phone.lacks("Not sent yet");
-  await expect(phone.button(painted(PLATES[5]))).toContainText("Taken away");
+  await expect(phone.button(/Taken away/)).toContainText(painted(PLATES[5]));
   expect(await balanceOf(partner)).toBe(5 * 120_00);
   expect(await other.all("/jobs")).toMatchObject([
     { plate: PLATES[5], status: "accepted", photos: [] },
@@ -94,7 +102,12 @@ test("a morning of eight cars, half of them offline, is settled and paid out", a
 
   await desk.page.goto(company.url);
   await desk.tab("Flags");
-  await expect(desk.role("article", painted(PLATES[5]))).toContainText("Late work");
+  const lateWork = desk.role("article", painted(PLATES[5]));
+  await expect(lateWork).toContainText(/Late work.*Another partner may still clean this car/);
+  await lateWork.getByRole("button", { name: "Open job" }).click();
+  await desk.sees("Start to Complete: 12 min");
+  await desk.sees("2. Completed");
+  await desk.tap("Back");
   await desk.role("checkbox", "Select all 2").click();
   await desk.tap("Clear 2 selected");
   await confirm(desk, "Clear");
