@@ -1,4 +1,4 @@
-import { restButtons, useTapGuard } from "hooks/tapGuard";
+import { buttonGuard } from "hooks/tapGuard";
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import type { Glyph } from "types";
 import { SIZE, usePalette } from "utils/theme";
@@ -23,21 +23,15 @@ interface Props {
 export default function Button(props: Props) {
   const { label, kind = "main", icon, small, busy, disabled } = props;
   const palette = usePalette();
-  const resting = useTapGuard((guard) => guard.resting);
   const tint = disabled ? palette.quiet : kind === "danger" ? palette.bad.ink : palette.action;
   const filled = kind === "main" && !disabled;
   const ink = filled ? palette.onAction : tint;
 
-  function press() {
-    if (useTapGuard.getState().resting) return;
-    restButtons();
-    props.onPress();
-  }
-
   return (
     <Tappable
-      onPress={press}
-      disabled={disabled || busy || resting}
+      testID="pill"
+      onPress={() => buttonGuard.admit(props.onPress)}
+      disabled={disabled || busy}
       aria-label={props.spoken}
       aria-busy={busy}
       style={[

@@ -1,7 +1,7 @@
 import IconDone from "@material-symbols/svg-400/rounded/check_circle-fill.svg";
 import IconUndone from "@material-symbols/svg-400/rounded/radio_button_unchecked.svg";
-import { useOwnRest } from "hooks/tapGuard";
-import type { ReactNode } from "react";
+import { buttonGuard, createTapGuard } from "hooks/tapGuard";
+import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { SIZE, usePalette } from "utils/theme";
 import Icon from "./Icon";
@@ -18,16 +18,14 @@ interface Props {
 
 export default function CheckRow({ label, checked, onChange, children }: Props) {
   const palette = usePalette();
-  const { resting, rest } = useOwnRest();
+  // A second tap would undo the first, but its neighbours may be tapped at once.
+  const [guard] = useState(createTapGuard);
   return (
     <Tappable
       role="checkbox"
       aria-checked={checked}
-      disabled={!onChange || resting}
-      onPress={() => {
-        rest();
-        onChange?.(!checked);
-      }}
+      disabled={!onChange}
+      onPress={() => buttonGuard.isResting() || guard.admit(() => onChange?.(!checked))}
       style={[styles.row, { backgroundColor: checked ? palette.good.fill : palette.card }]}
     >
       <Icon

@@ -1,31 +1,24 @@
-import { useEffect, useState } from "react";
-import { create } from "zustand";
-
 const BURST_MS = 450;
 
-/**
- * A wet thumb taps several times. The next step's button appears under it at once, often on another
- * screen, so all guarded buttons rest together for a moment after any one of them is tapped.
- */
-export const useTapGuard = create(() => ({ resting: false }));
-
-let timer: ReturnType<typeof setTimeout> | undefined;
-
-export function restButtons(): void {
-  useTapGuard.setState({ resting: true });
-  clearTimeout(timer);
-  timer = setTimeout(() => useTapGuard.setState({ resting: false }), BURST_MS);
-}
-
-/** For a control that a second tap would undo, and whose neighbours may be tapped at once. */
-export function useOwnRest() {
-  const [resting, setResting] = useState(false);
-  useEffect(() => {
-    const wake = resting ? setTimeout(() => setResting(false), BURST_MS) : undefined;
-    return () => clearTimeout(wake);
-  }, [resting]);
+/** A wet thumb taps several times. A guard is not state, since a tap must not redraw every button. */
+export function createTapGuard() {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const isResting = () => timer !== undefined;
+  function rest() {
+    clearTimeout(timer);
+    timer = setTimeout(() => (timer = undefined), BURST_MS);
+  }
   return {
-    resting: useTapGuard((guard) => guard.resting) || resting,
-    rest: () => setResting(true),
+    isResting,
+    rest,
+    /** Acts on the first tap of a burst, and ignores the rest. */
+    admit(act: () => unknown) {
+      if (isResting()) return;
+      rest();
+      act();
+    },
   };
 }
+
+/** The next step's button appears under the thumb at once, so all buttons rest together. */
+export const buttonGuard = createTapGuard();

@@ -13,6 +13,9 @@ import { recordStep } from "./record";
 import { outbox } from "./session";
 import { findJob } from "./useOutbox";
 
+/** Most steps are stored sooner, and a spinner would only delay them. The tap guard lasts longer. */
+const QUICK_MS = 250;
+
 /** Exactly what stands between this job and its Start or Complete. */
 function missingFrom(job: Job): string[] {
   const phase = currentPhase(job);
@@ -66,8 +69,11 @@ export function useNextStep(job: Job) {
     missing: blockedAt === job.status ? missingFrom(job) : [],
     /** Resolves to whether the job moved on. */
     take(): Promise<boolean> {
-      setBusy(true);
-      return attempt().finally(() => setBusy(false));
+      const spinner = setTimeout(() => setBusy(true), QUICK_MS);
+      return attempt().finally(() => {
+        clearTimeout(spinner);
+        setBusy(false);
+      });
     },
   };
 }

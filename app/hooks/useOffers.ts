@@ -9,7 +9,7 @@ import { useEffect, useRef, useState } from "react";
 import { stored } from "./record";
 import { usePages } from "./server";
 import { outbox, signedIn } from "./session";
-import { restButtons } from "./tapGuard";
+import { buttonGuard } from "./tapGuard";
 import { useJobs, useOutbox } from "./useOutbox";
 
 const REFRESH_MS = 30 * SECOND_MS;
@@ -68,7 +68,7 @@ export function useOffers() {
     const outcome = await claim(offer).finally(() => setAccepting(null));
     showToast(outcome.news);
     // The next offer is about to slide under the thumb.
-    restButtons();
+    buttonGuard.rest();
     if (outcome.gone) setGone((ids) => [...ids, offer.id]);
     await refreshOffers();
     setGone((ids) => ids.filter((id) => id !== offer.id));

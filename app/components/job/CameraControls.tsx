@@ -5,7 +5,7 @@ import IconCamera from "@material-symbols/svg-400/rounded/photo_camera-fill.svg"
 import Icon, { IconDisc } from "components/Icon";
 import Tappable from "components/Tappable";
 import { saveSettings, useSettings } from "hooks/settings";
-import { useTapGuard } from "hooks/tapGuard";
+import { buttonGuard } from "hooks/tapGuard";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SIZE, usePalette } from "utils/theme";
@@ -20,7 +20,6 @@ export default function CameraControls({ ready, onShoot, onNote }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
   const torch = useSettings((settings) => settings.torch);
-  const resting = useTapGuard((guard) => guard.resting);
   return (
     <View style={styles.controls}>
       <Tappable
@@ -37,8 +36,8 @@ export default function CameraControls({ ready, onShoot, onNote }: Props) {
       </Tappable>
       <Tappable
         aria-label={t("capture.shutter")}
-        disabled={!ready || resting}
-        onPress={onShoot}
+        disabled={!ready}
+        onPress={() => buttonGuard.isResting() || onShoot()}
         style={[styles.ring, { borderColor: palette.text }]}
       >
         <View style={[styles.shutter, { backgroundColor: ready ? palette.text : palette.line }]}>

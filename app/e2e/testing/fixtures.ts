@@ -1,5 +1,6 @@
 import { test as base, expect } from "@playwright/test";
 import { HOME, startCompany } from "./company";
+import { pauseAfterTaps } from "./pauses";
 import { phoneOf, toGeolocation } from "./phone";
 
 export { expect };
@@ -33,6 +34,7 @@ export const test = base.extend({
         errors.push(failure.error().stack || String(failure.error())),
       );
       if (server.clock) await context.clock.install({ time: server.clock.now() });
+      await context.addInitScript(pauseAfterTaps);
       const phone = phoneOf(await context.newPage());
       /** Moves both clocks. A call answered in between would look like a changed phone clock. */
       phone.pass = (minutes) => {

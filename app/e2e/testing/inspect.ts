@@ -59,6 +59,8 @@ export async function inspect(page, name, { rules } = {}) {
   await expect(
     page.locator('[role=progressbar]:visible:not([aria-hidden="true"] *, [aria-busy="true"] *)'),
   ).toHaveCount(0);
+  // axe passes over the contrast of whatever is marked disabled.
+  await expect(page.locator("body[aria-disabled]")).toHaveCount(0);
   const folder = process.env.SCREENSHOT_DIR;
   if (folder) await page.screenshot({ path: `${folder}/${name}.png` });
   expect.soft(await accessFaults(page, rules), name).toEqual([]);
