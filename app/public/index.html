@@ -28,7 +28,7 @@
       /* A covered screen keeps its size. With none, its list would draw every row and lose its place. */
       #root [aria-hidden="true"][style*="display: none"] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
       }
       @media (prefers-color-scheme: dark) {
         body {
