@@ -6,6 +6,7 @@ import type { LocalDate, Slot } from "core/time";
 import { useLanguage } from "hooks/useLanguage";
 import { useTranslation } from "react-i18next";
 import { formatDistance, formatSlot, formatWhen } from "utils/format";
+import { usePalette } from "utils/theme";
 import Button from "./Button";
 import Chip from "./Chip";
 import { Card, Line } from "./Layout";
@@ -24,6 +25,7 @@ interface Props {
 export default function OfferCard({ offer, today, clash, busy, disabled, onAccept }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { warn } = usePalette();
   // The server rounds to 100 m, so that an offer does not give the address away.
   const distance = offer.distanceKm
     ? t("offers.away", { distance: formatDistance(offer.distanceKm * 1000) })
@@ -38,7 +40,10 @@ export default function OfferCard({ offer, today, clash, busy, disabled, onAccep
         <Text kind="title">{formatRupees(offer.payoutAmountPaise)}</Text>
         <Text kind="strong">{distance}</Text>
       </Line>
-      <Text kind="heading">{formatWhen(offer, today)}</Text>
+      {/* The list is by distance, so another day's job sits among today's. */}
+      <Text kind="heading" color={offer.date === today ? undefined : warn.ink}>
+        {formatWhen(offer, today)}
+      </Text>
       <Text quiet>{starterText(offer.packageName, language)}</Text>
       {clash && (
         <Chip
