@@ -5,7 +5,7 @@ import { type InferResult, sql } from "kysely";
 import type { Context } from "../context";
 import { mapPage, type Order, pageOf } from "../db/paging";
 import { searchPattern } from "../db/search";
-import { proofOf } from "../jobs/proof";
+import { assignmentsOf } from "../jobs/proof";
 import { skimProgress } from "../jobs/storedProgress";
 import { openFlagNames } from "../jobs/views";
 import { found } from "../refusal";
@@ -90,5 +90,5 @@ export async function listBookings(
 
 export async function bookingDetail(ctx: Context, id: string): Promise<BookingDetail> {
   const row = found(await selectBookings(ctx).where("bookings.id", "=", id).executeTakeFirst());
-  return { ...bookingView(row), assignments: await proofOf(ctx, "bookingId", id) };
+  return { ...bookingView(row), assignments: await assignmentsOf(ctx, id) };
 }

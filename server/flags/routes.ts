@@ -1,12 +1,8 @@
 import { pageQuery } from "core/schemas/queries";
 import { clearManySchema, deductSchema, payByHandSchema } from "core/schemas/staff";
-import type { Context } from "../context";
 import { route } from "../http/route";
-import { proofOf } from "../jobs/proof";
 import { listFlagged } from "./list";
-import { clearFlags, deduct, payByHand } from "./settle";
-
-const assignment = async (ctx: Context, id: string) => (await proofOf(ctx, "id", id))[0];
+import { clearFlags, clearJob, deduct, payByHand } from "./settle";
 
 export const flagRoutes = [
   route({
@@ -27,29 +23,20 @@ export const flagRoutes = [
     call: "POST /staff/flags/{assignmentId}/clear",
     summary: "Clear whatever flags a job has now, and pay it if it is finished",
     access: "staff",
-    async handle(ctx, { params: { assignmentId } }) {
-      await clearFlags(ctx, { assignmentIds: [assignmentId] });
-      return assignment(ctx, assignmentId);
-    },
+    handle: (ctx, { params }) => clearJob(ctx, params.assignmentId),
   }),
   route({
     call: "POST /staff/flags/{assignmentId}/deduct",
     summary: "Pay finished work, less a deduction",
     access: "staff",
     body: deductSchema,
-    async handle(ctx, { params: { assignmentId }, body }) {
-      await deduct(ctx, assignmentId, body);
-      return assignment(ctx, assignmentId);
-    },
+    handle: (ctx, { params, body }) => deduct(ctx, params.assignmentId, body),
   }),
   route({
     call: "POST /staff/assignments/{assignmentId}/pay",
     summary: "Pay an ended assignment by hand",
     access: "staff",
     body: payByHandSchema,
-    async handle(ctx, { params: { assignmentId }, body }) {
-      await payByHand(ctx, assignmentId, body.note);
-      return assignment(ctx, assignmentId);
-    },
+    handle: (ctx, { params, body }) => payByHand(ctx, params.assignmentId, body.note),
   }),
 ];

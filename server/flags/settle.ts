@@ -6,26 +6,34 @@ import { formatRupees } from "core/money";
 import type { ClearInput, DeductInput } from "core/schemas/staff";
 import { type Context, inTransaction } from "../context";
 import { lockPartners } from "../db/locks";
+import type { PartnerRow } from "../db/tables";
 import { loadAssignment, saveProgress, type Work } from "../jobs/assignments";
+import { type NamedWork, withProof } from "../jobs/proof";
 import { tellAboutJob } from "../messages/system";
-import { againstRule, fieldAgainstRule } from "../refusal";
+import { againstRule, fieldAgainstRule, found } from "../refusal";
 import { creditJob, creditJobLess } from "../wallet/ledger";
 
+/** Gives the work as it stands afterwards. */
+type Settle = (tx: Context, work: Work, partner: PartnerRow) => Promise<Work>;
+
 /** Settles all of the assignments or none, with their partners locked. */
-const settleEach = (
-  ctx: Context,
-  ids: string[],
-  settle: (tx: Context, work: Work, partnerDeleted: boolean) => Promise<void>,
-) =>
+const settleEach = (ctx: Context, ids: string[], settle: Settle) =>
   inTransaction(ctx, async (tx) => {
     const owners = tx.db.selectFrom("assignments").select("partnerId").where("id", "in", ids);
     const partners = await lockPartners(tx.db, owners);
+    const results: NamedWork[] = [];
     for (const id of ids) {
       const work = await loadAssignment(tx, id);
-      const isDeleted = partners.some((each) => each.id === work.partnerId && each.deletedAt);
-      await settle(tx, work, isDeleted);
+      const partner = found(partners.find((each) => each.id === work.partnerId));
+      results.push({ partnerName: partner.fullName, ...(await settle(tx, work, partner)) });
     }
+    return results;
   });
+
+async function settleOne(ctx: Context, id: string, settle: Settle) {
+  const [work] = await settleEach(ctx, [id], settle);
+  return withProof(ctx, work!);
+}
 
 const settled = (progress: JobProgress): JobProgress => ({
   ...progress,
@@ -34,34 +42,41 @@ const settled = (progress: JobProgress): JobProgress => ({
 
 async function payInFull(tx: Context, work: Work, note?: string) {
   await creditJob(tx, work, note);
-  await saveProgress(tx, work, settled(work.progress), { credited: 1 });
   await tellAboutJob(tx, work, "cleared", { amount: formatRupees(work.payoutAmountPaise) });
+  return saveProgress(tx, work, settled(work.progress), { credited: 1 });
 }
+
+/** Finished work is paid. An unfinished job only loses its flags, and is paid on completion. */
+async function clear(tx: Context, work: Work) {
+  if (!work.reviewSince) return work;
+  if (isFinishedWork(work.progress)) return payInFull(tx, work);
+  return saveProgress(tx, work, settled(work.progress));
+}
+
+export const clearJob = (ctx: Context, assignmentId: string) => settleOne(ctx, assignmentId, clear);
 
 function hasUnseenHold({ id, progress }: Work, seen: NonNullable<ClearInput["seen"]>) {
   const shown = seen.find(({ assignmentId }) => assignmentId === id)?.holds;
   return holdsOf(progress).some((hold) => !shown?.includes(hold));
 }
 
-/** Finished work is paid. An unfinished job only loses its flags, and is paid on completion. */
 export async function clearFlags(
   ctx: Context,
   { assignmentIds, seen }: ClearInput,
 ): Promise<Cleared> {
   const stillHeld: string[] = [];
   await settleEach(ctx, assignmentIds, async (tx, work) => {
-    if (!work.reviewSince) return;
-    if (seen && hasUnseenHold(work, seen)) stillHeld.push(work.id);
-    else if (isFinishedWork(work.progress)) await payInFull(tx, work);
-    else await saveProgress(tx, work, settled(work.progress));
+    if (!work.reviewSince || !seen || !hasUnseenHold(work, seen)) return clear(tx, work);
+    stillHeld.push(work.id);
+    return work;
   });
   return { assignmentIds: assignmentIds.filter((id) => !stillHeld.includes(id)), stillHeld };
 }
 
 /** Finished work gains no more holds, so whoever saw it finished saw all that this settles. */
 export const deduct = (ctx: Context, assignmentId: string, { amountPaise, note }: DeductInput) =>
-  settleEach(ctx, [assignmentId], async (tx, work) => {
-    if (work.deductionPaise === amountPaise && work.deductionNote === note) return;
+  settleOne(ctx, assignmentId, async (tx, work) => {
+    if (work.deductionPaise === amountPaise && work.deductionNote === note) return work;
     if (work.credited) throw againstRule("already_credited");
     if (!isFinishedWork(work.progress)) throw againstRule("not_finished");
     if (amountPaise > work.payoutAmountPaise) {
@@ -70,18 +85,18 @@ export const deduct = (ctx: Context, assignmentId: string, { amountPaise, note }
       });
     }
     await creditJobLess(tx, work, amountPaise, note);
-    await saveProgress(tx, work, settled(work.progress), {
+    await tellAboutJob(tx, work, "deduction", { amount: formatRupees(amountPaise), reason: note });
+    return saveProgress(tx, work, settled(work.progress), {
       credited: 1,
       deductionPaise: amountPaise,
       deductionNote: note,
     });
-    await tellAboutJob(tx, work, "deduction", { amount: formatRupees(amountPaise), reason: note });
   });
 
 export const payByHand = (ctx: Context, assignmentId: string, note: string) =>
-  settleEach(ctx, [assignmentId], async (tx, work, partnerDeleted) => {
+  settleOne(ctx, assignmentId, async (tx, work, partner) => {
     if (!work.endedReason) throw againstRule("not_ended");
-    if (work.credited) return;
-    if (partnerDeleted) throw againstRule("partner_deleted");
-    await payInFull(tx, work, note);
+    if (work.credited) return work;
+    if (partner.deletedAt) throw againstRule("partner_deleted");
+    return payInFull(tx, work, note);
   });

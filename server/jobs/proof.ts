@@ -38,21 +38,21 @@ const pingsDuring = async (ctx: Context, { partnerId, trackedFrom, trackedTo }: 
         .execute()
     : [];
 
-/** All the proof of a booking's assignments, or of one assignment, newest first. */
-export async function proofOf(ctx: Context, by: "bookingId" | "id", id: string) {
+export type NamedWork = Work & { partnerName: string };
+
+export const withProof = async (ctx: Context, work: NamedWork): Promise<Assignment> => ({
+  partnerId: work.partnerId,
+  partnerName: work.partnerName,
+  ...proofView(work),
+  timeline: await timelineOf(ctx, work),
+  pings: await pingsDuring(ctx, work),
+});
+
+/** Newest first. */
+export async function assignmentsOf(ctx: Context, bookingId: string): Promise<Assignment[]> {
   const rows = await selectNamedWork(ctx)
-    .where(`assignments.${by}`, "=", id)
+    .where("bookingId", "=", bookingId)
     .orderBy("assignments.id", "desc")
     .execute();
-  return Promise.all(
-    rows
-      .map((row) => readWork(row))
-      .map(async (work): Promise<Assignment> => ({
-        partnerId: work.partnerId,
-        partnerName: work.partnerName,
-        ...proofView(work),
-        timeline: await timelineOf(ctx, work),
-        pings: await pingsDuring(ctx, work),
-      })),
-  );
+  return Promise.all(rows.map((row) => withProof(ctx, readWork(row))));
 }
