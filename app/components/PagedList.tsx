@@ -58,7 +58,7 @@ export default function PagedList<Item>({ pages, keyOf, render, empty, header }:
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SIZE.gutter, paddingBottom: SIZE.gutter },
+  list: { flexGrow: 1, paddingHorizontal: SIZE.gutter, paddingBottom: SIZE.gutter },
   header: { gap: 12, marginBottom: 12 },
   gap: { height: 8 },
 });
