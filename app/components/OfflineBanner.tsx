@@ -20,16 +20,11 @@ function Offline() {
 }
 
 export default function OfflineBanner() {
-  const online = useOnline();
-  // A live region is read out only if it was there before its words.
+  if (useOnline()) return null;
   return (
-    <View aria-live="polite">
-      {!online && (
-        <Cramped>
-          <Offline />
-        </Cramped>
-      )}
-    </View>
+    <Cramped>
+      <Offline />
+    </Cramped>
   );
 }
 

@@ -1,4 +1,5 @@
 import { focusManager } from "@tanstack/react-query";
+import { announce } from "device/announce";
 import { reportCrash } from "device/crashReports";
 import { onNetworkChange } from "device/network";
 import { setPageLanguage } from "device/pageLanguage";
@@ -44,6 +45,10 @@ export function startUp(): void {
   onNetworkChange(() => {
     useSession.getState().account?.link.probe();
     void revokeOldTokens();
+  });
+  // Said here, since iOS reads no live region.
+  useSession.subscribe(({ online }, before) => {
+    if (before.online && !online) announce(i18n.t("offline.title"));
   });
   AppState.addEventListener("change", (state) => {
     focusManager.setFocused(state === "active");
