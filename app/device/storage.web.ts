@@ -26,6 +26,8 @@ export const prepareStorage: typeof Native.prepareStorage = () => {
     // Not awaited: Firefox holds the answer until the user has seen a prompt.
     void navigator.storage.persist();
     prepared = growPool();
+    // So that Try again does try again.
+    prepared.catch(() => (prepared = undefined));
   }
   return prepared;
 };
