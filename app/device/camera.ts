@@ -12,9 +12,16 @@ const toAccess = (answer: Promise<boolean>): Promise<CameraAccess> =>
 
 const checkOrAsk = async () => (await hasCameraPermission()) || askForCamera();
 
+/** Once it has been allowed, the camera opens without waiting to be told so again. */
+let wasGranted = false;
+
 /** Asks by itself on opening, and looks again whenever the app returns from the settings. */
 export function useCameraAccess(): { access: CameraAccess; ask(): void } {
-  const [access, setAccess] = useState<CameraAccess>("checking");
+  const [access, setAccess] = useState<CameraAccess>(() => (wasGranted ? "granted" : "checking"));
+
+  useEffect(() => {
+    wasGranted = access === "granted";
+  }, [access]);
 
   useEffect(() => {
     const asked = toAccess(checkOrAsk()).then(setAccess);
