@@ -19,7 +19,7 @@ import type { Route } from "./http/route";
 import { serveWebApp, type WebAppOptions } from "./http/webApp";
 import { jobRoutes } from "./jobs/routes";
 import { messageRoutes } from "./messages/routes";
-import { noticeRoutes } from "./notices/routes";
+import { noticeRoutes } from "./staffNotices/routes";
 import { offerRoutes } from "./offers/routes";
 import { packageRoutes } from "./packages/routes";
 import { partnerRoutes } from "./partners/routes";

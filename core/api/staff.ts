@@ -52,6 +52,7 @@ export interface Booking extends Slot, Point {
   arrivedLng: number | null;
   completedLat: number | null;
   completedLng: number | null;
+  createdAt: Instant;
   flags: FlagName[];
   cancelReason: string | null;
   createdBy: string;

@@ -25,7 +25,7 @@ const selectBookings = (ctx: Context) =>
 
 type Selected = InferResult<ReturnType<typeof selectBookings>>[number];
 
-function bookingView(row: Selected): Booking & Pick<Selected, "createdAt"> {
+function bookingView(row: Selected): Booking {
   const progress = row.progress ? skimProgress(row.progress) : null;
   return {
     id: row.id,

@@ -7,7 +7,7 @@ import { v7 as newId } from "uuid";
 import { type Context, instantNow, withPartner } from "../context";
 import { mapPage, newestFirst, ONE, pageOf } from "../db/paging";
 import { type Db, NEVER } from "../db/tables";
-import { handleDeletionNotice, raiseNotice } from "../notices/notices";
+import { handleDeletionNotice, raiseNotice } from "../staffNotices/notices";
 import { withAccount } from "../partners/status";
 import { againstRule, found } from "../refusal";
 import { say } from "../http/text/index";

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { LIMITS } from "core/limits";
 import { composeNotice, NOTICE_IDS } from "core/notices/index";
+import { eventSchemas } from "core/schemas/job";
 import { translationFaults } from "core/testing/translations";
 import { sql } from "kysely";
 import Mustache from "mustache";
@@ -28,7 +29,9 @@ test("every reply carries the server's time, and errors come in the request's la
     code: "unauthorized",
     message: "आगे बढ़ने के लिए साइन इन करें।",
   });
-  expect(translationFaults(serverText.en, serverText.hi)).toEqual([]);
+  for (const text of Object.values(serverText)) {
+    expect(translationFaults(serverText.en, text)).toEqual([]);
+  }
 });
 
 test("a call that takes no body works with any Content-Type", async () => {
@@ -197,7 +200,7 @@ test("the OpenAPI description has every route, with its fields and limits", asyn
   expect(components.schemas.Partner.required).toEqual(
     expect.arrayContaining(Object.keys(await partner.ok("GET /me"))),
   );
-  expect(components.schemas.Event.oneOf).toHaveLength(8);
+  expect(components.schemas.Event.oneOf).toHaveLength(eventSchemas.size);
 });
 
 test("piled-up accents are refused before any schema sees them, in JSON and in forms", async () => {

@@ -2,6 +2,7 @@ import { parse as parseForm } from "node:querystring";
 import { type Language, pickLanguage } from "core/language";
 import { LIMITS } from "core/limits";
 import { problem } from "core/problem";
+import { PILED_MARKS } from "core/schemas/fields";
 import type { FastifyRequest } from "fastify";
 import Negotiator from "negotiator";
 import { badInput, refusal } from "../refusal";
@@ -10,9 +11,6 @@ export const MEDIA_TYPES = {
   json: "application/json",
   form: "application/x-www-form-urlencoded",
 };
-
-// Normalising text takes time in the square of a run's length. The two letters normalise to marks.
-const PILED_MARKS = new RegExp(`(?:\\p{M}|\uff9e|\uff9f){${LIMITS.marksOnALetter + 1}}`, "u");
 
 /** Refuses what would be slow even to check against a schema. */
 function requireTame(value: unknown, source: string, depth = 0): void {

@@ -10,7 +10,7 @@ import { type Context, withPartner } from "../context";
 import type { AssignmentRow, JobEventRow } from "../db/tables";
 import { dropUntrackedPings } from "../duty/pings";
 import { requireAccess } from "../http/access";
-import { raiseNotice } from "../notices/notices";
+import { raiseNotice } from "../staffNotices/notices";
 import { cleanPhoto } from "../photos/image";
 import { againstRule, found, Refusal } from "../refusal";
 import { loadOwnAssignment, saveProgress, type Work } from "./assignments";
