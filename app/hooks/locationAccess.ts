@@ -4,7 +4,7 @@ import { SECOND_MS } from "core/time";
 import { askForLocation, type LocationAccess, locationAccess } from "device/location";
 import { i18n } from "i18n";
 import { create } from "zustand";
-import { ask } from "./prompt";
+import { confirm } from "./confirm";
 
 /** `wanted` is set once the partner has tried something that needs location. */
 export const useLocationAccess = create<{ access: LocationAccess; wanted: boolean }>(() => ({
@@ -19,7 +19,7 @@ export async function recheckLocationAccess(): Promise<LocationAccess> {
 }
 
 const explain = () =>
-  ask({
+  confirm({
     icon: IconLocation,
     title: i18n.t("location.explainTitle"),
     lines: [
@@ -27,13 +27,12 @@ const explain = () =>
       i18n.t("location.explainWhy"),
     ],
     main: i18n.t("common.continue"),
-    other: i18n.t("common.notNow"),
   });
 
 /** Resolves to whether location can be used. The system's prompt comes only after our own words. */
 export async function ensureLocation(): Promise<boolean> {
   let access = await recheckLocationAccess();
-  if (access === "undetermined" && (await explain()) !== "main") return false;
+  if (access === "undetermined" && !(await explain())) return false;
   if (access !== "granted") access = await askForLocation();
   useLocationAccess.setState({ access, wanted: true });
   return access === "granted";

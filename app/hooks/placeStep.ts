@@ -9,6 +9,7 @@ import { feel } from "device/haptics";
 import { i18n } from "i18n";
 import { flagCause } from "utils/flagWords";
 import { formatDate } from "utils/format";
+import { confirmWarily } from "./confirm";
 import { ensureLocation, useLocationAccess } from "./locationAccess";
 import { awaitFix, usePosition } from "./position";
 import { ask } from "./prompt";
@@ -39,15 +40,13 @@ const warn = (type: PlaceStep, flags: Flag[], onlyTime: boolean) =>
 
 async function confirmEarlyDate(job: Job): Promise<boolean> {
   if (job.date <= dateOf(serverNow())) return true;
-  const answer = await ask({
+  return confirmWarily({
     icon: IconDate,
     tone: "warn",
     title: i18n.t("hold.earlyTitle", { date: formatDate(job.date) }),
     lines: [i18n.t("hold.earlyText")],
-    main: i18n.t("common.notNow"),
-    other: i18n.t("hold.arriveAnyway"),
+    main: i18n.t("hold.arriveAnyway"),
   });
-  return answer === "other";
 }
 
 /** Marks arrival or completion, warning first of anything that would hold the pay. */

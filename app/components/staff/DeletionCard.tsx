@@ -9,7 +9,7 @@ import { Card, Line } from "components/Layout";
 import Text from "components/Text";
 import type { StaffDeletionRequest } from "core/api/staff";
 import { useAction, write } from "hooks/server";
-import { confirmWarily } from "hooks/staff/confirm";
+import { confirmWarily } from "hooks/confirm";
 import { nameOf } from "hooks/staff/words";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";

@@ -2,7 +2,7 @@ import IconDelete from "@material-symbols/svg-400/rounded/delete.svg";
 import { Failure } from "components/Banner";
 import Button from "components/Button";
 import { useAction, write } from "hooks/server";
-import { confirmWarily } from "hooks/staff/confirm";
+import { confirmWarily } from "hooks/confirm";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
 

@@ -4,7 +4,7 @@ import Button from "components/Button";
 import type { ResetCode as Code } from "core/api/staff";
 import { ask } from "hooks/prompt";
 import { useAction, write } from "hooks/server";
-import { confirm } from "hooks/staff/confirm";
+import { confirm } from "hooks/confirm";
 import { useTranslation } from "react-i18next";
 import { formatInstant } from "utils/format";
 

@@ -9,7 +9,7 @@ import { showToast } from "device/toast";
 import { ask } from "hooks/prompt";
 import { useAction, write } from "hooks/server";
 import { useTranslation } from "react-i18next";
-import { confirm } from "./confirm";
+import { confirm } from "hooks/confirm";
 
 export type Judged = Pick<
   FlaggedJob,

@@ -12,7 +12,7 @@ import { city } from "core/schemas/partner";
 import { broadcastSchema } from "core/schemas/staff";
 import { newId } from "device/ids";
 import { useRead } from "hooks/server";
-import { confirm } from "hooks/staff/confirm";
+import { confirm } from "hooks/confirm";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { useForm } from "hooks/useForm";
 import { useState } from "react";

@@ -14,7 +14,7 @@ import Text from "components/Text";
 import type { Booking, StaffPartner } from "core/api/staff";
 import { pinOf } from "core/job/progress";
 import { useAction, usePages } from "hooks/server";
-import { confirm } from "hooks/staff/confirm";
+import { confirm } from "hooks/confirm";
 import { useBooking } from "hooks/staff/reads";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { fromPin, joined, nameOf, plateAndSlot } from "hooks/staff/words";

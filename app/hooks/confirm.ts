@@ -1,5 +1,5 @@
-import { ask, type Question } from "hooks/prompt";
 import { i18n } from "i18n";
+import { ask, type Question } from "./prompt";
 
 /** Asks before an act, which `main` names. */
 export const confirm = async (question: Omit<Question, "other">): Promise<boolean> =>
