@@ -11,8 +11,6 @@ import { Loading } from "components/ReadState";
 import { useAppFonts } from "device/fonts";
 import { hideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { restoreAccount } from "hooks/account";
-import { useAccess, useSession } from "hooks/session";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useColorScheme } from "react-native";
@@ -20,13 +18,15 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import Navigator from "screens/Navigator";
+import { restoreAccount } from "state/account";
+import { useAccountState, useSession } from "state/session";
 import { PaletteContext, PALETTES } from "utils/theme";
 
 const OBSTACLE_ICONS = { other_tab: IconTab, newer_format: IconUpdate, storage: IconStorage };
 
 function Content() {
   const { t } = useTranslation();
-  const access = useAccess();
+  const accountState = useAccountState();
   const obstacle = useSession((session) => session.obstacle);
   const ready = useAppFonts() && obstacle !== "starting";
   useEffect(() => {
@@ -34,7 +34,7 @@ function Content() {
   }, [ready]);
 
   if (!ready) return <Loading />;
-  if (!obstacle) return <Navigator key={access} access={access} />;
+  if (!obstacle) return <Navigator key={accountState} accountState={accountState} />;
   return (
     <Interruption
       icon={OBSTACLE_ICONS[obstacle]}

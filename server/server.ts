@@ -19,12 +19,12 @@ import type { Route } from "./http/route";
 import { serveWebApp, type WebAppOptions } from "./http/webApp";
 import { jobRoutes } from "./jobs/routes";
 import { messageRoutes } from "./messages/routes";
-import { noticeRoutes } from "./staffNotices/routes";
 import { offerRoutes } from "./offers/routes";
 import { packageRoutes } from "./packages/routes";
 import { partnerRoutes } from "./partners/routes";
 import { publicRoutes } from "./public/routes";
 import { routeRoutes } from "./route/routes";
+import { staffNoticeRoutes } from "./staffNotices/routes";
 import type { Storage } from "./storage";
 import { walletRoutes } from "./wallet/routes";
 
@@ -79,7 +79,7 @@ export async function buildServer(storage: Storage, options: ServerOptions = {})
     ...packageRoutes,
     ...bookingRoutes,
     ...flagRoutes,
-    ...noticeRoutes,
+    ...staffNoticeRoutes,
     ...deletionRoutes,
   ];
   routes.push(openApiRoute(routes));

@@ -1,5 +1,5 @@
-import { buttonGuard } from "hooks/tapGuard";
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { buttonGuard } from "state/tapGuard";
 import type { Glyph } from "types";
 import { SIZE, usePalette } from "utils/theme";
 import Icon from "./Icon";

@@ -1,8 +1,8 @@
 import IconDone from "@material-symbols/svg-400/rounded/check_circle-fill.svg";
 import IconUndone from "@material-symbols/svg-400/rounded/radio_button_unchecked.svg";
-import { buttonGuard, createTapGuard } from "hooks/tapGuard";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
+import { buttonGuard, createTapGuard } from "state/tapGuard";
 import { SIZE, usePalette } from "utils/theme";
 import Icon from "./Icon";
 import Tappable from "./Tappable";
@@ -25,7 +25,7 @@ export default function CheckRow({ label, checked, onChange, children }: Props) 
       role="checkbox"
       aria-checked={checked}
       disabled={!onChange}
-      onPress={() => buttonGuard.isResting() || guard.admit(() => onChange?.(!checked))}
+      onPress={() => buttonGuard.isPaused() || guard.admit(() => onChange?.(!checked))}
       style={[styles.row, { backgroundColor: checked ? palette.good.fill : palette.card }]}
     >
       <Icon

@@ -1,14 +1,14 @@
 import IconOffline from "@material-symbols/svg-400/rounded/cloud_off.svg";
-import { useAccess, useOnline } from "hooks/session";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useAccountState, useOnline } from "state/session";
 import { FIXED, SIZE } from "utils/theme";
 import Icon from "./Icon";
 import Text, { Cramped } from "./Text";
 
 function Offline() {
   const { t } = useTranslation();
-  const queues = useAccess() === "partner";
+  const queues = useAccountState() === "partner";
   return (
     <View style={styles.strip}>
       <Icon of={IconOffline} size={20} color={FIXED.white} />

@@ -1,8 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
 import type { Pages } from "hooks/server";
-import { useOnline } from "hooks/session";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useOnline } from "state/session";
 import { SIZE } from "utils/theme";
 import { Failure } from "./Banner";
 import ReadState, { Loading } from "./ReadState";

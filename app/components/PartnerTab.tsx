@@ -1,6 +1,6 @@
+import UrgentBanner from "components/inbox/UrgentBanner";
 import ProfileButton from "./ProfileButton";
 import Screen, { type ScreenFrame } from "./Screen";
-import UrgentBanner from "./UrgentBanner";
 
 /** The frame that the partner's four tabs share. */
 export default function PartnerTab(frame: ScreenFrame) {

@@ -1,8 +1,8 @@
 import IconClose from "@material-symbols/svg-400/rounded/close.svg";
-import { usePrompt } from "hooks/prompt";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePrompt } from "state/prompt";
 import { FIXED, SIZE, usePalette } from "utils/theme";
 import Button from "./Button";
 import { IconDisc } from "./Icon";

@@ -1,8 +1,8 @@
 import IconOffline from "@material-symbols/svg-400/rounded/cloud_off.svg";
 import IconError from "@material-symbols/svg-400/rounded/error.svg";
-import { useOnline } from "hooks/session";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
+import { useOnline } from "state/session";
 import { usePalette } from "utils/theme";
 import Button from "./Button";
 import Hero from "./Hero";

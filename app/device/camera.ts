@@ -2,9 +2,9 @@ import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { askForCamera, hasCameraPermission } from "./cameraPermission";
 
-export type CameraAccess = "checking" | "granted" | "denied";
+export type CameraPermission = "checking" | "granted" | "denied";
 
-const toAccess = (answer: Promise<boolean>): Promise<CameraAccess> =>
+const toPermission = (answer: Promise<boolean>): Promise<CameraPermission> =>
   answer.then(
     (granted) => (granted ? "granted" : "denied"),
     () => "denied",
@@ -16,21 +16,23 @@ const checkOrAsk = async () => (await hasCameraPermission()) || askForCamera();
 let wasGranted = false;
 
 /** Asks by itself on opening, and looks again whenever the app returns from the settings. */
-export function useCameraAccess(): { access: CameraAccess; ask(): void } {
-  const [access, setAccess] = useState<CameraAccess>(() => (wasGranted ? "granted" : "checking"));
+export function useCameraPermission(): { permission: CameraPermission; ask(): void } {
+  const [permission, setPermission] = useState<CameraPermission>(() =>
+    wasGranted ? "granted" : "checking",
+  );
 
   useEffect(() => {
-    wasGranted = access === "granted";
-  }, [access]);
+    wasGranted = permission === "granted";
+  }, [permission]);
 
   useEffect(() => {
-    const asked = toAccess(checkOrAsk()).then(setAccess);
+    const asked = toPermission(checkOrAsk()).then(setPermission);
     const returns = AppState.addEventListener("change", (state) => {
       if (state === "active")
-        void asked.then(() => toAccess(hasCameraPermission())).then(setAccess);
+        void asked.then(() => toPermission(hasCameraPermission())).then(setPermission);
     });
     return () => returns.remove();
   }, []);
 
-  return { access, ask: () => void toAccess(askForCamera()).then(setAccess) };
+  return { permission, ask: () => void toPermission(askForCamera()).then(setPermission) };
 }

@@ -6,7 +6,7 @@ const PATTERNS = {
   warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
 };
 
-export function feel(kind: keyof typeof PATTERNS): void {
+export function vibrate(kind: keyof typeof PATTERNS): void {
   // A phone with no vibrator works all the same.
   PATTERNS[kind]().catch(() => {});
 }

@@ -20,7 +20,7 @@ function discard(uri: string) {
 export async function toJpeg(picture: Picture): Promise<Uint8Array> {
   const files = [picture.uri];
   const context = ImageManipulator.manipulate(picture.uri);
-  // Decoded pictures are large, and the garbage collector does not feel their weight.
+  // Decoded pictures are large, and the garbage collector does not vibrate their weight.
   const held: { release(): void }[] = [context];
   try {
     // Only the decoded picture knows its upright size.

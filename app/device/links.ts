@@ -1,7 +1,7 @@
 import type { Point } from "core/geo";
 import * as Linking from "expo-linking";
 import { Platform } from "react-native";
-import type { LocationAccess } from "./location";
+import type { LocationPermission } from "./location";
 
 export const canOpenSettings: boolean = Platform.OS !== "web";
 
@@ -18,8 +18,8 @@ export async function openExternalMaps({ lat, lng }: Point): Promise<void> {
 }
 
 /** Opens the app's page in the settings or, where the system allows it, the location switch. */
-export async function openSettings(access?: LocationAccess): Promise<void> {
-  if (access === "switched_off" && Platform.OS === "android") {
+export async function openSettings(permission?: LocationPermission): Promise<void> {
+  if (permission === "switched_off" && Platform.OS === "android") {
     await Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS");
   } else if (canOpenSettings) {
     await Linking.openSettings();

@@ -3,7 +3,8 @@ import * as Location from "expo-location";
 import { AppState, PermissionsAndroid, Platform } from "react-native";
 import { toFix } from "./fix";
 
-export type LocationAccess = "granted" | "undetermined" | "denied" | "approximate" | "switched_off";
+export type LocationPermission =
+  "granted" | "undetermined" | "denied" | "approximate" | "switched_off";
 
 const WATCH: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
@@ -13,7 +14,7 @@ const WATCH: Location.LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
-export async function locationAccess(): Promise<LocationAccess> {
+export async function locationPermission(): Promise<LocationPermission> {
   // First, because iOS reports every app as denied while location is off.
   if (!(await Location.hasServicesEnabledAsync())) return "switched_off";
   const { granted, status, android, ios } = await Location.getForegroundPermissionsAsync();
@@ -21,13 +22,13 @@ export async function locationAccess(): Promise<LocationAccess> {
   return android?.accuracy === "coarse" || ios?.accuracy === "reduced" ? "approximate" : "granted";
 }
 
-export async function askForLocation(): Promise<LocationAccess> {
+export async function askForLocation(): Promise<LocationPermission> {
   const { granted } = await Location.requestForegroundPermissionsAsync();
   // From Android 13 the notice that location is being shared stays hidden without this.
   if (granted && Platform.OS === "android" && Platform.Version >= 33) {
     await PermissionsAndroid.request("android.permission.POST_NOTIFICATIONS");
   }
-  return locationAccess();
+  return locationPermission();
 }
 
 /** Delivers a fix every few seconds, moving or not, until the returned function is called. */
@@ -39,7 +40,7 @@ export function watchFixes(onFix: (fix: Fix) => void): () => void {
     const atMs = Platform.OS === "ios" ? position.timestamp : Date.now();
     if (!stopped) onFix(toFix(position, atMs));
   };
-  // A refusal means no access, which the screens learn from `locationAccess`.
+  // A refusal means no permission, which the screens learn from `locationPermission`.
   const start = () => Location.watchPositionAsync(WATCH, deliver).catch(() => null);
   let watch = start();
   const end = () => void watch.then((running) => running?.remove());

@@ -6,9 +6,9 @@ const REFRESH_MS = 5000;
 const SEARCH_MS = 30_000;
 
 /** Safari reports "prompt" even after an answer. */
-let answer: Native.LocationAccess = "undetermined";
+let answer: Native.LocationPermission = "undetermined";
 
-export const locationAccess: typeof Native.locationAccess = async () => {
+export const locationPermission: typeof Native.locationPermission = async () => {
   const { state } = await navigator.permissions.query({ name: "geolocation" });
   return state === "prompt" ? answer : state;
 };

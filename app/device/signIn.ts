@@ -30,7 +30,7 @@ function redeem(code: string, verifier: string): Promise<string> {
 
 export function useSignInRequest(language: Language): {
   ready: boolean;
-  /** Resolves to the access token, or to null if the page was dismissed. */
+  /** Resolves to the permission token, or to null if the page was dismissed. */
   signIn(): Promise<string | null>;
 } {
   const [request, setRequest] = useState<AuthRequest | null>(null);

@@ -4,7 +4,7 @@ import { defineTask } from "expo-task-manager";
 import { Platform } from "react-native";
 import { toFix } from "./fix";
 
-export interface TrackingNotice {
+export interface TrackingNotification {
   title: string;
   body: string;
   color: string;
@@ -38,7 +38,7 @@ export function onTrackedFix(handler: (fix: Fix) => Promise<void>): void {
  * Starting again is harmless, and revives a task that the system has killed. Rejects with no
  * permission, and on Android while the app is hidden.
  */
-export const startTracking = (notice: TrackingNotice): Promise<void> =>
+export const startTracking = (notification: TrackingNotification): Promise<void> =>
   Location.startLocationUpdatesAsync(TASK, {
     accuracy: Location.Accuracy.High,
     timeInterval: FIX_INTERVAL_MS,
@@ -48,9 +48,9 @@ export const startTracking = (notice: TrackingNotice): Promise<void> =>
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
     foregroundService: {
-      notificationTitle: notice.title,
-      notificationBody: notice.body,
-      notificationColor: notice.color,
+      notificationTitle: notification.title,
+      notificationBody: notification.body,
+      notificationColor: notification.color,
     },
   });
 

@@ -4,7 +4,7 @@ import { queryClient } from "api/queryClient";
 import type { Page } from "core/api/common";
 import { type Query, withQuery } from "core/api/query";
 import { useCallback, useEffect, useMemo } from "react";
-import { call } from "./session";
+import { call } from "state/session";
 
 interface ReadOptions {
   query?: Query;

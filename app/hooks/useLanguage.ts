@@ -2,8 +2,8 @@ import { queryClient } from "api/queryClient";
 import type { Language } from "core/language";
 import { setPageLanguage } from "device/pageLanguage";
 import { currentLanguage, i18n } from "i18n";
+import { saveSettings } from "state/settings";
 import { create } from "zustand";
-import { saveSettings } from "./settings";
 
 // Every piece of text asks for the language, and `useTranslation` is too heavy for that.
 const useSpoken = create(() => ({ language: currentLanguage() }));

@@ -1,7 +1,7 @@
 import IconEdit from "@material-symbols/svg-400/rounded/edit.svg";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { i18n } from "i18n";
-import { ask } from "./prompt";
+import { ask } from "state/prompt";
 
 /** Asks before typed text is thrown away. */
 export function useLeaveGuard(unsaved: boolean): void {

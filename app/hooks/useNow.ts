@@ -1,6 +1,6 @@
 import { dateOf, type LocalDate, MINUTE_MS } from "core/time";
 import { useEffect, useState } from "react";
-import { serverNow } from "./session";
+import { serverNow } from "state/session";
 
 function useClock<Value>(read: (ms: number) => Value, everyMs: number): Value {
   const [value, setValue] = useState(() => read(serverNow()));

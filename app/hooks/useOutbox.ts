@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { JobView, OutboxState } from "outbox/types";
 import { useCallback, useSyncExternalStore } from "react";
-import { useSession } from "./session";
+import { useSession } from "state/session";
 
 /** What staff see, and what a screen sees for the instant between sign-out and its removal. */
 const NOTHING: OutboxState = {

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { fromByteArray } from "base64-js";
 import { MINUTE_MS } from "core/time";
-import { call, signedIn } from "./session";
+import { call, signedIn } from "state/session";
 
 export interface PhotoSource {
   id: string;

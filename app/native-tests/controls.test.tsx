@@ -1,5 +1,5 @@
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { feel } from "device/haptics";
+import { vibrate } from "device/haptics";
 import { dial, openExternalMaps, openSettings } from "device/links";
 import { onNetworkChange } from "device/network";
 import TileMap, { hasTileMap } from "device/TileMap";
@@ -87,8 +87,8 @@ test("a network change is heard without contacting any host", async () => {
 
 test("a toast and haptics reach the system", () => {
   showToast("Already taken");
-  feel("tap");
-  feel("warning");
+  vibrate("tap");
+  vibrate("warning");
   expect(toasts).toEqual(["Already taken"]);
   expect(ExpoHaptics.impactAsync).toHaveBeenCalledWith("medium");
   expect(ExpoHaptics.notificationAsync).toHaveBeenCalledWith("warning");

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { join } from "node:path";
 import { act, configure, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { MINUTE_MS, startOf } from "core/time";
-import { buttonGuard } from "hooks/tapGuard";
+import { buttonGuard } from "state/tapGuard";
 import { AppRegistry, DeviceEventEmitter } from "react-native";
 import { browser } from "./phone/browser";
 import { gps, moveTo } from "./phone/location";
@@ -38,7 +38,7 @@ async function ask(path) {
 }
 
 async function tap(name, role = "button") {
-  await waitFor(() => expect(buttonGuard.isResting()).toBe(false));
+  await waitFor(() => expect(buttonGuard.isPaused()).toBe(false));
   await user.press(await screen.findByRole(role, { name, disabled: false }));
 }
 

@@ -1,5 +1,5 @@
 import { waitFor } from "@testing-library/react-native";
-import { askForLocation, locationAccess, watchFixes } from "device/location";
+import { askForLocation, locationPermission, watchFixes } from "device/location";
 import { onTrackedFix, startTracking, stopTracking } from "device/tracking";
 import { PermissionsAndroid } from "react-native";
 import { gps, moveTo, resetGps, runTasks } from "./phone/location";
@@ -27,7 +27,7 @@ beforeEach(() => {
 
 describe("access", () => {
   test("is undetermined, and prompts nobody, until it is asked for", async () => {
-    expect(await locationAccess()).toBe("undetermined");
+    expect(await locationPermission()).toBe("undetermined");
     expect(gps.permission.prompts).toBe(0);
     expect(await askForLocation()).toBe("granted");
   });
@@ -38,9 +38,9 @@ describe("access", () => {
     expect(PermissionsAndroid.request).not.toHaveBeenCalled();
     gps.permission.status = "granted";
     gps.precise = false;
-    expect(await locationAccess()).toBe("approximate");
+    expect(await locationPermission()).toBe("approximate");
     gps.switchedOn = false;
-    expect(await locationAccess()).toBe("switched_off");
+    expect(await locationPermission()).toBe("switched_off");
   });
 
   onAndroid("comes with leave to show the sharing notice", async () => {

@@ -1,5 +1,5 @@
 import { act, render, renderHook, screen, waitFor } from "@testing-library/react-native";
-import { useCameraAccess } from "device/camera";
+import { useCameraPermission } from "device/camera";
 import { pickIdPhoto, recoverIdPhoto } from "device/photos";
 import Viewfinder from "device/Viewfinder";
 import { createRef } from "react";
@@ -54,7 +54,7 @@ test("the next shot can be taken before the last is compressed, also after the c
 
 test("the camera is asked for once, and a change in the settings is seen on return", async () => {
   camera.permission.answer = "denied";
-  const { result } = renderHook(useCameraAccess);
+  const { result } = renderHook(useCameraPermission);
   expect(result.current.access).toBe("checking");
   await waitFor(() => expect(result.current.access).toBe("denied"));
   camera.permission.status = "granted";

@@ -1,6 +1,6 @@
 import type { Job } from "core/api/job";
 import type { JobEvent, Stamp } from "core/job/events";
-import type { PingInput } from "core/schemas/partner";
+import type { PingInput } from "core/schemas/duty";
 import type { Instant } from "core/time";
 import type { JobView, Link } from "./types";
 

@@ -1,8 +1,15 @@
 import type { Partner } from "core/api/partner";
 import { covers, jobWindow } from "core/duty";
 import { toInstant } from "core/time";
-import { isDutyChange, withMemo } from "./contents";
-import type { Contents, DutyChange, DutyItem, Memo, Ping } from "./contents";
+import {
+  type Contents,
+  type DutyChange,
+  type DutyItem,
+  isDutyChange,
+  type Memo,
+  type Ping,
+  withMemo,
+} from "./contents";
 import type { Duty } from "./duty";
 import type { Gate } from "./gate";
 import { createRests, LONGEST_DELAY_MS, RETRY_DELAYS_MS } from "./rests";
@@ -86,7 +93,7 @@ export function createDutySender({ store, gate, duty, stamper, clock }: SenderPa
   }
 
   function send() {
-    if (inFlight || !gate.canSend() || rests.isResting(LANE)) return;
+    if (inFlight || !gate.canSend() || rests.isPaused(LANE)) return;
     const contents = store.contents();
     const change = contents.dutyLane.find(isDutyChange);
     const pings = change ? [] : sendablePings(contents);

@@ -104,7 +104,7 @@ export function createJobSender({ store, gate, clock, onChange }: SenderParts) {
       const lanes = [...store.contents().lanes.values()].filter((lane) => lane.waiting.length);
       for (const lane of lanes.sort((a, b) => bySlot(a.snapshot, b.snapshot))) {
         const { assignmentId } = lane.snapshot;
-        if (inFlight.has(assignmentId) || rests.isResting(assignmentId)) continue;
+        if (inFlight.has(assignmentId) || rests.isPaused(assignmentId)) continue;
         const batch = nextBatch(lane);
         if (batch[0] && hasRoomFor(batch)) void fly(lane.snapshot, batch[0], batch);
       }

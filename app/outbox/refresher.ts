@@ -78,7 +78,7 @@ export function createRefresher({ store, gate, link, stamper, clock, onChange }:
   }
 
   function refreshIfDue() {
-    if (!running && link.isOnline() && !rests.isResting(KEY)) void refresh();
+    if (!running && link.isOnline() && !rests.isPaused(KEY)) void refresh();
   }
 
   return { refresh, refreshIfDue, hasFailed: () => failed, close: rests.close };

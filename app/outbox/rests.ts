@@ -20,7 +20,7 @@ export function createRests(clock: Clock, onEnd: () => void) {
 
   return {
     end,
-    isResting: (key: string) => clock.now() < (rests.get(key)?.untilMs ?? -Infinity),
+    isPaused: (key: string) => clock.now() < (rests.get(key)?.untilMs ?? -Infinity),
     begin(key: string, ms: number) {
       if (closed) return;
       end(key);

@@ -1,14 +1,14 @@
 import { DefaultTheme, type LinkingOptions, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { APP_PATH } from "core/api/common";
-import type { Access } from "hooks/session";
 import { useLanguage } from "hooks/useLanguage";
 import { type ComponentType, Fragment, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useReducedMotion } from "react-native-reanimated";
+import type { AccountState } from "state/session";
 import type { Routes } from "types";
 import { usePalette } from "utils/theme";
-import { SCREENS } from "./access";
+import { SCREENS } from "./index";
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -28,11 +28,11 @@ function InLanguage({ children }: { children: ReactNode }) {
 
 const inLanguage = ({ children }: { children: ReactNode }) => <InLanguage>{children}</InLanguage>;
 
-export default function Navigator({ access }: { access: Access }) {
+export default function Navigator({ accountState }: { accountState: AccountState }) {
   const { t } = useTranslation();
   const { ground } = usePalette();
   const animation = useReducedMotion() ? "none" : "default";
-  const screens = SCREENS[access];
+  const screens = SCREENS[accountState];
   const linking = useMemo(() => linkingFor(Object.keys(screens)), [screens]);
   return (
     <NavigationContainer

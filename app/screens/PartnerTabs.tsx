@@ -4,13 +4,13 @@ import IconInbox from "@material-symbols/svg-400/rounded/mail.svg";
 import IconToday from "@material-symbols/svg-400/rounded/today.svg";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import TabBar from "components/TabBar";
-import { useInbox, usePushChannel } from "hooks/inbox";
-import { useReopenActiveJob } from "hooks/useReopenActiveJob";
+import { useReopenActiveJob } from "hooks/job/useReopenActiveJob";
 import { useTranslation } from "react-i18next";
-import EarningsScreen from "./EarningsScreen";
-import InboxScreen from "./InboxScreen";
-import OffersScreen from "./OffersScreen";
-import TodayScreen from "./TodayScreen";
+import EarningsScreen from "screens/earnings/EarningsScreen";
+import InboxScreen from "screens/inbox/InboxScreen";
+import OffersScreen from "screens/offers/OffersScreen";
+import TodayScreen from "screens/today/TodayScreen";
+import { useInbox, usePushChannel } from "state/inbox";
 
 const Tabs = createBottomTabNavigator();
 

@@ -32,24 +32,6 @@ export interface Partner {
   createdAt: Instant;
 }
 
-/** `GET /duty-sessions` lists them, newest first. */
-export interface DutySession {
-  id: string;
-  partnerId: string;
-  startAt: Instant;
-  endAt: Instant | null;
-}
-
-export interface LocationPing {
-  id: string;
-  partnerId: string;
-  lat: number;
-  lng: number;
-  accuracyM: number;
-  at: Instant;
-  bookingId: string | null;
-}
-
 export const DELETION_STATUSES = ["received", "in_progress", "done"] as const;
 
 /** What must be settled before a deletion can be marked done. */
@@ -62,4 +44,19 @@ export interface DeletionRequest {
   status: (typeof DELETION_STATUSES)[number];
   waitingFor: DeletionBlocker[];
   createdAt: Instant;
+}
+
+/** `GET /staff/partners?status=&search=`, and `/staff/partners/{id}` */
+export interface StaffPartner extends Partner {
+  balancePaise: number;
+}
+
+/** `POST /staff/partners/{id}/reset-code`. The code is shown this once. */
+export interface ResetCode {
+  code: string;
+  expiresAt: Instant;
+}
+
+export interface StaffDeletionRequest extends DeletionRequest {
+  partnerName: string;
 }

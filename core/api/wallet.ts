@@ -47,3 +47,8 @@ export interface Wallet {
   entries: Page<WalletEntry>;
   payouts: Page<Payout>;
 }
+
+/** `GET /staff/payouts?partnerId=&status=`, newest first. */
+export interface StaffPayout extends Payout {
+  partnerName: string;
+}

@@ -1,4 +1,4 @@
-import type { Route } from "../api/job";
+import type { Route } from "../api/route";
 import { distanceM, type Point } from "../geo";
 
 /** How long a trip takes: so many minutes to set off and park, and so many per straight km. */

@@ -1,4 +1,4 @@
-import type { Route, RouteStop } from "../api/job";
+import type { Route, RouteStop } from "../api/route";
 import type { Point } from "../geo";
 import type { BookingStatus } from "../job/progress";
 import { bySlot, MINUTE_MS, type Slot, startOf, toInstant } from "../time";

@@ -1,5 +1,7 @@
 import * as yup from "yup";
+import type { InferType } from "yup";
 import type { Point } from "../geo";
+import { BOOKING_STATUSES } from "../job/progress";
 import { LIMITS } from "../limits";
 import { problem } from "../problem";
 import { addDays, isRealDate, repeatDates } from "../time";
@@ -9,6 +11,7 @@ import { readTime } from "../typed/time";
 import { paise, typedRupees } from "./amounts";
 import * as field from "./fields";
 import { pointFields } from "./job";
+import { cursor, oneOf, search } from "./queries";
 
 const details = {
   id: field.id(),
@@ -82,3 +85,12 @@ export const packageSchema = field.record({
 });
 
 export type BookingInput = yup.InferType<typeof bookingSchema>;
+
+export const bookingsQuery = field.record({
+  cursor,
+  search,
+  status: oneOf(BOOKING_STATUSES),
+  date: field.omittable(field.date()),
+});
+
+export type BookingsQuery = InferType<typeof bookingsQuery>;

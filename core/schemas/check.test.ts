@@ -8,7 +8,7 @@ import { check } from "./check";
 import * as job from "./job";
 import * as partner from "./partner";
 import * as queries from "./queries";
-import * as staff from "./staff";
+import * as staff from "./flag";
 
 const SCHEMAS = { ...booking, ...job, ...partner, ...queries, ...staff };
 

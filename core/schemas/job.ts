@@ -1,7 +1,10 @@
 import * as yup from "yup";
+import type { InferType } from "yup";
 import { PHASES, type Step, type StepEvent } from "../job/events";
 import { LIMITS } from "../limits";
 import * as field from "./fields";
+import { cursor } from "./queries";
+import { note } from "./reason";
 
 export const pointFields = { lat: field.number(-90, 90), lng: field.number(-180, 180) };
 export const stampFields = { at: field.instant(), clockOffsetMs: field.clockOffset() };
@@ -11,12 +14,7 @@ const fix = field
   .record({ ...positionFields, at: field.instant(), mocked: field.yesOrNo().optional() })
   .transform((value: unknown) => value ?? undefined)
   .optional();
-
-const reason = field.paragraph(LIMITS.noteChars);
-
-/** A reason for cancelling, reporting, rejecting or suspending. */
-export const reasonSchema = field.record({ reason });
-export const noteSchema = field.record({ text: field.paragraph(LIMITS.noteChars) });
+export const noteSchema = field.record({ text: note });
 
 const STEP_FIELDS = {
   arrive: { fix },
@@ -24,8 +22,8 @@ const STEP_FIELDS = {
   complete: { fix },
   tick: { item: field.line(LIMITS.checklistItemChars), done: field.yesOrNo() },
   note: noteSchema.fields,
-  cancel: { reason },
-  report: { reason, cannotDo: field.yesOrNo().optional() },
+  cancel: { reason: note },
+  report: { reason: note, cannotDo: field.yesOrNo().optional() },
   remove_photo: { photoId: field.id() },
 } satisfies Record<Step["type"], object>;
 
@@ -62,3 +60,7 @@ export const photoHeaderSchema = field.record({
 
 export type StatusInput = yup.InferType<typeof statusSchema>;
 export type PhotoHeader = yup.InferType<typeof photoHeaderSchema>;
+
+export const jobsQuery = field.record({ cursor, since: field.omittable(field.instant()) });
+
+export type JobsQuery = InferType<typeof jobsQuery>;

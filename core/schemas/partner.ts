@@ -1,9 +1,11 @@
 import type { InferType } from "yup";
+import { DELETION_STATUSES, PARTNER_STATUSES } from "../api/partner";
 import { cityName } from "../city";
 import { LANGUAGES } from "../language";
 import { LIMITS } from "../limits";
 import * as field from "./fields";
-import { positionFields, stampFields } from "./job";
+import { cursor, oneOf, search } from "./queries";
+import { neededFor, note } from "./reason";
 
 export const city = field.line(LIMITS.cityChars).transform(field.tidied(cityName));
 const radiusKm = field.numeric(field.wholeNumber(LIMITS.radiusKm.min, LIMITS.radiusKm.max));
@@ -24,24 +26,20 @@ export const profileSchema = field.record({
   pushToken: field.line(LIMITS.pushTokenChars).nullable().optional(),
 });
 
-/** `POST /duty` */
-export const dutySchema = field.record({
-  onDuty: field.yesOrNo(),
-  ...stampFields,
-  at: stampFields.at.optional(),
-});
-
-const ping = field.record({
-  id: field.id(),
-  ...positionFields,
-  ...stampFields,
-  bookingId: field.omittable(field.id()),
-});
-
-/** `POST /pings` */
-export const pingsSchema = field.record({ pings: field.list(ping, 0, LIMITS.pingsPerRequest) });
-
 export type ApplicationInput = InferType<typeof applicationSchema>;
 export type ProfileInput = InferType<typeof profileSchema>;
-export type DutyInput = InferType<typeof dutySchema>;
-export type PingInput = InferType<typeof ping>;
+
+/** `POST /staff/partners/{id}/status` */
+export const partnerStatusSchema = field.record({
+  status: field.choice(["approved", "rejected", "suspended"]),
+  reason: neededFor(["rejected", "suspended"], note),
+});
+
+/** `POST /staff/deletion-requests/{id}/status` */
+export const deletionStatusSchema = field.record({ status: field.choice(DELETION_STATUSES) });
+
+export type PartnerStatusInput = InferType<typeof partnerStatusSchema>;
+
+export const partnersQuery = field.record({ cursor, search, status: oneOf(PARTNER_STATUSES) });
+
+export type PartnersQuery = InferType<typeof partnersQuery>;

@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
-import type { ResetCode } from "core/api/staff";
-import { type ProblemCode, problem } from "core/problem";
+import type { ResetCode } from "core/api/partner";
+import { problem, type ProblemCode } from "core/problem";
 import { DAY_MS, toInstant } from "core/time";
 import { type Context, instantNow, inTransaction, withPartner } from "../context";
 import { addPartner, type NewPartner } from "../partners/profile";

@@ -1,11 +1,11 @@
 import OAuth2Server from "@node-oauth/oauth2-server";
 import { OAUTH_CLIENT_ID } from "core/api/common";
+import type { AuthorizeRequest, TokenRequest } from "core/schemas/auth";
 import { MINUTE_MS, toInstant } from "core/time";
 import type { FastifyRequest } from "fastify";
 import { type Context, instantNow } from "../context";
 import { NEVER } from "../db/tables";
 import { refusal } from "../refusal";
-import type { AuthorizeRequest, TokenRequest } from "./schemas";
 import { digestOf, newSecret } from "./secrets";
 import { issueToken } from "./tokens";
 

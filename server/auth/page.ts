@@ -1,11 +1,11 @@
 import type { Language } from "core/language";
 import { LIMITS } from "core/limits";
+import type { AuthorizeRequest } from "core/schemas/auth";
 import type { FastifyReply } from "fastify";
 import { errorBody, startRefusing } from "../http/errors";
 import { renderPage } from "../http/page";
-import type { Refusal } from "../refusal";
 import { say, serverText } from "../http/text/index";
-import type { AuthorizeRequest } from "./schemas";
+import type { Refusal } from "../refusal";
 
 /** An account that the page signs in to with one tap. */
 export interface OneTapAccount {

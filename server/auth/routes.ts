@@ -2,6 +2,7 @@ import { APP_PATH, APP_SCHEME } from "core/api/common";
 import { LANGUAGES } from "core/language";
 import { LIMITS } from "core/limits";
 import { problem } from "core/problem";
+import * as schemas from "core/schemas/auth";
 import type { FastifyRequest } from "fastify";
 import type { Context } from "../context";
 import { languageOf } from "../http/input";
@@ -10,7 +11,6 @@ import { badInput, checked, Refusal } from "../refusal";
 import { createAccount, issueResetCode, resetPassword, signIn } from "./accounts";
 import { redeemCode, redirectWithCode } from "./oauth";
 import { type OneTapAccount, signInPage } from "./page";
-import * as schemas from "./schemas";
 import { hashPassword } from "./secrets";
 import { signOut } from "./tokens";
 

@@ -1,7 +1,7 @@
+import { staffSchema } from "core/schemas/auth";
 import { type Context, instantNow } from "../context";
 import { checked } from "../refusal";
 import { createAccount } from "./accounts";
-import { staffSchema } from "./schemas";
 import { hashPassword } from "./secrets";
 
 /** Resolves to the new account's id. */

@@ -1,6 +1,6 @@
+import type { Booking, BookingDetail } from "core/api/booking";
 import type { Page } from "core/api/common";
-import type { Booking, BookingDetail } from "core/api/staff";
-import type { BookingsQuery } from "core/schemas/queries";
+import type { BookingsQuery } from "core/schemas/booking";
 import { type InferResult, sql } from "kysely";
 import type { Context } from "../context";
 import { mapPage, type Order, pageOf } from "../db/paging";

@@ -1,6 +1,5 @@
-import { bookingSchema, reassignSchema } from "core/schemas/booking";
-import { reasonSchema } from "core/schemas/job";
-import { bookingsQuery } from "core/schemas/queries";
+import { bookingSchema, bookingsQuery, reassignSchema } from "core/schemas/booking";
+import { reasonSchema } from "core/schemas/reason";
 import { route } from "../http/route";
 import { cancelBooking, reassignBooking } from "./changes";
 import { createBookings } from "./create";

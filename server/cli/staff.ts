@@ -1,12 +1,12 @@
 import { text } from "node:stream/consumers";
 import { confirm, input, password } from "@inquirer/prompts";
+import { staffSchema } from "core/schemas/auth";
 import { check } from "core/schemas/check";
 import type { Schema } from "yup";
-import { staffSchema } from "../auth/schemas";
 import { addStaff } from "../auth/staff";
 import type { Context } from "../context";
-import { activeStaffIds } from "../partners/status";
 import { sayProblem } from "../http/text/index";
+import { activeStaffIds } from "../partners/status";
 
 const validate = (name: keyof typeof staffSchema.fields) => (typed: string) => {
   const cause = check(staffSchema.fields[name] as Schema, typed).problems?.[""];

@@ -1,5 +1,6 @@
+import type { Booking } from "core/api/booking";
 import type { DeletionRequest, Partner } from "core/api/partner";
-import type { Booking, StaffNotice } from "core/api/staff";
+import type { StaffNotice } from "core/api/staffNotice";
 import type { Payout, WalletEntry } from "core/api/wallet";
 import type { Point } from "core/geo";
 import type { Outcome } from "core/job/events";

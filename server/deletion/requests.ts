@@ -1,16 +1,15 @@
 import type { Page } from "core/api/common";
-import type { DeletionBlocker, DeletionRequest } from "core/api/partner";
-import type { StaffDeletionRequest } from "core/api/staff";
+import type { DeletionBlocker, DeletionRequest, StaffDeletionRequest } from "core/api/partner";
 import type { Language } from "core/language";
 import type { InferResult } from "kysely";
 import { v7 as newId } from "uuid";
 import { type Context, instantNow, withPartner } from "../context";
 import { mapPage, newestFirst, ONE, pageOf } from "../db/paging";
 import { type Db, NEVER } from "../db/tables";
-import { handleDeletionNotice, raiseNotice } from "../staffNotices/notices";
+import { say } from "../http/text/index";
 import { withAccount } from "../partners/status";
 import { againstRule, found } from "../refusal";
-import { say } from "../http/text/index";
+import { handleDeletionNotice, raiseStaffNotice } from "../staffNotices/notices";
 import { erasePartner } from "./erase";
 
 const BLOCKERS: DeletionBlocker[] = ["jobs", "flags", "payouts", "balance", "last_staff"];
@@ -92,7 +91,7 @@ export const requestDeletion = (ctx: Context, partnerId: string) =>
       .onConflict((repeat) => repeat.column("partnerId").doNothing())
       .returning("id")
       .executeTakeFirst();
-    if (isNew) await raiseNotice(tx, "deletion_request", { partnerId });
+    if (isNew) await raiseStaffNotice(tx, "deletion_request", { partnerId });
     return readRequest(tx, "partnerId", partnerId);
   });
 

@@ -1,5 +1,5 @@
+import { deletionStatusSchema } from "core/schemas/partner";
 import { pageQuery } from "core/schemas/queries";
-import { deletionStatusSchema } from "core/schemas/staff";
 import { languageOf } from "../http/input";
 import { route } from "../http/route";
 import { listRequests, moveRequest, requestDeletion } from "./requests";

@@ -1,7 +1,7 @@
 import type { Page } from "core/api/common";
-import type { LocationPing } from "core/api/partner";
+import type { LocationPing } from "core/api/duty";
 import { correctedMs } from "core/job/clock";
-import type { PingInput } from "core/schemas/partner";
+import type { PingInput } from "core/schemas/duty";
 import { DAY_MS, toInstant } from "core/time";
 import { sql } from "kysely";
 import { type Context, inTransaction } from "../context";

@@ -1,4 +1,4 @@
-import { dutySchema, pingsSchema } from "core/schemas/partner";
+import { dutySchema, pingsSchema } from "core/schemas/duty";
 import { pageQuery } from "core/schemas/queries";
 import type { Context } from "../context";
 import { route } from "../http/route";

@@ -1,7 +1,7 @@
-import type { DutySession } from "core/api/partner";
+import type { DutySession } from "core/api/duty";
 import { dutyWindow, TRACKING_MAX_MS } from "core/duty";
 import { correctedMs } from "core/job/clock";
-import type { DutyInput } from "core/schemas/partner";
+import type { DutyInput } from "core/schemas/duty";
 import { toInstant } from "core/time";
 import { v7 as newId } from "uuid";
 import { type Context, withPartner } from "../context";

@@ -1,13 +1,13 @@
-import type { FlaggedJob } from "core/api/staff";
+import type { FlaggedJob } from "core/api/flag";
 import type { Context } from "../context";
 import { mapPage, pageOf } from "../db/paging";
-import { selectNamedWork } from "../jobs/proof";
+import { selectNamedJobs } from "../jobs/proof";
 import { skimProgress } from "../jobs/storedProgress";
 import { openFlagNames, photosView } from "../jobs/views";
 
 export async function listFlagged(ctx: Context, cursor?: string) {
   const page = await pageOf(
-    selectNamedWork(ctx)
+    selectNamedJobs(ctx)
       .clearSelect()
       .select(["assignments.id", "reviewSince", "progress", "bookingId", "assignments.partnerId"])
       .select(["fullName as partnerName", "plate", "payoutAmountPaise"])

@@ -1,5 +1,5 @@
+import { clearManySchema, deductSchema, payByHandSchema } from "core/schemas/flag";
 import { pageQuery } from "core/schemas/queries";
-import { clearManySchema, deductSchema, payByHandSchema } from "core/schemas/staff";
 import { route } from "../http/route";
 import { listFlagged } from "./list";
 import { clearFlags, clearJob, deduct, payByHand } from "./settle";

@@ -38,9 +38,9 @@ const BOOKING_FIELDS = [
 type Joined = AssignmentRow & Pick<BookingRow, (typeof BOOKING_FIELDS)[number]>;
 
 /** An assignment with its progress read, and the fields of its booking. */
-export type Work = Omit<Joined, "progress"> & { progress: JobProgress };
+export type AssignedJob = Omit<Joined, "progress"> & { progress: JobProgress };
 
-export const selectWork = (ctx: Context) =>
+export const selectAssignedJobs = (ctx: Context) =>
   ctx.db
     .selectFrom("assignments")
     .innerJoin("bookings", "bookings.id", "assignments.bookingId")
@@ -48,29 +48,38 @@ export const selectWork = (ctx: Context) =>
     .select(BOOKING_FIELDS);
 
 /** Changes the row in place, since copying so wide a row would double the cost. */
-export const readWork = <Row extends Joined>(row: Row, read = readProgress) =>
+export const readAssignedJob = <Row extends Joined>(row: Row, read = readProgress) =>
   Object.assign(row as Omit<Row, "progress">, { progress: read(row.progress) });
 
-export const loadAssignment = async (ctx: Context, id: string): Promise<Work> =>
-  readWork(found(await selectWork(ctx).where("assignments.id", "=", id).executeTakeFirst()));
+export const loadAssignment = async (ctx: Context, id: string): Promise<AssignedJob> =>
+  readAssignedJob(
+    found(await selectAssignedJobs(ctx).where("assignments.id", "=", id).executeTakeFirst()),
+  );
 
 /** Someone else's assignment is as good as none. */
 export async function loadOwnAssignment(ctx: Context, partnerId: string, id: string) {
-  const work = await loadAssignment(ctx, id);
-  return found(work.partnerId === partnerId ? work : null);
+  const job = await loadAssignment(ctx, id);
+  return found(job.partnerId === partnerId ? job : null);
 }
 
-export async function unfinishedAssignments(ctx: Context, partnerId: string): Promise<Work[]> {
-  const rows = await selectWork(ctx)
+export async function unfinishedAssignments(
+  ctx: Context,
+  partnerId: string,
+): Promise<AssignedJob[]> {
+  const rows = await selectAssignedJobs(ctx)
     .where("assignments.partnerId", "=", partnerId)
     .where("listedUntil", "=", NEVER)
     .execute();
-  return rows.map((row) => readWork(row));
+  return rows.map((row) => readAssignedJob(row));
 }
 
-export async function assign(tx: Context, booking: BookingRow, partnerId: string): Promise<Work> {
+export async function assign(
+  tx: Context,
+  booking: BookingRow,
+  partnerId: string,
+): Promise<AssignedJob> {
   const held = await unfinishedAssignments(tx, partnerId);
-  if (held.some((work) => slotsOverlap(work, booking))) throw againstRule("slot_overlap");
+  if (held.some((job) => slotsOverlap(job, booking))) throw againstRule("slot_overlap");
   const id = newId();
   const { numUpdatedRows } = await tx.db
     .updateTable("bookings")
@@ -96,18 +105,18 @@ export async function assign(tx: Context, booking: BookingRow, partnerId: string
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return readWork({ ...booking, ...row });
+  return readAssignedJob({ ...booking, ...row });
 }
 
-function indexedColumns(work: Work, progress: JobProgress, credited: boolean, nowMs: number) {
+function indexedColumns(job: AssignedJob, progress: JobProgress, credited: boolean, nowMs: number) {
   const tracked = jobWindow(progress);
-  const justClosed = isUnfinished(work.progress) && !isUnfinished(progress);
+  const justClosed = isUnfinished(job.progress) && !isUnfinished(progress);
   return {
     endedReason: progress.endedReason,
     endedAt: progress.endedAt,
-    listedUntil: justClosed ? toInstant(nowMs + RECENT_JOB_DAYS * DAY_MS) : work.listedUntil,
-    reviewSince: needsReview(progress, credited) ? (work.reviewSince ?? toInstant(nowMs)) : null,
-    heldPaise: payOf(progress, credited) === "under_review" ? work.payoutAmountPaise : 0,
+    listedUntil: justClosed ? toInstant(nowMs + RECENT_JOB_DAYS * DAY_MS) : job.listedUntil,
+    reviewSince: needsReview(progress, credited) ? (job.reviewSince ?? toInstant(nowMs)) : null,
+    heldPaise: payOf(progress, credited) === "under_review" ? job.payoutAmountPaise : 0,
     trackedFrom: tracked && toInstant(tracked.from),
     trackedTo: tracked && toInstant(tracked.to),
     changedAt: toInstant(nowMs),
@@ -117,36 +126,40 @@ function indexedColumns(work: Work, progress: JobProgress, credited: boolean, no
 /** The one way that an assignment changes. It raises `rev`, pays if due, and keeps the booking in step. */
 export async function saveProgress(
   tx: Context,
-  work: Work,
+  job: AssignedJob,
   progress: JobProgress,
   also: Partial<Omit<AssignmentRow, "progress">> = {},
-): Promise<Work> {
-  const paid = Boolean(also.credited ?? work.credited);
-  if (!paid && earnsCredit(progress)) await creditJob(tx, work);
+): Promise<AssignedJob> {
+  const paid = Boolean(also.credited ?? job.credited);
+  if (!paid && earnsCredit(progress)) await creditJob(tx, job);
   const credited = paid || earnsCredit(progress);
   const columns = {
     ...also,
-    ...indexedColumns(work, progress, credited, tx.now()),
+    ...indexedColumns(job, progress, credited, tx.now()),
     credited: credited ? (1 as const) : (0 as const),
-    rev: work.rev + 1,
+    rev: job.rev + 1,
   };
   await tx.db
     .updateTable("assignments")
     .set({ ...columns, progress: JSON.stringify(progress) })
-    .where("id", "=", work.id)
+    .where("id", "=", job.id)
     .execute();
 
-  if (progress.status !== work.progress.status) {
+  if (progress.status !== job.progress.status) {
     const reopened = { status: "open", partnerId: null, assignmentId: null } as const;
     await tx.db
       .updateTable("bookings")
       .set(progress.endedReason ? reopened : { status: progress.status })
-      .where("id", "=", work.bookingId)
+      .where("id", "=", job.bookingId)
       .execute();
   }
-  return { ...work, ...columns, progress };
+  return { ...job, ...columns, progress };
 }
 
 /** Takes a job from its partner, which leaves the booking open. */
-export const endAssignment = (tx: Context, work: Work, why: EndedReason, reason: string | null) =>
-  saveProgress(tx, work, endProgress(work.progress, why, instantNow(tx), reason));
+export const endAssignment = (
+  tx: Context,
+  job: AssignedJob,
+  why: EndedReason,
+  reason: string | null,
+) => saveProgress(tx, job, endProgress(job.progress, why, instantNow(tx), reason));

@@ -10,10 +10,10 @@ import { type Context, withPartner } from "../context";
 import type { AssignmentRow, JobEventRow } from "../db/tables";
 import { dropUntrackedPings } from "../duty/pings";
 import { requireAccess } from "../http/access";
-import { raiseNotice } from "../staffNotices/notices";
 import { cleanPhoto } from "../photos/image";
 import { againstRule, found, Refusal } from "../refusal";
-import { loadOwnAssignment, saveProgress, type Work } from "./assignments";
+import { raiseStaffNotice } from "../staffNotices/notices";
+import { type AssignedJob, loadOwnAssignment, saveProgress } from "./assignments";
 import { eventColumns } from "./storedEvent";
 
 /** Room above the limit, so that a job which has hit it can still be reported. */
@@ -26,8 +26,8 @@ export interface JobAddress {
 }
 
 async function loadJob(ctx: Context, { partnerId, bookingId, assignmentId }: JobAddress) {
-  const work = await loadOwnAssignment(ctx, partnerId, assignmentId);
-  return found(work.bookingId === bookingId ? work : null);
+  const job = await loadOwnAssignment(ctx, partnerId, assignmentId);
+  return found(job.bookingId === bookingId ? job : null);
 }
 
 function placeOf(event: JobEvent): Partial<Omit<AssignmentRow, "progress">> {
@@ -38,22 +38,22 @@ function placeOf(event: JobEvent): Partial<Omit<AssignmentRow, "progress">> {
     : { completedLat: lat, completedLng: lng };
 }
 
-async function noticeCancellations(tx: Context, work: Work, at: Instant) {
+async function noticeCancellations(tx: Context, job: AssignedJob, at: Instant) {
   const recent = await tx.db
     .selectFrom("assignments")
     .select("id")
-    .where("partnerId", "=", work.partnerId)
+    .where("partnerId", "=", job.partnerId)
     .where("endedAt", ">", toInstant(Date.parse(at) - CANCELLATION_NOTICE.days * DAY_MS))
     .where("endedReason", "=", "partner_cancelled")
     .execute();
   if (recent.length < CANCELLATION_NOTICE.count) return;
-  await raiseNotice(tx, "cancellations", work, work.progress.cancelReason);
+  await raiseStaffNotice(tx, "cancellations", job, job.progress.cancelReason);
 }
 
 /** What follows from the difference between a job before and after its events. */
-async function followUp(tx: Context, before: Work, after: Work) {
+async function followUp(tx: Context, before: AssignedJob, after: AssignedJob) {
   for (const { reason } of after.progress.reports.slice(before.progress.reports.length)) {
-    await raiseNotice(tx, "report", after, reason);
+    await raiseStaffNotice(tx, "report", after, reason);
   }
   if (after.endedAt && !before.endedAt) await noticeCancellations(tx, after, after.endedAt);
   if (after.trackedTo && before.trackedTo && after.trackedTo < before.trackedTo) {
@@ -119,7 +119,7 @@ export async function recordSteps(
   address: JobAddress,
   events: JobEvent[],
   sentAt?: Instant,
-): Promise<Work> {
+): Promise<AssignedJob> {
   const { before, after } = await applyEvents(ctx, address, events, { sentAt });
   const kept = new Set(after.progress.photos.map(({ id }) => id));
   for (const { id } of before.progress.photos) {
@@ -133,11 +133,11 @@ export async function recordPhoto(
   address: JobAddress,
   { id, phase, at, clockOffsetMs, fix }: Omit<PhotoHeader, "assignmentId">,
   bytes: Buffer,
-): Promise<Work> {
+): Promise<AssignedJob> {
   const cleaning = cleanPhoto(bytes, PHOTO_LONG_EDGE_PX);
   // A fault in the image is raised further down, since a repeat succeeds whatever its bytes.
-  const [work] = await Promise.all([loadJob(ctx, address), cleaning.catch(() => {})]);
-  if (id in work.progress.outcomes) return work;
+  const [job] = await Promise.all([loadJob(ctx, address), cleaning.catch(() => {})]);
+  if (id in job.progress.outcomes) return job;
 
   // Each upload has a file of its own, so a racing repeat cannot overwrite one that was acknowledged.
   const photoFile = `jobs/${dateOf(ctx.now())}/${newId()}.jpg`;

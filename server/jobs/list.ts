@@ -1,10 +1,10 @@
 import type { JobPage } from "core/api/job";
-import type { JobsQuery } from "core/schemas/queries";
+import type { JobsQuery } from "core/schemas/job";
 import { SECOND_MS, toInstant } from "core/time";
 import { type Context, instantNow } from "../context";
 import { mapPage, pageOf } from "../db/paging";
 import type { Written } from "../http/json";
-import { readWork, selectWork } from "./assignments";
+import { readAssignedJob, selectAssignedJobs } from "./assignments";
 import { restoreOutcomes, skimProgress } from "./storedProgress";
 import { jobView } from "./views";
 
@@ -21,12 +21,17 @@ export async function listJobs(
     ? (["changedAt", toInstant(Date.parse(query.since))] as const)
     : (["listedUntil", instantNow(ctx)] as const);
   const rows = await pageOf(
-    selectWork(ctx).where("assignments.partnerId", "=", partnerId).where(column, ">=", from),
+    selectAssignedJobs(ctx)
+      .where("assignments.partnerId", "=", partnerId)
+      .where(column, ">=", from),
     // In either order, a job that changes between two pages moves later, and is not skipped.
     { by: [column, "assignments.id"], direction: query.since ? "asc" : "desc" },
     query.cursor,
   );
   const stored = rows.items.map(({ progress }) => progress);
-  const page: JobPage = { since, ...mapPage(rows, (row) => jobView(readWork(row, skimProgress))) };
+  const page: JobPage = {
+    since,
+    ...mapPage(rows, (row) => jobView(readAssignedJob(row, skimProgress))),
+  };
   return restoreOutcomes(JSON.stringify(page), stored);
 }

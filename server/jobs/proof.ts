@@ -1,16 +1,16 @@
-import type { Assignment } from "core/api/staff";
+import type { Assignment } from "core/api/flag";
 import type { Context } from "../context";
-import { readWork, selectWork, type Work } from "./assignments";
+import { type AssignedJob, readAssignedJob, selectAssignedJobs } from "./assignments";
 import { eventFrom } from "./storedEvent";
 import { proofView } from "./views";
 
-/** For staff, who see the partner's name beside their work. */
-export const selectNamedWork = (ctx: Context) =>
-  selectWork(ctx)
+/** For staff, who see the partner's name beside their job. */
+export const selectNamedJobs = (ctx: Context) =>
+  selectAssignedJobs(ctx)
     .innerJoin("partners", "partners.id", "assignments.partnerId")
     .select("partners.fullName as partnerName");
 
-async function timelineOf(ctx: Context, { id, progress }: Work) {
+async function timelineOf(ctx: Context, { id, progress }: AssignedJob) {
   if (Object.keys(progress.outcomes).length === 0) return [];
   const rows = await ctx.db
     .selectFrom("job_events")
@@ -26,7 +26,7 @@ async function timelineOf(ctx: Context, { id, progress }: Work) {
   }));
 }
 
-const pingsDuring = async (ctx: Context, { partnerId, trackedFrom, trackedTo }: Work) =>
+const pingsDuring = async (ctx: Context, { partnerId, trackedFrom, trackedTo }: AssignedJob) =>
   trackedFrom && trackedTo
     ? ctx.db
         .selectFrom("pings")
@@ -38,21 +38,21 @@ const pingsDuring = async (ctx: Context, { partnerId, trackedFrom, trackedTo }: 
         .execute()
     : [];
 
-export type NamedWork = Work & { partnerName: string };
+export type NamedJob = AssignedJob & { partnerName: string };
 
-export const withProof = async (ctx: Context, work: NamedWork): Promise<Assignment> => ({
-  partnerId: work.partnerId,
-  partnerName: work.partnerName,
-  ...proofView(work),
-  timeline: await timelineOf(ctx, work),
-  pings: await pingsDuring(ctx, work),
+export const withProof = async (ctx: Context, job: NamedJob): Promise<Assignment> => ({
+  partnerId: job.partnerId,
+  partnerName: job.partnerName,
+  ...proofView(job),
+  timeline: await timelineOf(ctx, job),
+  pings: await pingsDuring(ctx, job),
 });
 
 /** Newest first. */
 export async function assignmentsOf(ctx: Context, bookingId: string): Promise<Assignment[]> {
-  const rows = await selectNamedWork(ctx)
+  const rows = await selectNamedJobs(ctx)
     .where("bookingId", "=", bookingId)
     .orderBy("assignments.id", "desc")
     .execute();
-  return Promise.all(rows.map((row) => withProof(ctx, readWork(row))));
+  return Promise.all(rows.map((row) => withProof(ctx, readAssignedJob(row))));
 }

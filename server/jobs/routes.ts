@@ -1,5 +1,5 @@
-import { photoHeaderSchema, statusSchema } from "core/schemas/job";
-import { jobsQuery, photoQuery } from "core/schemas/queries";
+import { jobsQuery, photoHeaderSchema, statusSchema } from "core/schemas/job";
+import { photoQuery } from "core/schemas/queries";
 import { isActiveStaff } from "../http/access";
 import { sendWritten } from "../http/json";
 import { route } from "../http/route";

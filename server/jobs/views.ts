@@ -3,7 +3,7 @@ import type { FlagName } from "core/job/flags";
 import { payOf } from "core/job/pay";
 import { isUnfinished, type JobProgress, openFlags } from "core/job/progress";
 import { firstName } from "core/names";
-import type { Work } from "./assignments";
+import type { AssignedJob } from "./assignments";
 
 export const openFlagNames = (progress: JobProgress): FlagName[] =>
   openFlags(progress).map(({ name }) => name);
@@ -11,40 +11,40 @@ export const openFlagNames = (progress: JobProgress): FlagName[] =>
 // Here and in other lists' views, no object begins with a spread. Adding fields to one that does
 // is twenty times slower on Node 20.
 
-export const photosView = ({ id, progress }: Pick<Work, "id" | "progress">): JobPhoto[] =>
+export const photosView = ({ id, progress }: Pick<AssignedJob, "id" | "progress">): JobPhoto[] =>
   progress.photos.map((photo) => ({ fileUrl: `/jobs/${id}/photos/${photo.id}`, ...photo }));
 
 /** What a partner and staff both see of an assignment. */
-export const proofView = (work: Work) => ({
-  assignmentId: work.id,
-  ...work.progress,
-  photos: photosView(work),
-  pay: payOf(work.progress, work.credited === 1),
-  deduction: work.deductionPaise
-    ? { amountPaise: work.deductionPaise, note: work.deductionNote ?? "" }
+export const proofView = (job: AssignedJob) => ({
+  assignmentId: job.id,
+  ...job.progress,
+  photos: photosView(job),
+  pay: payOf(job.progress, job.credited === 1),
+  deduction: job.deductionPaise
+    ? { amountPaise: job.deductionPaise, note: job.deductionNote ?? "" }
     : null,
 });
 
-export function jobView(work: Work): Job {
-  const whileUnfinished = <Value>(value: Value) => (isUnfinished(work.progress) ? value : null);
+export function jobView(job: AssignedJob): Job {
+  const whileUnfinished = <Value>(value: Value) => (isUnfinished(job.progress) ? value : null);
   return {
-    id: work.bookingId,
-    rev: work.rev,
-    ...proofView(work),
-    customerName: whileUnfinished(firstName(work.customerName)),
-    customerPhone: whileUnfinished(work.customerPhone),
-    address: whileUnfinished(work.address),
-    lat: whileUnfinished(work.lat),
-    lng: whileUnfinished(work.lng),
-    notes: whileUnfinished(work.notes),
-    carMake: work.carMake,
-    carModel: work.carModel,
-    plate: work.plate,
-    packageName: work.packageName,
-    payoutAmountPaise: work.payoutAmountPaise,
-    date: work.date,
-    slotStart: work.slotStart,
-    slotEnd: work.slotEnd,
-    flags: openFlagNames(work.progress),
+    id: job.bookingId,
+    rev: job.rev,
+    ...proofView(job),
+    customerName: whileUnfinished(firstName(job.customerName)),
+    customerPhone: whileUnfinished(job.customerPhone),
+    address: whileUnfinished(job.address),
+    lat: whileUnfinished(job.lat),
+    lng: whileUnfinished(job.lng),
+    notes: whileUnfinished(job.notes),
+    carMake: job.carMake,
+    carModel: job.carModel,
+    plate: job.plate,
+    packageName: job.packageName,
+    payoutAmountPaise: job.payoutAmountPaise,
+    date: job.date,
+    slotStart: job.slotStart,
+    slotEnd: job.slotEnd,
+    flags: openFlagNames(job.progress),
   };
 }

@@ -1,6 +1,6 @@
-import type { Audience } from "core/api/staff";
+import type { Audience } from "core/api/broadcast";
 import { cityKey } from "core/city";
-import type { BroadcastInput } from "core/schemas/staff";
+import type { BroadcastInput } from "core/schemas/broadcast";
 import { type Context, instantNow } from "../context";
 import type { MessageRow } from "../db/tables";
 import { requireSameContent } from "../refusal";

@@ -1,6 +1,6 @@
 import type { Message, MessagePage } from "core/api/message";
 import type { Language } from "core/language";
-import type { MessagesQuery } from "core/schemas/queries";
+import type { MessagesQuery } from "core/schemas/message";
 import { MINUTE_MS, toInstant } from "core/time";
 import { sql } from "kysely";
 import { type Context, instantNow, withPartner } from "../context";

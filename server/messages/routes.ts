@@ -1,5 +1,5 @@
-import { audienceQuery, messagesQuery } from "core/schemas/queries";
-import { broadcastSchema } from "core/schemas/staff";
+import { audienceQuery, broadcastSchema } from "core/schemas/broadcast";
+import { messagesQuery } from "core/schemas/message";
 import { languageOf } from "../http/input";
 import { route } from "../http/route";
 import { broadcast, countAudience } from "./broadcast";

@@ -1,4 +1,4 @@
-import { offersQuery } from "core/schemas/queries";
+import { offersQuery } from "core/schemas/offer";
 import { sendWritten } from "../http/json";
 import { route } from "../http/route";
 import { jobView } from "../jobs/views";

@@ -1,4 +1,4 @@
-import type { Offer, OfferPage } from "core/api/job";
+import type { Offer, OfferPage } from "core/api/offer";
 import { distanceM, METRES_PER_DEGREE, metresPerDegreeEast, type Point } from "core/geo";
 import { pinOf } from "core/job/progress";
 import { LIMITS } from "core/limits";

@@ -1,4 +1,4 @@
-import type { Package } from "core/api/staff";
+import type { Package } from "core/api/booking";
 import { packageSchema } from "core/schemas/booking";
 import { pageQuery } from "core/schemas/queries";
 import { instantNow } from "../context";

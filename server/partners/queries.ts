@@ -1,5 +1,5 @@
-import type { StaffPartner } from "core/api/staff";
-import type { PartnersQuery } from "core/schemas/queries";
+import type { StaffPartner } from "core/api/partner";
+import type { PartnersQuery } from "core/schemas/partner";
 import type { Context } from "../context";
 import { mapPage, newestFirst, ONE, pageOf } from "../db/paging";
 import { searchPattern } from "../db/search";

@@ -1,6 +1,10 @@
-import { applicationSchema, profileSchema } from "core/schemas/partner";
-import { partnersQuery, photoQuery } from "core/schemas/queries";
-import { partnerStatusSchema } from "core/schemas/staff";
+import {
+  applicationSchema,
+  partnersQuery,
+  partnerStatusSchema,
+  profileSchema,
+} from "core/schemas/partner";
+import { photoQuery } from "core/schemas/queries";
 import { isActiveStaff } from "../http/access";
 import { languageOf } from "../http/input";
 import { route } from "../http/route";

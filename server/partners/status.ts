@@ -1,4 +1,4 @@
-import type { PartnerStatusInput } from "core/schemas/staff";
+import type { PartnerStatusInput } from "core/schemas/partner";
 import { type Context, instantNow, inTransaction } from "../context";
 import { lockPartners } from "../db/locks";
 import type { PartnerRow } from "../db/tables";

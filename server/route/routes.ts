@@ -1,8 +1,8 @@
-import type { Route } from "core/api/job";
+import type { Route } from "core/api/route";
 import { pinOf } from "core/job/progress";
 import { directLeg } from "core/route/pace";
 import { planRoute } from "core/route/plan";
-import { routeQuery } from "core/schemas/queries";
+import { routeQuery } from "core/schemas/route";
 import { dateOf } from "core/time";
 import { route } from "../http/route";
 import { unfinishedAssignments } from "../jobs/assignments";

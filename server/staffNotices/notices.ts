@@ -1,12 +1,12 @@
 import type { Page } from "core/api/common";
-import type { StaffNotice } from "core/api/staff";
-import type { NoticesQuery } from "core/schemas/queries";
+import type { StaffNotice } from "core/api/staffNotice";
+import type { StaffNoticesQuery } from "core/schemas/staffNotice";
 import { v7 as newId } from "uuid";
 import { type Context, instantNow } from "../context";
 import { newestFirst, pageOf } from "../db/paging";
 import { found } from "../refusal";
 
-export const raiseNotice = (
+export const raiseStaffNotice = (
   tx: Context,
   kind: StaffNotice["kind"],
   { partnerId, bookingId }: { partnerId: string; bookingId?: string },
@@ -25,9 +25,9 @@ const selectNotices = (ctx: Context) =>
     .selectAll("notice")
     .select(["partners.fullName as partnerName", "plate"]);
 
-export function listNotices(
+export function listStaffNotices(
   ctx: Context,
-  { handled, cursor }: NoticesQuery,
+  { handled, cursor }: StaffNoticesQuery,
 ): Promise<Page<StaffNotice>> {
   let query = selectNotices(ctx);
   if (handled) query = query.where("handledAt", handled === "true" ? "is not" : "is", null);

@@ -1,14 +1,14 @@
-import { noticesQuery } from "core/schemas/queries";
+import { staffNoticesQuery } from "core/schemas/staffNotice";
 import { route } from "../http/route";
-import { listNotices, markHandled } from "./notices";
+import { listStaffNotices, markHandled } from "./notices";
 
-export const noticeRoutes = [
+export const staffNoticeRoutes = [
   route({
     call: "GET /staff/notices",
     summary: "Repeated cancellations, reported issues and deletion requests, newest first",
     access: "staff",
-    query: noticesQuery,
-    handle: (ctx, { query }) => listNotices(ctx, query),
+    query: staffNoticesQuery,
+    handle: (ctx, { query }) => listStaffNotices(ctx, query),
   }),
   route({
     call: "POST /staff/notices/{id}/handled",

@@ -1,6 +1,6 @@
 import { NEXT_PAYOUT_STATUSES, type Payout } from "core/api/wallet";
 import { formatRupees } from "core/money";
-import type { PayoutInput, PayoutStatusInput } from "core/schemas/staff";
+import type { PayoutInput, PayoutStatusInput } from "core/schemas/payout";
 import { type Context, instantNow, withPartner } from "../context";
 import type { PartnerRow } from "../db/tables";
 import { tellPartner } from "../messages/system";

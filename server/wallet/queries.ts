@@ -1,7 +1,6 @@
 import type { Page } from "core/api/common";
-import type { StaffPayout } from "core/api/staff";
-import type { Payout, Wallet, WalletEntry } from "core/api/wallet";
-import type { PayoutsQuery } from "core/schemas/queries";
+import type { Payout, StaffPayout, Wallet, WalletEntry } from "core/api/wallet";
+import type { PayoutsQuery } from "core/schemas/payout";
 import { dateOf, type LocalDate, monthStart, startOf, toInstant, weekStart } from "core/time";
 import type { Context } from "../context";
 import { newestFirst, pageOf } from "../db/paging";

@@ -1,5 +1,5 @@
-import { pageQuery, payoutsQuery } from "core/schemas/queries";
-import { payoutSchema, payoutStatusSchema } from "core/schemas/staff";
+import { payoutSchema, payoutsQuery, payoutStatusSchema } from "core/schemas/payout";
+import { pageQuery } from "core/schemas/queries";
 import { route } from "../http/route";
 import { createPayout, movePayout } from "./payouts";
 import { listEntries, listOwnPayouts, listPayouts, payoutForStaff, walletOf } from "./queries";

@@ -4,10 +4,10 @@ import IconTorchOn from "@material-symbols/svg-400/rounded/flashlight_on-fill.sv
 import IconCamera from "@material-symbols/svg-400/rounded/photo_camera-fill.svg";
 import Icon, { IconDisc } from "components/Icon";
 import Tappable from "components/Tappable";
-import { saveSettings, useSettings } from "hooks/settings";
-import { buttonGuard } from "hooks/tapGuard";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { saveSettings, useSettings } from "state/settings";
+import { buttonGuard } from "state/tapGuard";
 import { SIZE, usePalette } from "utils/theme";
 
 interface Props {
@@ -37,7 +37,7 @@ export default function CameraControls({ ready, onShoot, onNote }: Props) {
       <Tappable
         aria-label={t("capture.shutter")}
         disabled={!ready}
-        onPress={() => buttonGuard.isResting() || onShoot()}
+        onPress={() => buttonGuard.isPaused() || onShoot()}
         style={[styles.ring, { borderColor: palette.text }]}
       >
         <View style={[styles.shutter, { backgroundColor: ready ? palette.text : palette.line }]}>

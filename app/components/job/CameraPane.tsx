@@ -3,7 +3,7 @@ import Button from "components/Button";
 import Hero from "components/Hero";
 import { Loading } from "components/ReadState";
 import { Cramped } from "components/Text";
-import { useCameraAccess } from "device/camera";
+import { useCameraPermission } from "device/camera";
 import { canOpenSettings, openSettings } from "device/links";
 import Viewfinder, { type ViewfinderHandle } from "device/Viewfinder";
 import { type ReactNode, type Ref, useState } from "react";
@@ -25,12 +25,12 @@ interface Props {
 /** The live picture, or why there is none and what to do about it. */
 export default function CameraPane({ camera, torch, overlay, message, controls }: Props) {
   const { t } = useTranslation();
-  const { access, ask } = useCameraAccess();
+  const { permission, ask } = useCameraPermission();
   const [state, setState] = useState<"opening" | "ready" | "failed">("opening");
 
-  if (access === "checking") return <Loading />;
-  if (access === "denied" || state === "failed") {
-    const cause = access === "denied" ? "denied" : "failed";
+  if (permission === "checking") return <Loading />;
+  if (permission === "denied" || state === "failed") {
+    const cause = permission === "denied" ? "denied" : "failed";
     const how = cause === "denied" && !canOpenSettings ? ` ${t("capture.allowInBrowser")}` : "";
     const tryAgain = () => {
       setState("opening");

@@ -2,17 +2,17 @@ import CheckRow from "components/CheckRow";
 import { Card, Section } from "components/Layout";
 import Text from "components/Text";
 import { starterText } from "core/starterPackages";
-import { feel } from "device/haptics";
-import { recordStep } from "hooks/record";
+import { vibrate } from "device/haptics";
 import { useLanguage } from "hooks/useLanguage";
 import type { JobView } from "outbox/types";
+import { recordStep } from "state/record";
 
 /** The package's items: a list to read before Start, and to tick after it. */
 export default function Checklist({ view: { job } }: { view: JobView }) {
   const language = useLanguage();
 
   function tick(item: string, done: boolean) {
-    feel("tap");
+    vibrate("tap");
     void recordStep(job.assignmentId, { type: "tick", item, done });
   }
 

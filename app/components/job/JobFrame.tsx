@@ -1,6 +1,6 @@
 import Button from "components/Button";
+import UrgentBanner from "components/inbox/UrgentBanner";
 import Screen, { type ScreenFrame } from "components/Screen";
-import UrgentBanner from "components/UrgentBanner";
 import type { Job } from "core/api/job";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";

@@ -3,8 +3,8 @@ import MapCard from "components/MapCard";
 import type { Job } from "core/api/job";
 import { pinOf } from "core/job/progress";
 import { openExternalMaps } from "device/links";
-import { usePosition } from "hooks/position";
 import { useTranslation } from "react-i18next";
+import { usePosition } from "state/position";
 import { usePalette } from "utils/theme";
 
 export default function JobMap({ job }: { job: Job }) {

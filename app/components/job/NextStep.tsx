@@ -1,6 +1,6 @@
 import Banner from "components/Banner";
 import Button from "components/Button";
-import type { NextStep } from "hooks/useNextStep";
+import type { NextStep } from "hooks/job/useNextStep";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { SIZE } from "utils/theme";

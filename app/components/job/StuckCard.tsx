@@ -1,10 +1,10 @@
 import Banner from "components/Banner";
 import Button from "components/Button";
 import { Line } from "components/Layout";
-import { retryJob } from "hooks/record";
 import { useNav } from "hooks/useNav";
 import type { JobView } from "outbox/types";
 import { useTranslation } from "react-i18next";
+import { retryJob } from "state/record";
 
 /** Shown once the automatic tries are used up, or the server has refused something for good. */
 export default function StuckCard({ view: { job, waiting, stuck } }: { view: JobView }) {

@@ -1,10 +1,10 @@
 import Choices from "components/Choices";
 import Field from "components/Field";
-import { type LocalDate } from "core/time";
+import type { LocalDate } from "core/time";
 import { readDate } from "core/typed/date";
-import { echoDate, readable, typeDate } from "hooks/staff/typed";
-import type { BookingForm } from "hooks/staff/useBookingForm";
+import type { BookingForm } from "hooks/staff/bookings/useBookingForm";
 import { useTranslation } from "react-i18next";
+import { echoDate, readable, typeDate } from "utils/typed";
 
 interface Props {
   form: BookingForm;

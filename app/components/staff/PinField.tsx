@@ -7,11 +7,11 @@ import Text from "components/Text";
 import { isProblem } from "core/problem";
 import { readPin } from "core/typed/pin";
 import { hasTileMap } from "device/TileMap";
-import { echoPin, readable, typePin } from "hooks/staff/typed";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { describeProblem } from "utils/format";
 import { usePalette } from "utils/theme";
+import { echoPin, readable, typePin } from "utils/typed";
 import MapsButton from "./MapsButton";
 
 interface Props {

@@ -1,7 +1,7 @@
 import Field from "components/Field";
 import FormScreen from "components/FormScreen";
 import Text from "components/Text";
-import { reasonSchema } from "core/schemas/job";
+import { reasonSchema } from "core/schemas/reason";
 import { useForm } from "hooks/useForm";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

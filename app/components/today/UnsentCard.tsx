@@ -1,10 +1,10 @@
 import IconUnsent from "@material-symbols/svg-400/rounded/cloud_upload.svg";
 import Banner from "components/Banner";
 import Button from "components/Button";
-import { retryJob } from "hooks/record";
-import { useOnline } from "hooks/session";
 import { useJobs, useOutbox } from "hooks/useOutbox";
 import { useTranslation } from "react-i18next";
+import { retryJob } from "state/record";
+import { useOnline } from "state/session";
 import { describeUnsent } from "utils/sendState";
 
 /** How much the server does not have yet. */

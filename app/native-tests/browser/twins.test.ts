@@ -77,7 +77,7 @@ describe.skipIf(!executablePath && !process.env.CI)("in a browser", () => {
   test("a refusal of location is remembered", async () => {
     const page = await open({ permissions: [] });
     expect(await page.evaluate("device.askForLocation()")).toBe("denied");
-    expect(await page.evaluate("device.locationAccess()")).toBe("denied");
+    expect(await page.evaluate("device.locationPermission()")).toBe("denied");
   });
 
   test("a second tab is told to wait, and takes over when the first closes", async () => {

@@ -21,7 +21,7 @@ class NativeDatabase {
     native.statement = this.sqlite.prepare(sql);
   }
   async closeAsync() {
-    if (!open.delete(this)) throw new Error("Access to closed resource");
+    if (!open.delete(this)) throw new Error("AccountState to closed resource");
     this.sqlite.close();
   }
 }

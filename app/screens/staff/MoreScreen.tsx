@@ -6,7 +6,7 @@ import IconPayouts from "@material-symbols/svg-400/rounded/payments.svg";
 import ProfileButton from "components/ProfileButton";
 import Row from "components/Row";
 import Screen from "components/Screen";
-import { useNoticeCount } from "hooks/staff/reads";
+import { useNoticeCount } from "hooks/staff/useCounts";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
 

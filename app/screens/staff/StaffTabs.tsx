@@ -4,12 +4,12 @@ import IconPartners from "@material-symbols/svg-400/rounded/group.svg";
 import IconMore from "@material-symbols/svg-400/rounded/menu.svg";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import TabBar from "components/TabBar";
-import { useApplicantCount, useFlagCount, useNoticeCount } from "hooks/staff/reads";
+import { useApplicantCount, useFlagCount, useNoticeCount } from "hooks/staff/useCounts";
 import { useTranslation } from "react-i18next";
-import BookingsScreen from "./BookingsScreen";
-import FlagsScreen from "./FlagsScreen";
+import BookingsScreen from "screens/staff/bookings/BookingsScreen";
+import FlagsScreen from "screens/staff/flags/FlagsScreen";
+import PartnersScreen from "screens/staff/partners/PartnersScreen";
 import MoreScreen from "./MoreScreen";
-import PartnersScreen from "./PartnersScreen";
 
 const Tabs = createBottomTabNavigator();
 

@@ -1,20 +1,20 @@
-import BookingScreen from "./BookingScreen";
-import BroadcastScreen from "./BroadcastScreen";
-import CancelBookingScreen from "./CancelBookingScreen";
-import DeductScreen from "./DeductScreen";
-import DeletionRequestsScreen from "./DeletionRequestsScreen";
-import EditPackageScreen from "./EditPackageScreen";
-import NewBookingScreen from "./NewBookingScreen";
-import NewPayoutScreen from "./NewPayoutScreen";
-import PackagesScreen from "./PackagesScreen";
-import PartnerScreen from "./PartnerScreen";
-import PayByHandScreen from "./PayByHandScreen";
-import PayoutScreen from "./PayoutScreen";
-import PayoutsScreen from "./PayoutsScreen";
-import ReassignScreen from "./ReassignScreen";
+import BookingScreen from "screens/staff/bookings/BookingScreen";
+import BroadcastScreen from "screens/staff/broadcast/BroadcastScreen";
+import CancelBookingScreen from "screens/staff/bookings/CancelBookingScreen";
+import DeductScreen from "screens/staff/flags/DeductScreen";
+import DeletionRequestsScreen from "screens/staff/partners/DeletionRequestsScreen";
+import EditPackageScreen from "screens/staff/packages/EditPackageScreen";
+import NewBookingScreen from "screens/staff/bookings/NewBookingScreen";
+import NewPayoutScreen from "screens/staff/payouts/NewPayoutScreen";
+import PackagesScreen from "screens/staff/packages/PackagesScreen";
+import PartnerScreen from "screens/staff/partners/PartnerScreen";
+import PayByHandScreen from "screens/staff/flags/PayByHandScreen";
+import PayoutScreen from "screens/staff/payouts/PayoutScreen";
+import PayoutsScreen from "screens/staff/payouts/PayoutsScreen";
+import ReassignScreen from "screens/staff/bookings/ReassignScreen";
 import type { StaffRoutes } from "./routes";
-import StaffNoticesScreen from "./StaffNoticesScreen";
-import TurnAwayScreen from "./TurnAwayScreen";
+import StaffNoticesScreen from "screens/staff/notices/StaffNoticesScreen";
+import TurnAwayScreen from "screens/staff/partners/TurnAwayScreen";
 
 export const staffScreens = {
   Partner: PartnerScreen,

@@ -1,0 +1,43 @@
+import { Failure } from "components/Banner";
+import Button from "components/Button";
+import { Line } from "components/Layout";
+import Text from "components/Text";
+import { isFinishedWork } from "core/job/pay";
+import { type Judged, useClearFlags } from "hooks/staff/flags/useClearFlags";
+import { useNav } from "hooks/useNav";
+import { useTranslation } from "react-i18next";
+
+const WIDE = { flexGrow: 1 };
+
+/** Clear and Deduct, for one job that waits for review. */
+export default function VerdictButtons({ job }: { job: Judged }) {
+  const { t } = useTranslation("staff");
+  const navigation = useNav();
+  const clear = useClearFlags();
+  const { bookingId, assignmentId } = job;
+  return (
+    <>
+      {!isFinishedWork(job) && <Text quiet>{t("flags.unfinished")}</Text>}
+      <Failure message={clear.error?.message} />
+      <Line>
+        {isFinishedWork(job) && (
+          <Button
+            small
+            kind="danger"
+            label={t("deduct.title")}
+            onPress={() => navigation.navigate("Deduct", { bookingId, assignmentId })}
+            style={WIDE}
+          />
+        )}
+        <Button
+          small
+          kind="outline"
+          label={t("flags.clear")}
+          busy={clear.isPending}
+          onPress={() => clear.mutate([job])}
+          style={WIDE}
+        />
+      </Line>
+    </>
+  );
+}

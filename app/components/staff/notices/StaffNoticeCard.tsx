@@ -1,0 +1,57 @@
+import { Failure } from "components/Banner";
+import Button from "components/Button";
+import { Card, Line } from "components/Layout";
+import Text from "components/Text";
+import type { StaffNotice } from "core/api/staffNotice";
+import { CANCELLATION_NOTICE } from "core/job/thresholds";
+import { formatPlate } from "core/plate";
+import { useAction, write } from "hooks/server";
+import { useNav } from "hooks/useNav";
+import { useTranslation } from "react-i18next";
+import { formatInstant } from "utils/format";
+import { nameOf } from "utils/staffWords";
+
+export default function StaffNoticeCard({ notice }: { notice: StaffNotice }) {
+  const { t } = useTranslation("staff");
+  const navigation = useNav();
+  const handle = useAction(() => write(`/staff/notices/${notice.id}/handled`));
+  const { kind, partnerId, bookingId, plate, text, handledAt } = notice;
+  const link =
+    kind === "deletion_request"
+      ? { label: t("notices.openRequests"), onPress: () => navigation.navigate("DeletionRequests") }
+      : kind === "report" && bookingId
+        ? {
+            label: t("shared.openJob"),
+            onPress: () => navigation.navigate("Booking", { bookingId }),
+          }
+        : {
+            label: t("shared.openPartner"),
+            onPress: () => navigation.navigate("Partner", { partnerId }),
+          };
+  const { count: times, days } = CANCELLATION_NOTICE;
+
+  return (
+    <Card role="article">
+      <Text kind="heading">{t(`notices.kind.${kind}`, { times, days })}</Text>
+      <Text kind="strong">{nameOf(notice.partnerName)}</Text>
+      {plate ? <Text kind="strong">{formatPlate(plate)}</Text> : null}
+      {text ? <Text selectable>{text}</Text> : null}
+      <Text quiet>{formatInstant(notice.createdAt)}</Text>
+      {handledAt && <Text quiet>{t("notices.handledAt", { at: formatInstant(handledAt) })}</Text>}
+      {kind === "report" && !handledAt && <Text quiet>{t("notices.reportText")}</Text>}
+      <Failure message={handle.error?.message} />
+      <Line>
+        <Button small kind="outline" {...link} />
+        {!handledAt && (
+          <Button
+            small
+            kind="outline"
+            label={t("notices.markHandled")}
+            busy={handle.isPending}
+            onPress={() => handle.mutate()}
+          />
+        )}
+      </Line>
+    </Card>
+  );
+}

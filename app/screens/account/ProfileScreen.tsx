@@ -1,0 +1,55 @@
+import IconRecord from "@material-symbols/svg-400/rounded/history.svg";
+import IconRadius from "@material-symbols/svg-400/rounded/radar.svg";
+import DeletionRow from "components/account/DeletionRow";
+import LanguageChoice from "components/account/LanguageChoice";
+import NoticeCards from "components/account/NoticeCards";
+import SharingCard from "components/account/SharingCard";
+import SignOutButton from "components/account/SignOutButton";
+import { Section } from "components/Layout";
+import Row from "components/Row";
+import Screen from "components/Screen";
+import Text from "components/Text";
+import { formatPhone } from "core/phone";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useAccountState, usePartner } from "state/session";
+import type { ScreenProps } from "types";
+
+export default function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
+  const { t } = useTranslation();
+  const partner = usePartner();
+  const working = useAccountState() === "partner";
+  if (!partner) return null;
+  return (
+    <Screen title={t("profile.title")}>
+      <View>
+        {partner.fullName ? <Text kind="title">{partner.fullName}</Text> : null}
+        <Text quiet>{[formatPhone(partner.phone), partner.city].filter(Boolean).join(" · ")}</Text>
+      </View>
+      <NoticeCards />
+      {working && (
+        <>
+          <SharingCard lastLocAt={partner.lastLocAt} />
+          <Row
+            icon={IconRadius}
+            title={t("radius.title")}
+            detail={t("distance.km", { km: partner.radiusKm })}
+            onPress={() => navigation.navigate("Radius")}
+          />
+          <Row
+            icon={IconRecord}
+            title={t("dutyRecord.title")}
+            onPress={() => navigation.navigate("DutyRecord")}
+          />
+        </>
+      )}
+      <DeletionRow />
+      <Section title={t("profile.language")}>
+        <LanguageChoice />
+      </Section>
+      <View style={{ marginTop: 12 }}>
+        <SignOutButton kind="outline" />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { AccountState } from "state/session";
+import type { ComponentType } from "react";
+import type { Routes, ScreenProps } from "types";
+import ApplicationScreen from "screens/account/ApplicationScreen";
+import AwaitingScreen from "screens/account/AwaitingScreen";
+import BlockedScreen from "screens/account/BlockedScreen";
+import CaptureScreen from "screens/job/CaptureScreen";
+import DeletionScreen from "screens/account/DeletionScreen";
+import DutyRecordScreen from "screens/duty/DutyRecordScreen";
+import JobScreen from "screens/job/JobScreen";
+import MessageScreen from "screens/inbox/MessageScreen";
+import NavigateScreen from "screens/navigate/NavigateScreen";
+import NoteScreen from "screens/job/NoteScreen";
+import NoticeScreen from "screens/account/NoticeScreen";
+import PartnerTabs from "./PartnerTabs";
+import PhotoScreen from "screens/job/PhotoScreen";
+import ProfileScreen from "screens/account/ProfileScreen";
+import RadiusScreen from "screens/account/RadiusScreen";
+import ReportScreen from "screens/job/ReportScreen";
+import SignInScreen from "screens/account/SignInScreen";
+import { staffScreens } from "screens/staff";
+import StaffTabs from "screens/staff/StaffTabs";
+
+export type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
+
+const ANY_ACCOUNT: Screens = {
+  Profile: ProfileScreen,
+  Notice: NoticeScreen,
+  Deletion: DeletionScreen,
+  Photo: PhotoScreen,
+};
+
+/** What an account may not see does not exist in its navigator. */
+export const SCREENS: Record<AccountState, Screens> = {
+  stranger: { Home: SignInScreen },
+  applicant: { Home: ApplicationScreen, ...ANY_ACCOUNT },
+  awaiting: { Home: AwaitingScreen, Application: ApplicationScreen, ...ANY_ACCOUNT },
+  blocked: { Home: BlockedScreen, ...ANY_ACCOUNT },
+  staff: { Home: StaffTabs, ...staffScreens, ...ANY_ACCOUNT },
+  partner: {
+    Home: PartnerTabs,
+    Job: JobScreen,
+    Navigate: NavigateScreen,
+    Capture: CaptureScreen,
+    Note: NoteScreen,
+    Report: ReportScreen,
+    Message: MessageScreen,
+    DutyRecord: DutyRecordScreen,
+    Radius: RadiusScreen,
+    ...ANY_ACCOUNT,
+  },
+};

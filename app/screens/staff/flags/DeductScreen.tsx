@@ -1,0 +1,53 @@
+import Field from "components/Field";
+import FormScreen from "components/FormScreen";
+import AmountField from "components/staff/AmountField";
+import JobPayRow from "components/staff/flags/JobPayRow";
+import LoadingScreen from "components/staff/LoadingScreen";
+import Text from "components/Text";
+import { formatRupees } from "core/money";
+import { deductForm } from "core/schemas/flag";
+import { readRupees } from "core/typed/amount";
+import { useAssignment } from "hooks/staff/flags/useAssignment";
+import { useSendAndClose } from "hooks/staff/useSendAndClose";
+import { useForm } from "hooks/useForm";
+import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "types";
+import { readable } from "utils/typed";
+
+export default function DeductScreen({ route }: ScreenProps<"Deduct">) {
+  const { t } = useTranslation("staff");
+  const send = useSendAndClose();
+  const { read, booking, job } = useAssignment(route.params);
+  const form = useForm({
+    schema: deductForm,
+    initial: { amountPaise: "", note: "" },
+    submit(deduction) {
+      const done = t("deduct.done", { amount: formatRupees(deduction.amountPaise) });
+      const path = `/staff/flags/${job?.assignmentId}/deduct`;
+      return send(path, deduction, done);
+    },
+  });
+  const title = t("deduct.title");
+  if (!booking || !job)
+    return <LoadingScreen title={title} read={read} missing={Boolean(booking)} />;
+  const deducted = readable(readRupees(form.values.amountPaise)) ?? Infinity;
+  const left = booking.payoutAmountPaise - deducted;
+
+  return (
+    <FormScreen form={form} title={title} submitLabel={title}>
+      <JobPayRow job={job} booking={booking} />
+      <AmountField
+        label={t("shared.amount")}
+        hint={t("shared.upTo", { amount: formatRupees(booking.payoutAmountPaise) })}
+        {...form.field("amountPaise")}
+      />
+      {left >= 0 && <Text kind="strong">{t("deduct.left", { amount: formatRupees(left) })}</Text>}
+      <Field
+        multiline
+        label={t("shared.note")}
+        hint={t("deduct.noteHint")}
+        {...form.field("note")}
+      />
+    </FormScreen>
+  );
+}

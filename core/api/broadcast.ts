@@ -1,0 +1,4 @@
+/** `GET /staff/messages/audience?audienceCity=` */
+export interface Audience {
+  recipients: number;
+}
