@@ -1,3 +1,5 @@
+import { readdirSync } from "node:fs";
+import { join, parse } from "node:path";
 import type { ExpoConfig } from "expo/config";
 import texts from "./i18n/native/en.json";
 
@@ -5,6 +7,8 @@ const { env } = process;
 
 const GREEN = "#087A25";
 const NAVY = "#0B1230";
+const LANGUAGES = readdirSync(join(__dirname, "i18n/native")).map((file) => parse(file).name);
+
 const APP_ID = env.APP_ID || "org.example.servicepartner";
 const BUILD_NUMBER = env.APP_BUILD_NUMBER || "1";
 if (!/^[a-z]\w*(\.[a-z]\w*)+$/i.test(APP_ID)) {
@@ -49,7 +53,7 @@ export default {
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   primaryColor: GREEN,
-  locales: { en: "./i18n/native/en.json", hi: "./i18n/native/hi.json" },
+  locales: Object.fromEntries(LANGUAGES.map((tag) => [tag, `./i18n/native/${tag}.json`])),
   android: {
     package: APP_ID,
     versionCode: Number(BUILD_NUMBER),
@@ -102,7 +106,7 @@ export default {
       },
     ],
     ["expo-image-picker", { microphonePermission: false }],
-    ["expo-localization", { supportedLocales: ["en", "hi"] }],
+    ["expo-localization", { supportedLocales: LANGUAGES }],
     [
       "expo-location",
       {

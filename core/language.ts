@@ -1,8 +1,7 @@
-export const LANGUAGES = ["en", "hi"] as const;
-export type Language = (typeof LANGUAGES)[number];
+import { LOCALES } from "./locales/index";
 
-/** Each language under its own name, so that its readers can find it. */
-export const LANGUAGE_NAMES: Record<Language, string> = { en: "English", hi: "हिन्दी" };
+export type Language = keyof typeof LOCALES;
+export const LANGUAGES = Object.keys(LOCALES) as Language[];
 
 /** The first of the wanted language tags that we speak, or else English. */
 export const pickLanguage = (wanted: readonly string[]): Language =>

@@ -1,6 +1,6 @@
-import type en from "./text/en.json";
+import type { Text } from "./locales/index";
 
-export type ProblemCode = keyof typeof en.problems;
+export type ProblemCode = keyof Text["problems"];
 
 /** Why something was refused. It becomes a sentence, in the reader's language, only when shown. */
 export type Problem = { code: ProblemCode; values?: Record<string, string | number> };

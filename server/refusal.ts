@@ -1,4 +1,5 @@
-import { type Problem, problem } from "core/problem";
+import { isDeepStrictEqual } from "node:util";
+import { problem, type Problem } from "core/problem";
 import { check, type FieldProblems } from "core/schemas/check";
 import type { Schema } from "yup";
 
@@ -36,6 +37,12 @@ export function requireSameContent<Stored extends object>(stored: Stored, sent: 
   const differs = ([name, value]: [string, unknown]) =>
     stored[name as keyof Stored] !== (value ?? null);
   if (Object.entries(sent).some(differs)) throw againstRule("id_in_use");
+}
+
+/** Refuses a write made from a screen that is out of date. A caller need not say what it saw. */
+export function requireAsSeen<State>(seen: State | undefined, actual: State): void {
+  if (seen !== undefined && !isDeepStrictEqual(seen, actual))
+    throw refusal(409, "changed_meanwhile");
 }
 
 export type Checker<Value> = Pick<Schema<Value>, "validateSync">;

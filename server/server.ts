@@ -3,30 +3,17 @@ import { UNNAMED_OPERATOR } from "core/notices/index";
 import type { Pace } from "core/route/pace";
 import type { FastifyInstance } from "fastify";
 import type { OneTapAccount } from "./auth/page";
-import { authRoutes } from "./auth/routes";
 import { accountOf } from "./auth/tokens";
-import { bookingRoutes } from "./bookings/routes";
 import type { Context } from "./context";
 import { migrate } from "./db/migrate";
-import { deletionRoutes } from "./deletion/routes";
-import { dutyRoutes } from "./duty/routes";
-import { flagRoutes } from "./flags/routes";
 import { createHttp, type HttpOptions, originsOf } from "./http/app";
 import { mount } from "./http/mount";
 import { openApiRoute } from "./http/openapi";
 import { servePages } from "./http/page";
 import type { Route } from "./http/route";
 import { serveWebApp, type WebAppOptions } from "./http/webApp";
-import { jobRoutes } from "./jobs/routes";
-import { messageRoutes } from "./messages/routes";
-import { offerRoutes } from "./offers/routes";
-import { packageRoutes } from "./packages/routes";
-import { partnerRoutes } from "./partners/routes";
-import { publicRoutes } from "./public/routes";
-import { routeRoutes } from "./route/routes";
-import { staffNoticeRoutes } from "./staffNotices/routes";
+import { allRoutes } from "./routes";
 import type { Storage } from "./storage";
-import { walletRoutes } from "./wallet/routes";
 
 export interface ServerOptions extends HttpOptions, WebAppOptions {
   now?: () => number;
@@ -66,22 +53,7 @@ export async function buildServer(storage: Storage, options: ServerOptions = {})
   app.addHook("onClose", () => ctx.db.destroy());
   const origins = () => originsOf(app, options.publicUrl);
 
-  const routes = [
-    ...publicRoutes,
-    ...authRoutes(origins, options.oneTapAccounts ?? []),
-    ...partnerRoutes,
-    ...dutyRoutes(ctx),
-    ...offerRoutes,
-    ...jobRoutes,
-    ...routeRoutes,
-    ...walletRoutes,
-    ...messageRoutes,
-    ...packageRoutes,
-    ...bookingRoutes,
-    ...flagRoutes,
-    ...staffNoticeRoutes,
-    ...deletionRoutes,
-  ];
+  const routes = allRoutes(ctx, origins, options.oneTapAccounts);
   routes.push(openApiRoute(routes));
   for (const route of routes) if (route.gives !== "page") mount(app, ctx, route);
   await app.register(async (pages) => {

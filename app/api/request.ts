@@ -1,6 +1,7 @@
 import type { ErrorBody } from "core/api/common";
+import type { Request } from "core/api/request";
 import { i18n } from "i18n";
-import type { Call, Link, Result } from "outbox/types";
+import type { Link, Result } from "outbox/types";
 
 type Failure = Exclude<Result<unknown>, { kind: "ok" }>;
 
@@ -17,7 +18,7 @@ export class CallError extends Error {
   }
 }
 
-export async function request<Body>(link: Link, call: Call): Promise<Body> {
+export async function request<Body>(link: Link, call: Request<Body>): Promise<Body> {
   const result = await link.call<Body>(call);
   if (result.kind !== "ok") throw new CallError(result);
   return result.body;

@@ -1,4 +1,4 @@
-import { type ReactNode, startTransition, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { SIZE, usePalette } from "utils/theme";
 import Text from "./Text";
@@ -21,16 +21,6 @@ export function Section({ title, children }: { title: string; children?: ReactNo
       {children}
     </View>
   );
-}
-
-/** Drawn a frame after the rest. `useDeferredValue` would start before the tap's answer is painted. */
-export function BelowTheFold({ children }: { children: ReactNode }) {
-  const [drawn, setDrawn] = useState<ReactNode>(null);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setDrawn(children)));
-    return () => cancelAnimationFrame(frame);
-  }, [children]);
-  return drawn;
 }
 
 /** A label and its value. */

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import type { Pages } from "hooks/server";
+import type { Pages } from "hooks/usePages";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useOnline } from "state/session";

@@ -1,3 +1,4 @@
+import { LOCALES } from "core/locales/index";
 import { textSize } from "device/textSize";
 import { useLanguage } from "hooks/useLanguage";
 import { createContext, type ReactNode, use } from "react";
@@ -14,15 +15,6 @@ const KINDS = {
   body: { size: 15, largest: 30, bold: false },
 };
 
-const styles = new Map<string, TextStyle>();
-
-/** There are few looks and many texts, and a registered style is far cheaper to draw than a new one. */
-function registered(key: string, make: () => TextStyle): TextStyle {
-  const style = styles.get(key) ?? StyleSheet.create({ made: make() }).made;
-  styles.set(key, style);
-  return style;
-}
-
 const GrowthLimit = createContext(Infinity);
 
 /** Holds large text back where it cannot scroll, and would push the rest off the screen. */
@@ -37,15 +29,15 @@ export function useMaxGrowth(size: number, largest: number): number {
 export function useType(kind: keyof typeof KINDS) {
   const { size, largest, bold } = KINDS[kind];
   const growth = useMaxGrowth(size, largest);
-  // Montserrat has no Devanagari, and the phone's fallback for it would lose the weight.
-  const hindi = useLanguage() === "hi";
-  const style = registered(`${kind} ${hindi} ${growth}`, () => ({
-    fontSize: textSize(hindi && size < 18 ? size + 1 : size, growth),
-    lineHeight: textSize(Math.round(size * (hindi ? 1.55 : size > 20 ? 1.22 : 1.42)), growth),
-    ...(hindi
-      ? { fontWeight: bold ? "700" : "400" }
-      : { fontFamily: bold ? "Montserrat-Bold" : "Montserrat-Medium" }),
-  }));
+  // Montserrat has only Latin letters, and the phone's fallback for others would lose the weight.
+  const latin = LOCALES[useLanguage()].script === "Latin";
+  const style: TextStyle = {
+    fontSize: textSize(!latin && size < 18 ? size + 1 : size, growth),
+    lineHeight: textSize(Math.round(size * (!latin ? 1.55 : size > 20 ? 1.22 : 1.42)), growth),
+    ...(latin
+      ? { fontFamily: bold ? "Montserrat-Bold" : "Montserrat-Medium" }
+      : { fontWeight: bold ? "700" : "400" }),
+  };
   return { style, growth };
 }
 
@@ -60,13 +52,16 @@ export default function Text({ kind = "body", color, quiet, centred, style, ...p
   const palette = usePalette();
   const type = useType(kind);
   const ink = color ?? (quiet ? palette.quiet : palette.text);
-  const look = registered(`${ink} ${centred}`, () => ({
-    color: ink,
-    textAlign: centred ? "center" : "auto",
-    flexShrink: 1,
-    maxWidth: "100%",
-  }));
   return (
-    <NativeText {...props} maxFontSizeMultiplier={type.growth} style={[type.style, look, style]} />
+    <NativeText
+      {...props}
+      maxFontSizeMultiplier={type.growth}
+      style={[styles.text, centred && styles.centred, type.style, { color: ink }, style]}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: "100%" },
+  centred: { textAlign: "center" },
+});

@@ -1,7 +1,9 @@
-import hi from "../i18n/hi.staff.json" with { type: "json" };
+import { LOCALES } from "./testing/company";
 import { test } from "./testing/desk";
 import { expect } from "./testing/fixtures";
 import { openInLanguage } from "./testing/looks";
+
+const hi = LOCALES.hi.text.staff;
 
 test("staff add a package, whose checklist holds no item twice", async ({ company, desk }) => {
   await desk.tab("More");

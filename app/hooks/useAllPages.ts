@@ -1,17 +1,17 @@
+import type { InputArgument } from "core/api/request";
 import { useEffect } from "react";
-import { usePages } from "./server";
+import { type ListName, usePages } from "./usePages";
+import type { ReadOptions } from "./useWhileInFront";
 
-/** Reads page after page, to the list's end or until there are `enough`. */
-export function useAllPages<Item>(
-  path: string,
-  options?: Parameters<typeof usePages>[1],
-  enough: (items: Item[]) => boolean = () => false,
+/** Reads page after page to the list's end, and gives `items` only then. For short lists. */
+export function useAllPages<Name extends ListName>(
+  name: Name,
+  ...input: InputArgument<Name, ReadOptions>
 ) {
-  const { read, items } = usePages<Item>(path, options);
+  const { read, items } = usePages(name, ...input);
   const { hasNextPage, isFetching, isError, fetchNextPage } = read;
-  const short = hasNextPage && !enough(items ?? []);
   useEffect(() => {
-    if (short && !isFetching && !isError) void fetchNextPage();
-  }, [short, isFetching, isError, fetchNextPage]);
-  return { read, items: short ? undefined : items };
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  return { read, items: hasNextPage ? undefined : items };
 }

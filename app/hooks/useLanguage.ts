@@ -16,5 +16,5 @@ export async function chooseLanguage(language: Language): Promise<void> {
   setPageLanguage(language);
   await saveSettings({ language });
   // The server words its own messages.
-  await queryClient.invalidateQueries({ queryKey: ["/messages"] });
+  await queryClient.invalidateQueries({ queryKey: ["GET /messages"] });
 }

@@ -21,6 +21,5 @@ export function usePhotoUri({ id, fileUrl }: PhotoSource, thumb: boolean) {
     },
     staleTime: Infinity,
     gcTime: MINUTE_MS,
-    meta: { lasting: true },
   });
 }

@@ -1,4 +1,4 @@
-import type { Partner } from "core/api/partner";
+import { api } from "core/api/request";
 import { covers, jobWindow } from "core/duty";
 import { toInstant } from "core/time";
 import {
@@ -69,7 +69,7 @@ export function createDutySender({ store, gate, duty, stamper, clock }: SenderPa
   async function sendChange(change: DutyChange) {
     const { onDuty, at, clockOffsetMs } = change;
     const body = { onDuty, at, clockOffsetMs };
-    const result = await gate.call<Partner>({ method: "POST", path: "/duty", body });
+    const result = await gate.call(api("POST /duty", { body }));
     if (!isOver(result)) return;
     const dutyConfirmedMs = stamper.lastReplyMs();
     await store.remember(async (contents) => {
@@ -79,7 +79,7 @@ export function createDutySender({ store, gate, duty, stamper, clock }: SenderPa
   }
 
   async function sendPings(pings: Ping[]) {
-    const result = await gate.call({ method: "POST", path: "/pings", body: { pings } });
+    const result = await gate.call(api("POST /pings", { body: { pings } }));
     if (!isOver(result)) return;
     await store.remember((contents) => {
       // A ping that waited for its job goes after newer ones.

@@ -1,4 +1,5 @@
-import type { Call, Link, Result } from "./types";
+import type { Request } from "core/api/request";
+import type { Link, Result } from "./types";
 
 export type Gate = ReturnType<typeof createGate>;
 
@@ -20,7 +21,7 @@ export function createGate(link: Link, onChange: () => void) {
     canSend: () => allowed && !shutOut && link.isOnline(),
     setAllowed: (value: boolean) => set({ allowed: value, shutOut: false }),
     readmit: () => set({ allowed, shutOut: false }),
-    async call<Body>(call: Call): Promise<Result<Body>> {
+    async call<Body>(call: Request<Body>): Promise<Result<Body>> {
       const result = await link.call<Body>(call);
       if (result.kind === "shut_out") set({ allowed, shutOut: true });
       return result;

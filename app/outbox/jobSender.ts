@@ -36,11 +36,18 @@ export function createJobSender({ store, gate, clock, onChange }: SenderParts) {
   let isQuick = false;
 
   async function request(job: Job, first: JobEvent, batch: JobEvent[]): Promise<Result<Job>> {
-    if (first.type !== "photo") return gate.call(stepsCall(job, batch, clock.now()));
+    if (first.type !== "photo")
+      return gate.call(
+        stepsCall(
+          job,
+          batch.filter((event) => event.type !== "photo"),
+          clock.now(),
+        ),
+      );
     const bytes = await store.photoBytes(first.id).catch(() => null);
     if (!bytes) return { kind: "failed", error: null };
     const askedMs = clock.now();
-    const result = await gate.call<Job>(photoCall(job, first, bytes));
+    const result = await gate.call(photoCall(job, first, bytes));
     isQuick = result.kind === "ok" && clock.now() - askedMs < QUICK_PHOTO_MS;
     return result;
   }

@@ -1,7 +1,8 @@
+import type { Request } from "core/api/request";
 import { SECOND_MS } from "core/time";
 import { createListeners } from "./listeners";
 import { resultOf, serverTimeOf } from "./replies";
-import type { Call, Link, LinkPorts, Reply, Result } from "./types";
+import type { Link, LinkPorts, Reply, Result } from "./types";
 
 export const CALL_TIMEOUT_MS = 15 * SECOND_MS;
 /** With a probe that hangs until its timeout, a returning signal is still noticed within 20 s. */
@@ -38,7 +39,7 @@ export function createLink({ transport, clock, onShutOut }: LinkPorts): Link {
   }
 
   /** Resolves to a reply of ours, or to null. */
-  async function exchange(call: Call & { timeoutMs: number }): Promise<Reply | null> {
+  async function exchange(call: Request & { timeoutMs: number }): Promise<Reply | null> {
     const askedMs = clock.now();
     const reply = await transport(call);
     const serverMs = serverTimeOf(reply);
@@ -62,7 +63,7 @@ export function createLink({ transport, clock, onShutOut }: LinkPorts): Link {
     if (!closed) void askHealth();
   }
 
-  async function call<Body>(request: Call): Promise<Result<Body>> {
+  async function call<Body>(request: Request<Body>): Promise<Result<Body>> {
     const { timeoutMs = CALL_TIMEOUT_MS } = request;
     const before = { online, outages, ms: clock.now() };
     const reply = await exchange({ ...request, timeoutMs });

@@ -1,5 +1,5 @@
 import type { JobPage } from "core/api/job";
-import { withQuery } from "core/api/query";
+import { api } from "core/api/request";
 import { dateOf, type LocalDate, MINUTE_MS } from "core/time";
 import { absorbJob } from "./absorb";
 import { type Contents, withMemo } from "./contents";
@@ -43,10 +43,11 @@ export function createRefresher({ store, gate, link, stamper, clock, onChange }:
     let nextSince: string | null = null;
     let cursor: string | null = null;
     do {
-      const path: string = withQuery("/jobs", { since, cursor });
-      const result = await gate.call<JobPage>({ method: "GET", path });
+      const result: Result<JobPage> = await gate.call(
+        api("GET /jobs", { query: { since, cursor } }),
+      );
       if (result.kind !== "ok") return result.kind;
-      const { items, next } = result.body;
+      const { items, next }: JobPage = result.body;
       nextSince ??= result.body.since;
       await store.remember((contents) => {
         const absorbed = items.reduce(absorbJob, contents);

@@ -1,10 +1,10 @@
 import type { Job } from "core/api/job";
-import type { JobEvent, PhotoEvent } from "core/job/events";
+import { api } from "core/api/request";
+import type { JobEvent, PhotoEvent, StepEvent } from "core/job/events";
 import type { PhotoHeader } from "core/schemas/job";
 import { SECOND_MS, toInstant } from "core/time";
 import type { Lane } from "./contents";
 import { CALL_TIMEOUT_MS } from "./link";
-import type { Call } from "./types";
 
 /** Few enough that the longest notes still go within a call's deadline on a very slow link. */
 const STEPS_PER_REQUEST = 40;
@@ -18,21 +18,20 @@ export function nextBatch({ waiting, stuck }: Lane): JobEvent[] {
   return firstPhoto === -1 ? batch : batch.slice(0, Math.max(1, firstPhoto));
 }
 
-export const stepsCall = (job: Job, events: JobEvent[], phoneMs: number): Call => ({
-  method: "POST",
-  path: `/bookings/${job.id}/status`,
-  body: { assignmentId: job.assignmentId, sentAt: toInstant(phoneMs), events },
-});
+export const stepsCall = (job: Job, events: StepEvent[], phoneMs: number) =>
+  api("POST /bookings/{id}/status", {
+    params: { id: job.id },
+    body: { assignmentId: job.assignmentId, sentAt: toInstant(phoneMs), events },
+  });
 
-export function photoCall(job: Job, photo: PhotoEvent, bytes: Uint8Array): Call {
+export function photoCall(job: Job, photo: PhotoEvent, bytes: Uint8Array) {
   const { id, phase, at, clockOffsetMs, fix } = photo;
   const header: PhotoHeader = { id, assignmentId: job.assignmentId, phase, at, clockOffsetMs, fix };
-  return {
-    method: "POST",
-    path: `/bookings/${job.id}/photos`,
-    headers: { "Job-Photo": JSON.stringify(header) },
-    body: bytes,
+  return api("POST /bookings/{id}/photos", {
+    params: { id: job.id },
+    header,
+    bytes,
     // Android's timeout covers the whole upload, however well it is going.
     timeoutMs: CALL_TIMEOUT_MS + Math.ceil(bytes.length / SLOWEST_BYTES_PER_SECOND) * SECOND_MS,
-  };
+  });
 }

@@ -1,6 +1,7 @@
 import type { ErrorBody } from "core/api/common";
 import type { Job } from "core/api/job";
 import type { Partner } from "core/api/partner";
+import type { Request } from "core/api/request";
 import type { Fix, JobEvent, PhotoStep, Refusal, Step } from "core/job/events";
 import type { Flag } from "core/job/flags";
 import type { Instant } from "core/time";
@@ -21,18 +22,6 @@ export interface Clock {
   after(ms: number, run: () => void): () => void;
 }
 
-export interface Call {
-  method: "GET" | "POST" | "PUT" | "PATCH";
-  /** With its query string. */
-  path: string;
-  /** A `Uint8Array` goes as image bytes, and anything else as JSON. */
-  body?: unknown;
-  headers?: Record<string, string>;
-  /** Whether the reply is an image and not JSON. */
-  wantsBytes?: boolean;
-  timeoutMs?: number;
-}
-
 export interface Reply {
   status: number;
   /** Parsed if it is JSON. */
@@ -42,7 +31,7 @@ export interface Reply {
 }
 
 /** Bound to one token. Resolves to null when no reply came. */
-export type Transport = (call: Call & { timeoutMs: number }) => Promise<Reply | null>;
+export type Transport = (call: Request & { timeoutMs: number }) => Promise<Reply | null>;
 
 export type Result<Body> =
   | { kind: "ok"; body: Body }
@@ -59,7 +48,7 @@ export type Result<Body> =
 
 /** The way to the server for one token. The outbox and every other call share it. */
 export interface Link {
-  call<Body>(call: Call): Promise<Result<Body>>;
+  call<Body>(call: Request<Body>): Promise<Result<Body>>;
   isOnline(): boolean;
   /** Server minus phone, and the phone's time, at the last reply. Null before the first. */
   lastReply(): { offsetMs: number; phoneMs: number } | null;

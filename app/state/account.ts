@@ -1,7 +1,8 @@
 import { queryClient } from "api/queryClient";
 import { request } from "api/request";
-import type { ErrorBody, Operator } from "core/api/common";
+import type { ErrorBody } from "core/api/common";
 import type { Partner } from "core/api/partner";
+import { api } from "core/api/request";
 import { eraseSecret, readSecret, writeSecret } from "device/secrets";
 import { NewerFormatError } from "outbox";
 import { eraseAccountFile, openAccountFile } from "./accountFile";
@@ -50,9 +51,7 @@ export async function restoreAccount(): Promise<void> {
 export async function beginAccount(token: string): Promise<void> {
   // Revoking ends duty, so it must not come after this sign-in's duty has begun.
   await revokeOldTokens();
-  const partner = await withLink(token, (link) =>
-    request<Partner>(link, { method: "GET", path: "/me" }),
-  );
+  const partner = await withLink(token, (link) => request(link, api("GET /me")));
   await saveSettings({ partner });
   await writeSecret(TOKEN, token);
   await open(token, partner);
@@ -73,8 +72,8 @@ export async function refreshAccount(): Promise<void> {
   if (!account) return;
   const askedMs = Date.now();
   const [me, operator] = await Promise.all([
-    account.link.call<Partner>({ method: "GET", path: "/me" }),
-    account.link.call<Operator>({ method: "GET", path: "/operator" }),
+    account.link.call(api("GET /me")),
+    account.link.call(api("GET /operator")),
   ]);
   if (operator.kind === "ok") void saveSettings({ operator: operator.body });
   if (me.kind !== "ok" || useSession.getState().account?.token !== account.token) return;

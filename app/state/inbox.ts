@@ -1,16 +1,16 @@
 import { createPollingChannel } from "api/pushChannel";
 import { queryClient } from "api/queryClient";
 import type { Message, MessagePage } from "core/api/message";
-import type { Partner } from "core/api/partner";
+import { api } from "core/api/request";
 import { announce } from "device/announce";
 import { vibrate } from "device/haptics";
-import { write } from "hooks/server";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { create } from "zustand";
 import { updatePartner } from "./account";
 import { call, useOnline, useSession } from "./session";
 import { useSettings } from "./settings";
+import { write } from "./write";
 
 interface Inbox {
   unread: number;
@@ -23,11 +23,11 @@ const EMPTY: Inbox = { unread: 0, urgent: null };
 export const useInbox = create<Inbox>(() => EMPTY);
 
 async function poll(): Promise<MessagePage> {
-  const page = await call<MessagePage>({ method: "GET", path: "/messages?urgentUnread=true" });
+  const page = await call(api("GET /messages", { query: { urgentUnread: "true" } }));
   if (page.unread > useInbox.getState().unread) {
     // A new message often tells of a job that was moved, or of pay.
     void useSession.getState().account?.outbox?.refresh();
-    void queryClient.invalidateQueries({ queryKey: ["/messages"] });
+    void queryClient.invalidateQueries({ queryKey: ["GET /messages"] });
   }
   useInbox.setState({ unread: page.unread, urgent: page.items[0] ?? null });
   return page;
@@ -35,7 +35,7 @@ async function poll(): Promise<MessagePage> {
 
 async function savePushToken(pushToken: string) {
   if (useSession.getState().account?.partner.pushToken === pushToken) return;
-  updatePartner(await call<Partner>({ method: "PATCH", path: "/me", body: { pushToken } }));
+  updatePartner(await call(api("PATCH /me", { body: { pushToken } })));
 }
 
 /** Listens for messages for as long as an approved partner is signed in and has a signal. */
@@ -66,14 +66,16 @@ export function usePushChannel(): void {
 
 /** With no signal the message simply stays unread. */
 export function markRead(id: string): void {
-  write(`/messages/${id}/read`)
+  write("POST /messages/{id}/read", { params: { id } })
     .then(poll)
     .catch(() => undefined);
 }
 
 /** A message that the banner or the Inbox has already read from the server. */
 export function knownMessage(id: string): Message | undefined {
-  const lists = queryClient.getQueriesData<{ pages: MessagePage[] }>({ queryKey: ["/messages"] });
+  const lists = queryClient.getQueriesData<{ pages: MessagePage[] }>({
+    queryKey: ["GET /messages"],
+  });
   const listed = lists.flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? []);
   const { urgent } = useInbox.getState();
   return [...listed, ...(urgent ? [urgent] : [])].find((message) => message.id === id);

@@ -1,4 +1,4 @@
-import { OAUTH_CLIENT_ID } from "core/api/common";
+import { api } from "core/api/request";
 import { eraseSecret, readSecret, writeSecret } from "device/secrets";
 import { withLink } from "./connect";
 
@@ -7,10 +7,8 @@ const UNREVOKED = "unrevoked-token";
 
 /** Resolves to whether the server was told. */
 export async function revokeToken(token: string): Promise<boolean> {
-  const body = { token, client_id: OAUTH_CLIENT_ID };
-  const { kind } = await withLink(token, (link) =>
-    link.call({ method: "POST", path: "/auth/revoke", body }),
-  );
+  const body = { token };
+  const { kind } = await withLink(token, (link) => link.call(api("POST /auth/revoke", { body })));
   const told = kind === "ok" || kind === "shut_out";
   await (told ? eraseSecret(UNREVOKED) : writeSecret(UNREVOKED, token));
   return told;

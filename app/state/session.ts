@@ -1,6 +1,7 @@
 import { request } from "api/request";
 import type { Partner } from "core/api/partner";
-import type { Call, Link, Outbox } from "outbox/types";
+import type { Request } from "core/api/request";
+import type { Link, Outbox } from "outbox/types";
 import { create } from "zustand";
 
 export interface Account {
@@ -45,8 +46,8 @@ export function outbox(): Outbox {
 }
 
 /** Calls the server as the signed-in account. Rejects with a message that is ready to show. */
-export const call = async <Body>(details: Call): Promise<Body> =>
-  request<Body>(signedIn().link, details);
+export const call = async <Body>(details: Request<Body>): Promise<Body> =>
+  request(signedIn().link, details);
 
 /** The server's time, as well as the phone knows it. */
 export function serverNow(): number {

@@ -62,4 +62,4 @@ export const formatCar = (car: { carMake: string; carModel: string }): string =>
   `${car.carMake} ${car.carModel}`;
 
 export const describeProblem = ({ code, values }: Problem): string =>
-  i18n.t(`core:problems.${code}`, { ...values, defaultValue: code });
+  i18n.t(`problems:${code}`, { ...values, defaultValue: code });

@@ -1,7 +1,17 @@
+import type { InferType } from "yup";
 import type { Point } from "../geo";
 import type { FlagName } from "../job/flags";
 import type { BookingStatus } from "../job/progress";
+import type {
+  bookingSchema,
+  bookingsQuery,
+  packageSchema,
+  reassignSchema,
+} from "../schemas/booking";
+import type { pageQuery } from "../schemas/queries";
+import type { reasonSchema } from "../schemas/reason";
 import type { Instant, Slot } from "../time";
+import type { Page } from "./common";
 import type { Assignment } from "./flag";
 
 /** `POST /staff/packages` creates one, or rewrites the one with that id. */
@@ -11,7 +21,6 @@ export interface Package {
   checklist: string[];
 }
 
-/** `GET /staff/bookings?status=&date=&search=` */
 export interface Booking extends Slot, Point {
   id: string;
   customerName: string;
@@ -46,4 +55,20 @@ export interface Booking extends Slot, Point {
 /** `GET /staff/bookings/{id}`, with its assignments newest first. Booking writes reply with it too. */
 export interface BookingDetail extends Booking {
   assignments: Assignment[];
+}
+
+export interface BookingCalls {
+  "GET /staff/packages": { query: InferType<typeof pageQuery>; reply: Page<Package> };
+  "POST /staff/packages": { body: InferType<typeof packageSchema>; reply: Package };
+  "GET /staff/bookings": { query: InferType<typeof bookingsQuery>; reply: Page<Booking> };
+  "GET /staff/bookings/{id}": { reply: BookingDetail };
+  "POST /staff/bookings": { body: InferType<typeof bookingSchema>; reply: BookingDetail };
+  "POST /staff/bookings/{id}/reassign": {
+    body: InferType<typeof reassignSchema>;
+    reply: BookingDetail;
+  };
+  "POST /staff/bookings/{id}/cancel": {
+    body: InferType<typeof reasonSchema>;
+    reply: BookingDetail;
+  };
 }

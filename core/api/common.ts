@@ -6,6 +6,9 @@ export const APP_PATH = "/app/";
 /** On every reply, in ms since 1970. It tells our replies from a Wi-Fi login page, and sets the phone's offset. */
 export const SERVER_TIME_HEADER = "server-time";
 
+/** Holds, as JSON, what is known of the photo in the request's body. */
+export const PHOTO_HEADER = "Job-Photo";
+
 /** Pass `next` back as `?cursor=`. It is null at the end. */
 export interface Page<Item> {
   items: Item[];
@@ -19,7 +22,6 @@ export interface ErrorBody {
   fields?: Record<string, string>;
 }
 
-/** `GET /health` */
 export interface Health {
   ok: boolean;
   time: string;
@@ -30,4 +32,11 @@ export interface Operator {
   name: string | null;
   contact: string | null;
   pingRetentionDays: number;
+}
+
+export interface PublicCalls {
+  "GET /health": { reply: Health };
+  "GET /operator": { reply: Operator };
+  "GET /privacy": { reply: string };
+  "GET /openapi.json": { reply: object };
 }

@@ -1,4 +1,9 @@
+import type { InferType } from "yup";
+import type { dutySchema, pingsSchema } from "../schemas/duty";
+import type { pageQuery } from "../schemas/queries";
 import type { Instant } from "../time";
+import type { Page } from "./common";
+import type { Partner } from "./partner";
 
 /** `GET /duty-sessions` lists them, newest first. */
 export interface DutySession {
@@ -16,4 +21,14 @@ export interface LocationPing {
   accuracyM: number;
   at: Instant;
   bookingId: string | null;
+}
+
+export interface DutyCalls {
+  "POST /duty": { body: InferType<typeof dutySchema>; reply: Partner };
+  "POST /pings": { body: InferType<typeof pingsSchema>; reply: { kept: number } };
+  "GET /duty-sessions": { query: InferType<typeof pageQuery>; reply: Page<DutySession> };
+  "GET /staff/partners/{id}/pings": {
+    query: InferType<typeof pageQuery>;
+    reply: Page<LocationPing>;
+  };
 }

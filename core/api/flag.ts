@@ -1,9 +1,13 @@
+import type { InferType } from "yup";
 import type { Point } from "../geo";
 import type { JobEvent, Outcome } from "../job/events";
 import type { FlagName } from "../job/flags";
 import type { Pay } from "../job/pay";
 import type { JobProgress } from "../job/progress";
+import type { clearManySchema, deductSchema, payByHandSchema } from "../schemas/flag";
+import type { pageQuery } from "../schemas/queries";
 import type { Instant, Slot } from "../time";
+import type { Page } from "./common";
 import type { Job, JobPhoto } from "./job";
 
 export interface TimelineEntry {
@@ -44,4 +48,18 @@ export interface FlaggedJob
 export interface Cleared {
   assignmentIds: string[];
   stillHeld: string[];
+}
+
+export interface FlagCalls {
+  "GET /staff/flags": { query: InferType<typeof pageQuery>; reply: Page<FlaggedJob> };
+  "POST /staff/flags/clear": { body: InferType<typeof clearManySchema>; reply: Cleared };
+  "POST /staff/flags/{assignmentId}/clear": { reply: Assignment };
+  "POST /staff/flags/{assignmentId}/deduct": {
+    body: InferType<typeof deductSchema>;
+    reply: Assignment;
+  };
+  "POST /staff/assignments/{assignmentId}/pay": {
+    body: InferType<typeof payByHandSchema>;
+    reply: Assignment;
+  };
 }

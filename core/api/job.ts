@@ -1,6 +1,9 @@
+import type { InferType } from "yup";
 import type { FlagName } from "../job/flags";
 import type { Pay } from "../job/pay";
 import type { JobProgress } from "../job/progress";
+import type { jobsQuery, PhotoHeader, statusSchema } from "../schemas/job";
+import type { photoQuery } from "../schemas/queries";
 import type { Slot } from "../time";
 import type { Page } from "./common";
 
@@ -34,4 +37,15 @@ export interface Job extends JobProgress, Slot {
 /** `GET /jobs`. Pass the first page's `since` back as `?since=` to get only what has changed. */
 export interface JobPage extends Page<Job> {
   since: string;
+}
+
+export interface JobCalls {
+  "GET /jobs": { query: InferType<typeof jobsQuery>; reply: JobPage };
+  "GET /jobs/{assignmentId}": { reply: Job };
+  "POST /bookings/{id}/status": { body: InferType<typeof statusSchema>; reply: Job };
+  "POST /bookings/{id}/photos": { header: PhotoHeader; bytes: Uint8Array; reply: Job };
+  "GET /jobs/{assignmentId}/photos/{photoId}": {
+    query: InferType<typeof photoQuery>;
+    reply: Uint8Array;
+  };
 }

@@ -1,3 +1,5 @@
+import type { InferType } from "yup";
+import type { messagesQuery } from "../schemas/message";
 import type { Instant } from "../time";
 import type { Page } from "./common";
 
@@ -16,4 +18,9 @@ export interface Message {
 /** `GET /messages`, newest first. `?urgentUnread=true`, the poll, gives only the newest such one. */
 export interface MessagePage extends Page<Message> {
   unread: number;
+}
+
+export interface MessageCalls {
+  "GET /messages": { query: InferType<typeof messagesQuery>; reply: MessagePage };
+  "POST /messages/{id}/read": { reply: Message };
 }

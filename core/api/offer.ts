@@ -1,5 +1,8 @@
+import type { InferType } from "yup";
+import type { offersQuery } from "../schemas/offer";
 import type { Slot } from "../time";
 import type { Page } from "./common";
+import type { Job } from "./job";
 
 /** Nothing here says who the customer is or where they live. */
 export interface Offer extends Slot {
@@ -12,4 +15,9 @@ export interface Offer extends Slot {
 /** `GET /offers`. `located` is false while the server knows no position for the partner. */
 export interface OfferPage extends Page<Offer> {
   located: boolean;
+}
+
+export interface OfferCalls {
+  "GET /offers": { query: InferType<typeof offersQuery>; reply: OfferPage };
+  "POST /bookings/{id}/accept": { reply: Job };
 }

@@ -1,5 +1,15 @@
+import type { InferType } from "yup";
 import type { Language } from "../language";
+import type {
+  applicationSchema,
+  deletionStatusSchema,
+  partnersQuery,
+  partnerStatusSchema,
+  profileSchema,
+} from "../schemas/partner";
+import type { pageQuery, photoQuery } from "../schemas/queries";
 import type { Instant } from "../time";
+import type { Page } from "./common";
 
 export const PARTNER_STATUSES = ["pending", "approved", "rejected", "suspended"] as const;
 export type PartnerStatus = (typeof PARTNER_STATUSES)[number];
@@ -46,7 +56,6 @@ export interface DeletionRequest {
   createdAt: Instant;
 }
 
-/** `GET /staff/partners?status=&search=`, and `/staff/partners/{id}` */
 export interface StaffPartner extends Partner {
   balancePaise: number;
 }
@@ -59,4 +68,29 @@ export interface ResetCode {
 
 export interface StaffDeletionRequest extends DeletionRequest {
   partnerName: string;
+}
+
+export interface PartnerCalls {
+  "GET /me": { reply: Partner };
+  "PATCH /me": { body: InferType<typeof profileSchema>; reply: Partner };
+  "PUT /me/id-photo": { bytes: Uint8Array; reply: Partner };
+  "POST /application": { body: InferType<typeof applicationSchema>; reply: Partner };
+  "GET /partners/{id}/id-photo": { query: InferType<typeof photoQuery>; reply: Uint8Array };
+  "GET /staff/partners": { query: InferType<typeof partnersQuery>; reply: Page<StaffPartner> };
+  "GET /staff/partners/{id}": { reply: StaffPartner };
+  "POST /staff/partners/{id}/status": {
+    body: InferType<typeof partnerStatusSchema>;
+    reply: StaffPartner;
+  };
+  "GET /deletion-requests": { reply: Page<DeletionRequest> };
+  "POST /deletion-requests": { reply: DeletionRequest };
+  "POST /staff/partners/{id}/deletion-request": { reply: StaffDeletionRequest };
+  "GET /staff/deletion-requests": {
+    query: InferType<typeof pageQuery>;
+    reply: Page<StaffDeletionRequest>;
+  };
+  "POST /staff/deletion-requests/{id}/status": {
+    body: InferType<typeof deletionStatusSchema>;
+    reply: StaffDeletionRequest;
+  };
 }

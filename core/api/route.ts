@@ -1,4 +1,6 @@
+import type { InferType } from "yup";
 import type { Point } from "../geo";
+import type { routeQuery } from "../schemas/route";
 import type { Instant } from "../time";
 
 export interface RouteStop extends Point {
@@ -20,4 +22,8 @@ export interface Route {
   line: Point[];
   /** Straight from `from` to the job named by `bookingId`, whatever its date or place in the order. */
   direct: { distanceKm: number; travelMinutes: number } | null;
+}
+
+export interface RouteCalls {
+  "GET /route": { query: InferType<typeof routeQuery>; reply: Route };
 }

@@ -1,6 +1,8 @@
+import type { InferType } from "yup";
+import type { staffNoticesQuery } from "../schemas/staffNotice";
 import type { Instant } from "../time";
+import type { Page } from "./common";
 
-/** `GET /staff/notices?handled=`, newest first, and `POST /staff/notices/{id}/handled` */
 export interface StaffNotice {
   id: string;
   kind: "cancellations" | "report" | "deletion_request";
@@ -12,4 +14,9 @@ export interface StaffNotice {
   text: string | null;
   createdAt: Instant;
   handledAt: Instant | null;
+}
+
+export interface StaffNoticeCalls {
+  "GET /staff/notices": { query: InferType<typeof staffNoticesQuery>; reply: Page<StaffNotice> };
+  "POST /staff/notices/{id}/handled": { reply: StaffNotice };
 }

@@ -1,3 +1,6 @@
+import type { InferType } from "yup";
+import type { payoutSchema, payoutsQuery, payoutStatusSchema } from "../schemas/payout";
+import type { pageQuery } from "../schemas/queries";
 import type { Instant } from "../time";
 import type { Page } from "./common";
 
@@ -48,7 +51,19 @@ export interface Wallet {
   payouts: Page<Payout>;
 }
 
-/** `GET /staff/payouts?partnerId=&status=`, newest first. */
 export interface StaffPayout extends Payout {
   partnerName: string;
+}
+
+export interface WalletCalls {
+  "GET /wallet": { reply: Wallet };
+  "GET /wallet/entries": { query: InferType<typeof pageQuery>; reply: Page<WalletEntry> };
+  "GET /wallet/payouts": { query: InferType<typeof pageQuery>; reply: Page<Payout> };
+  "GET /staff/payouts": { query: InferType<typeof payoutsQuery>; reply: Page<StaffPayout> };
+  "GET /staff/payouts/{id}": { reply: StaffPayout };
+  "POST /staff/payouts": { body: InferType<typeof payoutSchema>; reply: StaffPayout };
+  "POST /staff/payouts/{id}/status": {
+    body: InferType<typeof payoutStatusSchema>;
+    reply: StaffPayout;
+  };
 }

@@ -7,17 +7,14 @@ import {
   MIN_PHOTOS,
   ON_SITE_M,
 } from "../job/thresholds";
-import type { Language } from "../language";
+import { LOCALES } from "../locales/index";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../time";
 import { DATA_KINDS, type DataKind } from "./dataKinds";
-import en from "./en.json";
-import hi from "./hi.json";
 
 /** Recorded with each application. Raise it whenever the wording or a figure in it changes. */
 export const NOTICE_VERSION = "1";
 
-/** The `notices` namespace of i18next, on the phone and the server. */
-export const noticeText: Record<Language, typeof en> = { en, hi };
+const en = LOCALES.en.text.notices;
 
 export const UNNAMED_OPERATOR: Operator = {
   name: null,

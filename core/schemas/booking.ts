@@ -50,7 +50,6 @@ const repeatUntil = field.omittable(field.date()).test("repeat", (until, context
 
 const payoutAmountPaise = paise(LIMITS.jobPayoutPaise);
 
-/** `POST /staff/bookings` */
 export const bookingSchema = field.record({
   ...details,
   ...pointFields,
@@ -75,7 +74,6 @@ export const bookingForm = field.record({
 /** `POST /staff/bookings/{id}/reassign`. Null reopens the booking. */
 export const reassignSchema = field.record({ partnerId: field.id().nullable() });
 
-/** `POST /staff/packages` */
 export const packageSchema = field.record({
   id: field.id(),
   name: field.line(LIMITS.nameChars),

@@ -3,7 +3,6 @@ import { LIMITS } from "../limits";
 import * as field from "./fields";
 import { city } from "./partner";
 
-/** `POST /staff/messages` */
 export const broadcastSchema = field.record({
   id: field.id(),
   title: field.line(LIMITS.messageTitleChars),

@@ -2,15 +2,11 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { codesOf, INPUTS } from "../testing/inputs";
 import { holds } from "../testing/property";
-import { coreText } from "../text/index";
-import * as booking from "./booking";
+import { LOCALES } from "../locales/index";
 import { check } from "./check";
-import * as job from "./job";
-import * as partner from "./partner";
-import * as queries from "./queries";
-import * as staff from "./flag";
 
-const SCHEMAS = { ...booking, ...job, ...partner, ...queries, ...staff };
+const FILES = import.meta.glob(["./*.ts", "!./*.test.ts"], { eager: true });
+const SCHEMAS = Object.assign({}, ...Object.values(FILES));
 
 const HOSTILE = [
   ...[undefined, null, true, 0, -1, 0.5, 1e308, Infinity, NaN],
@@ -37,7 +33,7 @@ const withAnywhere = (input, value) => [
 
 function expectAnAnswer(schema, input) {
   for (const { code, values = {} } of Object.values(check(schema, input).problems ?? {})) {
-    const wanted = coreText.en.problems[code].match(/(?<={{)\w+/g) ?? [];
+    const wanted = LOCALES.en.text.problems[code].match(/(?<={{)\w+/g) ?? [];
     expect(Object.keys(values)).toEqual(expect.arrayContaining(wanted));
   }
 }

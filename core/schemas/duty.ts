@@ -3,7 +3,6 @@ import { LIMITS } from "../limits";
 import * as field from "./fields";
 import { positionFields, stampFields } from "./job";
 
-/** `POST /duty` */
 export const dutySchema = field.record({
   onDuty: field.yesOrNo(),
   ...stampFields,
@@ -17,7 +16,6 @@ const ping = field.record({
   bookingId: field.omittable(field.id()),
 });
 
-/** `POST /pings` */
 export const pingsSchema = field.record({ pings: field.list(ping, 0, LIMITS.pingsPerRequest) });
 
 export type DutyInput = InferType<typeof dutySchema>;

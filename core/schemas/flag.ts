@@ -18,7 +18,6 @@ export const clearManySchema = field.record({
 
 const deduction = paise(LIMITS.jobPayoutPaise);
 
-/** `POST /staff/flags/{assignmentId}/deduct` */
 export const deductSchema = field.record({ amountPaise: deduction, note });
 export const deductForm = field.record({ amountPaise: typedRupees(deduction), note });
 

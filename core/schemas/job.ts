@@ -42,7 +42,6 @@ const event = yup.lazy(
   (raw: { type?: unknown } | null) => eventSchemas.get(raw?.type) ?? unknownEvent,
 ) as yup.Lazy<StepEvent>;
 
-/** `POST /bookings/{id}/status` */
 export const statusSchema = field.record({
   assignmentId: field.id(),
   sentAt: field.instant().optional(),

@@ -10,7 +10,6 @@ import { neededFor, note } from "./reason";
 export const city = field.line(LIMITS.cityChars).transform(field.tidied(cityName));
 const radiusKm = field.numeric(field.wholeNumber(LIMITS.radiusKm.min, LIMITS.radiusKm.max));
 
-/** `POST /application` */
 export const applicationSchema = field.record({
   fullName: field.line(LIMITS.nameChars),
   phone: field.phone(),
@@ -20,7 +19,6 @@ export const applicationSchema = field.record({
   noticeLanguage: field.choice(LANGUAGES).optional(),
 });
 
-/** `PATCH /me` */
 export const profileSchema = field.record({
   radiusKm: radiusKm.optional(),
   pushToken: field.line(LIMITS.pushTokenChars).nullable().optional(),
@@ -29,13 +27,11 @@ export const profileSchema = field.record({
 export type ApplicationInput = InferType<typeof applicationSchema>;
 export type ProfileInput = InferType<typeof profileSchema>;
 
-/** `POST /staff/partners/{id}/status` */
 export const partnerStatusSchema = field.record({
   status: field.choice(["approved", "rejected", "suspended"]),
   reason: neededFor(["rejected", "suspended"], note),
 });
 
-/** `POST /staff/deletion-requests/{id}/status` */
 export const deletionStatusSchema = field.record({ status: field.choice(DELETION_STATUSES) });
 
 export type PartnerStatusInput = InferType<typeof partnerStatusSchema>;

@@ -8,12 +8,10 @@ import { neededFor, note } from "./reason";
 
 const payout = { id: field.id(), partnerId: field.id(), amountPaise: paise(LIMITS.payoutPaise) };
 
-/** `POST /staff/payouts` */
 export const payoutSchema = field.record(payout);
 
 export const payoutForm = field.record({ ...payout, amountPaise: typedRupees(payout.amountPaise) });
 
-/** `POST /staff/payouts/{id}/status` */
 export const payoutStatusSchema = field.record({
   status: field.choice(["processing", "paid", "failed"]),
   providerRef: neededFor(["paid"], field.line(LIMITS.nameChars)),

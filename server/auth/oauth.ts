@@ -1,4 +1,5 @@
 import OAuth2Server from "@node-oauth/oauth2-server";
+import type { Token } from "core/api/auth";
 import { OAUTH_CLIENT_ID } from "core/api/common";
 import type { AuthorizeRequest, TokenRequest } from "core/schemas/auth";
 import { MINUTE_MS, toInstant } from "core/time";
@@ -59,12 +60,6 @@ const modelFor = (ctx: Context): Partial<OAuth2Server.AuthorizationCodeModel> =>
     user,
   }),
 });
-
-/** There is no `expires_in`, since a token lasts for as long as it is used. */
-interface Token {
-  access_token: string;
-  token_type: "Bearer";
-}
 
 export async function redeemCode(ctx: Context, request: FastifyRequest, body: TokenRequest) {
   const model = modelFor(ctx) as OAuth2Server.AuthorizationCodeModel;

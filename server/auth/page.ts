@@ -1,15 +1,16 @@
 import type { Language } from "core/language";
 import { LIMITS } from "core/limits";
+import { LOCALES, type Text } from "core/locales/index";
 import type { AuthorizeRequest } from "core/schemas/auth";
 import type { FastifyReply } from "fastify";
 import { errorBody, startRefusing } from "../http/errors";
 import { renderPage } from "../http/page";
-import { say, serverText } from "../http/text/index";
+import { say } from "../http/text";
 import type { Refusal } from "../refusal";
 
 /** An account that the page signs in to with one tap. */
 export interface OneTapAccount {
-  label: Record<Language, string>;
+  label: keyof Text["server"]["demo"];
   phone: string;
   password: string;
 }
@@ -52,7 +53,7 @@ ${FORM}
 
 export function signInPage(reply: FastifyReply, state: PageState): string {
   const { asked, language, resetting, refused } = state;
-  const text = serverText[language].signIn;
+  const text = LOCALES[language].text.server.signIn;
   if (refused) startRefusing(reply, refused);
   const error = refused && errorBody(refused, language);
   const hidden = Object.entries(asked).filter((pair): pair is [string, string] => !!pair[1]);
@@ -87,7 +88,7 @@ export function signInPage(reply: FastifyReply, state: PageState): string {
     fields: fields.map((field) => ({ ...field, error: error?.fields?.[field.name] })),
     samples: (resetting ? [] : state.oneTapAccounts).map((account, index) => ({
       ...account,
-      label: account.label[language],
+      label: LOCALES[language].text.server.demo[account.label],
       look: index === 0 ? "" : "outline",
     })),
     otherPage: resetting ? text.back : text.forgot,

@@ -41,6 +41,7 @@ export function authRoutes(origins: () => [string, ...string[]], oneTapAccounts:
   return [
     route({
       call: "GET /.well-known/oauth-authorization-server",
+      operationId: "readSignInSettings",
       summary: "Where and how to sign in",
       access: "public",
       handle() {
@@ -61,6 +62,7 @@ export function authRoutes(origins: () => [string, ...string[]], oneTapAccounts:
     }),
     route({
       call: "GET /auth/authorize",
+      operationId: "readSignInPage",
       summary: "The sign-in page",
       access: "public",
       gives: "page",
@@ -69,6 +71,7 @@ export function authRoutes(origins: () => [string, ...string[]], oneTapAccounts:
     }),
     route({
       call: "POST /auth/authorize",
+      operationId: "submitSignInPage",
       summary: "Sign in, create an account or use a reset code. Success redirects with a code.",
       access: "public",
       takes: "form",
@@ -78,7 +81,7 @@ export function authRoutes(origins: () => [string, ...string[]], oneTapAccounts:
         const page = pageFor(request, body);
         try {
           const partnerId = await identify(ctx, request, body);
-          return reply.redirect(await redirectWithCode(ctx, page.asked, partnerId));
+          return void reply.redirect(await redirectWithCode(ctx, page.asked, partnerId));
         } catch (refused) {
           if (!(refused instanceof Refusal)) throw refused;
           const phone = typeof body.phone === "string" ? body.phone.slice(0, LIMITS.nameChars) : "";
@@ -88,6 +91,7 @@ export function authRoutes(origins: () => [string, ...string[]], oneTapAccounts:
     }),
     route({
       call: "POST /auth/token",
+      operationId: "redeemCode",
       summary: "Trade a code and its PKCE verifier for a token",
       access: "public",
       takes: "form",
@@ -96,6 +100,7 @@ export function authRoutes(origins: () => [string, ...string[]], oneTapAccounts:
     }),
     route({
       call: "POST /auth/revoke",
+      operationId: "signOut",
       summary: "Sign out, which also ends duty",
       access: "public",
       takes: "form",
@@ -104,6 +109,7 @@ export function authRoutes(origins: () => [string, ...string[]], oneTapAccounts:
     }),
     route({
       call: "POST /staff/partners/{id}/reset-code",
+      operationId: "issueResetCode",
       summary: "Issue a one-use password reset code, and end the account's sign-ins",
       access: "staff",
       handle: (ctx, { params }) => issueResetCode(ctx, params.id),

@@ -6,7 +6,7 @@ import type { Context } from "../context";
 import { mapPage, type Order, pageOf } from "../db/paging";
 import { searchPattern } from "../db/search";
 import { assignmentsOf } from "../jobs/proof";
-import { skimProgress } from "../jobs/storedProgress";
+import { readProgress } from "../jobs/storedProgress";
 import { openFlagNames } from "../jobs/views";
 import { found } from "../refusal";
 import { fewCustomers } from "./customers";
@@ -26,7 +26,7 @@ const selectBookings = (ctx: Context) =>
 type Selected = InferResult<ReturnType<typeof selectBookings>>[number];
 
 function bookingView(row: Selected): Booking {
-  const progress = row.progress ? skimProgress(row.progress) : null;
+  const progress = row.progress ? readProgress(row.progress) : null;
   return {
     id: row.id,
     customerName: row.customerName,

@@ -8,6 +8,7 @@ import { bookingDetail, listBookings } from "./queries";
 export const bookingRoutes = [
   route({
     call: "GET /staff/bookings",
+    operationId: "listBookings",
     summary: "Bookings, newest first, or one date's in slot order",
     access: "staff",
     query: bookingsQuery,
@@ -15,12 +16,14 @@ export const bookingRoutes = [
   }),
   route({
     call: "GET /staff/bookings/{id}",
+    operationId: "readBooking",
     summary: "One booking, with the proof of each assignment",
     access: "staff",
     handle: (ctx, { params }) => bookingDetail(ctx, params.id),
   }),
   route({
     call: "POST /staff/bookings",
+    operationId: "createBooking",
     summary: "Create a booking, or repeat one on chosen weekdays. The reply is the first.",
     access: "staff",
     body: bookingSchema,
@@ -31,6 +34,7 @@ export const bookingRoutes = [
   }),
   route({
     call: "POST /staff/bookings/{id}/reassign",
+    operationId: "reassignBooking",
     summary: "Give a booking to a partner, or with null reopen it",
     access: "staff",
     body: reassignSchema,
@@ -41,6 +45,7 @@ export const bookingRoutes = [
   }),
   route({
     call: "POST /staff/bookings/{id}/cancel",
+    operationId: "cancelBooking",
     summary: "Cancel a booking at any status before completed",
     access: "staff",
     body: reasonSchema,

@@ -5,7 +5,7 @@ import { check } from "core/schemas/check";
 import type { Schema } from "yup";
 import { addStaff } from "../auth/staff";
 import type { Context } from "../context";
-import { sayProblem } from "../http/text/index";
+import { sayProblem } from "../http/text";
 import { activeStaffIds } from "../partners/status";
 
 const validate = (name: keyof typeof staffSchema.fields) => (typed: string) => {

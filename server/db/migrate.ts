@@ -4,9 +4,11 @@ import { sql } from "kysely";
 import type { Database } from "./database";
 import { format1 } from "./format1";
 import { format2 } from "./format2";
+import { format3 } from "./format3";
+import type { MigratingDb, Migration } from "./migration";
 
 /** A released migration never changes. A new format is one more entry. */
-const MIGRATIONS = [format1, format2];
+const MIGRATIONS: Migration[] = [format1, format2, format3];
 export const FORMAT_VERSION = MIGRATIONS.length;
 
 export function requireReadable(version: number): void {
@@ -25,8 +27,11 @@ export async function migrate(database: Database, nowMs: number): Promise<void> 
     requireReadable(version);
     if (version === FORMAT_VERSION) return;
 
-    const statements = MIGRATIONS.slice(version).flatMap((steps) => steps(database.textType));
-    for (const statement of statements) await sql.raw(statement).execute(db);
+    for (const step of MIGRATIONS.slice(version).flatMap((steps) => steps(database.textType))) {
+      await (typeof step === "string"
+        ? sql.raw(step).execute(db)
+        : step(db as unknown as MigratingDb, nowMs));
+    }
     await db.deleteFrom("format").execute();
     await db.insertInto("format").values({ version: FORMAT_VERSION }).execute();
     if (version > 0) return;

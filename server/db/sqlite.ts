@@ -1,7 +1,6 @@
 import Sqlite from "better-sqlite3";
 import {
   type CompiledQuery,
-  type FunctionNode,
   Kysely,
   type RawBuilder,
   type SelectModifierNode,
@@ -11,18 +10,13 @@ import {
 } from "kysely";
 import { BATCH_ROWS, type Database } from "./database";
 import { GroupCommitDriver } from "./groupCommit";
-import { TO_JSON } from "./json";
 import { sweeperOf } from "./sweep";
 import type { Db, Tables } from "./tables";
 
 export const SQLITE_FILE = "partner-workforce.sqlite";
 
-/** Queries are written for PostgreSQL, and differ here in two things. */
+/** Queries are written for PostgreSQL, and differ here in one thing. */
 class Compiler extends SqliteQueryCompiler {
-  protected override visitFunction(node: FunctionNode) {
-    super.visitFunction(node.func === TO_JSON ? { ...node, func: "json_quote" } : node);
-  }
-
   /** An immediate transaction already holds the one write lock, so row locks are left out. */
   protected override visitSelectModifier(node: SelectModifierNode) {
     if (node.modifier !== "ForNoKeyUpdate") super.visitSelectModifier(node);

@@ -8,7 +8,8 @@ import { endDuty } from "../duty/sessions";
 import { readProgress } from "../jobs/storedProgress";
 import { partnerAudience } from "../messages/audiences";
 import { idPhotoFolder, updatePartner } from "../partners/profile";
-import { type ColumnClass, COLUMNS } from "./columns";
+import { COLUMNS } from "./columns";
+import type { ColumnClass } from "./columns/classes";
 
 type AnyTables = Record<string, Record<string, string | number | null>>;
 

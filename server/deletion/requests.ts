@@ -6,7 +6,7 @@ import { v7 as newId } from "uuid";
 import { type Context, instantNow, withPartner } from "../context";
 import { mapPage, newestFirst, ONE, pageOf } from "../db/paging";
 import { type Db, NEVER } from "../db/tables";
-import { say } from "../http/text/index";
+import { say } from "../http/text";
 import { withAccount } from "../partners/status";
 import { againstRule, found } from "../refusal";
 import { handleDeletionNotice, raiseStaffNotice } from "../staffNotices/notices";

@@ -1,3 +1,4 @@
+import { LOCALES } from "core/locales/index";
 import { startOf } from "core/time";
 import { expect, onTestFinished, test } from "vitest";
 import { harnessOf, manualClock } from "../testing/harness";
@@ -18,11 +19,12 @@ test("the sign-in page has four one-tap accounts, each in its own state", async 
   const page = await server.anonymous.ok(
     `GET /auth/authorize?${new URLSearchParams(server.authorizeRequest().fields)}`,
   );
+  const labels = LOCALES.en.text.server.demo;
   const states = {};
   for (const account of ONE_TAP_ACCOUNTS) {
-    expect(page).toContain(`>${account.label.en}</button>`);
+    expect(page).toContain(`>${labels[account.label]}</button>`);
     const { role, status } = await (await server.signIn(account)).ok("GET /me");
-    states[account.label.en] = `${status} ${role}`;
+    states[labels[account.label]] = `${status} ${role}`;
   }
   expect(states).toEqual({
     "Approved partner": "approved partner",

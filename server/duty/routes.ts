@@ -11,6 +11,7 @@ export function dutyRoutes(server: Context) {
   return [
     route({
       call: "POST /duty",
+      operationId: "changeDuty",
       summary: "Go on or off duty",
       access: "partner",
       body: dutySchema,
@@ -19,6 +20,7 @@ export function dutyRoutes(server: Context) {
     }),
     route({
       call: "POST /pings",
+      operationId: "recordPings",
       summary: "Record positions. Those dated outside duty and active jobs are dropped.",
       access: "partner",
       body: pingsSchema,
@@ -26,6 +28,7 @@ export function dutyRoutes(server: Context) {
     }),
     route({
       call: "GET /duty-sessions",
+      operationId: "listOwnDutySessions",
       summary: "The caller's duty record, newest first",
       access: "partner",
       query: pageQuery,
@@ -33,6 +36,7 @@ export function dutyRoutes(server: Context) {
     }),
     route({
       call: "GET /staff/partners/{id}/pings",
+      operationId: "listPings",
       summary: "A partner's pings, newest first",
       access: "staff",
       query: pageQuery,

@@ -2,7 +2,7 @@ import type { FlaggedJob } from "core/api/flag";
 import type { Context } from "../context";
 import { mapPage, pageOf } from "../db/paging";
 import { selectNamedJobs } from "../jobs/proof";
-import { skimProgress } from "../jobs/storedProgress";
+import { readProgress } from "../jobs/storedProgress";
 import { openFlagNames, photosView } from "../jobs/views";
 
 export async function listFlagged(ctx: Context, cursor?: string) {
@@ -18,7 +18,7 @@ export async function listFlagged(ctx: Context, cursor?: string) {
   );
   return mapPage(page, (row): FlaggedJob => {
     const { id, bookingId, partnerId, partnerName, plate, payoutAmountPaise } = row;
-    const progress = skimProgress(row.progress);
+    const progress = readProgress(row.progress);
     return {
       assignmentId: id,
       bookingId,

@@ -7,6 +7,7 @@ import { clearFlags, clearJob, deduct, payByHand } from "./settle";
 export const flagRoutes = [
   route({
     call: "GET /staff/flags",
+    operationId: "listFlaggedJobs",
     summary: "Flagged jobs and late work, oldest first",
     access: "staff",
     query: pageQuery,
@@ -14,6 +15,7 @@ export const flagRoutes = [
   }),
   route({
     call: "POST /staff/flags/clear",
+    operationId: "clearJobs",
     summary: "Clear several jobs at once, except any with a hold that `seen` lacks",
     access: "staff",
     body: clearManySchema,
@@ -21,12 +23,14 @@ export const flagRoutes = [
   }),
   route({
     call: "POST /staff/flags/{assignmentId}/clear",
+    operationId: "clearJob",
     summary: "Clear whatever flags a job has now, and pay it if it is finished",
     access: "staff",
     handle: (ctx, { params }) => clearJob(ctx, params.assignmentId),
   }),
   route({
     call: "POST /staff/flags/{assignmentId}/deduct",
+    operationId: "deduct",
     summary: "Pay finished work, less a deduction",
     access: "staff",
     body: deductSchema,
@@ -34,6 +38,7 @@ export const flagRoutes = [
   }),
   route({
     call: "POST /staff/assignments/{assignmentId}/pay",
+    operationId: "payByHand",
     summary: "Pay an ended assignment by hand",
     access: "staff",
     body: payByHandSchema,

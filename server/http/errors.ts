@@ -2,9 +2,9 @@ import type { ErrorBody } from "core/api/common";
 import type { Language } from "core/language";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { outageOf } from "../db/outage";
-import { Refusal, refusal } from "../refusal";
-import { sayProblem } from "./text/index";
+import { refusal, Refusal } from "../refusal";
 import { languageOf, MEDIA_TYPES } from "./input";
+import { sayProblem } from "./text";
 
 const FIELDS_NAMED = 20;
 const OUTAGE_RETRY_S = 5;

@@ -1,13 +1,20 @@
+import { PHOTO_HEADER } from "core/api/common";
 import { eventSchemas } from "core/schemas/job";
 import { version } from "../../package.json";
 import { MEDIA_TYPES } from "./input";
 import { jsonSchemaOf } from "./jsonSchema";
 import written from "./replies.json";
-import { partsOf, type Route, route } from "./route";
+import { partsOf, route, type Route } from "./route";
 
 /** `scripts/writeReplies.ts` writes these from the handlers' types. */
 const REPLIES: Record<string, object> = written.replies;
-const REPLY_TYPES = { json: MEDIA_TYPES.json, image: "image/jpeg", page: "text/html" };
+const SHEET_TYPE = "application/octet-stream";
+const REPLY_TYPES = {
+  json: MEDIA_TYPES.json,
+  image: "image/jpeg",
+  sheet: SHEET_TYPE,
+  page: "text/html",
+};
 const UPLOAD_TYPES = ["image/jpeg", "image/png", "image/webp"];
 const reference = (name: string) => ({ $ref: `#/components/schemas/${name}` });
 const content = (type: string, schema: object) => ({ content: { [type]: { schema } } });
@@ -25,8 +32,8 @@ function parametersOf(described: Route) {
       required: required.includes(name),
       schema,
     })),
-    ...headers.map(({ name, schema }) => ({
-      name,
+    ...headers.map((schema) => ({
+      name: PHOTO_HEADER,
       in: "header",
       required: true,
       ...content(MEDIA_TYPES.json, jsonSchemaOf(schema)),
@@ -38,17 +45,19 @@ function requestBodyOf({ takes, body }: Route) {
   if (takes === "image") {
     return { required: true, content: Object.fromEntries(UPLOAD_TYPES.map((type) => [type, {}])) };
   }
+  if (takes === "sheet") return { required: true, ...content(SHEET_TYPE, {}) };
   const schema = body && jsonSchemaOf(body, reference("Event"));
   return schema && { required: true, ...content(MEDIA_TYPES[takes ?? "json"], schema) };
 }
 
 function operationOf(described: Route) {
-  const { call, summary, access, gives } = described;
+  const { call, operationId, summary, access, gives } = described;
   const error =
     gives === "page"
       ? content(REPLY_TYPES.page, {})
       : content(REPLY_TYPES.json, reference("Error"));
   return {
+    operationId,
     summary,
     "x-access": access,
     security: access === "public" ? [] : [{ bearer: [] }],
@@ -99,6 +108,7 @@ export function openApiRoute(routes: Route[]): Route {
   let description: object | undefined;
   return route({
     call: "GET /openapi.json",
+    operationId: "readOpenApi",
     summary: "This description",
     access: "public",
     handle: () => (description ??= describe(routes)),

@@ -2,9 +2,9 @@ import { createHash } from "node:crypto";
 import helmet from "@fastify/helmet";
 import { APP_SCHEME } from "core/api/common";
 import type { Language } from "core/language";
+import { LOCALES } from "core/locales/index";
 import type { FastifyInstance, FastifyReply } from "fastify";
 import Mustache from "mustache";
-import { serverText } from "./text/index";
 import { asRefusal, errorBody, startRefusing } from "./errors";
 import { languageOf } from "./input";
 import { PAGE_STYLE } from "./pageStyle";
@@ -34,7 +34,7 @@ export function renderPage(
   view: { title: string } & Record<string, unknown>,
 ): string {
   reply.type("text/html; charset=utf-8");
-  const { product } = serverText[language];
+  const { product } = LOCALES[language].text.server;
   return Mustache.render(LAYOUT, { ...view, language, product, style: PAGE_STYLE }, { content });
 }
 
@@ -58,7 +58,7 @@ export async function servePages(scope: FastifyInstance, origins: () => string[]
   scope.setErrorHandler((error: Error, request, reply) => {
     const refused = asRefusal(error, request);
     const language = languageOf(request, (request.query as Record<string, unknown>).ui_locales);
-    const view = { ...serverText[language].failed, ...errorBody(refused, language) };
+    const view = { ...LOCALES[language].text.server.failed, ...errorBody(refused, language) };
     startRefusing(reply, refused).send(renderPage(reply, language, FAILED, view));
   });
 }

@@ -47,9 +47,10 @@ export const selectAssignedJobs = (ctx: Context) =>
     .selectAll("assignments")
     .select(BOOKING_FIELDS);
 
-/** Changes the row in place, since copying so wide a row would double the cost. */
-export const readAssignedJob = <Row extends Joined>(row: Row, read = readProgress) =>
-  Object.assign(row as Omit<Row, "progress">, { progress: read(row.progress) });
+export const readAssignedJob = <Row extends Joined>({ progress, ...row }: Row) => ({
+  ...row,
+  progress: readProgress(progress),
+});
 
 export const loadAssignment = async (ctx: Context, id: string): Promise<AssignedJob> =>
   readAssignedJob(

@@ -3,9 +3,7 @@ import type { JobsQuery } from "core/schemas/job";
 import { SECOND_MS, toInstant } from "core/time";
 import { type Context, instantNow } from "../context";
 import { mapPage, pageOf } from "../db/paging";
-import type { Written } from "../http/json";
 import { readAssignedJob, selectAssignedJobs } from "./assignments";
-import { restoreOutcomes, skimProgress } from "./storedProgress";
 import { jobView } from "./views";
 
 /** A change is dated a moment before it commits, and perhaps by another machine's clock. */
@@ -15,7 +13,7 @@ export async function listJobs(
   ctx: Context,
   partnerId: string,
   query: JobsQuery,
-): Promise<Written<JobPage>> {
+): Promise<JobPage> {
   const since = toInstant(ctx.now() - SINCE_OVERLAP_MS);
   const [column, from] = query.since
     ? (["changedAt", toInstant(Date.parse(query.since))] as const)
@@ -28,10 +26,8 @@ export async function listJobs(
     { by: [column, "assignments.id"], direction: query.since ? "asc" : "desc" },
     query.cursor,
   );
-  const stored = rows.items.map(({ progress }) => progress);
-  const page: JobPage = {
+  return {
     since,
-    ...mapPage(rows, (row) => jobView(readAssignedJob(row, skimProgress))),
+    ...mapPage(rows, (row) => jobView(readAssignedJob(row))),
   };
-  return restoreOutcomes(JSON.stringify(page), stored);
 }

@@ -1,7 +1,6 @@
 import { jobsQuery, photoHeaderSchema, statusSchema } from "core/schemas/job";
 import { photoQuery } from "core/schemas/queries";
 import { isActiveStaff } from "../http/access";
-import { sendWritten } from "../http/json";
 import { route } from "../http/route";
 import { photoReply } from "../photos/send";
 import { found } from "../refusal";
@@ -13,14 +12,15 @@ import { jobView } from "./views";
 export const jobRoutes = [
   route({
     call: "GET /jobs",
+    operationId: "listJobs",
     summary: "Unfinished and recent jobs, or with `since` those that have changed",
     access: "partner",
     query: jobsQuery,
-    handle: async (ctx, { me, query, reply }) =>
-      sendWritten(reply, await listJobs(ctx, me.id, query)),
+    handle: (ctx, { me, query }) => listJobs(ctx, me.id, query),
   }),
   route({
     call: "GET /jobs/{assignmentId}",
+    operationId: "readJob",
     summary: "One job, however old",
     access: "partner",
     handle: async (ctx, { me, params }) =>
@@ -28,6 +28,7 @@ export const jobRoutes = [
   }),
   route({
     call: "POST /bookings/{id}/status",
+    operationId: "recordSteps",
     summary: "Apply a job's steps in order. Each gets a final outcome, and a repeat does nothing.",
     access: "partner",
     body: statusSchema,
@@ -38,10 +39,11 @@ export const jobRoutes = [
   }),
   route({
     call: "POST /bookings/{id}/photos",
+    operationId: "recordPhoto",
     summary: "Add a before or after photo. A repeat does nothing.",
     access: "partner",
     takes: "image",
-    header: { name: "Job-Photo", schema: photoHeaderSchema },
+    header: photoHeaderSchema,
     async handle(ctx, { me, params, header, bytes }) {
       const address = { partnerId: me.id, bookingId: params.id, assignmentId: header.assignmentId };
       return jobView(await recordPhoto(ctx, address, header, bytes));
@@ -49,6 +51,7 @@ export const jobRoutes = [
   }),
   route({
     call: "GET /jobs/{assignmentId}/photos/{photoId}",
+    operationId: "readJobPhoto",
     summary: "A job's photo, for its partner and for staff",
     access: "approved",
     gives: "image",

@@ -1,12 +1,13 @@
 import type { Language } from "core/language";
+import type { Text } from "core/locales/index";
 import { formatPlate } from "core/plate";
 import type { Slot } from "core/time";
 import { v7 as newId } from "uuid";
 import { type Context, instantNow } from "../context";
-import { fillIn, serverText } from "../http/text/index";
+import { say } from "../http/text";
 import { partnerAudience } from "./audiences";
 
-type Kind = keyof (typeof serverText)["en"]["messages"];
+type Kind = keyof Text["messages"];
 type Values = Record<string, string>;
 
 /** These change where the partner should go next, so they show a banner. */
@@ -41,6 +42,6 @@ export const tellAboutJob = (
 
 export function wordTemplate(template: string, language: Language) {
   const { kind, values } = JSON.parse(template) as { kind: Kind; values: Values };
-  const { title, body } = serverText[language].messages[kind];
-  return { title: fillIn(title, language, values), body: fillIn(body, language, values) };
+  const word = (part: "title" | "body") => say(language, `messages:${kind}.${part}`, values);
+  return { title: word("title"), body: word("body") };
 }

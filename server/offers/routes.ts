@@ -1,5 +1,4 @@
 import { offersQuery } from "core/schemas/offer";
-import { sendWritten } from "../http/json";
 import { route } from "../http/route";
 import { jobView } from "../jobs/views";
 import { acceptOffer } from "./accept";
@@ -8,14 +7,15 @@ import { listOffers } from "./search";
 export const offerRoutes = [
   route({
     call: "GET /offers",
+    operationId: "listOffers",
     summary: "Open bookings within the radius, nearest first. Empty off duty.",
     access: "partner",
     query: offersQuery,
-    handle: async (ctx, { me, query, reply }) =>
-      sendWritten(reply, await listOffers(ctx, me, query.cursor)),
+    handle: (ctx, { me, query }) => listOffers(ctx, me, query.cursor),
   }),
   route({
     call: "POST /bookings/{id}/accept",
+    operationId: "acceptOffer",
     summary: "Claim an offer. The winner's repeat succeeds.",
     access: "partner",
     handle: async (ctx, { me, params }) => jobView(await acceptOffer(ctx, me.id, params.id)),

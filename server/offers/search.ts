@@ -6,11 +6,9 @@ import { problem } from "core/problem";
 import { dateOf, DAY_MS, type LocalDate } from "core/time";
 import { sql } from "kysely";
 import type { Context } from "../context";
-import { asJsonString } from "../db/json";
 import { PAGE_AND_ONE } from "../db/paging";
 import type { BookingRow, PartnerRow } from "../db/tables";
 import { isOnDuty } from "../duty/windows";
-import type { Written } from "../http/json";
 import { badInput } from "../refusal";
 
 /** A busy city fills a page within the first ring, and is spared a search of the whole radius. */
@@ -53,15 +51,12 @@ async function positionOf(ctx: Context, from: Point, id: string) {
 
 type Position = Awaited<ReturnType<typeof positionOf>>;
 
-/**
- * An `Offer` as JSON, which costs far less to fetch and send than its values one by one. Only the
- * package's name is free text.
- */
-const OFFER = sql`concat(
-  '{"id":"', id, '","distanceKm":', round(sqrt(squared) / 100) / 10,
-  ',"date":"', date, '","slotStart":"', "slotStart", '","slotEnd":"', "slotEnd",
-  '","packageName":', ${asJsonString("packageName")},
-  ',"payoutAmountPaise":', "payoutAmountPaise", '}')`;
+type OfferRow = Omit<Offer, "distanceKm"> & { squared: number };
+
+const offerView = ({ squared, ...offer }: OfferRow): Offer => ({
+  distanceKm: Math.round(Math.sqrt(squared) / 100) / 10,
+  ...offer,
+});
 
 /** Written as SQL, because Kysely's builder would add a tenth to the most frequent call. */
 async function offersWithin(ctx: Context, from: Point, reachM: number, after?: Position) {
@@ -69,8 +64,8 @@ async function offersWithin(ctx: Context, from: Point, reachM: number, after?: P
   const east = (reachM + SLACK_M) / metresPerDegreeEast(Math.min(89.9, Math.abs(from.lat) + north));
   const [today, tomorrow] = offeredDates(ctx.now());
   const squared = squaredDistance(from);
-  const { rows } = await sql<{ offer: Written<Offer> }>`
-    select ${OFFER} as offer from (
+  const { rows } = await sql<OfferRow>`
+    select * from (
       select id, date, "slotStart", "slotEnd", "packageName", "payoutAmountPaise", ${squared} as squared
       from bookings
       where status = 'open' and date in (${today}, ${tomorrow})
@@ -80,12 +75,12 @@ async function offersWithin(ctx: Context, from: Point, reachM: number, after?: P
       order by squared, id limit ${PAGE_AND_ONE}
     ) as nearest
     where squared <= ${reachM ** 2} order by squared, id`.execute(ctx.db);
-  return rows.map(({ offer }) => offer);
+  return rows;
 }
 
 async function nearestOffers(ctx: Context, from: Point, radiusM: number, cursor?: string) {
   const after = cursor ? await positionOf(ctx, from, cursor) : undefined;
-  let offers: Written<Offer>[] = [];
+  let offers: OfferRow[] = [];
   for (const widthM of RING_WIDTHS_M) {
     const reachM = Math.min(radiusM, Math.sqrt(after?.squared ?? 0) + widthM);
     offers = await offersWithin(ctx, from, reachM, after);
@@ -98,11 +93,11 @@ export async function listOffers(
   ctx: Context,
   me: PartnerRow,
   cursor?: string,
-): Promise<Written<OfferPage>> {
+): Promise<OfferPage> {
   const from = lastLocation(me);
   const isOffered = from && isOnDuty(me, ctx.now());
   const offers = isOffered ? await nearestOffers(ctx, from, me.radiusKm * 1000, cursor) : [];
   const items = offers.slice(0, LIMITS.pageItems);
-  const next = offers.length > items.length ? (JSON.parse(items.at(-1)!) as Offer).id : null;
-  return `{"items":[${items.join()}],"next":${JSON.stringify(next)},"located":${from !== null}}`;
+  const next = offers.length > items.length ? items.at(-1)!.id : null;
+  return { items: items.map(offerView), next, located: from !== null };
 }

@@ -8,6 +8,7 @@ import { route } from "../http/route";
 export const packageRoutes = [
   route({
     call: "GET /staff/packages",
+    operationId: "listPackages",
     summary: "Packages, oldest first",
     access: "staff",
     query: pageQuery,
@@ -23,6 +24,7 @@ export const packageRoutes = [
   }),
   route({
     call: "POST /staff/packages",
+    operationId: "savePackage",
     summary:
       "Create a package, or rewrite the one with this id. Existing bookings keep their copy.",
     access: "staff",

@@ -18,12 +18,14 @@ import { partnerView } from "./view";
 export const partnerRoutes = [
   route({
     call: "GET /me",
+    operationId: "readAccount",
     summary: "The caller's account",
     access: "account",
     handle: (ctx, { me }) => partnerView(me, ctx.now()),
   }),
   route({
     call: "PATCH /me",
+    operationId: "editAccount",
     summary: "Change the radius or the push token",
     access: "unblocked",
     body: profileSchema,
@@ -32,6 +34,7 @@ export const partnerRoutes = [
   }),
   route({
     call: "PUT /me/id-photo",
+    operationId: "replaceIdPhoto",
     summary: "Give or replace the ID photo, until a decision is made",
     access: "applicant",
     takes: "image",
@@ -40,6 +43,7 @@ export const partnerRoutes = [
   }),
   route({
     call: "POST /application",
+    operationId: "sendApplication",
     summary: "Send or edit the application, after the ID photo",
     access: "applicant",
     body: applicationSchema,
@@ -48,6 +52,7 @@ export const partnerRoutes = [
   }),
   route({
     call: "GET /partners/{id}/id-photo",
+    operationId: "readIdPhoto",
     summary: "An ID photo, for its owner and for staff",
     access: "unblocked",
     gives: "image",
@@ -59,6 +64,7 @@ export const partnerRoutes = [
   }),
   route({
     call: "GET /staff/partners",
+    operationId: "listPartners",
     summary: "Partners, newest first",
     access: "staff",
     query: partnersQuery,
@@ -66,12 +72,14 @@ export const partnerRoutes = [
   }),
   route({
     call: "GET /staff/partners/{id}",
+    operationId: "readPartner",
     summary: "One partner, with their balance",
     access: "staff",
     handle: (ctx, { params }) => partnerForStaff(ctx, params.id),
   }),
   route({
     call: "POST /staff/partners/{id}/status",
+    operationId: "setPartnerStatus",
     summary: "Approve, reinstate, reject or suspend",
     access: "staff",
     body: partnerStatusSchema,

@@ -1,9 +1,10 @@
 import type { Operator } from "core/api/common";
-import { type Language, LANGUAGE_NAMES, LANGUAGES } from "core/language";
+import { type Language, LANGUAGES } from "core/language";
+import { LOCALES } from "core/locales/index";
 import { composeNotice, NOTICE_IDS, NOTICE_VERSION } from "core/notices/index";
 import type { FastifyReply } from "fastify";
 import { renderPage } from "../http/page";
-import { say } from "../http/text/index";
+import { say } from "../http/text";
 
 const TEMPLATE = `<h1>{{title}}</h1>
 <nav>{{#languages}}<a href="/privacy?lang={{tag}}" lang="{{tag}}"{{#current}} aria-current="page"{{/current}}>{{name}}</a>{{/languages}}</nav>
@@ -23,7 +24,7 @@ export const privacyPage = (reply: FastifyReply, operator: Operator, language: L
     version: say(language, "server:privacy.version", { version: NOTICE_VERSION }),
     languages: LANGUAGES.map((tag) => ({
       tag,
-      name: LANGUAGE_NAMES[tag],
+      name: LOCALES[tag].name,
       current: tag === language,
     })),
     notices: NOTICE_IDS.map((id) =>

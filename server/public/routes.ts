@@ -7,6 +7,7 @@ import { privacyPage } from "./privacy";
 export const publicRoutes = [
   route({
     call: "GET /health",
+    operationId: "readHealth",
     summary: "Whether the server and its database answer",
     access: "public",
     async handle(ctx): Promise<Health> {
@@ -16,12 +17,14 @@ export const publicRoutes = [
   }),
   route({
     call: "GET /operator",
+    operationId: "readOperator",
     summary: "The settings that the notices print",
     access: "public",
     handle: (ctx) => ctx.operator,
   }),
   route({
     call: "GET /privacy",
+    operationId: "readPrivacyPage",
     summary: "Both notices, and the way to request deletion. `?lang=` chooses the language.",
     access: "public",
     gives: "page",

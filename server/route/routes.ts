@@ -10,6 +10,7 @@ import { unfinishedAssignments } from "../jobs/assignments";
 export const routeRoutes = [
   route({
     call: "GET /route",
+    operationId: "planRoute",
     summary: "Today's unfinished jobs in the best order, with a straight line and estimated times",
     access: "partner",
     query: routeQuery,

@@ -5,6 +5,7 @@ import { listStaffNotices, markHandled } from "./notices";
 export const staffNoticeRoutes = [
   route({
     call: "GET /staff/notices",
+    operationId: "listStaffNotices",
     summary: "Repeated cancellations, reported issues and deletion requests, newest first",
     access: "staff",
     query: staffNoticesQuery,
@@ -12,6 +13,7 @@ export const staffNoticeRoutes = [
   }),
   route({
     call: "POST /staff/notices/{id}/handled",
+    operationId: "handleStaffNotice",
     summary: "Mark a notice handled",
     access: "staff",
     handle: (ctx, { params }) => markHandled(ctx, params.id),

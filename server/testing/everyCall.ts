@@ -1,5 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { toInstant } from "core/time";
+import { accounts } from "./calls/accounts";
+import { bookings } from "./calls/bookings";
+import { broadcast } from "./calls/broadcast";
+import { duty } from "./calls/duty";
+import { jobs } from "./calls/jobs";
+import { operations } from "./calls/operations";
+import { subscriptions } from "./calls/subscriptions";
+import { wallet } from "./calls/wallet";
 import { HOME, makeJpeg } from "./harness";
 
 /**
@@ -41,29 +49,23 @@ export async function everyCall(server, partner) {
     photos: photo.id,
   };
   const fix = { ...HOME, accuracyM: 5, at };
-  const inputs = {
-    "PATCH /me": [{ radiusKm: 6, pushToken: "token" }],
-    "PUT /me/id-photo": [jpeg],
-    "POST /application": [{ fullName: "Ravi", phone: "9876543210", city: "Pune", radiusKm: 5 }],
-    "POST /duty": [{ onDuty: true, at, clockOffsetMs: 0 }],
-    "POST /pings": [{ pings: [{ id: randomUUID(), ...fix }] }],
-    "POST /bookings/{id}/status": job
-      .stepsCall({ type: "note", text: "Hello" }, { type: "arrive", fix })
-      .slice(1),
-    "POST /bookings/{id}/photos": job.photoCall("after", jpeg).slice(1),
-    "POST /staff/partners/{id}/status": [{ status: "approved" }],
-    "POST /staff/packages": [{ id: randomUUID(), name: "Quick", checklist: ["Dust"] }],
-    "POST /staff/bookings": [server.bookingInput()],
-    "POST /staff/bookings/{id}/reassign": [{ partnerId: partner.id }],
-    "POST /staff/bookings/{id}/cancel": [{ reason: "Away" }],
-    "POST /staff/flags/clear": [{ assignmentIds: [job.assignmentId] }],
-    "POST /staff/flags/{assignmentId}/deduct": [{ amountPaise: 1, note: "Late" }],
-    "POST /staff/assignments/{assignmentId}/pay": [{ note: "Travelled" }],
-    "POST /staff/messages": [{ id: randomUUID(), title: "Rain", body: "Wait", urgent: true }],
-    "POST /staff/payouts": [payout],
-    "POST /staff/payouts/{id}/status": [{ status: "processing" }],
-    "POST /staff/deletion-requests/{id}/status": [{ status: "in_progress" }],
-  };
+  const records = { server, staff, partner, job, paid, payout, jpeg, at, fix };
+  const inputs = {};
+  // A feature may make more records, and gives their `ids` and the `inputs` of its own calls.
+  for (const feature of [
+    accounts,
+    duty,
+    bookings,
+    jobs,
+    wallet,
+    broadcast,
+    subscriptions,
+    operations,
+  ]) {
+    const more = await feature(records);
+    Object.assign(ids, more.ids);
+    Object.assign(inputs, more.inputs);
+  }
   const filled = (call) => call.replace(/([\w-]+)\/\{\w+\}/g, (_, kind) => `${kind}/${ids[kind]}`);
   return new Map(
     server.routes

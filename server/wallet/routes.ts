@@ -7,12 +7,14 @@ import { listEntries, listOwnPayouts, listPayouts, payoutForStaff, walletOf } fr
 export const walletRoutes = [
   route({
     call: "GET /wallet",
+    operationId: "readWallet",
     summary: "The balance and earnings, with the first pages of entries and payouts",
     access: "partner",
     handle: (ctx, { me }) => walletOf(ctx, me.id),
   }),
   route({
     call: "GET /wallet/entries",
+    operationId: "listOwnWalletEntries",
     summary: "Wallet entries, newest first",
     access: "partner",
     query: pageQuery,
@@ -20,6 +22,7 @@ export const walletRoutes = [
   }),
   route({
     call: "GET /wallet/payouts",
+    operationId: "listOwnPayouts",
     summary: "The caller's payouts, newest first",
     access: "partner",
     query: pageQuery,
@@ -27,13 +30,22 @@ export const walletRoutes = [
   }),
   route({
     call: "GET /staff/payouts",
+    operationId: "listPayouts",
     summary: "Payouts, newest first",
     access: "staff",
     query: payoutsQuery,
     handle: (ctx, { query }) => listPayouts(ctx, query),
   }),
   route({
+    call: "GET /staff/payouts/{id}",
+    operationId: "readPayout",
+    summary: "One payout",
+    access: "staff",
+    handle: (ctx, { params }) => payoutForStaff(ctx, params.id),
+  }),
+  route({
     call: "POST /staff/payouts",
+    operationId: "createPayout",
     summary: "Create a payout of up to the balance",
     access: "staff",
     body: payoutSchema,
@@ -44,6 +56,7 @@ export const walletRoutes = [
   }),
   route({
     call: "POST /staff/payouts/{id}/status",
+    operationId: "movePayout",
     summary: "Move a payout on. A failed one goes back to the wallet.",
     access: "staff",
     body: payoutStatusSchema,

@@ -1,9 +1,10 @@
 import Choices from "components/Choices";
-import { LANGUAGE_NAMES, LANGUAGES } from "core/language";
+import { LANGUAGES } from "core/language";
+import { LOCALES } from "core/locales/index";
 import { chooseLanguage, useLanguage } from "hooks/useLanguage";
 import { useTranslation } from "react-i18next";
 
-const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+const OPTIONS = LANGUAGES.map((value) => ({ value, label: LOCALES[value].name }));
 
 export default function LanguageChoice() {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import Button from "components/Button";
-import { useAction } from "hooks/server";
+import { useAction } from "hooks/useAction";
 import { useTranslation } from "react-i18next";
 import { signOut } from "state/signOut";
 

@@ -1,7 +1,6 @@
 import IconEnded from "@material-symbols/svg-400/rounded/block.svg";
 import IconDone from "@material-symbols/svg-400/rounded/check.svg";
 import { IconDisc } from "components/Icon";
-import { BelowTheFold } from "components/Layout";
 import Plate from "components/Plate";
 import Text from "components/Text";
 import { announce } from "device/announce";
@@ -43,10 +42,8 @@ export default function ClosedJob({ view }: { view: JobView }) {
       {endedReason && job.photos.length > 0 && <Text kind="strong">{t("ended.photosKept")}</Text>}
       <StuckCard view={view} />
       <PayCard view={view} />
-      <BelowTheFold>
-        <JobPhotos view={view} />
-        <JobSteps view={view} />
-      </BelowTheFold>
+      <JobPhotos view={view} />
+      <JobSteps view={view} />
     </JobFrame>
   );
 }

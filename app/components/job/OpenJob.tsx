@@ -5,7 +5,7 @@ import IconCamera from "@material-symbols/svg-400/rounded/photo_camera.svg";
 import IconNotes from "@material-symbols/svg-400/rounded/sticky_note_2.svg";
 import Banner from "components/Banner";
 import Button from "components/Button";
-import { BelowTheFold, Line } from "components/Layout";
+import { Line } from "components/Layout";
 import { openFlags } from "core/job/progress";
 import { currentPhase, photosMissing } from "core/job/transitions";
 import { useNextStep } from "hooks/job/useNextStep";
@@ -82,35 +82,33 @@ export default function OpenJob({ view }: { view: JobView }) {
         <Banner icon={IconNotes} tone="plain" title={t("job.notes")} lines={[job.notes]} />
       )}
       <Checklist view={view} />
-      <BelowTheFold>
-        {flags.length > 0 && (
-          <Banner icon={IconReview} title={t("hold.title")} lines={flags.map(flagCause)} />
-        )}
-        {!startedAt && <JobMap job={job} />}
-        <JobPhotos view={view} />
-        {phase && (
-          <Line>
-            <Button
-              small
-              kind="outline"
-              icon={IconCamera}
-              label={t("job.camera")}
-              onPress={openCamera}
-              style={{ flexGrow: 1 }}
-            />
-            <Button
-              small
-              kind="outline"
-              icon={IconNote}
-              label={t("note.add")}
-              onPress={() => navigation.navigate("Note", { assignmentId })}
-              style={{ flexGrow: 1 }}
-            />
-          </Line>
-        )}
-        {startedAt && <Whereabouts job={job} />}
-        <JobSteps view={view} />
-      </BelowTheFold>
+      {flags.length > 0 && (
+        <Banner icon={IconReview} title={t("hold.title")} lines={flags.map(flagCause)} />
+      )}
+      {!startedAt && <JobMap job={job} />}
+      <JobPhotos view={view} />
+      {phase && (
+        <Line>
+          <Button
+            small
+            kind="outline"
+            icon={IconCamera}
+            label={t("job.camera")}
+            onPress={openCamera}
+            style={{ flexGrow: 1 }}
+          />
+          <Button
+            small
+            kind="outline"
+            icon={IconNote}
+            label={t("note.add")}
+            onPress={() => navigation.navigate("Note", { assignmentId })}
+            style={{ flexGrow: 1 }}
+          />
+        </Line>
+      )}
+      {startedAt && <Whereabouts job={job} />}
+      <JobSteps view={view} />
     </JobFrame>
   );
 }

@@ -11,8 +11,8 @@ interface Props extends ComponentProps<typeof ReadState> {
 
 /** A screen whose record has not come. */
 export default function LoadingScreen({ title, read, missing }: Props) {
-  const { t } = useTranslation("core");
-  const error = missing ? { message: t("problems.not_found") } : read.error;
+  const { t } = useTranslation("problems");
+  const error = missing ? { message: t("not_found") } : read.error;
   return (
     <Screen title={title}>
       <ReadState read={{ error, refetch: () => read.refetch() }} />

@@ -6,11 +6,12 @@ import { require as requireSource } from "tsx/cjs/api";
 
 const fromRoot = (path) => fileURLToPath(new URL(`../../../${path}`, import.meta.url));
 // Playwright's loader cannot read the server's JSON imports.
-const source = (path) => requireSource(fromRoot(path), import.meta.url);
+export const source = (path) => requireSource(fromRoot(path), import.meta.url);
 
 export const { HOME, PASSWORD, START_MS, makeJpeg, startServer } = source(
   "server/testing/harness.ts",
 );
+export const { LOCALES } = source("core/locales/index.ts");
 export const { shifted } = source("core/geo.ts");
 
 const WEB_DIR = process.env.WEB_DIR ?? fromRoot("dist/web");

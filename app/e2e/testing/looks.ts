@@ -1,6 +1,5 @@
 import { expect, test } from "@playwright/test";
-import en from "../../i18n/en.json" with { type: "json" };
-import hi from "../../i18n/hi.json" with { type: "json" };
+import { LOCALES } from "./company";
 import { inspect } from "./inspect";
 
 const SMALL = { width: 360, height: 640 };
@@ -13,14 +12,14 @@ const DARK = { viewport: { width: 412, height: 915 }, colorScheme: "dark" };
 /** A flow is walked once in each language, and each state is seen in all that language's looks. */
 export const LANGUAGES = {
   en: {
-    words: en,
+    words: LOCALES.en.text.app,
     looks: {
       plain: { rules: undefined },
       "dark-large": { ...DARK, rules: ["color-contrast"] },
       "double-text": { fontSize: 32 },
     },
   },
-  hi: { words: hi, looks: { hindi: {}, "hindi-double": { fontSize: 32 } } },
+  hi: { words: LOCALES.hi.text.app, looks: { hindi: {}, "hindi-double": { fontSize: 32 } } },
 };
 
 export const LONG = {

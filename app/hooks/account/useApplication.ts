@@ -1,15 +1,17 @@
 import type { Partner } from "core/api/partner";
+import { api } from "core/api/request";
 import { NOTICE_VERSION } from "core/notices/index";
 import { formatPhone } from "core/phone";
 import { applicationSchema } from "core/schemas/partner";
 import { pickIdPhoto, recoverIdPhoto } from "device/photos";
-import { useAction, write } from "hooks/server";
+import { useAction } from "hooks/useAction";
 import { useForm } from "hooks/useForm";
 import { currentLanguage, i18n } from "i18n";
 import { useEffect, useState } from "react";
 import { updatePartner } from "state/account";
 import { call } from "state/session";
 import { saveSettings, useSettings } from "state/settings";
+import { write } from "state/write";
 
 const UPLOAD_MS = 60_000;
 
@@ -20,8 +22,7 @@ async function sendIdPhoto(source: "camera" | "library" | "recovered") {
     throw new Error(i18n.t(denied ? "application.cameraDenied" : "application.notAnImage"));
   });
   if (!body) return;
-  const path = "/me/id-photo";
-  updatePartner(await call<Partner>({ method: "PUT", path, body, timeoutMs: UPLOAD_MS }));
+  updatePartner(await call(api("PUT /me/id-photo", { bytes: body, timeoutMs: UPLOAD_MS })));
 }
 
 export function useApplication(partner: Partner, onSent: () => void) {
@@ -46,7 +47,7 @@ export function useApplication(partner: Partner, onSent: () => void) {
     async submit(application) {
       idPhoto.reset();
       if (!partner.idPhotoUrl) return;
-      const applied = await write<Partner>("/application", application);
+      const applied = await write("POST /application", { body: application });
       await saveSettings({ applicationDraft: null });
       onSent();
       updatePartner(applied);

@@ -1,11 +1,9 @@
-import type { Page } from "core/api/common";
-import type { DeletionRequest } from "core/api/partner";
-import { useAction, useRead, write } from "hooks/server";
-
-const PATH = "/deletion-requests";
+import { useAction } from "hooks/useAction";
+import { useRead } from "hooks/useRead";
+import { write } from "state/write";
 
 export function useDeletionRequest() {
-  const read = useRead<Page<DeletionRequest>>(PATH);
-  const send = useAction(() => write<DeletionRequest>(PATH));
+  const read = useRead("GET /deletion-requests");
+  const send = useAction(() => write("POST /deletion-requests"));
   return { read, send, request: read.data?.items[0] ?? send.data };
 }

@@ -1,4 +1,4 @@
-import type { Operator } from "core/api/common";
+import { api } from "core/api/request";
 import { useSignInRequest } from "device/signIn";
 import { useLanguage } from "hooks/useLanguage";
 import { i18n } from "i18n";
@@ -18,7 +18,7 @@ export function useSignIn() {
     const link = connect(null, () => undefined);
     link.subscribe(() => useSession.setState({ online: link.isOnline() }));
     void link
-      .call<Operator>({ method: "GET", path: "/operator" })
+      .call(api("GET /operator"))
       .then((result) =>
         result.kind === "ok" ? saveSettings({ operator: result.body }) : undefined,
       );

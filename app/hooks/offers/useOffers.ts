@@ -1,12 +1,12 @@
 import { queryClient } from "api/queryClient";
-import type { Job } from "core/api/job";
-import type { Offer, OfferPage } from "core/api/offer";
+import type { Offer } from "core/api/offer";
+import { api } from "core/api/request";
 import { isUnfinished } from "core/job/progress";
 import { SECOND_MS } from "core/time";
 import { vibrate } from "device/haptics";
 import { showToast } from "device/toast";
-import { usePages } from "hooks/server";
 import { useJobs, useOutbox } from "hooks/useOutbox";
+import { usePages } from "hooks/usePages";
 import { i18n } from "i18n";
 import { useEffect, useRef, useState } from "react";
 import { saveOrWarn } from "state/record";
@@ -15,14 +15,13 @@ import { buttonGuard } from "state/tapGuard";
 
 const REFRESH_MS = 30 * SECOND_MS;
 
-const OFFERS = { queryKey: ["/offers"] };
+const OFFERS = { queryKey: ["GET /offers"] };
 
 const refreshOffers = () => queryClient.invalidateQueries(OFFERS);
 
 /** Resolves to what the partner is told, and whether the offer is gone. It is never sent later. */
 async function claim({ id }: Offer): Promise<{ news: string; gone: boolean }> {
-  const accept = () =>
-    signedIn().link.call<Job>({ method: "POST", path: `/bookings/${id}/accept` });
+  const accept = () => signedIn().link.call(api("POST /bookings/{id}/accept", { params: { id } }));
   const won = () => {
     vibrate("success");
     return { news: i18n.t("offers.accepted"), gone: true };
@@ -47,7 +46,7 @@ async function claim({ id }: Offer): Promise<{ news: string; gone: boolean }> {
 }
 
 export function useOffers() {
-  const pages = usePages<Offer, OfferPage>("/offers", { everyMs: REFRESH_MS });
+  const pages = usePages("GET /offers", { everyMs: REFRESH_MS });
   const jobs = useJobs();
   const [accepting, setAccepting] = useState<string | null>(null);
   // Hidden at once, and only until the server's list has caught up.

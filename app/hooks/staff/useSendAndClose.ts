@@ -1,12 +1,11 @@
 import { showToast } from "device/toast";
-import { write } from "hooks/server";
 import { useNav } from "hooks/useNav";
 
-/** Sends a form, says what was done and closes it. */
+/** Waits for a form's write, says what was done and closes the form. */
 export function useSendAndClose() {
   const navigation = useNav();
-  return async (path: string, body: unknown, done: string) => {
-    await write(path, body);
+  return async (sending: Promise<unknown>, done: string) => {
+    await sending;
     showToast(done);
     if (navigation.isFocused()) navigation.goBack();
   };

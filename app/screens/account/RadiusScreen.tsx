@@ -1,12 +1,11 @@
 import RadiusField from "components/account/RadiusField";
 import FormScreen from "components/FormScreen";
-import type { Partner } from "core/api/partner";
 import { applicationSchema } from "core/schemas/partner";
-import { write } from "hooks/server";
 import { useForm } from "hooks/useForm";
 import { useTranslation } from "react-i18next";
 import { updatePartner } from "state/account";
 import { usePartner } from "state/session";
+import { write } from "state/write";
 import type { ScreenProps } from "types";
 
 export default function RadiusScreen({ navigation }: ScreenProps<"Radius">) {
@@ -15,7 +14,7 @@ export default function RadiusScreen({ navigation }: ScreenProps<"Radius">) {
     schema: applicationSchema.pick(["radiusKm"]),
     initial: { radiusKm: String(usePartner()?.radiusKm ?? "") },
     async submit(change) {
-      updatePartner(await write<Partner>("/me", change, "PATCH"));
+      updatePartner(await write("PATCH /me", { body: change }));
       navigation.goBack();
     },
   });

@@ -6,14 +6,14 @@ import Screen from "components/Screen";
 import Text from "components/Text";
 import type { DutySession } from "core/api/duty";
 import { dateOf, MINUTE_MS } from "core/time";
-import { usePages } from "hooks/server";
 import { useNow } from "hooks/useNow";
+import { usePages } from "hooks/usePages";
 import { useTranslation } from "react-i18next";
 import { formatClock, formatDay, formatDuration } from "utils/format";
 
 export default function DutyRecordScreen() {
   const { t } = useTranslation();
-  const pages = usePages<DutySession>("/duty-sessions");
+  const pages = usePages("GET /duty-sessions");
   const now = useNow(MINUTE_MS);
   const row = ({ startAt, endAt }: DutySession) => (
     <Row

@@ -8,10 +8,11 @@ import { Card, Fact } from "components/Layout";
 import PagedList from "components/PagedList";
 import PartnerTab from "components/PartnerTab";
 import Text from "components/Text";
-import type { Payout, Wallet, WalletEntry } from "core/api/wallet";
+import type { Wallet } from "core/api/wallet";
 import { formatRupees } from "core/money";
-import { usePages, useRead, useRereadOn } from "hooks/server";
 import { useJobs } from "hooks/useOutbox";
+import { usePages } from "hooks/usePages";
+import { useRead } from "hooks/useRead";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { refreshJobs } from "state/record";
@@ -37,15 +38,14 @@ function Totals({ wallet }: { wallet: Wallet }) {
 export default function EarningsScreen() {
   const { t } = useTranslation();
   const [list, setList] = useState<"entries" | "payouts">("entries");
-  const wallet = useRead<Wallet>("/wallet").data;
-  const pages = usePages<WalletEntry | Payout>(`/wallet/${list}`);
+  const wallet = useRead("GET /wallet").data;
+  const pages = usePages(`GET /wallet/${list}`);
   const jobs = useJobs();
   // A job that staff have just settled must not show as both credited and under review.
   useFocusEffect(useCallback(() => void refreshJobs(), []));
   const pending = jobs.filter(
     (view) => view.job.pay === "under_review" || (view.job.pay === "none" && isDoneUnsent(view)),
   );
-  useRereadOn("/wallet", jobs.map(({ job }) => job.pay).join());
   return (
     <PartnerTab fixed title={t("earnings.title")}>
       <PagedList

@@ -6,15 +6,15 @@ import PagedList from "components/PagedList";
 import PartnerTab from "components/PartnerTab";
 import Row from "components/Row";
 import type { Message } from "core/api/message";
-import { usePages } from "hooks/server";
 import { useNav } from "hooks/useNav";
+import { usePages } from "hooks/usePages";
 import { useTranslation } from "react-i18next";
 import { formatInstant } from "utils/format";
 
 export default function InboxScreen() {
   const { t } = useTranslation();
   const navigation = useNav();
-  const pages = usePages<Message>("/messages");
+  const pages = usePages("GET /messages");
   const row = ({ id, title, urgent, readAt, createdAt }: Message) => (
     <Row
       icon={urgent ? IconUrgent : readAt ? IconRead : IconUnread}

@@ -9,16 +9,16 @@ import Row from "components/Row";
 import Screen from "components/Screen";
 import Text from "components/Text";
 import type { Job } from "core/api/job";
-import type { Route, RouteStop } from "core/api/route";
+import type { RouteStop } from "core/api/route";
 import { distanceM } from "core/geo";
 import { pinOf } from "core/job/progress";
 import { formatPlate } from "core/plate";
 import { MINUTE_MS } from "core/time";
 import { openExternalMaps } from "device/links";
 import { useWarmFix } from "hooks/job/useWarmFix";
-import { useRead } from "hooks/server";
 import { useNav } from "hooks/useNav";
 import { useJob } from "hooks/useOutbox";
+import { useRead } from "hooks/useRead";
 import { useTranslation } from "react-i18next";
 import { usePosition } from "state/position";
 import { useOnline } from "state/session";
@@ -52,8 +52,12 @@ function Navigate({ job }: { job: Job }) {
   const fix = usePosition((known) => known.fix);
   useWarmFix();
   // Rounded to about 100 m, so that the route is read again as the partner moves and not at each fix.
-  const query = { bookingId: job.id, lat: fix?.lat.toFixed(3), lng: fix?.lng.toFixed(3) };
-  const read = useRead<Route>("/route", { query, keepLast: true, everyMs: MINUTE_MS });
+  const query = {
+    bookingId: job.id,
+    lat: fix && Number(fix.lat.toFixed(3)),
+    lng: fix && Number(fix.lng.toFixed(3)),
+  };
+  const read = useRead("GET /route", { query, keepLast: true, everyMs: MINUTE_MS });
   const { stops = [], direct, from, line = [] } = read.data ?? {};
   const pin = pinOf(job);
   const position = fix ?? from;

@@ -6,7 +6,7 @@ import IconPayouts from "@material-symbols/svg-400/rounded/payments.svg";
 import ProfileButton from "components/ProfileButton";
 import Row from "components/Row";
 import Screen from "components/Screen";
-import { useNoticeCount } from "hooks/staff/useCounts";
+import { useCounts } from "hooks/staff/useCounts";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
 
@@ -21,7 +21,7 @@ const PLACES = [
 export default function MoreScreen() {
   const { t } = useTranslation("staff");
   const navigation = useNav();
-  const count = useNoticeCount();
+  const count = useCounts()?.staffNotices;
   return (
     <Screen exit="none" title={t("more.title")} action={<ProfileButton />}>
       {PLACES.map(({ screen, words, icon }) => {

@@ -4,7 +4,7 @@ import IconPartners from "@material-symbols/svg-400/rounded/group.svg";
 import IconMore from "@material-symbols/svg-400/rounded/menu.svg";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import TabBar from "components/TabBar";
-import { useApplicantCount, useFlagCount, useNoticeCount } from "hooks/staff/useCounts";
+import { useCounts } from "hooks/staff/useCounts";
 import { useTranslation } from "react-i18next";
 import BookingsScreen from "screens/staff/bookings/BookingsScreen";
 import FlagsScreen from "screens/staff/flags/FlagsScreen";
@@ -15,11 +15,12 @@ const Tabs = createBottomTabNavigator();
 
 export default function StaffTabs() {
   const { t } = useTranslation("staff");
+  const counts = useCounts();
   const tabs = {
     Bookings: { label: t("bookings.title"), icon: IconBookings },
-    Partners: { label: t("partners.title"), icon: IconPartners, badge: useApplicantCount() },
-    Flags: { label: t("flags.title"), icon: IconFlags, badge: useFlagCount() },
-    More: { label: t("more.title"), icon: IconMore, badge: useNoticeCount() },
+    Partners: { label: t("partners.title"), icon: IconPartners, badge: counts?.applicants },
+    Flags: { label: t("flags.title"), icon: IconFlags, badge: counts?.flags },
+    More: { label: t("more.title"), icon: IconMore, badge: counts?.staffNotices },
   };
   return (
     <Tabs.Navigator

@@ -18,7 +18,7 @@ export type StaffRoutes = {
   EditPackage: { packageId?: string } | undefined;
   Payouts: undefined;
   NewPayout: OfPartner;
-  Payout: OfPartner & { payoutId: string };
+  Payout: { payoutId: string };
   Broadcast: undefined;
   StaffNotices: undefined;
   DeletionRequests: undefined;

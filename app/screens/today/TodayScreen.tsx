@@ -4,7 +4,7 @@ import DutyCard from "components/duty/DutyCard";
 import LocationCard from "components/duty/LocationCard";
 import TimedOutCard from "components/duty/TimedOutCard";
 import Hero from "components/Hero";
-import { BelowTheFold, Section } from "components/Layout";
+import { Section } from "components/Layout";
 import PartnerTab from "components/PartnerTab";
 import ReadState from "components/ReadState";
 import { JobCard, NextJobCard } from "components/today/JobCard";
@@ -67,12 +67,10 @@ export default function TodayScreen() {
         </Section>
       )}
       {!next && parts.today.length === 0 && <NoJobs />}
-      <BelowTheFold>
-        {list("unfinished")}
-        {list("today")}
-        {list("tomorrow")}
-        {list("later")}
-      </BelowTheFold>
+      {list("unfinished")}
+      {list("today")}
+      {list("tomorrow")}
+      {list("later")}
     </PartnerTab>
   );
 }

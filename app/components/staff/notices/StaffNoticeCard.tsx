@@ -5,16 +5,19 @@ import Text from "components/Text";
 import type { StaffNotice } from "core/api/staffNotice";
 import { CANCELLATION_NOTICE } from "core/job/thresholds";
 import { formatPlate } from "core/plate";
-import { useAction, write } from "hooks/server";
+import { useAction } from "hooks/useAction";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
+import { write } from "state/write";
 import { formatInstant } from "utils/format";
 import { nameOf } from "utils/staffWords";
 
 export default function StaffNoticeCard({ notice }: { notice: StaffNotice }) {
   const { t } = useTranslation("staff");
   const navigation = useNav();
-  const handle = useAction(() => write(`/staff/notices/${notice.id}/handled`));
+  const handle = useAction(() =>
+    write("POST /staff/notices/{id}/handled", { params: { id: notice.id } }),
+  );
   const { kind, partnerId, bookingId, plate, text, handledAt } = notice;
   const link =
     kind === "deletion_request"

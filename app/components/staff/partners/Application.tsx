@@ -2,6 +2,7 @@ import { Card, Fact, Section } from "components/Layout";
 import Photo from "components/Photo";
 import Text from "components/Text";
 import type { Partner } from "core/api/partner";
+import { LOCALES } from "core/locales/index";
 import { useTranslation } from "react-i18next";
 import { formatInstant } from "utils/format";
 
@@ -20,7 +21,10 @@ export default function Application({ partner }: { partner: Partner }) {
           {noticeVersion && noticeLanguage && (
             <Fact
               label={t("partner.noticesShown")}
-              value={t(`partner.version.${noticeLanguage}`, { noticeVersion })}
+              value={t("partner.version", {
+                noticeVersion,
+                language: LOCALES[noticeLanguage].name,
+              })}
             />
           )}
         </Card>

@@ -8,10 +8,11 @@ import Chip, { type ChipLook } from "components/Chip";
 import { Card, Line } from "components/Layout";
 import Text from "components/Text";
 import type { StaffDeletionRequest } from "core/api/partner";
-import { useAction, write } from "hooks/server";
+import { useAction } from "hooks/useAction";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
 import { confirmWarily } from "state/confirm";
+import { write } from "state/write";
 import { formatInstant } from "utils/format";
 import { nameOf } from "utils/staffWords";
 
@@ -41,7 +42,10 @@ export default function DeletionCard({ request }: { request: StaffDeletionReques
   const move = useAction(async (to: Status) => {
     if (to === "done" && waitingFor.length) throw new Error(t("deletions.blocked"));
     if (to === "done" && !(await confirmErasing())) return;
-    await write(`/staff/deletion-requests/${id}/status`, { status: to });
+    await write("POST /staff/deletion-requests/{id}/status", {
+      params: { id },
+      body: { status: to },
+    });
   });
   const step = (to: "in_progress" | "done") => ({
     label: t(`deletions.mark.${to}`),

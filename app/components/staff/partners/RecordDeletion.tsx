@@ -1,10 +1,11 @@
 import IconDelete from "@material-symbols/svg-400/rounded/delete.svg";
 import { Failure } from "components/Banner";
 import Button from "components/Button";
-import { useAction, write } from "hooks/server";
+import { useAction } from "hooks/useAction";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
 import { confirmWarily } from "state/confirm";
+import { write } from "state/write";
 
 /** For a partner who asks for deletion by contacting the operator, as the statement says they may. */
 export default function RecordDeletion({ partnerId }: { partnerId: string }) {
@@ -19,7 +20,7 @@ export default function RecordDeletion({ partnerId }: { partnerId: string }) {
       main: t("partner.recordDeletion"),
     });
     if (!confirmed) return;
-    await write(`/staff/partners/${partnerId}/deletion-request`);
+    await write("POST /staff/partners/{id}/deletion-request", { params: { id: partnerId } });
     navigation.navigate("DeletionRequests");
   });
   return (

@@ -1,11 +1,11 @@
 import IconKey from "@material-symbols/svg-400/rounded/key.svg";
 import { Failure } from "components/Banner";
 import Button from "components/Button";
-import type { ResetCode as Code } from "core/api/partner";
-import { useAction, write } from "hooks/server";
+import { useAction } from "hooks/useAction";
 import { useTranslation } from "react-i18next";
 import { confirm } from "state/confirm";
 import { ask } from "state/prompt";
+import { write } from "state/write";
 import { formatInstant } from "utils/format";
 
 export default function ResetCode({ partnerId }: { partnerId: string }) {
@@ -19,7 +19,9 @@ export default function ResetCode({ partnerId }: { partnerId: string }) {
       main: t("partner.resetIssue"),
     });
     if (!confirmed) return;
-    const { code, expiresAt } = await write<Code>(`/staff/partners/${partnerId}/reset-code`);
+    const { code, expiresAt } = await write("POST /staff/partners/{id}/reset-code", {
+      params: { id: partnerId },
+    });
     const lines = [t("partner.resetCodeText", { until: formatInstant(expiresAt) })];
     void ask({ icon: IconKey, title: code, lines, main: t("app:common.close") });
   });

@@ -17,11 +17,7 @@ export default function BalanceList() {
   const { t } = useTranslation("staff");
   const [search, setSearch] = useState("");
   // A whole page may hold only applicants, and an empty list asks for no more.
-  const pages = useAllPages<StaffPartner>(
-    "/staff/partners",
-    { query: { search }, keepLast: true },
-    (some) => some.some(canEarn),
-  );
+  const pages = useAllPages("GET /staff/partners", { query: { search }, keepLast: true });
   return (
     <PagedList
       pages={{ ...pages, items: pages.items?.filter(canEarn) }}

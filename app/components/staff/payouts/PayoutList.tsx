@@ -9,8 +9,8 @@ import {
   type PayoutStatus,
   type StaffPayout,
 } from "core/api/wallet";
-import { usePages } from "hooks/server";
 import { useNav } from "hooks/useNav";
+import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import PayoutRow from "./PayoutRow";
@@ -19,10 +19,10 @@ export default function PayoutList() {
   const { t } = useTranslation(["staff", "app"]);
   const navigation = useNav();
   const [status, setStatus] = useState<PayoutStatus | null>(null);
-  const pages = usePages<StaffPayout>("/staff/payouts", { query: { status }, keepLast: true });
-  const opener = ({ id: payoutId, partnerId, status }: StaffPayout) =>
+  const pages = usePages("GET /staff/payouts", { query: { status }, keepLast: true });
+  const opener = ({ id: payoutId, status }: StaffPayout) =>
     NEXT_PAYOUT_STATUSES[status].length
-      ? () => navigation.navigate("Payout", { partnerId, payoutId })
+      ? () => navigation.navigate("Payout", { payoutId })
       : undefined;
   const none = <Hero icon={IconPayouts} title={t("payouts.empty")} text={t("payouts.emptyText")} />;
   return (

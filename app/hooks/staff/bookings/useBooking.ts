@@ -1,6 +1,5 @@
 import { LIVE } from "api/queryClient";
-import type { BookingDetail } from "core/api/booking";
-import { useRead } from "hooks/server";
+import { useRead } from "hooks/useRead";
 
 export const useBooking = (id: string) =>
-  useRead<BookingDetail>(`/staff/bookings/${encodeURIComponent(id)}`, LIVE);
+  useRead("GET /staff/bookings/{id}", { params: { id }, ...LIVE });

@@ -5,11 +5,11 @@ import { formatPlate } from "core/plate";
 import { bookingForm } from "core/schemas/booking";
 import { newId } from "device/ids";
 import { showToast } from "device/toast";
-import { write } from "hooks/server";
 import { useForm } from "hooks/useForm";
 import { useNav } from "hooks/useNav";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { write } from "state/write";
 import { repeatsOf, typePin } from "utils/typed";
 
 const BLANK = {
@@ -63,7 +63,7 @@ export function useBookingForm(earlier?: Booking) {
       packageId: typed.packageId || undefined,
     }),
     async submit({ pin, ...details }) {
-      const booking = await write<Booking>("/staff/bookings", { ...details, ...pin });
+      const booking = await write("POST /staff/bookings", { body: { ...details, ...pin } });
       showToast(t("bookingForm.created", { count: repeatsOf(details)?.length ?? 1 }));
       if (navigation.isFocused()) navigation.replace("Booking", { bookingId: booking.id });
     },

@@ -23,8 +23,8 @@ const DETAILS = [
  */
 export function useLaterDates(booking: Booking) {
   const search = booking.plate;
-  const open = useAllPages<Booking>("/staff/bookings", { query: { search, status: "open" } });
-  const accepted = useAllPages<Booking>("/staff/bookings", {
+  const open = useAllPages("GET /staff/bookings", { query: { search, status: "open" } });
+  const accepted = useAllPages("GET /staff/bookings", {
     query: { search, status: "accepted" },
   });
   if (!open.items || !accepted.items) return [];

@@ -1,15 +1,16 @@
 import IconClear from "@material-symbols/svg-400/rounded/check_circle.svg";
 import IconHeld from "@material-symbols/svg-400/rounded/flag.svg";
-import type { Cleared, FlaggedJob } from "core/api/flag";
+import type { FlaggedJob } from "core/api/flag";
 import { holdsOf } from "core/job/holds";
 import { isFinishedWork } from "core/job/pay";
 import { formatRupees } from "core/money";
 import { formatPlate } from "core/plate";
 import { showToast } from "device/toast";
-import { useAction, write } from "hooks/server";
+import { useAction } from "hooks/useAction";
 import { useTranslation } from "react-i18next";
 import { confirm } from "state/confirm";
 import { ask } from "state/prompt";
+import { write } from "state/write";
 
 export type Judged = Pick<
   FlaggedJob,
@@ -39,9 +40,12 @@ export function useClearFlags() {
       main: t("flags.clear"),
     });
     if (!confirmed) return;
-    const { assignmentIds, stillHeld } = await write<Cleared>("/staff/flags/clear", {
-      assignmentIds: jobs.map((job) => job.assignmentId),
-      seen: jobs.map((job) => ({ assignmentId: job.assignmentId, holds: holdsOf(job) })),
+    const { assignmentIds, stillHeld } = await write("POST /staff/flags/clear", {
+      body: {
+        assignmentIds: jobs.map((job) => job.assignmentId),
+        seen: jobs.map((job) => ({ assignmentId: job.assignmentId, holds: holdsOf(job) })),
+      },
+      rereads: ["GET /staff/counts", "GET /staff/bookings/{id}"],
     });
     if (stillHeld.length === 0) return showToast(t("flags.cleared", { count: jobs.length }));
 

@@ -1,4 +1,3 @@
-import type { Package } from "core/api/booking";
 import { useAllPages } from "hooks/useAllPages";
 
-export const usePackages = () => useAllPages<Package>("/staff/packages");
+export const usePackages = () => useAllPages("GET /staff/packages");

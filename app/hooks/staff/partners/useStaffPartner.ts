@@ -1,5 +1,4 @@
-import type { StaffPartner } from "core/api/partner";
-import { useRead } from "hooks/server";
+import { useRead } from "hooks/useRead";
 
 export const useStaffPartner = (id: string) =>
-  useRead<StaffPartner>(`/staff/partners/${encodeURIComponent(id)}`);
+  useRead("GET /staff/partners/{id}", { params: { id } });

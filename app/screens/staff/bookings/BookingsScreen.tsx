@@ -11,11 +11,10 @@ import DateFilter, { chosenDate, type DateChoice } from "components/staff/bookin
 import Filter from "components/staff/Filter";
 import NoMatch from "components/staff/NoMatch";
 import SearchField from "components/staff/SearchField";
-import type { Booking } from "core/api/booking";
 import { BOOKING_STATUSES, type BookingStatus } from "core/job/progress";
-import { usePages } from "hooks/server";
 import { useNav } from "hooks/useNav";
 import { useToday } from "hooks/useNow";
+import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -27,7 +26,7 @@ export default function BookingsScreen() {
   const [dateChoice, setDateChoice] = useState<DateChoice>({ day: null, typed: "" });
   const date = chosenDate(dateChoice, useToday());
   const query = { search, status, date };
-  const pages = usePages<Booking>("/staff/bookings", { ...LIVE, query, keepLast: true });
+  const pages = usePages("GET /staff/bookings", { ...LIVE, query, keepLast: true });
   const create = () => navigation.navigate("NewBooking");
 
   return (

@@ -3,16 +3,17 @@ import BookingRow from "components/staff/bookings/BookingRow";
 import LoadingScreen from "components/staff/LoadingScreen";
 import ReasonForm from "components/staff/ReasonForm";
 import type { Booking } from "core/api/booking";
-import { write } from "hooks/server";
 import { useBooking } from "hooks/staff/bookings/useBooking";
 import { useLaterDates } from "hooks/staff/bookings/useLaterDates";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { write } from "state/write";
 import type { ScreenProps } from "types";
 import { formatDate } from "utils/format";
 
-const cancelPath = ({ id }: Booking) => `/staff/bookings/${id}/cancel`;
+const cancel = ({ id }: Booking, reason: string) =>
+  write("POST /staff/bookings/{id}/cancel", { params: { id }, body: { reason } });
 
 function Form({ booking }: { booking: Booking }) {
   const { t } = useTranslation("staff");
@@ -27,8 +28,8 @@ function Form({ booking }: { booking: Booking }) {
 
   // This booking goes last, so after a failure it can still be cancelled along with what is left.
   async function submit(reason: string) {
-    await Promise.all(chosen.map((other) => write(cancelPath(other), { reason })));
-    await send(cancelPath(booking), { reason }, t("cancel.done", { count }));
+    await Promise.all(chosen.map((other) => cancel(other, reason)));
+    await send(cancel(booking, reason), t("cancel.done", { count }));
   }
 
   return (

@@ -14,12 +14,14 @@ import Text from "components/Text";
 import type { Booking } from "core/api/booking";
 import type { StaffPartner } from "core/api/partner";
 import { pinOf } from "core/job/progress";
-import { useAction, usePages } from "hooks/server";
 import { useBooking } from "hooks/staff/bookings/useBooking";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
+import { useAction } from "hooks/useAction";
+import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { confirm } from "state/confirm";
+import { write } from "state/write";
 import type { ScreenProps } from "types";
 import { fromPin, joined, nameOf, plateAndSlot } from "utils/staffWords";
 
@@ -27,12 +29,18 @@ function PartnerChoice({ booking }: { booking: Booking }) {
   const { t } = useTranslation("staff");
   const send = useSendAndClose();
   const [search, setSearch] = useState("");
-  const query = { status: "approved", search };
-  const pages = usePages<StaffPartner>("/staff/partners", { query, keepLast: true });
+  const query = { status: "approved", search } as const;
+  const pages = usePages("GET /staff/partners", { query, keepLast: true });
 
   const reassign = useAction((to: StaffPartner | null) => {
     const done = to ? t("reassign.done", { name: to.fullName }) : t("reassign.reopened");
-    return send(`/staff/bookings/${booking.id}/reassign`, { partnerId: to?.id ?? null }, done);
+    return send(
+      write("POST /staff/bookings/{id}/reassign", {
+        params: { id: booking.id },
+        body: { partnerId: to?.id ?? null },
+      }),
+      done,
+    );
   });
 
   async function choose(to: StaffPartner | null) {

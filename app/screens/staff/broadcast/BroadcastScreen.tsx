@@ -6,17 +6,17 @@ import Choices from "components/Choices";
 import Field from "components/Field";
 import FormScreen from "components/FormScreen";
 import { Section } from "components/Layout";
-import type { Audience } from "core/api/broadcast";
 import { LIMITS } from "core/limits";
 import { broadcastSchema } from "core/schemas/broadcast";
 import { city } from "core/schemas/partner";
 import { newId } from "device/ids";
-import { useRead } from "hooks/server";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { useForm } from "hooks/useForm";
+import { useRead } from "hooks/useRead";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { confirm } from "state/confirm";
+import { write } from "state/write";
 
 // A blank city would otherwise mean everyone.
 const toCitySchema = broadcastSchema.shape({ audienceCity: city });
@@ -40,14 +40,18 @@ export default function BroadcastScreen() {
         lines: [message.title, t("broadcast.final")],
         main: t("broadcast.send"),
       });
-      if (confirmed) await send("/staff/messages", message, t("broadcast.sent", { count }));
+      if (confirmed)
+        await send(
+          write("POST /staff/messages", { body: message }),
+          t("broadcast.sent", { count }),
+        );
     },
   });
 
   const { body, urgent } = form.values;
   const audienceCity = toCity ? form.values.audienceCity.trim() : "";
   const named = !toCity || audienceCity !== "";
-  const audience = useRead<Audience>("/staff/messages/audience", {
+  const audience = useRead("GET /staff/messages/audience", {
     query: { audienceCity },
     enabled: named,
   });

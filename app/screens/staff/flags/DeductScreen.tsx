@@ -11,6 +11,7 @@ import { useAssignment } from "hooks/staff/flags/useAssignment";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { useForm } from "hooks/useForm";
 import { useTranslation } from "react-i18next";
+import { write } from "state/write";
 import type { ScreenProps } from "types";
 import { readable } from "utils/typed";
 
@@ -23,8 +24,11 @@ export default function DeductScreen({ route }: ScreenProps<"Deduct">) {
     initial: { amountPaise: "", note: "" },
     submit(deduction) {
       const done = t("deduct.done", { amount: formatRupees(deduction.amountPaise) });
-      const path = `/staff/flags/${job?.assignmentId}/deduct`;
-      return send(path, deduction, done);
+      const params = { assignmentId: route.params.assignmentId };
+      return send(
+        write("POST /staff/flags/{assignmentId}/deduct", { params, body: deduction }),
+        done,
+      );
     },
   });
   const title = t("deduct.title");

@@ -11,8 +11,8 @@ import FlagCard from "components/staff/flags/FlagCard";
 import type { FlaggedJob } from "core/api/flag";
 import { holdsOf } from "core/job/holds";
 import { LIMITS } from "core/limits";
-import { usePages } from "hooks/server";
 import { useClearFlags } from "hooks/staff/flags/useClearFlags";
+import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -21,7 +21,7 @@ const markOf = (job: FlaggedJob) => [job.assignmentId, job.status, ...holdsOf(jo
 
 export default function FlagsScreen() {
   const { t } = useTranslation("staff");
-  const pages = usePages<FlaggedJob>("/staff/flags", LIVE);
+  const pages = usePages("GET /staff/flags", LIVE);
   const clear = useClearFlags();
   const [marks, setMarks] = useState<string[]>([]);
   const jobs = pages.items ?? [];

@@ -5,6 +5,7 @@ import { formatRupees } from "core/money";
 import { useAssignment } from "hooks/staff/flags/useAssignment";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { useTranslation } from "react-i18next";
+import { write } from "state/write";
 import type { ScreenProps } from "types";
 
 export default function PayByHandScreen({ route }: ScreenProps<"PayByHand">) {
@@ -15,14 +16,19 @@ export default function PayByHandScreen({ route }: ScreenProps<"PayByHand">) {
   if (!booking || !job)
     return <LoadingScreen title={title} read={read} missing={Boolean(booking)} />;
   const amount = formatRupees(booking.payoutAmountPaise);
-  const path = `/staff/assignments/${job.assignmentId}/pay`;
+  const params = { assignmentId: job.assignmentId };
   return (
     <ReasonForm
       title={title}
       label={t("shared.note")}
       effect={t("payByHand.effect", { amount })}
       submitLabel={t("payByHand.pay", { amount })}
-      submit={(note) => send(path, { note }, t("payByHand.done", { amount }))}
+      submit={(note) =>
+        send(
+          write("POST /staff/assignments/{assignmentId}/pay", { params, body: { note } }),
+          t("payByHand.done", { amount }),
+        )
+      }
     >
       <JobPayRow job={job} booking={booking} />
     </ReasonForm>

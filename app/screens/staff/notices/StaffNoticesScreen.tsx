@@ -5,15 +5,14 @@ import Hero from "components/Hero";
 import PagedList from "components/PagedList";
 import Screen from "components/Screen";
 import StaffNoticeCard from "components/staff/notices/StaffNoticeCard";
-import type { StaffNotice } from "core/api/staffNotice";
-import { usePages } from "hooks/server";
+import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 export default function StaffNoticesScreen() {
   const { t } = useTranslation("staff");
   const [handled, setHandled] = useState(false);
-  const pages = usePages<StaffNotice>("/staff/notices", { ...LIVE, query: { handled } });
+  const pages = usePages("GET /staff/notices", { ...LIVE, query: { handled: `${handled}` } });
   return (
     <Screen fixed title={t("notices.title")}>
       <PagedList

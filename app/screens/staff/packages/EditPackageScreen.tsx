@@ -12,6 +12,7 @@ import { useForm } from "hooks/useForm";
 import { useLanguage } from "hooks/useLanguage";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { write } from "state/write";
 import type { ScreenProps } from "types";
 
 function Form({ stored }: { stored?: Package }) {
@@ -38,7 +39,7 @@ function Form({ stored }: { stored?: Package }) {
         .filter((line) => line.trim())
         .map(toStore),
     }),
-    submit: (value) => send("/staff/packages", value, t("packages.saved")),
+    submit: (value) => send(write("POST /staff/packages", { body: value }), t("packages.saved")),
   });
   return (
     <FormScreen

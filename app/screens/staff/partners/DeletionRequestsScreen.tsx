@@ -3,13 +3,12 @@ import Hero from "components/Hero";
 import PagedList from "components/PagedList";
 import Screen from "components/Screen";
 import DeletionCard from "components/staff/partners/DeletionCard";
-import type { StaffDeletionRequest } from "core/api/partner";
-import { usePages } from "hooks/server";
+import { usePages } from "hooks/usePages";
 import { useTranslation } from "react-i18next";
 
 export default function DeletionRequestsScreen() {
   const { t } = useTranslation("staff");
-  const pages = usePages<StaffDeletionRequest>("/staff/deletion-requests");
+  const pages = usePages("GET /staff/deletion-requests");
   return (
     <Screen fixed title={t("deletions.title")}>
       <PagedList

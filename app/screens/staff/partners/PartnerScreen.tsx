@@ -12,9 +12,10 @@ import ResetCode from "components/staff/partners/ResetCode";
 import BalanceCard from "components/staff/payouts/BalanceCard";
 import Text from "components/Text";
 import { showToast } from "device/toast";
-import { useAction, write } from "hooks/server";
 import { useStaffPartner } from "hooks/staff/partners/useStaffPartner";
+import { useAction } from "hooks/useAction";
 import { useTranslation } from "react-i18next";
+import { write } from "state/write";
 import type { ScreenProps } from "types";
 import { nameOf } from "utils/staffWords";
 
@@ -23,7 +24,10 @@ export default function PartnerScreen({ route, navigation }: ScreenProps<"Partne
   const read = useStaffPartner(route.params.partnerId);
   const partner = read.data;
   const approve = useAction(async (id: string) => {
-    await write(`/staff/partners/${id}/status`, { status: "approved" });
+    await write("POST /staff/partners/{id}/status", {
+      params: { id },
+      body: { status: "approved" },
+    });
     showToast(t("partner.approved", { name: partner?.fullName }));
   });
   if (!partner) return <LoadingScreen title={t("partner.title")} read={read} />;

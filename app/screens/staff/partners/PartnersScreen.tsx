@@ -11,10 +11,10 @@ import NoMatch from "components/staff/NoMatch";
 import PartnerChip from "components/staff/partners/PartnerChip";
 import SearchField from "components/staff/SearchField";
 import Text from "components/Text";
-import { PARTNER_STATUSES, type PartnerStatus, type StaffPartner } from "core/api/partner";
+import { PARTNER_STATUSES, type PartnerStatus } from "core/api/partner";
 import { formatPhone } from "core/phone";
-import { usePages } from "hooks/server";
 import { useNav } from "hooks/useNav";
+import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { joined, nameOf } from "utils/staffWords";
@@ -25,7 +25,7 @@ export default function PartnersScreen() {
   const [search, setSearch] = useState("");
   const [status, setStatus] = useState<PartnerStatus | null>(null);
   const query = { search, status };
-  const pages = usePages<StaffPartner>("/staff/partners", { ...LIVE, query, keepLast: true });
+  const pages = usePages("GET /staff/partners", { ...LIVE, query, keepLast: true });
 
   return (
     <Screen fixed exit="none" title={t("partners.title")} action={<ProfileButton />}>

@@ -5,6 +5,7 @@ import { formatPhone } from "core/phone";
 import { useStaffPartner } from "hooks/staff/partners/useStaffPartner";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { useTranslation } from "react-i18next";
+import { write } from "state/write";
 import type { ScreenProps } from "types";
 import { nameOf } from "utils/staffWords";
 
@@ -23,13 +24,18 @@ export default function TurnAwayScreen({ route }: ScreenProps<keyof typeof KINDS
   const title = t(`${words}.title`);
   if (!partner) return <LoadingScreen title={title} read={read} />;
   const name = nameOf(partner.fullName);
-  const path = `/staff/partners/${partner.id}/status`;
+  const params = { id: partner.id };
   return (
     <ReasonForm
       title={title}
       effect={t(`${words}.effect`)}
       submitLabel={t(`${words}.action`)}
-      submit={(reason) => send(path, { status, reason }, t(`${words}.done`, { name }))}
+      submit={(reason) =>
+        send(
+          write("POST /staff/partners/{id}/status", { params, body: { status, reason } }),
+          t(`${words}.done`, { name }),
+        )
+      }
     >
       <Row title={name} detail={formatPhone(partner.phone)} />
     </ReasonForm>

@@ -13,6 +13,7 @@ import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { useForm } from "hooks/useForm";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { write } from "state/write";
 import type { ScreenProps } from "types";
 import { nameOf } from "utils/staffWords";
 
@@ -28,7 +29,7 @@ export default function NewPayoutScreen({ route }: ScreenProps<"NewPayout">) {
     initial: { id, partnerId, amountPaise: "" },
     submit(payout) {
       const done = t("payouts.created", { amount: formatRupees(payout.amountPaise) });
-      return send("/staff/payouts", payout, done);
+      return send(write("POST /staff/payouts", { body: payout }), done);
     },
   });
   const partner = read.data;

@@ -5,25 +5,21 @@ import { Section } from "components/Layout";
 import LoadingScreen from "components/staff/LoadingScreen";
 import PayoutRow from "components/staff/payouts/PayoutRow";
 import Text from "components/Text";
-import { NEXT_PAYOUT_STATUSES, type StaffPayout } from "core/api/wallet";
+import { NEXT_PAYOUT_STATUSES } from "core/api/wallet";
 import { payoutStatusSchema } from "core/schemas/payout";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
-import { useAllPages } from "hooks/useAllPages";
 import { useForm } from "hooks/useForm";
+import { useRead } from "hooks/useRead";
 import { useTranslation } from "react-i18next";
+import { write } from "state/write";
 import type { ScreenProps } from "types";
 
 export default function PayoutScreen({ route }: ScreenProps<"Payout">) {
   const { t } = useTranslation(["staff", "app"]);
   const send = useSendAndClose();
-  const { partnerId, payoutId } = route.params;
-  const find = (payouts?: StaffPayout[]) => payouts?.find(({ id }) => id === payoutId);
-  const { read, items } = useAllPages<StaffPayout>(
-    "/staff/payouts",
-    { query: { partnerId } },
-    (some) => Boolean(find(some)),
-  );
-  const payout = find(items);
+  const params = { id: route.params.payoutId };
+  const read = useRead("GET /staff/payouts/{id}", { params });
+  const payout = read.data;
   const form = useForm({
     schema: payoutStatusSchema,
     initial: { status: "", providerRef: "", failureReason: "" },
@@ -32,10 +28,11 @@ export default function PayoutScreen({ route }: ScreenProps<"Payout">) {
       ...(status === "paid" && { providerRef }),
       ...(status === "failed" && { failureReason }),
     }),
-    submit: (change) => send(`/staff/payouts/${payout?.id}/status`, change, t("payouts.saved")),
+    submit: (change) =>
+      send(write("POST /staff/payouts/{id}/status", { params, body: change }), t("payouts.saved")),
   });
   const title = t("payouts.one");
-  if (!payout) return <LoadingScreen title={title} read={read} missing={Boolean(items)} />;
+  if (!payout) return <LoadingScreen title={title} read={read} />;
   const { status } = form.values;
 
   return (

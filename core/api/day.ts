@@ -1,0 +1,1 @@
+export type DayCalls = Record<never, never>;

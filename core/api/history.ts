@@ -1,0 +1,1 @@
+export type HistoryCalls = Record<never, never>;

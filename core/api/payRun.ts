@@ -1,0 +1,1 @@
+export type PayRunCalls = Record<never, never>;

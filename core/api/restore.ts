@@ -1,0 +1,1 @@
+export type RestoreCalls = Record<never, never>;

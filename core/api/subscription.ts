@@ -1,0 +1,1 @@
+export type SubscriptionCalls = Record<never, never>;

@@ -1,0 +1,3 @@
+export interface OperationTables {
+  format: { version: number };
+}

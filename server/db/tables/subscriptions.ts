@@ -1,0 +1,1 @@
+export type SubscriptionTables = Record<never, never>;

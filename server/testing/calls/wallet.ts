@@ -1,0 +1,6 @@
+export const wallet = ({ payout }) => ({
+  inputs: {
+    "POST /staff/payouts": [payout],
+    "POST /staff/payouts/{id}/status": [{ status: "processing" }],
+  },
+});
