@@ -17,12 +17,14 @@ export interface ScreenFrame extends HeaderProps {
   fixed?: boolean;
   /** A screen with nothing to type opens sooner if it does not follow the keyboard. */
   noKeyboard?: boolean;
+  /** For a table, which takes the width of a laptop. */
+  wide?: boolean;
   scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
 export default function Screen(props: ScreenFrame) {
-  const { news, footer, fixed, noKeyboard, scrollRef, children, ...header } = props;
+  const { news, footer, fixed, noKeyboard, wide, scrollRef, children, ...header } = props;
   const insets = useSafeAreaInsets();
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
   const frame = {
@@ -30,6 +32,7 @@ export default function Screen(props: ScreenFrame) {
     paddingTop: insets.top,
     paddingBottom: inTabs ? 0 : insets.bottom,
   };
+  const column = [styles.page, wide && styles.wide];
   const page = (
     <>
       <Cramped>
@@ -49,7 +52,7 @@ export default function Screen(props: ScreenFrame) {
       )}
       <Cramped>
         {news}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <View style={[styles.footer, wide && styles.centred]}>{footer}</View> : null}
       </Cramped>
     </>
   );
@@ -57,9 +60,9 @@ export default function Screen(props: ScreenFrame) {
     <View style={[styles.fill, frame]}>
       <OfflineBanner />
       {noKeyboard ? (
-        <View style={styles.page}>{page}</View>
+        <View style={column}>{page}</View>
       ) : (
-        <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <KeyboardAvoidingView behavior="padding" style={column}>
           {page}
         </KeyboardAvoidingView>
       )}
@@ -70,6 +73,8 @@ export default function Screen(props: ScreenFrame) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { flex: 1, width: "100%", maxWidth: SIZE.page, alignSelf: "center" },
+  wide: { maxWidth: SIZE.widePage },
   body: { flexGrow: 1, gap: 12, paddingHorizontal: SIZE.gutter, paddingBottom: SIZE.gutter },
+  centred: { width: "100%", maxWidth: SIZE.page, alignSelf: "center" },
   footer: { gap: 8, paddingHorizontal: SIZE.gutter, paddingTop: 8, paddingBottom: 12 },
 });

@@ -42,6 +42,9 @@ export const SIZE = {
   button: 56,
   row: 72,
   page: 760,
+  widePage: 1400,
+  /** The window's width from which staff's lists are tables. */
+  wideFrom: 900,
 } as const;
 
 export const PaletteContext = createContext(light);
