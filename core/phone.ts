@@ -1,9 +1,9 @@
 import { parsePhoneNumberFromString } from "libphonenumber-js/min";
-import { plainDigits } from "./typed/digits";
+import { plainText } from "./typed/digits";
 
 /** The number in E.164, or null if the text is no phone number. */
 export function readPhone(text: string): string | null {
-  const phone = parsePhoneNumberFromString(plainDigits(text), "IN");
+  const phone = parsePhoneNumberFromString(plainText(text), "IN");
   return phone?.isValid() && !phone.ext ? phone.number : null;
 }
 

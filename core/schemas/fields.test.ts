@@ -34,6 +34,13 @@ test.each([
   ["plate", "\u200e22 bh 1234 aa", "22BH1234AA"],
   ["instant", "2027-01-06T06:00+05:30", "2027-01-06T06:00+05:30"],
   ["numeric", " ५ ", 5],
+  ["phone", "+91 \u202a98765 43210\u202c", "+919876543210"],
+  ["line", "\u3164As\u200bh\u00ada\u200d", "Asha"],
+  ["line", "\u200eक्\u200dष\u200f", "क्\u200dष"],
+  ["paragraph", "👩\u200d🔧 ❤\ufe0f", "👩\u200d🔧 ❤\ufe0f"],
+  ["omittable", "\u2060\u200e", undefined],
+  ["date", "\u200e2027-01-06", "2027-01-06"],
+  ["numeric", "\u202a5\u202c", 5],
 ])("the %s field takes %j as %j", (name, typed, value) => {
   expect(check(FIELDS[name], typed)).toEqual({ value });
 });

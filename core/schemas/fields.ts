@@ -4,6 +4,7 @@ import { readPhone } from "../phone";
 import { isProblem, type Problem, problem } from "../problem";
 import { DAY_MS, isRealDate } from "../time";
 import { plainDigits } from "../typed/digits";
+import { withoutUnseen } from "../typed/unseen";
 
 // yup's coercion would take 5 for "5" and 1 for true, and throws on {"toString": 1}.
 const uncoerced = <Field extends yup.Schema>(field: Field): Field =>
@@ -14,7 +15,11 @@ const REQUIRED = problem("required");
 export const tidied = (tidy: (text: string) => string) => (value: unknown) =>
   typeof value === "string" ? tidy(value) : value;
 
-const anyText = () => uncoerced(yup.string()).typeError(problem("not_text")).required(REQUIRED);
+const anyText = () =>
+  uncoerced(yup.string())
+    .transform(tidied(withoutUnseen))
+    .typeError(problem("not_text"))
+    .required(REQUIRED);
 
 const CONTROLS = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 /** Normalising takes time in the square of a pile's height. The two letters normalise to marks. */
@@ -34,7 +39,7 @@ export const paragraph = (max: number) =>
     .test("printable", problem("unprintable"), isPrintable);
 
 export const line = (max: number) =>
-  paragraph(max).transform(tidied((typed) => typed.replace(/[\s\u200b]+/g, " ").trim()));
+  paragraph(max).transform(tidied((typed) => typed.replace(/\s+/g, " ")));
 
 /** Text that may be left out, null or blank, all of which give undefined. */
 export const omittable = (field: yup.StringSchema<string>) =>
@@ -100,7 +105,7 @@ export const wholeNumber = (min: number, max: number) =>
 export const numeric = (field: yup.NumberSchema<number>) =>
   field.transform((value: unknown) => {
     if (typeof value !== "string") return value;
-    const text = plainDigits(value).trim();
+    const text = plainDigits(withoutUnseen(value)).trim();
     return text === "" ? undefined : /^-?\d+(\.\d+)?$/.test(text) ? Number(text) : NaN;
   });
 
@@ -157,7 +162,8 @@ export function typed<Field extends yup.Schema>(
   const readShort = (text: string) =>
     text.length > max ? problem("too_long", { max }) : read(text);
   return yup.lazy((raw: unknown) => {
-    const value = typeof raw === "string" && raw.trim() ? readShort(raw) : undefined;
+    const text = typeof raw === "string" ? withoutUnseen(raw) : "";
+    const value = text.trim() ? readShort(text) : undefined;
     return isProblem(value)
       ? yup.mixed().test("typed", value, () => false)
       : field.transform(() => value);
