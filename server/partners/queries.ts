@@ -2,7 +2,7 @@ import type { StaffPartner } from "core/api/partner";
 import type { PartnersQuery } from "core/schemas/partner";
 import type { Context } from "../context";
 import { mapPage, newestFirst, ONE, pageOf } from "../db/paging";
-import { searchPattern } from "../db/search";
+import { matchesSearch } from "../db/search";
 import type { PartnerRow } from "../db/tables";
 import { found } from "../refusal";
 import { partnerView } from "./view";
@@ -16,7 +16,7 @@ const withBalances = (ctx: Context) =>
         .selectFrom("wallet_entries")
         .select("balancePaise")
         .whereRef("partnerId", "=", "partners.id")
-        .orderBy("wallet_entries.createdAt", "desc")
+        .orderBy("position", "desc")
         .limit(ONE)
         .as("balancePaise"),
     );
@@ -32,7 +32,7 @@ const staffView = (
 export async function listPartners(ctx: Context, { status, search, cursor }: PartnersQuery) {
   let query = withBalances(ctx).where("role", "=", "partner");
   if (status) query = query.where("status", "=", status).where("deletedAt", "is", null);
-  if (search) query = query.where("searchText", "like", searchPattern(search));
+  if (search) query = query.where(matchesSearch("searchText", search));
   const page = await pageOf(query, newestFirst("partners"), cursor);
   return mapPage(page, (row) => staffView(ctx, row));
 }

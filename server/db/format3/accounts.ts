@@ -1,3 +1,4 @@
 import type { Migration } from "../migration";
+import { dropMarksFromSearchText } from "../search";
 
-export const accounts: Migration = () => [];
+export const accounts: Migration = () => [dropMarksFromSearchText("partners")];
