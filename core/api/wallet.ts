@@ -1,5 +1,10 @@
 import type { InferType } from "yup";
-import type { payoutSchema, payoutsQuery, payoutStatusSchema } from "../schemas/payout";
+import type {
+  entriesQuery,
+  payoutSchema,
+  payoutsQuery,
+  payoutStatusSchema,
+} from "../schemas/payout";
 import type { pageQuery } from "../schemas/queries";
 import type { Instant } from "../time";
 import type { Page } from "./common";
@@ -18,6 +23,8 @@ export const NEXT_PAYOUT_STATUSES: Record<PayoutStatus, PayoutStatus[]> = {
 export interface WalletEntry {
   id: string;
   partnerId: string;
+  /** Counts a partner's entries from 1. It is the ledger's order, whatever the clock said. */
+  position: number;
   type: "job_credit" | "deduction" | "payout";
   amountPaise: number;
   bookingId: string | null;
@@ -57,7 +64,7 @@ export interface StaffPayout extends Payout {
 
 export interface WalletCalls {
   "GET /wallet": { reply: Wallet };
-  "GET /wallet/entries": { query: InferType<typeof pageQuery>; reply: Page<WalletEntry> };
+  "GET /wallet/entries": { query: InferType<typeof entriesQuery>; reply: Page<WalletEntry> };
   "GET /wallet/payouts": { query: InferType<typeof pageQuery>; reply: Page<Payout> };
   "GET /staff/payouts": { query: InferType<typeof payoutsQuery>; reply: Page<StaffPayout> };
   "GET /staff/payouts/{id}": { reply: StaffPayout };

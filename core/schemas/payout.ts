@@ -1,6 +1,7 @@
 import type { InferType } from "yup";
 import { PAYOUT_STATUSES } from "../api/wallet";
 import { LIMITS } from "../limits";
+import { problem } from "../problem";
 import { paise, typedRupees } from "./amounts";
 import * as field from "./fields";
 import { cursor, oneOf } from "./queries";
@@ -21,6 +22,10 @@ export const payoutStatusSchema = field.record({
 export type PayoutInput = InferType<typeof payoutSchema>;
 
 export type PayoutStatusInput = InferType<typeof payoutStatusSchema>;
+
+export const entriesQuery = field.record({
+  cursor: cursor.matches(/^\d{1,9}$/, { message: problem("bad_cursor") }),
+});
 
 export const payoutsQuery = field.record({
   cursor,

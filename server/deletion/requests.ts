@@ -41,7 +41,7 @@ const selectRequests = (ctx: Context) =>
           .selectFrom("wallet_entries")
           .select("balancePaise")
           .whereRef("partnerId", "=", "partners.id")
-          .orderBy("wallet_entries.createdAt", "desc")
+          .orderBy("position", "desc")
           .limit(ONE)
           .as("balance"),
         eb

@@ -5,7 +5,7 @@ import { dateOf, type LocalDate, monthStart, startOf, toInstant, weekStart } fro
 import type { Context } from "../context";
 import { newestFirst, pageOf } from "../db/paging";
 import { found } from "../refusal";
-import { totalsBefore } from "./ledger";
+import { balanceOf } from "./ledger";
 
 export const listEntries = (
   ctx: Context,
@@ -17,9 +17,9 @@ export const listEntries = (
       .selectFrom("wallet_entries as entry")
       .leftJoin("bookings", "bookings.id", "entry.bookingId")
       .select(["entry.id", "entry.partnerId", "type", "amountPaise", "bookingId", "plate"])
-      .select(["payoutId", "note", "entry.createdAt"])
+      .select(["payoutId", "note", "position", "entry.createdAt"])
       .where("entry.partnerId", "=", partnerId),
-    { by: ["entry.createdAt"], direction: "desc" },
+    { by: ["entry.position"], direction: "desc" },
     cursor,
   );
 
@@ -44,25 +44,29 @@ async function heldFor(ctx: Context, partnerId: string): Promise<number> {
   return held ?? 0;
 }
 
+/** Credits less deductions. */
+async function earnedSince(ctx: Context, partnerId: string, date: LocalDate): Promise<number> {
+  const { earned } = await ctx.db
+    .selectFrom("wallet_entries")
+    .select((eb) => eb.fn.sum<number | null>("amountPaise").as("earned"))
+    .where("partnerId", "=", partnerId)
+    .where("createdAt", ">=", toInstant(startOf(date)))
+    .where("type", "!=", "payout")
+    .executeTakeFirstOrThrow();
+  return earned ?? 0;
+}
+
 export async function walletOf(ctx: Context, partnerId: string): Promise<Wallet> {
   const today = dateOf(ctx.now());
-  const before = (date: LocalDate) => totalsBefore(ctx, partnerId, toInstant(startOf(date)));
-  const [latest, beforeWeek, beforeMonth, heldPaise, entries, payouts] = await Promise.all([
-    totalsBefore(ctx, partnerId),
-    before(weekStart(today)),
-    before(monthStart(today)),
+  const [balancePaise, weekPaise, monthPaise, heldPaise, entries, payouts] = await Promise.all([
+    balanceOf(ctx, partnerId),
+    earnedSince(ctx, partnerId, weekStart(today)),
+    earnedSince(ctx, partnerId, monthStart(today)),
     heldFor(ctx, partnerId),
     listEntries(ctx, partnerId),
     listOwnPayouts(ctx, partnerId),
   ]);
-  return {
-    balancePaise: latest.balancePaise,
-    heldPaise,
-    weekPaise: latest.earnedPaise - beforeWeek.earnedPaise,
-    monthPaise: latest.earnedPaise - beforeMonth.earnedPaise,
-    entries,
-    payouts,
-  };
+  return { balancePaise, heldPaise, weekPaise, monthPaise, entries, payouts };
 }
 
 const namedPayouts = (ctx: Context) =>

@@ -1,4 +1,4 @@
-import { payoutSchema, payoutsQuery, payoutStatusSchema } from "core/schemas/payout";
+import { entriesQuery, payoutSchema, payoutsQuery, payoutStatusSchema } from "core/schemas/payout";
 import { pageQuery } from "core/schemas/queries";
 import { route } from "../http/route";
 import { createPayout, movePayout } from "./payouts";
@@ -17,7 +17,7 @@ export const walletRoutes = [
     operationId: "listOwnWalletEntries",
     summary: "Wallet entries, newest first",
     access: "partner",
-    query: pageQuery,
+    query: entriesQuery,
     handle: (ctx, { me, query }) => listEntries(ctx, me.id, query.cursor),
   }),
   route({

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { startOf } from "core/time";
+import { DAY_MS, HOUR_MS, startOf } from "core/time";
 import { expect, test } from "vitest";
 import { balanceOf, company, HOME, tally, times } from "../testing/fixtures";
 
@@ -81,4 +81,17 @@ test("a long ledger pages without gaps, and sums to the balance", async () => {
   expect(entries).toHaveLength(111);
   expect(entries.reduce((sum, entry) => sum + entry.amountPaise, 0)).toBe(await balanceOf(partner));
   expect(await partner.all("/wallet/payouts")).toHaveLength(110);
+});
+
+test("the ledger keeps its order and its true dates when the server's clock is stepped", async () => {
+  const { staff, partner, clock } = await withEarnings();
+  const start = clock.now();
+  for (const [index, stepMs] of [DAY_MS, 0, -HOUR_MS].entries()) {
+    clock.set(start + stepMs);
+    await staff.ok(...payout(partner, index + 1));
+  }
+  const { entries, balancePaise } = await partner.ok("GET /wallet");
+  expect(entries.items.map((entry) => entry.amountPaise)).toEqual([-3, -2, -1, 500_00]);
+  expect(Date.parse(entries.items[1].createdAt)).toBe(start);
+  expect(balancePaise).toBe(500_00 - 6);
 });

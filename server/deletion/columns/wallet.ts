@@ -9,7 +9,7 @@ export const wallet: Classed<WalletTables> = {
   },
   wallet_entries: {
     ...each(kept("pay"), "id", "partnerId", "type", "amountPaise", "onceKey", "createdAt"),
-    ...each(kept("pay"), "balancePaise", "earnedPaise", "bookingId", "payoutId"),
+    ...each(kept("pay"), "balancePaise", "position", "bookingId", "payoutId"),
     note: blanked("pay"),
   },
 };
