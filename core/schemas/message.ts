@@ -2,6 +2,10 @@ import type { InferType } from "yup";
 import * as field from "./fields";
 import { cursor, trueOrFalse } from "./queries";
 
-export const messagesQuery = field.record({ cursor, urgentUnread: trueOrFalse });
+export const messagesQuery = field.record({
+  cursor,
+  urgentUnread: trueOrFalse,
+  versions: trueOrFalse,
+});
 
 export type MessagesQuery = InferType<typeof messagesQuery>;

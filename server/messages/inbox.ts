@@ -1,111 +1,96 @@
 import type { Message, MessagePage } from "core/api/message";
 import type { Language } from "core/language";
+import { hasBanner } from "core/message";
 import type { MessagesQuery } from "core/schemas/message";
-import { MINUTE_MS, toInstant } from "core/time";
-import { sql } from "kysely";
-import { type Context, instantNow, withPartner } from "../context";
-import { mapPage, ONE, pageOf } from "../db/paging";
-import type { MessageRow, PartnerRow } from "../db/tables";
-import { requireAccess } from "../http/access";
+import { type Context, instantNow } from "../context";
+import { mapPage, PAGE_AND_ONE, pageOf } from "../db/paging";
+import { type MessageRow, NEVER, type PartnerRow } from "../db/tables";
 import { found } from "../refusal";
-import { cityAudience, EVERYONE, partnerAudience } from "./audiences";
-import { wordTemplate } from "./system";
-
-/** A message may commit after one that is dated a little later. */
-const OVERLAP_MS = MINUTE_MS;
-
-/**
- * A broadcast is one row, and reaches each inbox when its partner next looks. So sending costs the
- * same for any audience, and a poll reads only what is new.
- */
-async function collectNew(ctx: Context, me: PartnerRow): Promise<void> {
-  const { newest } = await ctx.db
-    .selectFrom("inbox")
-    .select((eb) => eb.fn.max<string | null>("createdAt").as("newest"))
-    .where("partnerId", "=", me.id)
-    .executeTakeFirstOrThrow();
-  const approvedMs = Date.parse(me.approvedAt ?? me.createdAt);
-  const fromMs = newest ? Math.max(approvedMs, Date.parse(newest) - OVERLAP_MS) : approvedMs;
-  const fresh = ctx.db
-    .selectFrom("messages")
-    .select([sql<string>`cast(${me.id} as text)`.as("partnerId"), "id", "urgent", "createdAt"])
-    .where("audience", "in", [EVERYONE, cityAudience(me.city), partnerAudience(me.id)])
-    .where("createdAt", ">=", toInstant(fromMs))
-    // Not NOT EXISTS, for which PostgreSQL may read the partner's whole inbox.
-    .where(
-      sql`(select 1 from inbox where "partnerId" = ${me.id} and "messageId" = messages.id)`,
-      "is",
-      null,
-    );
-  if (!(await fresh.limit(ONE).executeTakeFirst())) return;
-  await withPartner(ctx, me.id, (tx, partner) => {
-    requireAccess(partner, "partner");
-    return tx.db
-      .insertInto("inbox")
-      .columns(["partnerId", "messageId", "urgent", "createdAt"])
-      .expression(fresh)
-      .execute();
-  });
-}
+import { collectBroadcasts } from "./delivery";
+import { type Template, wordTemplate } from "./template";
+import { versionsOf } from "./versions";
 
 const inboxOf = (ctx: Context, partnerId: string) =>
   ctx.db
     .selectFrom("inbox")
     .innerJoin("messages", "messages.id", "inbox.messageId")
     .selectAll("messages")
-    .select(["messageId", "readAt"])
+    .select(["position", "bannerUntil", "readAt"])
     .where("partnerId", "=", partnerId);
 
 export function messageView(
-  row: MessageRow & { readAt?: string | null },
+  row: MessageRow & { bannerUntil?: string | null; readAt?: string | null },
   language: Language,
 ): Message {
-  const { id, title, body, template, audienceCity, sentBy, createdAt, readAt = null } = row;
+  const { id, title, body, audienceCity, sentBy, createdAt, bannerUntil, readAt = null } = row;
+  const template = row.template ? (JSON.parse(row.template) as Template) : null;
   const words = template ? wordTemplate(template, language) : { title, body };
-  return { id, ...words, urgent: row.urgent === 1, audienceCity, sentBy, createdAt, readAt };
+  const banner = bannerUntil
+    ? { until: bannerUntil, assignmentIds: template?.assignmentIds ?? [] }
+    : null;
+  const urgent = row.urgent === 1;
+  return { id, ...words, urgent, banner, audienceCity, sentBy, createdAt, readAt };
 }
 
-async function newestUrgentUnread(ctx: Context, partnerId: string) {
-  const items = await inboxOf(ctx, partnerId)
+async function newestWithBanner(ctx: Context, partnerId: string, language: Language) {
+  const rows = await inboxOf(ctx, partnerId)
     .where("readAt", "is", null)
-    .where("inbox.urgent", "=", 1)
-    .orderBy("inbox.createdAt", "desc")
-    .orderBy("messageId", "desc")
-    .limit(ONE)
+    .where("bannerUntil", ">", instantNow(ctx))
+    .orderBy("position", "desc")
+    .limit(PAGE_AND_ONE)
     .execute();
-  return { items, next: null };
+  if (rows.length === 0) return [];
+  const unfinished = await ctx.db
+    .selectFrom("assignments")
+    .select("id")
+    .where("partnerId", "=", partnerId)
+    .where("listedUntil", "=", NEVER)
+    .execute();
+  const isOpenJob = (assignmentId: string) => unfinished.some(({ id }) => id === assignmentId);
+  const messages = rows.map((row) => messageView(row, language));
+  return messages.filter((message) => hasBanner(message, isOpenJob, ctx.now())).slice(0, 1);
 }
 
 export async function listMessages(
   ctx: Context,
   me: PartnerRow,
-  { urgentUnread, cursor }: MessagesQuery,
+  query: MessagesQuery,
   language: Language,
 ): Promise<MessagePage> {
-  await collectNew(ctx, me);
+  const size = await collectBroadcasts(ctx, me.id);
   const { unread } = await ctx.db
     .selectFrom("inbox")
     .select((eb) => eb.fn.countAll<number>().as("unread"))
     .where("partnerId", "=", me.id)
     .where("readAt", "is", null)
     .executeTakeFirstOrThrow();
-  const order = { by: ["inbox.createdAt", "messageId"], direction: "desc" as const };
   const page =
-    urgentUnread === "true"
-      ? await newestUrgentUnread(ctx, me.id)
-      : await pageOf(inboxOf(ctx, me.id), order, cursor);
-  return { ...mapPage(page, (row) => messageView(row, language)), unread };
+    query.urgentUnread === "true"
+      ? { items: await newestWithBanner(ctx, me.id, language), next: null }
+      : mapPage(
+          await pageOf(inboxOf(ctx, me.id), { by: ["position"], direction: "desc" }, query.cursor),
+          (row) => messageView(row, language),
+        );
+  if (query.versions !== "true") return { ...page, unread };
+  return { ...page, unread, versions: await versionsOf(ctx, me, [size, unread, language]) };
+}
+
+export async function readMessage(ctx: Context, me: PartnerRow, id: string, language: Language) {
+  await collectBroadcasts(ctx, me.id);
+  const row = await inboxOf(ctx, me.id).where("messageId", "=", id).executeTakeFirst();
+  return messageView(found(row), language);
 }
 
 export async function markRead(ctx: Context, me: PartnerRow, id: string, language: Language) {
-  await collectNew(ctx, me);
+  const message = await readMessage(ctx, me, id, language);
+  if (message.readAt) return message;
+  const readAt = instantNow(ctx);
   await ctx.db
     .updateTable("inbox")
-    .set({ readAt: instantNow(ctx) })
+    .set({ readAt })
     .where("partnerId", "=", me.id)
     .where("messageId", "=", id)
     .where("readAt", "is", null)
     .execute();
-  const row = await inboxOf(ctx, me.id).where("messageId", "=", id).executeTakeFirst();
-  return messageView(found(row), language);
+  return { ...message, readAt };
 }

@@ -1,47 +1,85 @@
-import type { Language } from "core/language";
-import type { Text } from "core/locales/index";
+import { isUnfinished, type JobProgress } from "core/job/progress";
 import { formatPlate } from "core/plate";
-import type { Slot } from "core/time";
+import { addDays, bySlot, dateOf, type Slot, startOf, toInstant } from "core/time";
 import { v7 as newId } from "uuid";
-import { type Context, instantNow } from "../context";
-import { say } from "../http/text";
+import { type Context, instantNow, withPartner } from "../context";
 import { partnerAudience } from "./audiences";
+import { deliver } from "./delivery";
+import type { Kind, Template, Values } from "./template";
 
-type Kind = keyof Text["messages"];
-type Values = Record<string, string>;
+const PLATES_NAMED = 3;
 
-/** These change where the partner should go next, so they show a banner. */
-const URGENT: Kind[] = ["assigned", "reassigned", "staff_cancelled"];
+interface ToldJob extends Slot {
+  id: string;
+  partnerId: string;
+  plate: string;
+  progress: JobProgress;
+}
 
-export const tellPartner = (tx: Context, partnerId: string, kind: Kind, values: Values) =>
-  tx.db
-    .insertInto("messages")
-    .values({
-      id: newId(),
-      audience: partnerAudience(partnerId),
-      title: "",
-      body: "",
-      template: JSON.stringify({ kind, values }),
-      urgent: URGENT.includes(kind) ? 1 : 0,
-      createdAt: instantNow(tx),
-    })
-    .execute();
-
-export const tellAboutJob = (
-  tx: Context,
-  job: Slot & { partnerId: string; plate: string },
-  kind: Kind,
-  values: Values = {},
-) =>
-  tellPartner(tx, job.partnerId, kind, {
-    plate: formatPlate(job.plate),
-    date: job.date.split("-").reverse().join("/"),
-    time: job.slotStart,
-    ...values,
+const send = (ctx: Context, partnerId: string, template: Template, urgent: boolean) =>
+  withPartner(ctx, partnerId, async (tx, partner) => {
+    if (partner.deletedAt) return;
+    const id = newId();
+    await tx.db
+      .insertInto("messages")
+      .values({
+        id,
+        audience: partnerAudience(partnerId),
+        title: "",
+        body: "",
+        template: JSON.stringify(template),
+        urgent: urgent ? 1 : 0,
+        createdAt: instantNow(tx),
+      })
+      .execute();
+    const midnight = toInstant(startOf(addDays(dateOf(tx.now()), 1)));
+    await deliver(tx, partner, { messageId: id, bannerUntil: urgent ? midnight : null });
   });
 
-export function wordTemplate(template: string, language: Language) {
-  const { kind, values } = JSON.parse(template) as { kind: Kind; values: Values };
-  const word = (part: "title" | "body") => say(language, `messages:${kind}.${part}`, values);
-  return { title: word("title"), body: word("body") };
+export const tellPartner = (tx: Context, partnerId: string, kind: Kind, values: Values = {}) =>
+  send(tx, partnerId, { kind, values }, false);
+
+/** What a text may print about its jobs: `count`, `plate`, `date`, and the first one's `time`. */
+function describe(jobs: ToldJob[], kind: Kind, values: Values): Template {
+  const sorted = [...jobs].sort(bySlot);
+  const plates = [...new Set(sorted.map(({ plate }) => formatPlate(plate)))];
+  const plate = plates.slice(0, PLATES_NAMED).join(", ") + (plates[PLATES_NAMED] ? ", …" : "");
+  return {
+    kind,
+    values: { count: jobs.length, plate, time: sorted[0]!.slotStart, ...values },
+    dates: [sorted[0]!.date, sorted.at(-1)!.date],
+  };
 }
+
+function byPartner<Job extends ToldJob>(jobs: Job[]): Map<string, Job[]> {
+  const groups = new Map(jobs.map(({ partnerId }) => [partnerId, [] as Job[]]));
+  for (const job of jobs) groups.get(job.partnerId)?.push(job);
+  return groups;
+}
+
+/** Tells each partner once of a change to their jobs, which are given as they are after it. */
+export async function tellAboutJobs(tx: Context, jobs: ToldJob[], kind: Kind, values: Values = {}) {
+  for (const [partnerId, own] of byPartner(jobs)) {
+    const todays = own.filter(({ date }) => date === dateOf(tx.now()));
+    const assignmentIds = todays.filter((job) => isUnfinished(job.progress)).map(({ id }) => id);
+    const template = { ...describe(own, kind, values), assignmentIds };
+    await send(tx, partnerId, template, todays.length > 0);
+  }
+}
+
+/** Tells each partner once about the pay for their jobs, which is never urgent. */
+export async function tellAboutPay<Job extends ToldJob>(
+  tx: Context,
+  jobs: Job[],
+  kind: Kind,
+  valuesOf: (own: Job[]) => Values,
+) {
+  for (const [partnerId, own] of byPartner(jobs)) {
+    await send(tx, partnerId, describe(own, kind, valuesOf(own)), false);
+  }
+}
+
+export const tellAboutJob = (tx: Context, job: ToldJob, kind: Kind, values: Values = {}) =>
+  kind === "cleared" || kind === "deduction"
+    ? tellAboutPay(tx, [job], kind, () => values)
+    : tellAboutJobs(tx, [job], kind, values);

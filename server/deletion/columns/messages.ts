@@ -5,6 +5,9 @@ export const messages: Classed<MessageTables> = {
   messages: {
     ...each(PLAIN, "id", "audienceCity", "title", "body", "urgent", "sentBy", "createdAt"),
     ...each(removed("messages"), "audience", "template"),
+    serial: PLAIN,
   },
-  inbox: each(removed("messages"), "partnerId", "messageId", "urgent", "createdAt", "readAt"),
+  broadcast_counter: each(PLAIN, "id", "serial"),
+  inboxes: each(removed("messages"), "partnerId", "serial", "size"),
+  inbox: each(removed("messages"), "partnerId", "messageId", "position", "bannerUntil", "readAt"),
 };
