@@ -3,11 +3,10 @@ import { LIMITS } from "../limits";
 import * as field from "./fields";
 import { positionFields, stampFields } from "./job";
 
-export const dutySchema = field.record({
-  onDuty: field.yesOrNo(),
-  ...stampFields,
-  at: stampFields.at.optional(),
-});
+/** When the partner tapped, for a change that may have waited offline. Left out, it is now. */
+export const optionalStamp = { ...stampFields, at: stampFields.at.optional() };
+
+export const dutySchema = field.record({ onDuty: field.yesOrNo(), ...optionalStamp });
 
 const ping = field.record({
   id: field.id(),

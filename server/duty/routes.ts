@@ -35,6 +35,14 @@ export function dutyRoutes(server: Context) {
       handle: (ctx, { me, query }) => listDutySessions(ctx, me.id, query.cursor),
     }),
     route({
+      call: "GET /staff/partners/{id}/duty-sessions",
+      operationId: "listDutySessions",
+      summary: "A partner's duty record, newest first",
+      access: "staff",
+      query: pageQuery,
+      handle: (ctx, { params, query }) => listDutySessions(ctx, params.id, query.cursor),
+    }),
+    route({
       call: "GET /staff/partners/{id}/pings",
       operationId: "listPings",
       summary: "A partner's pings, newest first",

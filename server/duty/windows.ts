@@ -3,11 +3,13 @@ import { toInstant } from "core/time";
 import type { Context } from "../context";
 import type { PartnerRow } from "../db/tables";
 
-const currentDuty = ({ dutyStartAt }: PartnerRow) =>
+type Started = Pick<PartnerRow, "dutyStartAt">;
+
+const currentDuty = ({ dutyStartAt }: Started) =>
   dutyStartAt ? dutyWindow({ startAt: dutyStartAt, endAt: null }) : null;
 
 /** False once 12 hours are up, whether or not the periodic work has closed the session. */
-export const isOnDuty = (partner: PartnerRow, nowMs: number): boolean =>
+export const isOnDuty = (partner: Started, nowMs: number): boolean =>
   nowMs < (currentDuty(partner)?.to ?? 0);
 
 async function windowsBetween(ctx: Context, partnerId: string, fromMs: number, toMs: number) {

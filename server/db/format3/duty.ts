@@ -1,3 +1,11 @@
 import type { Migration } from "../migration";
 
-export const duty: Migration = () => [];
+export const duty: Migration = (text) => [
+  `alter table partners add column "dutyRev" integer not null default 0`,
+  ...["dutyEndedBy", "dutyEndedAt", "dutyBarredAt", "lastHeardAt"].map(
+    (name) => `alter table partners add column "${name}" ${text}`,
+  ),
+  `update partners set "lastHeardAt" = "lastLocAt", "dutyEndedAt" = (
+    select max("endAt") from duty_sessions where "partnerId" = partners.id
+  ) where "deletedAt" is null`,
+];

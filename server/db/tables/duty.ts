@@ -1,5 +1,16 @@
+import type { DutyState } from "core/api/duty";
 import type { Point } from "core/geo";
 import type { Instant } from "core/time";
+
+/** The part of a partner's row that `duty/` writes. */
+export interface DutyColumns extends DutyState {
+  /** When they last went off duty or signed out. */
+  dutyEndedAt: Instant | null;
+  /** The last suspension or reset code. A duty change dated before it is ignored. */
+  dutyBarredAt: Instant | null;
+  /** When any call last came from them. */
+  lastHeardAt: Instant | null;
+}
 
 export interface DutyTables {
   duty_sessions: { id: string; partnerId: string; startAt: Instant; endAt: Instant | null };

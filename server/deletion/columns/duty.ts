@@ -1,5 +1,11 @@
 import type { DutyTables } from "../../db/tables/duty";
-import { type Classed, each, kept, removed } from "./classes";
+import { blanked, type Classed, each, kept, PLAIN, removed } from "./classes";
+
+export const dutyColumns = {
+  dutyRev: PLAIN,
+  ...each(blanked("duty"), "dutyStartAt", "dutyEndedBy", "dutyEndedAt", "dutyBarredAt"),
+  lastHeardAt: blanked("duty"),
+};
 
 export const duty: Classed<DutyTables> = {
   duty_sessions: each(kept("duty"), "id", "partnerId", "startAt", "endAt"),
