@@ -10,11 +10,12 @@ import type {
 import type { pageQuery, photoQuery } from "../schemas/queries";
 import type { Instant } from "../time";
 import type { Page } from "./common";
+import type { DutyState } from "./duty";
 
 export const PARTNER_STATUSES = ["pending", "approved", "rejected", "suspended"] as const;
 export type PartnerStatus = (typeof PARTNER_STATUSES)[number];
 
-export interface Partner {
+export interface Partner extends DutyState {
   id: string;
   authUserId: string;
   role: "partner" | "staff";
@@ -28,8 +29,6 @@ export interface Partner {
   /** Why staff rejected or suspended the account. */
   rejectReason: string | null;
   onDuty: boolean;
-  /** When the current duty began. Null off duty. */
-  dutyStartAt: Instant | null;
   lastLat: number | null;
   lastLng: number | null;
   lastLocAt: Instant | null;
@@ -58,6 +57,8 @@ export interface DeletionRequest {
 
 export interface StaffPartner extends Partner {
   balancePaise: number;
+  /** When any call last came from their phone. */
+  lastHeardAt: Instant | null;
 }
 
 /** `POST /staff/partners/{id}/reset-code`. The code is shown this once. */

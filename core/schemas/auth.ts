@@ -3,6 +3,7 @@ import { OAUTH_CLIENT_ID } from "../api/common";
 import { LIMITS } from "../limits";
 import { problem } from "../problem";
 import { plainDigits } from "../typed/digits";
+import { optionalStamp } from "./duty";
 import * as field from "./fields";
 
 const PARAMETER_CHARS = 500;
@@ -71,7 +72,12 @@ export const tokenSchema = parameters({
   redirect_uri: parameter(),
 });
 
-export const revokeSchema = parameters({ token: parameter() });
+export const revokeSchema = parameters({
+  token: parameter(),
+  ...optionalStamp,
+  // A form sends its numbers as text.
+  clockOffsetMs: field.numeric(optionalStamp.clockOffsetMs.defined()).optional(),
+});
 
 export const staffSchema = field.record({
   phone: field.phone(),
@@ -80,4 +86,5 @@ export const staffSchema = field.record({
 });
 
 export type AuthorizeRequest = yup.InferType<typeof authorizeSchema>;
+export type RevokeRequest = yup.InferType<typeof revokeSchema>;
 export type TokenRequest = yup.InferType<typeof tokenSchema>;

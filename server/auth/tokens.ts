@@ -38,7 +38,9 @@ export async function accountOf(ctx: Context, token: string): Promise<PartnerRow
       .set({ expiresAt })
       .where("hash", "=", hash)
       .where("expiresAt", "<", expiresAt)
-      .execute();
+      .execute()
+      // A full disk must not stop reads. The next call tries again.
+      .catch(() => undefined);
   }
   return account;
 }

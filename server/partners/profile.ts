@@ -6,7 +6,9 @@ import { v4 as randomId, v7 as newId } from "uuid";
 import { type Context, instantNow, withPartner } from "../context";
 import { searchTextOf } from "../db/search";
 import type { PartnerRow } from "../db/tables";
+import { NO_DUTY } from "../duty/state";
 import { requireAccess } from "../http/access";
+import { openInbox } from "../messages/delivery";
 import { cleanPhoto } from "../photos/image";
 import { againstRule } from "../refusal";
 
@@ -38,12 +40,14 @@ export async function addPartner(tx: Context, details: NewPartner): Promise<stri
     city: "",
     radiusKm: DEFAULT_RADIUS_KM,
     createdAt: instantNow(tx),
+    ...NO_DUTY,
     ...details,
   };
   await tx.db
     .insertInto("partners")
     .values({ ...partner, ...lookUpKeys(partner) })
     .execute();
+  if (partner.approvedAt) await openInbox(tx, partner.id);
   return partner.id;
 }
 

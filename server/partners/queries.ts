@@ -26,6 +26,7 @@ const staffView = (
   row: PartnerRow & { balancePaise: number | null },
 ): StaffPartner => ({
   balancePaise: row.balancePaise ?? 0,
+  lastHeardAt: row.lastHeardAt,
   ...partnerView(row, ctx.now()),
 });
 

@@ -5,6 +5,7 @@ import type { PartnerRow } from "../db/tables";
 import { endDuty } from "../duty/sessions";
 import { isActiveStaff } from "../http/access";
 import { endAssignment, unfinishedAssignments } from "../jobs/assignments";
+import { openInbox } from "../messages/delivery";
 import { againstRule, found } from "../refusal";
 import { updatePartner } from "./profile";
 
@@ -42,6 +43,7 @@ export const setPartnerStatus = (
     if (partner.deletedAt) throw againstRule("partner_deleted");
     if (status === "approved") {
       if (!partner.appliedAt && !partner.approvedAt) throw againstRule("not_applied");
+      await openInbox(tx, id);
       const approvedAt = partner.approvedAt ?? instantNow(tx);
       return updatePartner(tx, id, { status, rejectReason: null, approvedAt });
     }

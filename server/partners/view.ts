@@ -1,10 +1,10 @@
 import type { Partner } from "core/api/partner";
 import { parse } from "node:path";
 import type { PartnerRow } from "../db/tables";
-import { isOnDuty } from "../duty/windows";
+import { dutyStateOf } from "../duty/state";
 
 export function partnerView(row: PartnerRow, nowMs: number): Partner {
-  const onDuty = isOnDuty(row, nowMs);
+  const duty = dutyStateOf(row, nowMs);
   return {
     id: row.id,
     authUserId: row.authUserId,
@@ -16,8 +16,8 @@ export function partnerView(row: PartnerRow, nowMs: number): Partner {
     idPhotoUrl: row.idPhotoFile && `/partners/${row.id}/id-photo?v=${parse(row.idPhotoFile).name}`,
     status: row.status,
     rejectReason: row.rejectReason,
-    onDuty,
-    dutyStartAt: onDuty ? row.dutyStartAt : null,
+    onDuty: duty.dutyStartAt !== null,
+    ...duty,
     lastLat: row.lastLat,
     lastLng: row.lastLng,
     lastLocAt: row.lastLocAt,

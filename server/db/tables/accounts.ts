@@ -1,7 +1,8 @@
 import type { DeletionRequest, Partner } from "core/api/partner";
 import type { Instant } from "core/time";
+import type { DutyColumns } from "./duty";
 
-export interface PartnerRow extends Omit<Partner, "idPhotoUrl" | "onDuty"> {
+export interface PartnerRow extends Omit<Partner, "idPhotoUrl" | "onDuty">, DutyColumns {
   idPhotoFile: string | null;
   searchText: string;
   cityKey: string;

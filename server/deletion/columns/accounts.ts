@@ -1,5 +1,6 @@
 import type { AccountTables } from "../../db/tables/accounts";
 import { blanked, type Classed, each, PLAIN, removed, rewritten } from "./classes";
+import { dutyColumns } from "./duty";
 
 export const accounts: Classed<AccountTables> = {
   partners: {
@@ -11,7 +12,7 @@ export const accounts: Classed<AccountTables> = {
     radiusKm: blanked("details", 0),
     authUserId: blanked("sign_in", ""),
     idPhotoFile: blanked("id_photo"),
-    dutyStartAt: blanked("duty"),
+    ...dutyColumns,
     pushToken: blanked("messages"),
   },
   credentials: each(
