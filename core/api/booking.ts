@@ -1,16 +1,12 @@
 import type { InferType } from "yup";
-import type { Point } from "../geo";
+import type { BookingFields } from "../bookingFields";
 import type { FlagName } from "../job/flags";
 import type { BookingStatus } from "../job/progress";
-import type {
-  bookingSchema,
-  bookingsQuery,
-  packageSchema,
-  reassignSchema,
-} from "../schemas/booking";
+import type { bookingSchema, bookingsQuery, reassignSchema } from "../schemas/booking";
+import type { packageSchema } from "../schemas/package";
 import type { pageQuery } from "../schemas/queries";
 import type { reasonSchema } from "../schemas/reason";
-import type { Instant, Slot } from "../time";
+import type { Instant } from "../time";
 import type { Page } from "./common";
 import type { Assignment } from "./flag";
 
@@ -19,25 +15,28 @@ export interface Package {
   id: string;
   name: string;
   checklist: string[];
+  /** How long one car usually takes. Subscriptions' slots are this long. */
+  minutes: number;
+  /** It cannot be chosen for anything new. What already has it goes on. */
+  retired: boolean;
 }
 
-export interface Booking extends Slot, Point {
+export interface StoredBooking extends BookingFields {
   id: string;
-  customerName: string;
-  customerPhone: string;
-  address: string;
-  carMake: string;
-  carModel: string;
-  plate: string;
-  packageId: string;
+  subscriptionId: string | null;
   packageName: string;
-  checklist: string[];
-  payoutAmountPaise: number;
-  notes: string | null;
   status: BookingStatus;
   partnerId: string | null;
-  partnerName: string | null;
   assignmentId: string | null;
+  cancelReason: string | null;
+  createdBy: string;
+  createdAt: Instant;
+}
+
+/** A booking's times, places and flags are those of its assignment. */
+export interface Booking extends StoredBooking {
+  checklist: string[];
+  partnerName: string | null;
   acceptedAt: Instant | null;
   arrivedAt: Instant | null;
   startedAt: Instant | null;
@@ -46,10 +45,7 @@ export interface Booking extends Slot, Point {
   arrivedLng: number | null;
   completedLat: number | null;
   completedLng: number | null;
-  createdAt: Instant;
   flags: FlagName[];
-  cancelReason: string | null;
-  createdBy: string;
 }
 
 /** `GET /staff/bookings/{id}`, with its assignments newest first. Booking writes reply with it too. */

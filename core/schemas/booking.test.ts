@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
 import { codesOf, INPUTS } from "../testing/inputs";
-import { bookingForm, bookingSchema, packageSchema } from "./booking";
+import { bookingForm, bookingSchema } from "./booking";
 import { check } from "./check";
+import { packageSchema } from "./package";
 
 test("a form filled in as people type gives the booking that the server takes", () => {
   const { value } = check(bookingForm, {

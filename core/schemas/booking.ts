@@ -13,17 +13,26 @@ import * as field from "./fields";
 import { pointFields } from "./job";
 import { cursor, oneOf, search } from "./queries";
 
-const details = {
-  id: field.id(),
+/** The customer, the car and the work. Bookings and subscriptions share these. */
+export const carFields = {
   customerName: field.line(LIMITS.nameChars),
   customerPhone: field.phone(),
-  address: field.paragraph(LIMITS.addressChars),
   carMake: field.line(LIMITS.nameChars),
   carModel: field.line(LIMITS.nameChars),
+  carColour: field.omittable(field.line(LIMITS.nameChars)),
   plate: field.plate(),
+  bay: field.omittable(field.line(LIMITS.nameChars)),
   packageId: field.id(),
   notes: field.omittable(field.paragraph(LIMITS.bookingNotesChars)),
-  /** 1 for Monday to 7 for Sunday. With `repeatUntil`, one booking is made for each such day. */
+};
+
+export const jobPay = paise(LIMITS.jobPayoutPaise);
+
+const details = {
+  id: field.id(),
+  ...carFields,
+  address: field.paragraph(LIMITS.addressChars),
+  /** 1 for Monday to 7 for Sunday. With `repeatUntil`, it makes a subscription. */
   repeatWeekdays: field.list(field.wholeNumber(1, 7), 0, 7).optional(),
 };
 
@@ -48,15 +57,13 @@ const repeatUntil = field.omittable(field.date()).test("repeat", (until, context
   return (repeats && repeatDates(date, until, weekdays).length > 0) || refuse("repeat_no_days");
 });
 
-const payoutAmountPaise = paise(LIMITS.jobPayoutPaise);
-
 export const bookingSchema = field.record({
   ...details,
   ...pointFields,
   date: field.date(),
   slotStart: field.time(),
   slotEnd,
-  payoutAmountPaise,
+  payoutAmountPaise: jobPay,
   repeatUntil,
 });
 
@@ -67,20 +74,12 @@ export const bookingForm = field.record({
   date: field.typed(field.date(), readDate),
   slotStart: field.typed(field.time(), readTime),
   slotEnd: field.typed(slotEnd, readTime),
-  payoutAmountPaise: typedRupees(payoutAmountPaise),
+  payoutAmountPaise: typedRupees(jobPay),
   repeatUntil: field.typed(repeatUntil, readDate),
 });
 
 /** `POST /staff/bookings/{id}/reassign`. Null reopens the booking. */
 export const reassignSchema = field.record({ partnerId: field.id().nullable() });
-
-export const packageSchema = field.record({
-  id: field.id(),
-  name: field.line(LIMITS.nameChars),
-  checklist: field
-    .list(field.line(LIMITS.checklistItemChars), 1, LIMITS.checklistItems)
-    .test("unique", problem("repeated_item"), (items) => new Set(items).size === items?.length),
-});
 
 export type BookingInput = yup.InferType<typeof bookingSchema>;
 

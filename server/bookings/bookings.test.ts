@@ -35,6 +35,8 @@ test("a booking keeps its checklist when the package is rewritten", async () => 
     id,
     name: "Quicker",
     checklist: ["Wipe"],
+    minutes: 12,
+    retired: false,
   });
   expect(await partner.ok(`POST /bookings/${booking.id}/accept`)).toMatchObject({
     packageName: "Quick",

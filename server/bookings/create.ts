@@ -3,10 +3,10 @@ import { problem } from "core/problem";
 import type { BookingInput } from "core/schemas/booking";
 import { addDays, dateOf, repeatDates } from "core/time";
 import { v5 as derivedId } from "uuid";
-import { type Context, instantNow, inTransaction } from "../context";
-import { searchTextOf } from "../db/search";
+import { type Context, inTransaction } from "../context";
+import { choosablePackage } from "../packages/packages";
 import { badInput, requireSameContent } from "../refusal";
-import { indexCustomer } from "./customers";
+import { insertBookings } from "./store";
 
 const laterId = (firstId: string, date: string) => derivedId(`${firstId}/${date}`, derivedId.URL);
 
@@ -46,29 +46,16 @@ export const createBookings = (ctx: Context, input: BookingInput, createdBy: str
       : [details.date];
     if (await isStored(tx, details, dates)) return;
     if (details.date < dateOf(tx.now())) throw badInput({ date: problem("date_in_past") });
-    const chosen = await tx.db
-      .selectFrom("packages")
-      .select(["name as packageName", "checklist"])
-      .where("id", "=", details.packageId)
-      .executeTakeFirst();
-    if (!chosen) throw badInput({ packageId: problem("unknown_package") });
-
-    const searchText = searchTextOf(details.customerName, details.plate, details.customerPhone);
-    await indexCustomer(tx, searchText);
-    const shared = { ...details, ...chosen, searchText, createdBy, createdAt: instantNow(tx) };
-    const [first, ...later] = dates.map((date, index) => ({
-      ...shared,
-      id: index === 0 ? details.id : laterId(details.id, date),
-      date,
-      status: "open" as const,
-    }));
-    const isNew = await tx.db
-      .insertInto("bookings")
-      .values(first!)
-      .onConflict((repeat) => repeat.doNothing())
-      .returning("id")
-      .executeTakeFirst();
+    await choosablePackage(tx, details.packageId);
+    const made = await insertBookings(
+      tx,
+      dates.map((date, index) => ({
+        ...details,
+        id: index === 0 ? details.id : laterId(details.id, date),
+        date,
+        createdBy,
+      })),
+    );
     // A request with the same id has just won the race.
-    if (!isNew) return void (await isStored(tx, details, dates));
-    if (later.length > 0) await tx.db.insertInto("bookings").values(later).execute();
+    if (made.length < dates.length) await isStored(tx, details, dates);
   });

@@ -1,47 +1,46 @@
 import { LIMITS } from "core/limits";
 import type { Context } from "../context";
-import { ONE, PAGE_AND_ONE } from "../db/paging";
+import { inChunks } from "../chunks";
+import { PAGE_AND_ONE } from "../db/paging";
+import { matchesSearch } from "../db/search";
 
-// A customer is a distinct `searchText`, with perhaps years of bookings. Whatever is found within
-// it begins one of its fragments, and so can be looked up in an index.
+// A customer is a distinct `searchText`, with perhaps years of bookings.
 
-/** Part of the stored format. */
-const FRAGMENT_CHARS = 16;
-const LAST_CHAR = "\u{10ffff}";
+const distinct = (searchTexts: string[]) => [...new Set(searchTexts)].sort();
 
-const fragmentAt = (chars: string[], at: number) => chars.slice(at, at + FRAGMENT_CHARS).join("");
+export const addCustomers = (tx: Context, searchTexts: string[]) =>
+  inChunks(distinct(searchTexts), (chunk) =>
+    tx.db
+      .insertInto("customers")
+      .values(chunk.map((searchText) => ({ searchText })))
+      .onConflict((known) => known.doNothing())
+      .execute(),
+  );
 
-export function fragmentRows(searchText: string) {
-  const fragments = [...searchText].map((_, at, chars) => fragmentAt(chars, at));
-  return [...new Set(fragments)].map((fragment) => ({ fragment, searchText }));
-}
-
-/** Call it before the customer's booking is stored. */
-export async function indexCustomer(tx: Context, searchText: string): Promise<void> {
-  const isKnown = await tx.db
-    .selectFrom("bookings")
-    .select("id")
-    .where("searchText", "=", searchText)
-    .limit(ONE)
-    .executeTakeFirst();
-  if (isKnown) return;
-  await tx.db
-    .insertInto("customer_fragments")
-    .values(fragmentRows(searchText))
-    .onConflict((repeat) => repeat.doNothing())
-    .execute();
-}
+/** Call it after bookings have lost these texts. A customer who still has a booking stays. */
+export const dropUnusedCustomers = (tx: Context, searchTexts: string[]) =>
+  inChunks(distinct(searchTexts), (chunk) =>
+    tx.db
+      .deleteFrom("customers")
+      .where("searchText", "in", chunk)
+      .where(({ not, exists, selectFrom }) =>
+        not(
+          exists(
+            selectFrom("bookings")
+              .select("id")
+              .whereRef("bookings.searchText", "=", "customers.searchText"),
+          ),
+        ),
+      )
+      .execute(),
+  );
 
 /** Null if many match: hits are then so common that reading the newest bookings soon fills a page. */
-export async function fewCustomers(ctx: Context, pattern: string): Promise<string[] | null> {
-  const start = fragmentAt([...pattern.replaceAll("%", "")], 0);
+export async function fewCustomers(ctx: Context, search: string): Promise<string[] | null> {
   const rows = await ctx.db
-    .selectFrom("customer_fragments")
+    .selectFrom("customers")
     .select("searchText")
-    .distinct()
-    .where("fragment", ">=", start)
-    .where("fragment", "<", start + LAST_CHAR)
-    .where("searchText", "like", pattern)
+    .where(matchesSearch("searchText", search))
     .limit(PAGE_AND_ONE)
     .execute();
   return rows.length > LIMITS.pageItems ? null : rows.map(({ searchText }) => searchText);

@@ -1,10 +1,11 @@
 import type { Booking, BookingDetail } from "core/api/booking";
 import type { Page } from "core/api/common";
+import { fieldsOf } from "core/bookingFields";
 import type { BookingsQuery } from "core/schemas/booking";
 import { type InferResult, sql } from "kysely";
 import type { Context } from "../context";
 import { mapPage, type Order, pageOf } from "../db/paging";
-import { searchPattern } from "../db/search";
+import { matchesSearch } from "../db/search";
 import { assignmentsOf } from "../jobs/proof";
 import { readProgress } from "../jobs/storedProgress";
 import { openFlagNames } from "../jobs/views";
@@ -29,22 +30,10 @@ function bookingView(row: Selected): Booking {
   const progress = row.progress ? readProgress(row.progress) : null;
   return {
     id: row.id,
-    customerName: row.customerName,
-    customerPhone: row.customerPhone,
-    address: row.address,
-    lat: row.lat,
-    lng: row.lng,
-    carMake: row.carMake,
-    carModel: row.carModel,
-    plate: row.plate,
-    packageId: row.packageId,
+    ...fieldsOf(row),
+    subscriptionId: row.subscriptionId,
     packageName: row.packageName,
     checklist: JSON.parse(row.checklist),
-    date: row.date,
-    slotStart: row.slotStart,
-    slotEnd: row.slotEnd,
-    payoutAmountPaise: row.payoutAmountPaise,
-    notes: row.notes,
     status: row.status,
     partnerId: row.partnerId,
     partnerName: row.partnerName,
@@ -69,11 +58,10 @@ export async function listBookings(
   { status, date, search, cursor }: BookingsQuery,
 ): Promise<Page<Booking>> {
   let query = selectBookings(ctx);
-  const pattern = search && searchPattern(search);
-  const customers = pattern && !date ? await fewCustomers(ctx, pattern) : null;
+  const customers = search && !date ? await fewCustomers(ctx, search) : null;
   if (customers?.length === 0) return { items: [], next: null };
   if (customers) query = query.where("bookings.searchText", "in", customers);
-  else if (pattern) query = query.where("bookings.searchText", "like", pattern);
+  else if (search) query = query.where(matchesSearch("bookings.searchText", search));
   if (date) query = query.where("date", "=", date);
   if (status && (date || customers)) {
     // A day or a customer has few bookings and a status has years of them, so its index is hidden.

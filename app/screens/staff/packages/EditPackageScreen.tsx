@@ -3,7 +3,7 @@ import FormScreen from "components/FormScreen";
 import LoadingScreen from "components/staff/LoadingScreen";
 import Text from "components/Text";
 import type { Package } from "core/api/booking";
-import { packageSchema } from "core/schemas/booking";
+import { packageSchema } from "core/schemas/package";
 import { starterText } from "core/starterPackages";
 import { newId } from "device/ids";
 import { usePackages } from "hooks/staff/packages/usePackages";
