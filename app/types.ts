@@ -20,10 +20,13 @@ export type Routes = StaffRoutes & {
   Message: { id: string };
   Job: OfJob;
   Navigate: OfJob;
-  /** `replaces` names a photo that cannot be sent, and is to be taken again. */
-  Capture: OfJob & { replaces?: string };
+  /** `replaces` names a photo that cannot be sent, and is to be taken again. `of` is for an empty bay. */
+  Capture: OfJob & { replaces?: string; of?: "bay" };
   Note: OfJob;
-  Report: OfJob;
+  /** With `preset`, that reason is already chosen. */
+  Report: OfJob & { preset?: string };
+  RegularCars: undefined;
+  DaysOff: undefined;
   /** With `assignmentId`, the photo can be removed until its phase ends. */
   Photo: { id: string; fileUrl: string } & Partial<OfJob>;
 };

@@ -16,7 +16,7 @@ export const say = (
   lng: Language,
   key: `${keyof Text}:${string}`,
   values: Record<string, string | number> = {},
-): string => i18n.t(key, { lng, replace: values });
+): string => i18n.t(key, { lng, replace: values, count: values.count as number | undefined });
 
 export const sayProblem = (language: Language, { code, values }: Problem): string =>
   say(language, `problems:${code}`, values);

@@ -5,6 +5,8 @@ import sharp from "sharp";
 import { createAccount } from "../auth/accounts";
 import { hashPassword } from "../auth/secrets";
 import { issueToken } from "../auth/tokens";
+import { insertBookings } from "../bookings/store";
+import { inTransaction } from "../context";
 import { buildServer } from "../server";
 import { inMemory, storedIn } from "../storage";
 import { clientOf } from "./client";
@@ -129,8 +131,14 @@ export function harnessOf(server, clock) {
       };
     },
 
-    booking: async (details) =>
-      (await harness.staff()).ok("POST /staff/bookings", harness.bookingInput(details)),
+    /** Staff cannot book a slot that has ended, so such a booking is stored directly. */
+    async booking(details) {
+      const [staff, input] = [await harness.staff(), harness.bookingInput(details)];
+      if (startOf(input.date, input.slotEnd) > ctx.now())
+        return staff.ok("POST /staff/bookings", input);
+      await inTransaction(ctx, (tx) => insertBookings(tx, [{ ...input, createdBy: staff.id }]));
+      return staff.ok(`GET /staff/bookings/${input.id}`);
+    },
 
     /** Books a job, has the partner (on duty, nearby) accept it, and gives its `jobDriver`. */
     async job(partner, details) {
