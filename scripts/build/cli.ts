@@ -1,8 +1,10 @@
-import { mkdir, rename, writeFile } from "node:fs/promises";
+import { existsSync } from "node:fs";
+import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
 import { isBuiltin } from "node:module";
-import { dirname, join } from "node:path";
+import { dirname, join, parse } from "node:path";
 import { build, type Metafile } from "esbuild";
 import { readManifest, ROOT } from "../tools";
+import { filesIn, fingerprint } from "./files";
 
 /** A checkout has every workspace's packages, and an operator's install has only the root's. */
 function checkDependencies({ outputs }: Metafile) {
@@ -13,24 +15,47 @@ function checkDependencies({ outputs }: Metafile) {
   }
 }
 
-/** Takes a tenth of a second, so it is simply done every time. */
+/** Deriving them takes seconds, so they are kept for as long as `core` stays the same. */
+async function repliesAsJson(): Promise<string> {
+  const sources = fingerprint(
+    ROOT,
+    [...filesIn(ROOT, ["core"], /node_modules/), "scripts/build/replies.ts"],
+    null,
+  );
+  const kept = join(ROOT, "node_modules/.cache/replies", sources);
+  if (!existsSync(kept))
+    await replaceFile(kept, JSON.stringify((await import("./replies")).describeReplies()));
+  return readFile(kept, "utf8");
+}
+
+async function replaceFile(path: string, content: string, mode?: number) {
+  const draft = `${path}.${process.pid}`;
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(draft, content, { mode });
+  await rename(draft, path);
+}
+
+/** The command, and beside it the program that it starts to read a sheet. Quick, so done every time. */
 export async function buildCli(outfile: string) {
+  const reader = "server/sheets/readerProcess.ts";
   const { outputFiles, metafile } = await build({
     absWorkingDir: ROOT,
-    entryPoints: ["server/cli/main.ts"],
+    entryPoints: {
+      [parse(outfile).name]: "server/cli/main.ts",
+      ...(existsSync(join(ROOT, reader)) && { readerProcess: reader }),
+    },
+    outdir: dirname(outfile),
     bundle: true,
     platform: "node",
     format: "esm",
     target: "node20",
     packages: "external",
     alias: { core: "./core", server: "./server" },
+    define: { BUILT_REPLIES: await repliesAsJson() },
     metafile: true,
     write: false,
   });
   checkDependencies(metafile);
-  const code = outputFiles[0]!.text.replace(/^#!.*\n/, "");
-  const draft = `${outfile}.${process.pid}`;
-  await mkdir(dirname(outfile), { recursive: true });
-  await writeFile(draft, `#!/usr/bin/env node\n${code}`, { mode: 0o755 });
-  await rename(draft, outfile);
+  for (const { path, text } of outputFiles)
+    await replaceFile(path, `#!/usr/bin/env node\n${text}`, 0o755);
 }

@@ -3,11 +3,19 @@ import { eventSchemas } from "core/schemas/job";
 import { version } from "../../package.json";
 import { MEDIA_TYPES } from "./input";
 import { jsonSchemaOf } from "./jsonSchema";
-import written from "./replies.json";
 import { partsOf, route, type Route } from "./route";
 
-/** `scripts/writeReplies.ts` writes these from the handlers' types. */
-const REPLIES: Record<string, object> = written.replies;
+/** The build derives these from the map of calls. */
+export interface Replies {
+  calls: Record<string, object>;
+  schemas: Record<string, object>;
+}
+
+/** Put here by the bundler. Run from source, the server has none. */
+declare const BUILT_REPLIES: Replies | undefined;
+
+const builtReplies = () =>
+  typeof BUILT_REPLIES === "undefined" ? { calls: {}, schemas: {} } : BUILT_REPLIES;
 const SHEET_TYPE = "application/octet-stream";
 const REPLY_TYPES = {
   json: MEDIA_TYPES.json,
@@ -50,7 +58,7 @@ function requestBodyOf({ takes, body }: Route) {
   return schema && { required: true, ...content(MEDIA_TYPES[takes ?? "json"], schema) };
 }
 
-function operationOf(described: Route) {
+function operationOf(described: Route, replies: Replies) {
   const { call, operationId, summary, access, gives } = described;
   const error =
     gives === "page"
@@ -66,18 +74,18 @@ function operationOf(described: Route) {
     responses: {
       200: {
         description: "Success",
-        ...content(REPLY_TYPES[gives ?? "json"], REPLIES[call] ?? {}),
+        ...content(REPLY_TYPES[gives ?? "json"], (!gives && replies.calls[call]) || {}),
       },
       default: { description: "A refusal or failure, with its cause", ...error },
     },
   };
 }
 
-function describe(routes: Route[]) {
+function describe(routes: Route[], replies: Replies) {
   const paths: Record<string, Record<string, unknown>> = {};
   for (const each of routes) {
     const { method, path } = partsOf(each);
-    paths[path] = { ...paths[path], [method.toLowerCase()]: operationOf(each) };
+    paths[path] = { ...paths[path], [method.toLowerCase()]: operationOf(each, replies) };
   }
   const text = { type: "string" };
   return {
@@ -87,7 +95,7 @@ function describe(routes: Route[]) {
     components: {
       securitySchemes: { bearer: { type: "http", scheme: "bearer" } },
       schemas: {
-        ...written.schemas,
+        ...replies.schemas,
         Event: { oneOf: [...eventSchemas.values()].map((schema) => jsonSchemaOf(schema)) },
         Error: {
           type: "object",
@@ -111,6 +119,6 @@ export function openApiRoute(routes: Route[]): Route {
     operationId: "readOpenApi",
     summary: "This description",
     access: "public",
-    handle: () => (description ??= describe(routes)),
+    handle: () => (description ??= describe(routes, builtReplies())),
   });
 }
