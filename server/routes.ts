@@ -8,6 +8,7 @@ import { customerRoutes } from "./customers/routes";
 import { dayRoutes } from "./day/routes";
 import { deletionRoutes } from "./deletion/routes";
 import { dutyRoutes } from "./duty/routes";
+import { exportRoutes } from "./exports/routes";
 import { flagRoutes } from "./flags/routes";
 import { historyRoutes } from "./history/routes";
 import type { Route } from "./http/route";
@@ -47,6 +48,7 @@ export const allRoutes = (
   ...deletionRoutes,
   ...broadcastRoutes,
   ...countRoutes,
+  ...exportRoutes,
   ...subscriptionRoutes,
   ...dayRoutes,
   ...historyRoutes,

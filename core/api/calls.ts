@@ -5,6 +5,7 @@ import type { PublicCalls } from "./common";
 import type { CountCalls } from "./counts";
 import type { DayCalls } from "./day";
 import type { DutyCalls } from "./duty";
+import type { ExportCalls } from "./exports";
 import type { FlagCalls } from "./flag";
 import type { HistoryCalls } from "./history";
 import type { JobCalls } from "./job";
@@ -38,6 +39,7 @@ export interface Api
     FlagCalls,
     StaffNoticeCalls,
     CountCalls,
+    ExportCalls,
     SubscriptionCalls,
     DayCalls,
     HistoryCalls,

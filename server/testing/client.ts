@@ -24,7 +24,7 @@ export function clientOf(app, token) {
       },
     });
     const given = reply.headers["content-type"] ?? "";
-    const content = given.startsWith("image/") ? reply.rawPayload : reply.body;
+    const content = /^image|spreadsheet/.test(given) ? reply.rawPayload : reply.body;
     return {
       status: reply.statusCode,
       headers: reply.headers,

@@ -1,6 +1,7 @@
 import IconBroadcast from "@material-symbols/svg-400/rounded/campaign.svg";
 import IconPackages from "@material-symbols/svg-400/rounded/checklist.svg";
 import IconDeletion from "@material-symbols/svg-400/rounded/delete.svg";
+import IconExports from "@material-symbols/svg-400/rounded/download.svg";
 import IconNotices from "@material-symbols/svg-400/rounded/notifications.svg";
 import IconPayouts from "@material-symbols/svg-400/rounded/payments.svg";
 import ProfileButton from "components/ProfileButton";
@@ -12,6 +13,7 @@ import { useTranslation } from "react-i18next";
 
 const PLACES = [
   { screen: "Payouts", words: "payouts", icon: IconPayouts },
+  { screen: "Exports", words: "exports", icon: IconExports },
   { screen: "Broadcast", words: "broadcast", icon: IconBroadcast },
   { screen: "StaffNotices", words: "notices", icon: IconNotices },
   { screen: "DeletionRequests", words: "deletions", icon: IconDeletion },

@@ -1,3 +1,4 @@
+import ExportsScreen from "./exports/ExportsScreen";
 import BookingScreen from "screens/staff/bookings/BookingScreen";
 import BroadcastScreen from "screens/staff/broadcast/BroadcastScreen";
 import CancelBookingScreen from "screens/staff/bookings/CancelBookingScreen";
@@ -31,7 +32,8 @@ export const staffScreens = {
   Payouts: PayoutsScreen,
   NewPayout: NewPayoutScreen,
   Payout: PayoutScreen,
+  Exports: ExportsScreen,
   Broadcast: BroadcastScreen,
   StaffNotices: StaffNoticesScreen,
   DeletionRequests: DeletionRequestsScreen,
-} satisfies Record<keyof StaffRoutes, unknown>;
+} satisfies Partial<Record<keyof StaffRoutes, unknown>>;

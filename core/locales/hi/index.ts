@@ -6,6 +6,7 @@ import broadcast from "./broadcast.json";
 import day from "./day.json";
 import duty from "./duty.json";
 import earnings from "./earnings.json";
+import exportSheets from "./exports.json";
 import flags from "./flags.json";
 import inbox from "./inbox.json";
 import job from "./job.json";
@@ -27,6 +28,7 @@ export default combine(
   day,
   duty,
   earnings,
+  exportSheets,
   flags,
   inbox,
   job,
