@@ -2,9 +2,9 @@ import type { Page } from "core/api/common";
 import type { LocationPing } from "core/api/duty";
 import { correctedMs } from "core/job/clock";
 import type { PingInput } from "core/schemas/duty";
-import { DAY_MS, toInstant } from "core/time";
+import { DAY_MS, type Instant, toInstant } from "core/time";
 import { sql } from "kysely";
-import { type Context, inTransaction } from "../context";
+import { type Context, inTransaction, instantNow } from "../context";
 import { batched } from "../db/batch";
 import { lockPartners } from "../db/locks";
 import { pageOf } from "../db/paging";
@@ -22,8 +22,8 @@ const pingsOf = (ctx: Context, partnerId: string) =>
   ctx.db.selectFrom("pings").selectAll().where("partnerId", "=", partnerId);
 
 /** The last location is the newest ping that is kept, so an older one never replaces it. */
-const refreshLastLocations = (tx: Context, partnerIds: string[]) =>
-  sql`update partners set ("lastLat", "lastLng", "lastLocAt") = (
+const refreshLastLocations = (tx: Context, partnerIds: string[], heardAt: Instant | null = null) =>
+  sql`update partners set "lastHeardAt" = coalesce(${heardAt}, "lastHeardAt"), ("lastLat", "lastLng", "lastLocAt") = (
     select lat, lng, at from pings where "partnerId" = partners.id order by at desc, id desc limit 1
   ) where id in (${sql.join(partnerIds)})`.execute(tx.db);
 
@@ -48,7 +48,8 @@ const storeTogether = (ctx: Context, deliveries: Delivery[]) =>
         .onConflict((repeat) => repeat.doNothing())
         .execute();
     }
-    await refreshLastLocations(tx, ids);
+    const living = partners.filter(({ deletedAt }) => !deletedAt).map(({ id }) => id);
+    if (living.length) await refreshLastLocations(tx, living, instantNow(tx));
     return kept.map((pings) => pings.length);
   });
 
@@ -83,7 +84,7 @@ export async function dropUntrackedPings(tx: Context, partnerId: string, endMs: 
   await refreshLastLocations(tx, [partnerId]);
 }
 
-const PARTNERS_PER_SWEEP = 50;
+const PARTNERS_PER_DELETION = 50;
 
 export async function deleteOldPings(ctx: Context): Promise<void> {
   const cutoff = toInstant(ctx.now() - ctx.operator.pingRetentionDays * DAY_MS);
@@ -94,7 +95,7 @@ export async function deleteOldPings(ctx: Context): Promise<void> {
     .execute();
   for (const ids of chunks(
     located.map(({ id }) => id),
-    PARTNERS_PER_SWEEP,
+    PARTNERS_PER_DELETION,
   )) {
     await inTransaction(ctx, async (tx) => {
       await lockPartners(tx.db, ids);
@@ -105,7 +106,7 @@ export async function deleteOldPings(ctx: Context): Promise<void> {
         .executeTakeFirstOrThrow();
       if (numDeletedRows) await refreshLastLocations(tx, ids);
     });
-    // SQLite never waits, so requests get their turn only if the sweep gives way.
+    // SQLite never waits, so requests get their turn only if this gives way.
     await new Promise(setImmediate);
   }
 }

@@ -3,8 +3,9 @@ import { pageQuery } from "core/schemas/queries";
 import type { Context } from "../context";
 import { route } from "../http/route";
 import { partnerView } from "../partners/view";
+import { changeDuty } from "./sessions";
 import { listPings, pingRecorder } from "./pings";
-import { changeDuty, listDutySessions } from "./sessions";
+import { listDutySessions } from "./record";
 
 export function dutyRoutes(server: Context) {
   const recordPings = pingRecorder(server);

@@ -1,83 +1,121 @@
-import type { DutySession } from "core/api/duty";
+import type { DutyEnd } from "core/api/duty";
 import { dutyWindow, TRACKING_MAX_MS } from "core/duty";
 import { correctedMs } from "core/job/clock";
+import type { Stamp } from "core/job/events";
 import type { DutyInput } from "core/schemas/duty";
-import { toInstant } from "core/time";
-import { v7 as newId } from "uuid";
+import { type Instant, toInstant } from "core/time";
 import { type Context, withPartner } from "../context";
-import { mapPage, ONE, pageOf } from "../db/paging";
+import type { PartnerRow } from "../db/tables";
+import type { DutyColumns } from "../db/tables/duty";
 import { requireAccess } from "../http/access";
 import { dropUntrackedPings } from "./pings";
+import { addSession, closeSession, openSessionOf, sessionsEndingAfter } from "./record";
+import { isOnDuty } from "./windows";
 
-const sessionsOf = (ctx: Context, partnerId: string) =>
-  ctx.db.selectFrom("duty_sessions").selectAll().where("partnerId", "=", partnerId);
-
-const lastSession = (ctx: Context, partnerId: string) =>
-  sessionsOf(ctx, partnerId)
-    .orderBy("startAt", "desc")
-    .orderBy("id", "desc")
-    .limit(ONE)
-    .executeTakeFirst();
-
-const setDutyStart = (tx: Context, partnerId: string, dutyStartAt: string | null) =>
-  tx.db.updateTable("partners").set({ dutyStartAt }).where("id", "=", partnerId).execute();
-
-async function close(tx: Context, session: DutySession, atMs: number) {
-  // A change that waited offline may shorten a session that has since ended by itself.
-  const endMs = Math.min(Math.max(atMs, Date.parse(session.startAt)), dutyWindow(session).to);
-  const endAt = toInstant(endMs);
-  if (endAt === session.endAt) return;
-  await tx.db.updateTable("duty_sessions").set({ endAt }).where("id", "=", session.id).execute();
-  await setDutyStart(tx, session.partnerId, null);
-  await dropUntrackedPings(tx, session.partnerId, endMs);
+function timeOf(tx: Context, { at, clockOffsetMs }: Partial<Stamp>): number {
+  return at ? correctedMs({ at, clockOffsetMs }, { receivedMs: tx.now() }) : tx.now();
 }
 
-/** Call it with the partner's lock held. */
-export async function endDuty(tx: Context, partnerId: string, atMs: number): Promise<void> {
-  const session = await lastSession(tx, partnerId);
-  if (session) await close(tx, session, atMs);
+/** A stored time that lies in the future was written before the clock was set back, and bars nothing. */
+const isBefore = (tx: Context, atMs: number, stored: Instant | null) =>
+  stored !== null && atMs < Date.parse(stored) && Date.parse(stored) <= tx.now();
+
+async function save(tx: Context, partner: PartnerRow, columns: Partial<DutyColumns>) {
+  const changes = { ...columns, dutyRev: partner.dutyRev + 1 };
+  await tx.db.updateTable("partners").set(changes).where("id", "=", partner.id).execute();
+  return { ...partner, ...changes };
+}
+
+async function start(tx: Context, partner: PartnerRow, startAt: Instant) {
+  await addSession(tx, partner.id, startAt, null);
+  return save(tx, partner, { dutyStartAt: startAt, dutyRenewedAt: null, dutyEndedBy: null });
+}
+
+async function stop(tx: Context, partner: PartnerRow, because: DutyEnd, atMs: number) {
+  const session = await openSessionOf(tx, partner.id);
+  const endMs = Math.min(atMs, session ? dutyWindow(session).to : atMs);
+  if (session) await closeSession(tx, session, endMs);
+  return save(tx, partner, {
+    dutyStartAt: null,
+    dutyRenewedAt: null,
+    dutyEndedBy: endMs < atMs ? "time_limit" : because,
+    dutyEndedAt: toInstant(endMs),
+  });
+}
+
+async function goOff(tx: Context, partner: PartnerRow, because: DutyEnd, atMs: number) {
+  if (isBefore(tx, atMs, partner.dutyStartAt ?? partner.dutyEndedAt)) {
+    // A change that waited offline still shortens the record of the duty that it was made in.
+    const sessions = await sessionsEndingAfter(tx, partner.id, atMs);
+    const session = sessions.find(({ startAt }) => Date.parse(startAt) <= atMs);
+    if (session) await closeSession(tx, session, atMs);
+    return partner;
+  }
+  // A duty that began offline may yet arrive, and a sign-out must end that too.
+  if (!partner.dutyStartAt && because !== "sign_out") return partner;
+  const { dutyRenewedAt } = partner;
+  const stopped = await stop(tx, partner, because, atMs);
+  return dutyRenewedAt && isBefore(tx, atMs, dutyRenewedAt)
+    ? start(tx, stopped, dutyRenewedAt)
+    : stopped;
+}
+
+async function goOn(tx: Context, partner: PartnerRow, atMs: number) {
+  // No duty is dated before the account, however wrong the phone's clock.
+  const startAt = toInstant(Math.min(Math.max(atMs, Date.parse(partner.createdAt)), tx.now()));
+  if (partner.dutyStartAt && isOnDuty(partner, atMs)) {
+    const isRenewal = startAt > (partner.dutyRenewedAt ?? partner.dutyStartAt);
+    return isRenewal ? save(tx, partner, { dutyRenewedAt: startAt }) : partner;
+  }
+  if (partner.dutyEndedAt && isBefore(tx, atMs, partner.dutyEndedAt)) {
+    // It is over already, and only joins the record.
+    const isUnrecorded = (await sessionsEndingAfter(tx, partner.id, atMs)).length === 0;
+    if (isUnrecorded) await addSession(tx, partner.id, startAt, partner.dutyEndedAt);
+    return partner;
+  }
+  const offDuty = partner.dutyStartAt ? await stop(tx, partner, "time_limit", atMs) : partner;
+  return start(tx, offDuty, startAt);
 }
 
 export const changeDuty = (ctx: Context, partnerId: string, input: DutyInput) =>
   withPartner(ctx, partnerId, async (tx, partner) => {
     requireAccess(partner, "partner");
-    const { onDuty, at, clockOffsetMs } = input;
-    const atMs = at ? correctedMs({ at, clockOffsetMs }, { receivedMs: tx.now() }) : tx.now();
-    const last = await lastSession(tx, partnerId);
-    if (last && atMs < Date.parse(last.startAt)) return partner;
-    // Already on duty then: a repeat, or a late copy of a change that has been undone.
-    if (onDuty && last && atMs < dutyWindow(last).to) return partner;
+    const atMs = timeOf(tx, input);
+    if (isBefore(tx, atMs, partner.dutyBarredAt)) return partner;
+    if (input.onDuty) return goOn(tx, partner, atMs);
+    const changed = await goOff(tx, partner, "partner", atMs);
+    await dropUntrackedPings(tx, partnerId, atMs);
+    return changed;
+  });
 
-    if (last) await close(tx, last, atMs);
-    if (!onDuty) return { ...partner, dutyStartAt: null };
-    // No duty is dated before the account, however wrong the phone's clock.
-    const startAt = toInstant(Math.max(atMs, Date.parse(partner.createdAt)));
-    await tx.db.insertInto("duty_sessions").values({ id: newId(), partnerId, startAt }).execute();
-    await setDutyStart(tx, partnerId, startAt);
-    return { ...partner, dutyStartAt: startAt };
+/**
+ * A sign-out ends, as of `stamp`, a duty that began before it. A suspension or a reset code ends
+ * duty now, and bars every change that still waits on a phone.
+ */
+export const endDuty = (
+  ctx: Context,
+  partnerId: string,
+  because: "sign_out" | "suspension" | "reset_code",
+  stamp: Partial<Stamp> = {},
+): Promise<void> =>
+  withPartner(ctx, partnerId, async (tx, partner) => {
+    const atMs = timeOf(tx, stamp);
+    if (because === "sign_out") await goOff(tx, partner, because, atMs);
+    else await save(tx, await stop(tx, partner, because, atMs), { dutyBarredAt: toInstant(atMs) });
+    await dropUntrackedPings(tx, partnerId, atMs);
   });
 
 export async function endOverdueDuties(ctx: Context): Promise<void> {
-  const cutoff = toInstant(ctx.now() - TRACKING_MAX_MS);
   const overdue = await ctx.db
     .selectFrom("partners")
     .select("id")
-    .where("dutyStartAt", "<=", cutoff)
+    .where("dutyStartAt", "<=", toInstant(ctx.now() - TRACKING_MAX_MS))
     .execute();
   for (const { id } of overdue) {
-    await withPartner(ctx, id, async (tx, { dutyStartAt }) => {
-      if (dutyStartAt && dutyStartAt <= cutoff) await endDuty(tx, id, tx.now());
+    await withPartner(ctx, id, async (tx, partner) => {
+      if (partner.dutyStartAt && !isOnDuty(partner, tx.now())) {
+        await stop(tx, partner, "time_limit", tx.now());
+      }
     });
   }
-}
-
-export async function listDutySessions(ctx: Context, partnerId: string, cursor?: string) {
-  const order = { by: ["startAt", "id"], direction: "desc" as const };
-  return mapPage(
-    await pageOf(sessionsOf(ctx, partnerId), order, cursor),
-    (session): DutySession => {
-      const { to } = dutyWindow(session);
-      return { ...session, endAt: session.endAt ?? (to <= ctx.now() ? toInstant(to) : null) };
-    },
-  );
 }

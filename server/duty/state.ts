@@ -6,6 +6,7 @@ import { isOnDuty } from "./windows";
 export const NO_DUTY: DutyColumns = {
   dutyStartAt: null,
   dutyRev: 0,
+  dutyRenewedAt: null,
   dutyEndedBy: null,
   dutyEndedAt: null,
   dutyBarredAt: null,

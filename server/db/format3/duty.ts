@@ -2,7 +2,7 @@ import type { Migration } from "../migration";
 
 export const duty: Migration = (text) => [
   `alter table partners add column "dutyRev" integer not null default 0`,
-  ...["dutyEndedBy", "dutyEndedAt", "dutyBarredAt", "lastHeardAt"].map(
+  ...["dutyRenewedAt", "dutyEndedBy", "dutyEndedAt", "dutyBarredAt", "lastHeardAt"].map(
     (name) => `alter table partners add column "${name}" ${text}`,
   ),
   `update partners set "lastHeardAt" = "lastLocAt", "dutyEndedAt" = (

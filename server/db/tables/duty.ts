@@ -4,6 +4,8 @@ import type { Instant } from "core/time";
 
 /** The part of a partner's row that `duty/` writes. */
 export interface DutyColumns extends DutyState {
+  /** When they went on duty while already on, as on a second phone. An earlier end leaves that duty running. */
+  dutyRenewedAt: Instant | null;
   /** When they last went off duty or signed out. */
   dutyEndedAt: Instant | null;
   /** The last suspension or reset code. A duty change dated before it is ignored. */

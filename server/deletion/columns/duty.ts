@@ -3,8 +3,8 @@ import { blanked, type Classed, each, kept, PLAIN, removed } from "./classes";
 
 export const dutyColumns = {
   dutyRev: PLAIN,
-  ...each(blanked("duty"), "dutyStartAt", "dutyEndedBy", "dutyEndedAt", "dutyBarredAt"),
-  lastHeardAt: blanked("duty"),
+  ...each(blanked("duty"), "dutyStartAt", "dutyRenewedAt", "dutyEndedBy", "dutyEndedAt"),
+  ...each(blanked("duty"), "dutyBarredAt", "lastHeardAt"),
 };
 
 export const duty: Classed<DutyTables> = {
