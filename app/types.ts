@@ -1,8 +1,9 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { NoticeId } from "core/notices/index";
 import type { FC } from "react";
 import type { SvgProps } from "react-native-svg";
-import type { StaffRoutes } from "screens/staff/routes";
+import type { StaffRoutes, StaffTabRoutes } from "screens/staff/routes";
 
 export type Glyph = FC<SvgProps>;
 
@@ -10,7 +11,11 @@ type OfJob = { assignmentId: string };
 
 /** Params end up in the web address, so they hold ids and nothing personal. */
 export type Routes = StaffRoutes & {
-  Home: { screen: "Today" | "Offers" } | undefined;
+  Home:
+    | NavigatorScreenParams<
+        StaffTabRoutes & Record<"Today" | "Offers" | "Earnings" | "Inbox", undefined>
+      >
+    | undefined;
   Application: undefined;
   Profile: undefined;
   Notice: { id: NoticeId };

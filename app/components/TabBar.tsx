@@ -51,7 +51,7 @@ export default function TabBar(props: BottomTabBarProps & { tabs: Record<string,
                   </NativeText>
                 ) : null}
               </View>
-              {/* Four labels fit the width at this size only, so they do not grow with the text. */}
+              {/* The labels fit the width at this size only, so they do not grow with the text. */}
               <NativeText allowFontScaling={false} style={[type, styles.label, { color: ink }]}>
                 {label}
               </NativeText>
@@ -66,7 +66,7 @@ export default function TabBar(props: BottomTabBarProps & { tabs: Record<string,
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, alignItems: "center" },
   tabs: { flexDirection: "row", width: "100%", maxWidth: SIZE.page },
-  tab: { flex: 1, alignItems: "center", paddingTop: 6, paddingBottom: 4 },
+  tab: { flexGrow: 1, alignItems: "center", paddingTop: 6, paddingBottom: 4 },
   icon: { paddingHorizontal: 18, paddingVertical: 3, borderRadius: SIZE.corner },
   label: { fontSize: 15, lineHeight: 24 },
   badge: {

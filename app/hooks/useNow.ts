@@ -16,3 +16,8 @@ export const useNow = (everyMs: number): number => useClock(Number, everyMs);
 
 /** The date in the platform's zone, which changes at its midnight. */
 export const useToday = (): LocalDate => useClock(dateOf, MINUTE_MS / 12);
+
+const minuteOf = (ms: number) => ms - (ms % MINUTE_MS);
+
+/** The start of the current minute, which every screen agrees on. */
+export const useMinute = (): number => useClock(minuteOf, MINUTE_MS / 12);

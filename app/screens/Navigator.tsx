@@ -8,16 +8,18 @@ import { useReducedMotion } from "react-native-reanimated";
 import type { AccountState } from "state/session";
 import type { Routes } from "types";
 import { usePalette } from "utils/theme";
-import { SCREENS } from "./index";
+import { SCREENS, TABS } from "./index";
 
 const Stack = createNativeStackNavigator<Routes>();
 
 /** Gives each screen a web address, so that a browser's Back and Reload work. Phones take no links. */
-function linkingFor(names: string[]): LinkingOptions<Routes> {
+function linkingFor(accountState: AccountState): LinkingOptions<Routes> {
   const pathOf = (name: string) => name.replace(/\B[A-Z]/g, "-$&").toLowerCase();
-  const screens = Object.fromEntries(
-    names.map((name) => [name, name === "Home" ? "" : pathOf(name)]),
-  );
+  const pathsOf = (names: string[]) =>
+    Object.fromEntries(names.map((name) => [name, pathOf(name)]));
+  const [firstTab, ...otherTabs] = TABS[accountState] ?? [];
+  const Home = firstTab ? { screens: { ...pathsOf(otherTabs), [firstTab]: "" } } : "";
+  const screens = { ...pathsOf(Object.keys(SCREENS[accountState])), Home };
   return { prefixes: [], config: { path: APP_PATH, initialRouteName: "Home", screens } };
 }
 
@@ -33,7 +35,7 @@ export default function Navigator({ accountState }: { accountState: AccountState
   const { ground } = usePalette();
   const animation = useReducedMotion() ? "none" : "default";
   const screens = SCREENS[accountState];
-  const linking = useMemo(() => linkingFor(Object.keys(screens)), [screens]);
+  const linking = useMemo(() => linkingFor(accountState), [accountState]);
   return (
     <NavigationContainer
       linking={linking}

@@ -19,7 +19,7 @@ import RadiusScreen from "screens/account/RadiusScreen";
 import ReportScreen from "screens/job/ReportScreen";
 import SignInScreen from "screens/account/SignInScreen";
 import { staffScreens } from "screens/staff";
-import StaffTabs from "screens/staff/StaffTabs";
+import StaffTabs, { STAFF_TABS } from "screens/staff/StaffTabs";
 
 export type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
 
@@ -49,4 +49,9 @@ export const SCREENS: Record<AccountState, Screens> = {
     Radius: RadiusScreen,
     ...ANY_ACCOUNT,
   },
+};
+
+/** The tabs inside Home, the first of which opens with the app. */
+export const TABS: Partial<Record<AccountState, string[]>> = {
+  staff: Object.keys(STAFF_TABS),
 };

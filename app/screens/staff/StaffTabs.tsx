@@ -5,6 +5,7 @@ import IconMore from "@material-symbols/svg-400/rounded/menu.svg";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import TabBar from "components/TabBar";
 import { useCounts } from "hooks/staff/useCounts";
+import type { ComponentType } from "react";
 import { useTranslation } from "react-i18next";
 import BookingsScreen from "screens/staff/bookings/BookingsScreen";
 import FlagsScreen from "screens/staff/flags/FlagsScreen";
@@ -12,6 +13,13 @@ import PartnersScreen from "screens/staff/partners/PartnersScreen";
 import MoreScreen from "./MoreScreen";
 
 const Tabs = createBottomTabNavigator();
+
+export const STAFF_TABS = {
+  Bookings: BookingsScreen,
+  Partners: PartnersScreen,
+  Flags: FlagsScreen,
+  More: MoreScreen,
+};
 
 export default function StaffTabs() {
   const { t } = useTranslation("staff");
@@ -27,10 +35,9 @@ export default function StaffTabs() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} tabs={tabs} />}
     >
-      <Tabs.Screen name="Bookings" component={BookingsScreen} />
-      <Tabs.Screen name="Partners" component={PartnersScreen} />
-      <Tabs.Screen name="Flags" component={FlagsScreen} />
-      <Tabs.Screen name="More" component={MoreScreen} />
+      {Object.entries(STAFF_TABS).map(([name, screen]) => (
+        <Tabs.Screen key={name} name={name} component={screen as ComponentType} />
+      ))}
     </Tabs.Navigator>
   );
 }

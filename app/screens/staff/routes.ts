@@ -1,6 +1,16 @@
+import type { BookingStatus } from "core/job/progress";
+
 type OfPartner = { partnerId: string };
 type OfBooking = { bookingId: string };
 type OfAssignment = OfBooking & { assignmentId: string };
+
+export type StaffTabRoutes = {
+  Day: undefined;
+  Bookings: { date?: string; status?: BookingStatus } | undefined;
+  Partners: undefined;
+  Flags: undefined;
+  More: undefined;
+};
 
 /** Params end up in the web address, so they hold ids and nothing personal. */
 export type StaffRoutes = {
