@@ -23,22 +23,6 @@ const FONTS = [
   { family: "Montserrat-Bold", weight: 700, file: "700Bold/Montserrat_700Bold.ttf" },
 ].map((font) => ({ ...font, path: `@expo-google-fonts/montserrat/${font.file}` }));
 
-/** Permissions that the template, a library or one of Google's dependencies would bring along. */
-const UNUSED_PERMISSIONS = [
-  "ACCESS_BACKGROUND_LOCATION",
-  "ACCESS_WIFI_STATE",
-  "READ_EXTERNAL_STORAGE",
-  "READ_MEDIA_IMAGES",
-  "READ_MEDIA_VIDEO",
-  "RECORD_AUDIO",
-  "SYSTEM_ALERT_WINDOW",
-  "USE_BIOMETRIC",
-  "USE_FINGERPRINT",
-  "WRITE_EXTERNAL_STORAGE",
-  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
-  "com.google.android.gms.permission.AD_ID",
-];
-
 // The plugin only uploads source maps, and fails a build that has nowhere to send them.
 const sentryUpload: ExpoConfig["plugins"] = env.SENTRY_AUTH_TOKEN
   ? [["@sentry/react-native/expo", { organization: env.SENTRY_ORG, project: env.SENTRY_PROJECT }]]
@@ -65,12 +49,11 @@ export default {
     },
     permissions: [
       "ACCESS_NETWORK_STATE",
-      // For the notice that location is being shared.
+      // For urgent messages, and the notice that location is being shared.
       "POST_NOTIFICATIONS",
       // expo-task-manager schedules a lasting job for each fix, and crashes without this.
       "RECEIVE_BOOT_COMPLETED",
     ],
-    blockedPermissions: UNUSED_PERMISSIONS,
   },
   ios: {
     bundleIdentifier: APP_ID,
@@ -86,8 +69,20 @@ export default {
   },
   plugins: [
     "./plugins/withoutUnusedServices.ts",
+    "./plugins/withoutUnusedPermissions.ts",
     "./plugins/withoutBackup.ts",
+    "./plugins/withoutHttp2.ts",
     ["./plugins/withPrivacyManifest.ts", { crashReports: !!env.EXPO_PUBLIC_SENTRY_DSN }],
+    "expo-background-task",
+    [
+      "expo-build-properties",
+      {
+        // expo-location starts no foreground service before Android 8.
+        android: { minSdkVersion: 26 },
+        // A build from Xcode 27 does not launch without a scene manifest.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       "expo-camera",
       { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
@@ -115,9 +110,11 @@ export default {
         isIosBackgroundLocationEnabled: true,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // It always links the motion framework, and Apple refuses an upload with no text for that.
+        motionUsagePermission: texts.ios.NSMotionUsageDescription,
       },
     ],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: GREEN }],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     [
       "expo-splash-screen",

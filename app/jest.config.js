@@ -1,5 +1,3 @@
-const { SENTRY_STAND_IN, UNUSED_SENTRY } = require("./plugins/unusedSentry");
-
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   // Only the top level may have these.
@@ -12,12 +10,11 @@ const project = (platform) => {
     setupFiles: [...preset.setupFiles, "<rootDir>/native-tests/phone/install.ts"],
     moduleNameMapper: {
       "\\.svg$": "<rootDir>/native-tests/phone/Icon.tsx",
-      [UNUSED_SENTRY]: SENTRY_STAND_IN,
       ...preset.moduleNameMapper,
     },
-    // The last two are published only as ES modules.
+    // The last three are published only as ES modules.
     transformIgnorePatterns: [
-      "/node_modules/(?!(@?expo|@?react-native|@react-navigation|@sentry|@shopify|standard-navigation|p-limit|yocto-queue))",
+      "/node_modules/(?!(@?expo|@?react-native|@react-navigation|@sentry|@shopify|standard-navigation|p-limit|p-timeout|yocto-queue))",
       ...preset.transformIgnorePatterns.slice(1),
     ],
   };

@@ -1,7 +1,6 @@
 const { createHash } = require("node:crypto");
 const { getSentryExpoConfig } = require("@sentry/react-native/metro");
 const { getDefaultConfig } = require("expo/metro-config");
-const { SENTRY_STAND_IN, UNUSED_SENTRY } = require("./plugins/unusedSentry");
 
 // Sentry's variant ties a bundle to its source map. Session replay is never used.
 const config = process.env.EXPO_PUBLIC_SENTRY_DSN
@@ -13,12 +12,6 @@ transformer.babelTransformerPath = require.resolve("react-native-svg-transformer
 resolver.sourceExts = [...resolver.sourceExts, "svg"];
 // The wasm file is SQLite for the web build.
 resolver.assetExts = [...resolver.assetExts.filter((ext) => ext !== "svg"), "wasm"];
-
-const { resolveRequest } = resolver;
-resolver.resolveRequest = (context, name, platform) =>
-  context.originModulePath.includes("@sentry") && name.match(UNUSED_SENTRY)
-    ? { type: "sourceFile", filePath: SENTRY_STAND_IN }
-    : (resolveRequest ?? context.resolveRequest)(context, name, platform);
 
 // These settings are written into the code, so cached code is stale once one of them changes.
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"));

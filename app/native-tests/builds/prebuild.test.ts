@@ -58,6 +58,8 @@ beforeAll(async () => {
 });
 
 describe("Android", () => {
+  const MAIN_APPLICATION = "android/app/src/main/java/com/example/partner/MainApplication.kt";
+
   test("asks for the permissions that it uses and no others, counting its libraries'", async () => {
     const fromLibraries = await librariesPermissions();
     expect(fromLibraries).toContain("WRITE_EXTERNAL_STORAGE");
@@ -78,6 +80,26 @@ describe("Android", () => {
     expect(removed).toContain("com.google.android.gms.permission.AD_ID");
   });
 
+  test("speaks only HTTP/1.1, from before React Native makes its client", () => {
+    expect(release.read(MAIN_APPLICATION)).toMatch(
+      /protocols\(listOf\(okhttp3.Protocol.HTTP_1_1\)\)[^]*setOkHttpClientFactory[^]*loadReactNative\(this\)/,
+    );
+  });
+
+  test("needs Android 8, the first with a foreground service for location", () => {
+    expect(release.read("android/gradle.properties")).toContain("android.minSdkVersion=26");
+  });
+
+  test("has no part that could start Firebase or receive a push", () => {
+    const { provider, receiver, service } = release.manifest.application[0];
+    const parts = [...provider, ...receiver, ...service].map(({ $ }) => $);
+    const firebase = parts.filter((part) => /firebase/i.test(part["android:name"]));
+    expect(firebase.map((part) => part["tools:node"])).toEqual(Array(5).fill("remove"));
+    const removed = permissionsIn(release.manifest, true);
+    expect(removed).toContain("com.google.android.c2dm.permission.RECEIVE");
+    expect(release.read("android/app/build.gradle")).not.toContain("google-services");
+  });
+
   test("allows no backup, no transfer to another phone and no plain http", () => {
     const { $ } = release.manifest.application[0];
     expect($["android:allowBackup"]).toBe("false");
@@ -93,9 +115,7 @@ describe("Android", () => {
     expect(release.read("android/app/build.gradle")).toMatch(
       /applicationId 'com.example.partner'[^]*versionCode 7\b/,
     );
-    expect(
-      release.read("android/app/src/main/java/com/example/partner/MainApplication.kt"),
-    ).toMatch(/"Montserrat-Medium"[^]*"Montserrat-Bold"/);
+    expect(release.read(MAIN_APPLICATION)).toMatch(/"Montserrat-Medium"[^]*"Montserrat-Bold"/);
   });
 });
 
@@ -103,10 +123,12 @@ describe("iOS", () => {
   const EXPLAINED = [
     "NSCameraUsageDescription",
     "NSLocationWhenInUseUsageDescription",
+    // Apple refuses an upload that links the motion framework without it (ITMS-90683).
+    "NSMotionUsageDescription",
     "NSPhotoLibraryUsageDescription",
   ];
 
-  test("explains the camera, location while in use and the picker, in both languages", () => {
+  test("explains each thing that its libraries can ask for, in both languages", () => {
     const keys = Object.keys(release.info).filter((key) => key.endsWith("UsageDescription"));
     expect(keys.sort()).toEqual(EXPLAINED);
     for (const key of EXPLAINED) {
@@ -117,10 +139,18 @@ describe("iOS", () => {
     }
   });
 
-  test("runs in the background for location only, with no push and no plain http", () => {
-    expect(release.info.UIBackgroundModes).toEqual(["location"]);
+  test("runs in the background for location and sending only, with no push and no plain http", () => {
+    expect(release.info.UIBackgroundModes).toEqual(["location", "processing"]);
+    expect(release.info.BGTaskSchedulerPermittedIdentifiers).toHaveLength(1);
     expect(release.info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
     expect(release.ios("ServicePartner.entitlements")).not.toContain("<key>");
+  });
+
+  test("starts through a scene, as a build from Xcode 27 must", () => {
+    const scenes = release.info.UIApplicationSceneManifest.UISceneConfigurations;
+    expect(scenes.UIWindowSceneSessionRoleApplication[0].UISceneDelegateClassName).toBeTruthy();
+    expect(release.ios("AppDelegate.swift")).toContain("ExpoReactNativeFactoryProvider");
+    expect(release.ios("AppDelegate.swift")).not.toContain("UIWindow(frame:");
   });
 
   test("has the sign-in scheme and the Maps key, and keeps the database out of backups", () => {
