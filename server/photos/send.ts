@@ -1,6 +1,6 @@
 import type { FastifyReply } from "fastify";
 import { found } from "../refusal";
-import { thumbnailOf } from "./image";
+import { thumbnailOf } from "./clean";
 import type { PhotoStore } from "./store";
 
 export async function photoReply(

@@ -1,11 +1,13 @@
-import { mkdir, open, readFile, rm, writeFile } from "node:fs/promises";
-import { dirname, join, resolve } from "node:path";
+import { mkdir, open, readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { dirname, join, relative, resolve, sep } from "node:path";
 
 /** Files are named by the server alone, as "folder/folder/name", and never rewritten. */
 export interface PhotoStore {
   /** Resolves once the bytes would survive a power cut. */
   put(file: string, bytes: Buffer): Promise<void>;
   get(file: string): Promise<Buffer | undefined>;
+  /** The files in a folder, at any depth. */
+  list(folder: string): Promise<string[]>;
   /** Removes a file, or a folder with all that it holds, so that a power cut cannot bring it back. */
   remove(path: string): Promise<void>;
 }
@@ -45,6 +47,15 @@ export function photosOnDisk(folder: string): PhotoStore {
       }
     },
     get: (file) => readFile(join(root, file)).catch(ignoreMissing),
+    async list(folder) {
+      const entries = await readdir(join(root, folder), {
+        recursive: true,
+        withFileTypes: true,
+      }).catch(ignoreMissing);
+      return (entries ?? [])
+        .filter((entry) => entry.isFile())
+        .map(({ parentPath, name }) => relative(root, join(parentPath, name)).replaceAll(sep, "/"));
+    },
     remove,
   };
 }
@@ -54,6 +65,7 @@ export function photosInMemory(): PhotoStore {
   return {
     put: async (file, bytes) => void files.set(file, bytes),
     get: async (file) => files.get(file),
+    list: async (folder) => [...files.keys()].filter((file) => file.startsWith(folder)),
     async remove(path) {
       for (const file of files.keys()) if (`${file}/`.startsWith(`${path}/`)) files.delete(file);
     },
