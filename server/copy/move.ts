@@ -1,13 +1,13 @@
 import { rename } from "node:fs/promises";
 import { sql } from "kysely";
-import type { Database } from "../db/database";
 import { openPostgres } from "../db/postgres";
 import { openSqlite } from "../db/sqlite";
 import { existingSqliteFile } from "../storage";
 import { copyTables, requireCurrentFormat } from "./tables";
 
-/** What a running server wrote after the copy would be lost, so the file must be ours alone. */
-async function takeAlone({ db }: Database) {
+/** What a running server wrote after the copy would be lost, so no other program may have the file. */
+async function requireUnused(file: string) {
+  const { db } = openSqlite(file);
   await sql`pragma busy_timeout = 0`.execute(db);
   await sql`pragma locking_mode = exclusive`.execute(db);
   await db
@@ -16,15 +16,16 @@ async function takeAlone({ db }: Database) {
     .catch((cause: NodeJS.ErrnoException) => {
       if (cause.code !== "SQLITE_BUSY") throw cause;
       throw new Error("The SQLite database is in use. Stop the server first.", { cause });
-    });
+    })
+    .finally(() => db.destroy());
 }
 
 /** Photos stay where they are. Gives the new name of the SQLite file, which is set aside. */
 export async function moveToPostgres(dataDir: string, databaseUrl: string): Promise<string> {
   const file = existingSqliteFile(dataDir);
+  await requireUnused(file);
   const [source, target] = [openSqlite(file), openPostgres(databaseUrl)];
   try {
-    await takeAlone(source);
     await source.snapshot(async (snapshot) => {
       await requireCurrentFormat(snapshot);
       await copyTables(snapshot, target);

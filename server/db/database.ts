@@ -24,9 +24,8 @@ export interface Database {
   snapshot<Result>(read: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
   /** Inserts a batch of rows that have the same columns, in the way that is quickest here. */
   insertBatch(transaction: Db, table: string, rows: Row[]): Promise<unknown>;
-  /**
-   * Runs `erase` in a transaction, and wipes what the old rows leave in the database's files. In a
-   * large SQLite file that goes on afterwards. Without `erase`, it takes up a wipe that was cut off.
-   */
-  wipeRemnants(erase?: (transaction: Db) => Promise<void>): Promise<void>;
+  /** Runs `erase` in a transaction, and wipes what it can of the old rows from the files. */
+  wipeRemnants(erase: (transaction: Db) => Promise<void>): Promise<void>;
+  /** Wipes the rest, after an erasure. On SQLite nothing else runs meanwhile. */
+  vacuumIfOwed(): Promise<void>;
 }

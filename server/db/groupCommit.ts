@@ -21,11 +21,11 @@ export class GroupCommitDriver extends SqliteDriver {
   #lastInLine = Promise.resolve();
   #leave = () => {};
 
-  constructor(sqlite: Sqlite.Database, close: () => void) {
+  constructor(sqlite: Sqlite.Database) {
     const prepare = statementCache(sqlite);
     super({
       database: {
-        close,
+        close: () => sqlite.close(),
         get inTransaction() {
           return sqlite.inTransaction;
         },
@@ -61,7 +61,7 @@ export class GroupCommitDriver extends SqliteDriver {
   async whenIdle<Result>(work: () => Result): Promise<Result> {
     await this.#takeTurn();
     try {
-      this.commitGroup();
+      this.#commitGroup();
       return work();
     } finally {
       this.#leave();
@@ -69,7 +69,7 @@ export class GroupCommitDriver extends SqliteDriver {
   }
 
   /** Leaves the connection in no transaction. Call it while holding the connection. */
-  commitGroup() {
+  #commitGroup() {
     if (!this.#commit) return;
     this.#commit = undefined;
     try {

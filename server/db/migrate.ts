@@ -18,7 +18,7 @@ export function requireReadable(version: number): void {
   );
 }
 
-/** Brings the database to the current format, in one transaction, and takes up an unfinished wipe. */
+/** Brings the database to the current format, in one transaction. */
 export async function migrate(database: Database, nowMs: number): Promise<void> {
   await database.db.transaction().execute(async (db) => {
     await database.lockForMigration(db);
@@ -43,5 +43,4 @@ export async function migrate(database: Database, nowMs: number): Promise<void> 
     }));
     await db.insertInto("packages").values(starters).execute();
   });
-  await database.wipeRemnants();
 }

@@ -26,6 +26,7 @@ export async function pageOf<Tables, From extends keyof Tables, Row extends obje
   query: SelectQueryBuilder<Tables, From, Row>,
   { by, direction }: Order,
   cursor: string | undefined,
+  size: number = LIMITS.pageItems,
 ): Promise<Page<Row>> {
   const columns = by.map((column) => sql.ref(column));
   if (cursor) {
@@ -35,8 +36,8 @@ export async function pageOf<Tables, From extends keyof Tables, Row extends obje
     query = query.where(sql<boolean>`(${sql.join(columns)}) ${beyond} (${sql.join(after)})`);
   }
   for (const column of columns) query = query.orderBy(column, direction);
-  const rows = await query.limit(PAGE_AND_ONE).execute();
-  const items = rows.slice(0, LIMITS.pageItems) as Row[];
+  const rows = await query.limit(sql.lit(size + 1)).execute();
+  const items = rows.slice(0, size) as Row[];
   if (rows.length === items.length) return { items, next: null };
   const last = items.at(-1) as Record<string, string>;
   const keys = by.map((column) => last[column.slice(column.indexOf(".") + 1)]);

@@ -54,10 +54,10 @@ export function openPostgres(url: string): Database {
         .values(rows)
         .execute(),
     async wipeRemnants(erase) {
-      if (!erase) return;
       await db.transaction().execute(erase);
       // A plain vacuum frees the old rows but leaves their bytes.
       await sql`vacuum (full, skip_locked) ${sql.raw(NAMED_TABLES.join())}`.execute(db);
     },
+    vacuumIfOwed: async () => {},
   };
 }
