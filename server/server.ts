@@ -6,12 +6,15 @@ import type { OneTapAccount } from "./auth/page";
 import { accountOf } from "./auth/tokens";
 import type { Context } from "./context";
 import { migrate } from "./db/migrate";
+import { heardRecorder } from "./duty/heard";
+import { recorded } from "./history/record";
 import { createHttp, type HttpOptions, originsOf } from "./http/app";
 import { mount } from "./http/mount";
 import { openApiRoute } from "./http/openapi";
 import { servePages } from "./http/page";
 import type { Route } from "./http/route";
 import { serveWebApp, type WebAppOptions } from "./http/webApp";
+import { openInstallation } from "./restore/generations";
 import { allRoutes } from "./routes";
 import type { Storage } from "./storage";
 
@@ -34,28 +37,35 @@ export interface Server {
 /** Brings the storage to the current format, and gives what actions need. */
 export async function openContext(storage: Storage, options: ServerOptions = {}): Promise<Context> {
   const { database, photos } = storage;
+  const { db, wipeRemnants, vacuumIfOwed } = database;
   const { now = () => Date.now(), operator = UNNAMED_OPERATOR, pace } = options;
   try {
     await migrate(database, now());
+    const { secret, ...installation } = await openInstallation(db, now());
+    return {
+      ...{ db, wipeRemnants, vacuumIfOwed, photos, now, operator, pace, installation, secret },
+      transaction: (work) => db.transaction().execute(work),
+    };
   } catch (error) {
-    await database.db.destroy();
+    await db.destroy();
     throw error;
   }
-  return { db: database.db, wipeRemnants: database.wipeRemnants, photos, now, operator, pace };
 }
 
 export async function buildServer(storage: Storage, options: ServerOptions = {}): Promise<Server> {
   const ctx = await openContext(storage, options);
   const app = await createHttp(options, {
     now: ctx.now,
+    installation: ctx.installation,
     accountOf: (token) => accountOf(ctx, token),
+    noteHeard: heardRecorder(ctx),
   });
-  app.addHook("onClose", () => ctx.db.destroy());
+  app.addHook("onClose", () => ctx.vacuumIfOwed().finally(() => ctx.db.destroy()));
   const origins = () => originsOf(app, options.publicUrl);
 
   const routes = allRoutes(ctx, origins, options.oneTapAccounts);
   routes.push(openApiRoute(routes));
-  for (const route of routes) if (route.gives !== "page") mount(app, ctx, route);
+  for (const route of routes) if (route.gives !== "page") mount(app, ctx, recorded(route));
   await app.register(async (pages) => {
     await servePages(pages, origins);
     for (const route of routes) if (route.gives === "page") mount(pages, ctx, route);

@@ -5,6 +5,10 @@ export const APP_SCHEME = "partnerworkforce";
 export const APP_PATH = "/app/";
 /** On every reply, in ms since 1970. It tells our replies from a Wi-Fi login page, and sets the phone's offset. */
 export const SERVER_TIME_HEADER = "server-time";
+/** On every reply. It differs between companies, and stays the same through a restore. */
+export const SERVER_ID_HEADER = "server-id";
+/** On every reply. It changes when the server's data is restored from a backup. */
+export const GENERATION_HEADER = "server-generation";
 
 /** Holds, as JSON, what is known of the photo in the request's body. */
 export const PHOTO_HEADER = "Job-Photo";
@@ -32,6 +36,8 @@ export interface Operator {
   name: string | null;
   contact: string | null;
   pingRetentionDays: number;
+  /** How long job photos are kept. Null or left out, they stay with the booking. */
+  photoRetentionDays?: number | null;
 }
 
 export interface PublicCalls {

@@ -14,12 +14,15 @@ Settings are environment variables:
   OPERATOR_NAME         the company's name, for the notices
   OPERATOR_CONTACT      how partners reach the company
   PING_RETENTION_DAYS   how long location pings are kept (365)
+  PHOTO_RETENTION_DAYS  how long job photos are kept (for good)
   ETA_BASE_MINUTES      minutes that any trip takes (3)
   ETA_MINUTES_PER_KM    minutes more for each straight km (4)
   SENTRY_DSN            lets the web app send crash reports there
   WEB_DIR               the built web app (the one in this package)
   LOG_LEVEL             debug, info, warn, error or silent (info)`;
 
+/** Longer than staff have to deduct from a job, and then the partner to question it. */
+const MIN_PHOTO_RETENTION_DAYS = 15;
 const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"];
 
 export interface Settings {
@@ -83,6 +86,8 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
         name: text("OPERATOR_NAME") ?? null,
         contact: text("OPERATOR_CONTACT") ?? null,
         pingRetentionDays: number("PING_RETENTION_DAYS", DEFAULT_PING_RETENTION_DAYS, 1, 3650),
+        photoRetentionDays:
+          number("PHOTO_RETENTION_DAYS", 0, MIN_PHOTO_RETENTION_DAYS, 3650) || null,
       },
       pace: {
         baseMinutes: number("ETA_BASE_MINUTES", DEFAULT_PACE.baseMinutes, 0, 60, "number"),

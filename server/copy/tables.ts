@@ -1,3 +1,4 @@
+import type { Instant } from "core/time";
 import { sql } from "kysely";
 import type { Database, Row, Snapshot } from "../db/database";
 import { FORMAT_VERSION, migrate, requireReadable } from "../db/migrate";
@@ -25,6 +26,7 @@ export async function copyTables(source: Snapshot, target: Database): Promise<vo
       throw new Error("The target database already holds records. Give an empty one.");
     }
     await transaction.deleteFrom("packages").execute();
+    await transaction.deleteFrom("installation").execute();
     for (const table of TABLES) {
       for await (const rows of source.batches(sql<Row>`select * from ${sql.table(table)}`)) {
         await target.insertBatch(transaction, table, rows);
@@ -32,3 +34,16 @@ export async function copyTables(source: Snapshot, target: Database): Promise<vo
     }
   });
 }
+
+/** Copies the database as of one instant, marked so that serving the copy is known for a restore. */
+export async function copyAsBackup(source: Database, target: Database, at: Instant): Promise<void> {
+  await source.snapshot(async (snapshot) => {
+    await requireCurrentFormat(snapshot);
+    await copyTables(snapshot, target);
+  });
+  await markAsBackup(target, at);
+}
+
+/** A backup of a backup keeps the earlier time. */
+export const markAsBackup = ({ db }: Database, backupAt: Instant) =>
+  db.updateTable("installation").set({ backupAt }).where("backupAt", "is", null).execute();

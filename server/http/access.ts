@@ -11,6 +11,8 @@ const RULES = {
   /** Approved partners and staff. */
   approved: { statuses: ["approved"] },
   partner: { role: "partner", statuses: ["approved"] },
+  /** A suspended partner still sees their money. */
+  earner: { role: "partner", statuses: ["approved", "suspended"] },
   staff: { role: "staff", statuses: ["approved"] },
 } as const;
 

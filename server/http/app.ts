@@ -1,10 +1,12 @@
-import { SERVER_TIME_HEADER } from "core/api/common";
+import { GENERATION_HEADER, SERVER_ID_HEADER, SERVER_TIME_HEADER } from "core/api/common";
 import { LIMITS } from "core/limits";
 import { MINUTE_MS } from "core/time";
 import Fastify, { type FastifyInstance, type FastifyReply, LogController } from "fastify";
+import type { Context } from "../context";
 import type { PartnerRow } from "../db/tables";
 import { refusal } from "../refusal";
 import { type Access, requireAccess } from "./access";
+import { boundBodies } from "./bodies";
 import { compressed } from "./compress";
 import { sendError } from "./errors";
 import { loggerOptions, type LogOptions, logReplies } from "./logging";
@@ -29,9 +31,9 @@ export interface HttpOptions {
   rateLimits?: Partial<RateLimits>;
 }
 
-interface HttpPorts {
-  now(): number;
+interface HttpPorts extends Pick<Context, "now" | "installation"> {
   accountOf(token: string): Promise<PartnerRow | undefined>;
+  noteHeard(account: PartnerRow): Promise<unknown>;
 }
 
 // Long enough for the largest photo that the app takes, on the slowest link.
@@ -43,6 +45,8 @@ export async function createHttp(options: HttpOptions, ports: HttpPorts): Promis
   // Polls are most of a partner's data use, so JSON carries only the headers that matter for it.
   function stamp(reply: FastifyReply) {
     reply.header(SERVER_TIME_HEADER, ports.now()).header("x-content-type-options", "nosniff");
+    const { id, generation } = ports.installation;
+    reply.header(SERVER_ID_HEADER, id).header(GENERATION_HEADER, generation);
     if (!reply.hasHeader("cache-control")) reply.header("cache-control", "no-store");
     if (overTls) reply.header("strict-transport-security", "max-age=31536000");
     return reply;
@@ -81,8 +85,10 @@ export async function createHttp(options: HttpOptions, ports: HttpPorts): Promis
     }
     request.account = account;
     await app.limit.callsPerAccount(request);
-    return requireAccess(account, access);
+    requireAccess(account, access);
+    await ports.noteHeard(account);
   });
+  boundBodies(app);
   app.addHook("onSend", (request, reply, payload, done) => {
     done(null, compressed(request, stamp(reply), payload));
   });

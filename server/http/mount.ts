@@ -4,6 +4,7 @@ import * as field from "core/schemas/fields";
 import type { FastifyInstance } from "fastify";
 import type { Context } from "../context";
 import { checked } from "../refusal";
+import { hangUpSignal } from "./bodies";
 import { readBody, readJson } from "./input";
 import { partsOf, type Route } from "./route";
 
@@ -23,7 +24,8 @@ export function mount(app: FastifyInstance, ctx: Context, route: Route): void {
     async handler(request, reply) {
       const bytes = (request.body as Buffer | undefined) ?? NO_BYTES;
       const headerText = header && String(request.headers[PHOTO_HEADER.toLowerCase()] ?? "");
-      return route.handle(ctx, {
+      const caller = isFile ? { id: request.account!.id, signal: hangUpSignal(reply) } : undefined;
+      return route.handle(caller ? { ...ctx, caller } : ctx, {
         me: request.account ?? undefined,
         params: params.length > 0 ? checked(ids, { ...(request.params as object) }) : {},
         query: query && checked(query, { ...(request.query as object) }),

@@ -1,0 +1,37 @@
+import Button from "components/Button";
+import { Card, Section } from "components/Layout";
+import { Loading } from "components/ReadState";
+import Text from "components/Text";
+import { usePages } from "hooks/usePages";
+import { useTranslation } from "react-i18next";
+import HistoryLine from "./HistoryLine";
+
+type Props = { partnerId: string } | { bookingId: string } | { payoutId: string };
+
+/** What staff have done to one record, newest first. */
+export default function History(record: Props) {
+  const { t } = useTranslation(["staff", "app"]);
+  const { read, items } = usePages("GET /staff/history", { query: record });
+  return (
+    <Section title={t("history.title")}>
+      {!items && (read.error ? <Text quiet>{read.error.message}</Text> : <Loading />)}
+      {items?.length === 0 && <Text quiet>{t("history.none")}</Text>}
+      {!!items?.length && (
+        <Card role="list">
+          {items.map((entry) => (
+            <HistoryLine key={entry.id} entry={entry} />
+          ))}
+        </Card>
+      )}
+      {read.hasNextPage && (
+        <Button
+          small
+          kind="outline"
+          label={t("history.earlier")}
+          busy={read.isFetchingNextPage}
+          onPress={() => read.fetchNextPage()}
+        />
+      )}
+    </Section>
+  );
+}
