@@ -1,7 +1,11 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactNode, type Ref, use } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { type ReactNode, type Ref, use, useState } from "react";
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE, usePalette } from "utils/theme";
 import Header, { type HeaderProps } from "./Header";
@@ -33,6 +37,17 @@ export default function Screen(props: ScreenFrame) {
     paddingBottom: inTabs ? 0 : insets.bottom,
   };
   const column = [styles.page, wide && styles.wide];
+  const [footerHeight, setFooterHeight] = useState(0);
+  const measureFooter = noKeyboard
+    ? undefined
+    : (event: LayoutChangeEvent) => setFooterHeight(event.nativeEvent.layout.height);
+  const scrolling = {
+    ref: scrollRef as Ref<KeyboardAwareScrollViewRef>,
+    tabIndex: 0,
+    keyboardShouldPersistTaps: "handled",
+    contentContainerStyle: styles.body,
+    children,
+  } as const;
   const page = (
     <>
       <Cramped>
@@ -40,19 +55,18 @@ export default function Screen(props: ScreenFrame) {
       </Cramped>
       {fixed ? (
         <View style={styles.fill}>{children}</View>
+      ) : noKeyboard ? (
+        <ScrollView {...scrolling} />
       ) : (
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
-        >
-          {children}
-        </ScrollView>
+        <KeyboardAwareScrollView {...scrolling} bottomOffset={footerHeight + SIZE.gutter} />
       )}
       <Cramped>
         {news}
-        {footer ? <View style={[styles.footer, wide && styles.centred]}>{footer}</View> : null}
+        {footer ? (
+          <View onLayout={measureFooter} style={[styles.footer, wide && styles.centred]}>
+            {footer}
+          </View>
+        ) : null}
       </Cramped>
     </>
   );

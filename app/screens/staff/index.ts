@@ -1,3 +1,4 @@
+import RestoreCheckScreen from "./restore/RestoreCheckScreen";
 import ExportsScreen from "./exports/ExportsScreen";
 import BookingScreen from "screens/staff/bookings/BookingScreen";
 import BroadcastScreen from "screens/staff/broadcast/BroadcastScreen";
@@ -33,6 +34,7 @@ export const staffScreens = {
   NewPayout: NewPayoutScreen,
   Payout: PayoutScreen,
   Exports: ExportsScreen,
+  RestoreCheck: RestoreCheckScreen,
   Broadcast: BroadcastScreen,
   StaffNotices: StaffNoticesScreen,
   DeletionRequests: DeletionRequestsScreen,
