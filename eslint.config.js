@@ -31,6 +31,10 @@ const FEATURES = readdirSync(join(root, "server"), { withFileTypes: true })
 /** On the web these throw or do nothing, so each has a twin in app/device. */
 const NEEDS_A_TWIN = [
   "expo-camera",
+  "expo-background-task",
+  "expo-document-picker",
+  "expo-notifications",
+  "expo-sharing",
   "expo-file-system",
   "expo-location",
   "expo-secure-store",
@@ -81,7 +85,8 @@ const importDirections = [
     "app/{screens,components}/**",
     noServer,
     noNative,
-    ban(folders(["api", "outbox"]), "Go through hooks/.", true),
+    ban(folders(["outbox"]), "Go through hooks/ or state/.", true),
+    ban("^api/(?!queryClient$)", "Go through hooks/ or state/.", true),
   ),
   zone("app/outbox/**", ban("^(?!\\./|core/|p-limit$)", "The outbox imports only core.")),
   zone("server/**", noApp),
@@ -92,16 +97,44 @@ const importDirections = [
     ban(folders(FEATURES, "server/"), "Infrastructure never imports a feature."),
   ),
   ...FEATURES.map((name) => zone(`server/${name}/**`, noApp, noEntryPoints, othersQueries(name))),
-  {
-    files: ["server/**", "core/**"],
-    ignores: [...TESTS, `server/{${ENTRY_POINTS}}/**`],
-    rules: {
-      "no-restricted-properties": [
-        "error",
-        { object: "process", property: "env", message: "Settings are passed in from cli/." },
-      ],
-    },
+];
+
+const NO_ENV = { object: "process", property: "env", message: "Settings are passed in from cli/." };
+
+const NOT_IN_HERMES = [
+  { property: "toSorted" },
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Promise", property: "withResolvers" },
+  ...["PluralRules", "RelativeTimeFormat", "ListFormat", "Segmenter", "DisplayNames", "Locale"].map(
+    (property) => ({ object: "Intl", property }),
+  ),
+].map((builtIn) => ({ ...builtIn, message: "Hermes, which runs the app on a phone, lacks it." }));
+
+const onPhones = (files, ...alsoBanned) => ({
+  files: [files],
+  ignores: [...TESTS, "**/*.web.*", "app/plugins/**"],
+  rules: {
+    "no-restricted-properties": ["error", ...NOT_IN_HERMES, ...alsoBanned],
+    "no-restricted-globals": [
+      "error",
+      "FinalizationRegistry",
+      "SharedArrayBuffer",
+      "Atomics",
+      "Buffer",
+    ],
   },
+});
+
+const builtIns = [
+  {
+    files: ["server/**"],
+    ignores: [...TESTS, `server/{${ENTRY_POINTS}}/**`],
+    rules: { "no-restricted-properties": ["error", NO_ENV] },
+  },
+  onPhones("core/**", NO_ENV),
+  onPhones("app/**"),
 ];
 
 export default defineConfig(
@@ -141,4 +174,5 @@ export default defineConfig(
     rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
   },
   importDirections,
+  builtIns,
 );

@@ -23,6 +23,8 @@ test.each([
   ["server/jobs/a.ts", 'import "../wallet/actions"', 'import "../wallet/queries"'],
   ["server/jobs/a.ts", 'import "./queries"', 'import "../demo/samples"'],
   ["server/jobs/a.ts", "settings.port", "process.env.PORT"],
+  ["core/a.ts", "[...list].sort()", "list.toSorted()"],
+  ["app/state/a.ts", "new Map()", "Map.groupBy(list, key)"],
   ["server/cli/a.ts", "process.env.PORT", 'import "../testing/server"'],
 ])("%s may have `%s`, and not `%s`", async (filePath, allowed, banned) => {
   const [{ messages }] = await eslint.lintText(`${allowed};\n${banned};`, { filePath });
