@@ -1,8 +1,9 @@
 import { defineConfig } from "vitest/config";
-import nativeBuilds from "./app/native-tests/vitest.projects.mts";
+import native from "./app/native-tests/vitest.projects.mts";
 import server from "./server/vitest.projects.ts";
 import simulation from "./simulation/vitest.projects.ts";
 
+const [nativeBuilds, browserTwins] = native;
 const PACKAGE_TEST = "scripts/package.test.ts";
 
 const suite = (name, folder) => ({
@@ -10,19 +11,20 @@ const suite = (name, folder) => ({
   test: { name, include: [`${folder}/**/*.test.ts`], testTimeout: 60_000 },
 });
 
-/** A bundle takes every core, so it waits until the other suites are done. */
-const last = ({ test }) => ({ test: { ...test, sequence: { groupOrder: 9 } } });
+const quick = [
+  suite("core", "core"),
+  suite("app", "app/{i18n,outbox,state,utils}"),
+  { test: { ...suite("scripts", "scripts").test, exclude: [PACKAGE_TEST] } },
+  ...server,
+  ...simulation,
+  browserTwins,
+];
 
-export default defineConfig({
-  test: {
-    projects: [
-      suite("core", "core"),
-      suite("app", "app/{i18n,outbox,utils}"),
-      { test: { ...suite("scripts", "scripts").test, exclude: [PACKAGE_TEST] } },
-      last({ test: { name: "package", include: [PACKAGE_TEST], testTimeout: 1_800_000 } }),
-      ...server,
-      ...simulation,
-      ...nativeBuilds.map(last),
-    ],
-  },
-});
+const release = [
+  { test: { name: "package", include: [PACKAGE_TEST], testTimeout: 1_800_000 } },
+  nativeBuilds,
+];
+
+export default defineConfig(({ mode }) => ({
+  test: { projects: mode === "release" ? release : quick },
+}));

@@ -99,6 +99,7 @@ const TASKS = {
   build,
   lint: () => runTypeScript("scripts/lint.ts", args, "inherit"),
   test: () => runTypeScript("scripts/test.ts", args, "inherit"),
+  "test:release": () => runTypeScript("scripts/testRelease.ts", args, "inherit"),
   bench() {
     build();
     runTypeScript("bench/main.ts", args, "inherit");

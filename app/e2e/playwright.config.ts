@@ -1,10 +1,13 @@
 import { defineConfig } from "@playwright/test";
 
 export default defineConfig({
-  testMatch: "*.spec.ts",
+  projects: [
+    { name: "flows", testMatch: "e2e/*.spec.ts" },
+    { name: "tours", testMatch: "e2e/tours/*.spec.ts" },
+  ],
   outputDir: "../../test-results",
   fullyParallel: true,
-  workers: "50%",
+  workers: "75%",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   // No test is timed. These only end one that hangs on a busy machine.
