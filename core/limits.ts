@@ -25,6 +25,7 @@ export const LIMITS = {
   eventsPerJob: 2000,
   pingsPerRequest: 500,
   flagsPerRequest: 100,
+  offersPerAccept: 200,
   pageItems: 50,
   jsonBytes: 256 * 1024,
   jsonDepth: 8,

@@ -22,7 +22,7 @@ export interface Pages<Item, Body = unknown> {
   items: Item[] | undefined;
 }
 
-const LIVE_PAGES = 3;
+const LIVE_PAGES = 5;
 
 export function usePages<Name extends ListName>(
   name: Name,

@@ -1,20 +1,58 @@
+import type { Refused } from "core/api/offer";
+import { bySlot } from "core/time";
 import { type Context, withPartner } from "../context";
+import type { PartnerRow } from "../db/tables";
 import { requireAccess } from "../http/access";
-import { assign, loadAssignment } from "../jobs/assignments";
-import { againstRule, found, refusal } from "../refusal";
+import { assign, type AssignedJob, loadAssignment } from "../jobs/assignments";
+import { againstRule, found, Refusal, refusal } from "../refusal";
 import { isOfferedTo } from "./search";
 
+/** A refusal comes before any write, so one car's leaves the others of a run as they are. */
+async function claim(tx: Context, partner: PartnerRow, bookingId: string) {
+  // Locked, so that what is checked here is what is accepted, even if staff are editing it.
+  const booking = found(
+    await tx.db
+      .selectFrom("bookings")
+      .selectAll()
+      .where("id", "=", bookingId)
+      .forNoKeyUpdate()
+      .executeTakeFirst(),
+  );
+  if (booking.status === "cancelled") throw againstRule("not_offered");
+  if (booking.assignmentId && booking.partnerId === partner.id)
+    return loadAssignment(tx, booking.assignmentId);
+  if (booking.status !== "open") throw refusal(409, "already_taken");
+  if (!isOfferedTo(partner, booking, tx.now())) throw againstRule("not_offered");
+  return assign(tx, booking, partner.id);
+}
+
 export const acceptOffer = (ctx: Context, partnerId: string, bookingId: string) =>
+  withPartner(ctx, partnerId, (tx, partner) => {
+    requireAccess(partner, "partner");
+    return claim(tx, partner, bookingId);
+  });
+
+export const acceptOffers = (ctx: Context, partnerId: string, bookingIds: string[]) =>
   withPartner(ctx, partnerId, async (tx, partner) => {
     requireAccess(partner, "partner");
-    const booking = found(
-      await tx.db.selectFrom("bookings").selectAll().where("id", "=", bookingId).executeTakeFirst(),
-    );
-    if (booking.status === "cancelled") throw againstRule("not_offered");
-    if (booking.assignmentId && booking.partnerId === partnerId) {
-      return loadAssignment(tx, booking.assignmentId);
+    const ids = [...new Set(bookingIds)];
+    // In order of id, or two partners could each wait for a booking that the other holds.
+    await tx.db
+      .selectFrom("bookings")
+      .select("id")
+      .where("id", "in", ids)
+      .orderBy("id")
+      .forNoKeyUpdate()
+      .execute();
+    const jobs: AssignedJob[] = [];
+    const refused: Refused[] = [];
+    for (const id of ids) {
+      try {
+        jobs.push(await claim(tx, partner, id));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        refused.push({ id, code: error.problem.code });
+      }
     }
-    if (booking.status !== "open") throw refusal(409, "already_taken");
-    if (!isOfferedTo(partner, booking, tx.now())) throw againstRule("not_offered");
-    return assign(tx, booking, partnerId);
+    return { jobs: jobs.sort(bySlot), refused };
   });

@@ -12,7 +12,16 @@ test("a booking 3 km away is offered at a 5 km radius and not at 2 km, and names
   const booking = await server.booking(northOfHome(3000));
   const { id, date, slotStart, slotEnd, packageName, payoutAmountPaise } = booking;
   expect(await partner.all("/offers")).toEqual([
-    { id, distanceKm: 3, date, slotStart, slotEnd, packageName, payoutAmountPaise },
+    {
+      id,
+      placeKey: expect.any(String),
+      distanceKm: 3,
+      date,
+      slotStart,
+      slotEnd,
+      packageName,
+      payoutAmountPaise,
+    },
   ]);
   await partner.ok("PATCH /me", { radiusKm: 2 });
   expect(await partner.all("/offers")).toEqual([]);
@@ -113,4 +122,43 @@ test("slots that only touch do not overlap, and a finished job frees its slot", 
   expect(await accept(partner, same)).toBe("422 slot_overlap");
   await job.complete();
   expect(await accept(partner, same)).toBe("200");
+});
+
+test("offers at one place share a key, which another company's server would not give", async () => {
+  const keysIn = async ({ server, partner }) => {
+    for (const metres of [100, 100, 101]) await server.booking(northOfHome(metres));
+    return (await partner.all("/offers")).map(({ placeKey }) => placeKey);
+  };
+  const [keys, others] = [await keysIn(await company()), await keysIn(await company())];
+  expect(keys[0]).toBe(keys[1]);
+  expect(new Set([...keys, ...others]).size).toBe(4);
+});
+
+test("a run is accepted car by car, with the cause for each that is refused, and a repeat gives the same", async () => {
+  const { server, partner } = await company();
+  const [first, taken, last] = await times(3, () => server.booking());
+  const overlapping = await server.booking({ slotStart: last.slotStart, slotEnd: last.slotEnd });
+  await accept(await server.partner({ at: HOME }), taken);
+  const unknown = randomUUID();
+  const body = { bookingIds: [last.id, taken.id, first.id, first.id, overlapping.id, unknown] };
+  const reply = await partner.ok("POST /offers/accept", body);
+  expect(reply.jobs.map(({ id }) => id)).toEqual([first.id, last.id]);
+  expect(reply.refused).toEqual([
+    { id: taken.id, code: "already_taken" },
+    { id: overlapping.id, code: "slot_overlap" },
+    { id: unknown, code: "not_found" },
+  ]);
+  expect(await partner.ok("POST /offers/accept", body)).toEqual(reply);
+});
+
+test("partners who accept one run at once, in any order, get each car once", async () => {
+  const { server } = await company();
+  const ids = (await times(8, () => server.booking())).map(({ id }) => id);
+  const partners = await times(6, () => server.partner({ at: HOME }));
+  const replies = await Promise.all(
+    partners.map((partner, n) =>
+      partner.ok("POST /offers/accept", { bookingIds: n % 2 ? ids : ids.toReversed() }),
+    ),
+  );
+  expect(replies.flatMap(({ jobs }) => jobs.map(({ id }) => id)).sort()).toEqual(ids.sort());
 });

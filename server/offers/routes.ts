@@ -1,7 +1,7 @@
-import { offersQuery } from "core/schemas/offer";
+import { acceptSchema, offersQuery } from "core/schemas/offer";
 import { route } from "../http/route";
 import { jobView } from "../jobs/views";
-import { acceptOffer } from "./accept";
+import { acceptOffer, acceptOffers } from "./accept";
 import { listOffers } from "./search";
 
 export const offerRoutes = [
@@ -19,5 +19,16 @@ export const offerRoutes = [
     summary: "Claim an offer. The winner's repeat succeeds.",
     access: "partner",
     handle: async (ctx, { me, params }) => jobView(await acceptOffer(ctx, me.id, params.id)),
+  }),
+  route({
+    call: "POST /offers/accept",
+    operationId: "acceptOffers",
+    summary: "Claim several offers, each by itself. The winner's repeat succeeds.",
+    access: "partner",
+    body: acceptSchema,
+    async handle(ctx, { me, body }) {
+      const { jobs, refused } = await acceptOffers(ctx, me.id, body.bookingIds);
+      return { jobs: jobs.map(jobView), refused };
+    },
   }),
 ];

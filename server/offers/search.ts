@@ -1,3 +1,4 @@
+import { createHmac } from "node:crypto";
 import type { Offer, OfferPage } from "core/api/offer";
 import { distanceM, METRES_PER_DEGREE, metresPerDegreeEast, type Point } from "core/geo";
 import { pinOf } from "core/job/progress";
@@ -51,12 +52,23 @@ async function positionOf(ctx: Context, from: Point, id: string) {
 
 type Position = Awaited<ReturnType<typeof positionOf>>;
 
-type OfferRow = Omit<Offer, "distanceKm"> & { squared: number };
+type OfferRow = Omit<Offer, "distanceKm" | "placeKey"> & Point & { squared: number };
 
-const offerView = ({ squared, ...offer }: OfferRow): Offer => ({
-  distanceKm: Math.round(Math.sqrt(squared) / 100) / 10,
-  ...offer,
-});
+/** Keyed, since a plain hash of a pin could be matched against every pin in the city. */
+const placeKeyOf = (ctx: Context, { lat, lng }: Point) =>
+  createHmac("sha256", ctx.secret).update(`place ${lat},${lng}`).digest("base64url").slice(0, 12);
+
+function offerViews(ctx: Context, rows: OfferRow[]): Offer[] {
+  let placeKey = "";
+  return rows.map((row, at) => {
+    const { id, date, slotStart, slotEnd, packageName, payoutAmountPaise } = row;
+    // One place's offers are equally far away, and so come together.
+    if (row.lat !== rows[at - 1]?.lat || row.lng !== rows[at - 1]?.lng)
+      placeKey = placeKeyOf(ctx, row);
+    const distanceKm = Math.round(Math.sqrt(row.squared) / 100) / 10;
+    return { id, placeKey, distanceKm, date, slotStart, slotEnd, packageName, payoutAmountPaise };
+  });
+}
 
 /** Written as SQL, because Kysely's builder would add a tenth to the most frequent call. */
 async function offersWithin(ctx: Context, from: Point, reachM: number, after?: Position) {
@@ -66,7 +78,7 @@ async function offersWithin(ctx: Context, from: Point, reachM: number, after?: P
   const squared = squaredDistance(from);
   const { rows } = await sql<OfferRow>`
     select * from (
-      select id, date, "slotStart", "slotEnd", "packageName", "payoutAmountPaise", ${squared} as squared
+      select id, lat, lng, date, "slotStart", "slotEnd", "packageName", "payoutAmountPaise", ${squared} as squared
       from bookings
       where status = 'open' and date in (${today}, ${tomorrow})
         and lat between ${from.lat - north} and ${from.lat + north}
@@ -99,5 +111,5 @@ export async function listOffers(
   const offers = isOffered ? await nearestOffers(ctx, from, me.radiusKm * 1000, cursor) : [];
   const items = offers.slice(0, LIMITS.pageItems);
   const next = offers.length > items.length ? items.at(-1)!.id : null;
-  return { items: items.map(offerView), next, located: from !== null };
+  return { items: offerViews(ctx, items), next, located: from !== null };
 }

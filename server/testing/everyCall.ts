@@ -50,7 +50,7 @@ export async function everyCall(server, partner) {
   };
   const fix = { ...HOME, accuracyM: 5, at };
   const records = { server, staff, partner, job, paid, payout, jpeg, at, fix };
-  const inputs = {};
+  const inputs = { "POST /offers/accept": [{ bookingIds: [job.id] }] };
   // A feature may make more records, and gives their `ids` and the `inputs` of its own calls.
   for (const feature of [
     accounts,

@@ -18,22 +18,22 @@ import { useOnline, usePartner } from "state/session";
 
 function OfferList() {
   const { t } = useTranslation();
-  const { pages, locating, held, accepting, accept } = useOffers();
+  const { pages, locating, held, accepting, hasJustMoved, accept } = useOffers();
   const online = useOnline();
   const today = useToday();
   const km = usePartner()?.radiusKm;
   return (
     <PagedList
       pages={pages}
-      keyOf={(offer) => offer.id}
-      render={(offer) => (
+      keyOf={(run) => run.key}
+      render={(run) => (
         <OfferCard
-          offer={offer}
+          run={run}
           today={today}
-          clash={held.find((job) => job.id !== offer.id && slotsOverlap(job, offer))}
-          busy={accepting === offer.id}
-          disabled={!online || accepting !== null}
-          onAccept={() => void accept(offer)}
+          clash={held.find((job) => slotsOverlap(job, run.offers[0]))}
+          busy={accepting === run.key}
+          disabled={!online || accepting !== null || hasJustMoved(run)}
+          onAccept={(offers) => void accept(run, offers)}
         />
       )}
       empty={
