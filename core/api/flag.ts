@@ -26,6 +26,7 @@ export interface Assignment extends JobProgress {
   partnerName: string;
   photos: JobPhoto[];
   pay: Pay;
+  payDecidedAt: Job["payDecidedAt"];
   deduction: Job["deduction"];
   timeline: TimelineEntry[];
   pings: (Point & { accuracyM: number; at: Instant })[];
@@ -33,7 +34,9 @@ export interface Assignment extends JobProgress {
 
 /** `GET /staff/flags`, oldest first. Clear, deduct and pay reply with the `Assignment`. */
 export interface FlaggedJob
-  extends Slot, Pick<JobProgress, "status" | "flagDetails" | "endedReason" | "lateCompletedAt"> {
+  extends
+    Slot,
+    Pick<JobProgress, "status" | "flagDetails" | "endedReason" | "lateCompletedAt" | "restored"> {
   assignmentId: string;
   bookingId: string;
   partnerId: string;

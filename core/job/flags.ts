@@ -1,10 +1,11 @@
-import { distanceM } from "../geo";
+import { distanceM, type Point } from "../geo";
 import { type Instant, SECOND_MS } from "../time";
-import type { Fix } from "./events";
+import type { Fix, PlaceStep } from "./events";
 import type { Pin } from "./progress";
 import { ARRIVAL_ACCURACY_M, FIX_MAX_AGE_MS, MIN_JOB_MS, ON_SITE_M } from "./thresholds";
 
-export type FlagName = "arrival_far" | "completion_far" | "too_fast";
+export type PlaceFlagName = "arrival_far" | "completion_far";
+export type FlagName = PlaceFlagName | "too_fast";
 
 export type FlagCause =
   | { reason: "no_fix" | "mock_location" }
@@ -13,26 +14,33 @@ export type FlagCause =
   | { reason: "clock_changed"; durationS: number; clockMovedS: number };
 
 /** A flag holds the job's pay until staff have settled it. */
-export type Flag = FlagCause & { name: FlagName; settled?: boolean };
+export type Flag = FlagCause & {
+  name: FlagName;
+  /** For a step that awaited GPS: when the phone was at the pin, and when it was next seen. */
+  gap?: { seenAt: Instant; nextSeenAt: Instant | null };
+  settled?: boolean;
+};
 
-type PlaceStep = "arrive" | "complete";
+export const PLACE_FLAGS = { arrive: "arrival_far", complete: "completion_far" } as const;
+
+/** Rounded up, so that a flagged figure never reads as inside the limit. */
+export const figuresOf = (fix: Fix, pin: Point) => ({
+  distanceM: Math.ceil(distanceM(fix, pin)),
+  accuracyM: Math.ceil(fix.accuracyM),
+});
 
 export const isFresh = (fix: Fix, tappedAt: Instant): boolean =>
   Math.abs(Date.parse(tappedAt) - Date.parse(fix.at)) <= FIX_MAX_AGE_MS;
 
 function placeCause(
-  step: PlaceStep,
+  step: PlaceStep["type"],
   fix: Fix | undefined,
   tappedAt: Instant,
   pin: Pin,
 ): FlagCause | null {
   if (!fix || !pin || !isFresh(fix, tappedAt)) return { reason: "no_fix" };
   if (fix.mocked) return { reason: "mock_location" };
-  // Rounded up, so that a flagged figure never reads as inside the limit.
-  const figures = {
-    distanceM: Math.ceil(distanceM(fix, pin)),
-    accuracyM: Math.ceil(fix.accuracyM),
-  };
+  const figures = figuresOf(fix, pin);
   if (step === "arrive" && figures.accuracyM > ARRIVAL_ACCURACY_M) {
     return { reason: "poor_accuracy", ...figures };
   }
@@ -41,13 +49,13 @@ function placeCause(
 
 /** `tappedAt` and the fix are both on the phone's clock, so a wrong clock cancels out. */
 export function placeFlag(
-  step: PlaceStep,
+  step: PlaceStep["type"],
   fix: Fix | undefined,
   tappedAt: Instant,
   pin: Pin,
 ): Flag | null {
   const cause = placeCause(step, fix, tappedAt, pin);
-  return cause && { name: step === "arrive" ? "arrival_far" : "completion_far", ...cause };
+  return cause && { name: PLACE_FLAGS[step], ...cause };
 }
 
 export function durationFlag(

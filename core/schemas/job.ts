@@ -1,9 +1,12 @@
 import * as yup from "yup";
 import type { InferType } from "yup";
-import { PHASES, type Step, type StepEvent } from "../job/events";
+import { PHOTO_KINDS, type Step, type StepEvent } from "../job/events";
+import { PRESETS } from "../job/presets";
 import { LIMITS } from "../limits";
+import { problem } from "../problem";
+import { paise } from "./amounts";
 import * as field from "./fields";
-import { cursor } from "./queries";
+import { cursor, oneOf } from "./queries";
 import { note } from "./reason";
 
 export const pointFields = { lat: field.number(-90, 90), lng: field.number(-180, 180) };
@@ -16,14 +19,25 @@ const fix = field
   .optional();
 export const noteSchema = field.record({ text: note });
 
+const reasonFields = {
+  preset: oneOf(PRESETS),
+  reason: field
+    .omittable(note)
+    .test("needed", problem("required"), (text, { parent }) => Boolean(text ?? parent.preset)),
+};
+/** Why a job is cancelled or reported: a preset, the partner's own words, or both. */
+export const jobReasonSchema = field.record(reasonFields);
+
 const STEP_FIELDS = {
-  arrive: { fix },
+  arrive: { fix, lastFix: fix },
   start: {},
-  complete: { fix },
+  complete: { fix, lastFix: fix },
+  located: { fix },
   tick: { item: field.line(LIMITS.checklistItemChars), done: field.yesOrNo() },
   note: noteSchema.fields,
-  cancel: { reason: note },
-  report: { reason: note, cannotDo: field.yesOrNo().optional() },
+  cancel: reasonFields,
+  report: { ...reasonFields, cannotDo: field.yesOrNo().optional() },
+  mark_damage: { photoId: field.id(), damaged: field.yesOrNo() },
   remove_photo: { photoId: field.id() },
 } satisfies Record<Step["type"], object>;
 
@@ -52,11 +66,32 @@ export const statusSchema = field.record({
 export const photoHeaderSchema = field.record({
   id: field.id(),
   assignmentId: field.id(),
-  phase: field.choice(PHASES),
+  phase: field.choice(PHOTO_KINDS),
   ...stampFields,
   fix,
 });
 
+/** What a phone knows of a job that a restored server may have lost. */
+export const restoreSchema = field.record({
+  bookingId: field.id(),
+  acceptedAt: field.instant(),
+  /** The phone knows that the assignment has ended, so the booking is not given back. */
+  ended: field.yesOrNo().optional(),
+  plate: field.omittable(field.plate()),
+  carMake: field.omittable(field.line(LIMITS.nameChars)),
+  carModel: field.omittable(field.line(LIMITS.nameChars)),
+  packageName: field.line(LIMITS.nameChars),
+  checklist: field.list(STEP_FIELDS.tick.item, 0, LIMITS.checklistItems),
+  date: field.date(),
+  slotStart: field.time(),
+  slotEnd: field.time(),
+  payoutAmountPaise: paise(LIMITS.jobPayoutPaise),
+  address: field.omittable(field.paragraph(LIMITS.addressChars)),
+  lat: pointFields.lat.optional(),
+  lng: pointFields.lng.optional(),
+});
+
+export type RestoreInput = yup.InferType<typeof restoreSchema>;
 export type StatusInput = yup.InferType<typeof statusSchema>;
 export type PhotoHeader = yup.InferType<typeof photoHeaderSchema>;
 

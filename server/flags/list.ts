@@ -33,6 +33,7 @@ export async function listFlagged(ctx: Context, cursor?: string) {
       flagDetails: progress.flagDetails,
       endedReason: progress.endedReason,
       lateCompletedAt: progress.lateCompletedAt,
+      restored: progress.restored,
       flags: openFlagNames(progress),
       photos: photosView({ id, progress }),
     };

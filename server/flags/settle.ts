@@ -4,7 +4,7 @@ import { isFinishedWork } from "core/job/pay";
 import type { JobProgress } from "core/job/progress";
 import { formatRupees } from "core/money";
 import type { ClearInput, DeductInput } from "core/schemas/flag";
-import { type Context, inTransaction } from "../context";
+import { type Context, instantNow, inTransaction } from "../context";
 import { lockPartners } from "../db/locks";
 import type { PartnerRow } from "../db/tables";
 import { type AssignedJob, loadAssignment, saveProgress } from "../jobs/assignments";
@@ -43,7 +43,10 @@ const settled = (progress: JobProgress): JobProgress => ({
 async function payInFull(tx: Context, job: AssignedJob, note?: string) {
   await creditJob(tx, job, note);
   await tellAboutJob(tx, job, "cleared", { amount: formatRupees(job.payoutAmountPaise) });
-  return saveProgress(tx, job, settled(job.progress), { credited: 1 });
+  return saveProgress(tx, job, settled(job.progress), {
+    credited: 1,
+    payDecidedAt: instantNow(tx),
+  });
 }
 
 /** Finished work is paid. An unfinished job only loses its flags, and is paid on completion. */
@@ -88,6 +91,7 @@ export const deduct = (ctx: Context, assignmentId: string, { amountPaise, note }
     await tellAboutJob(tx, job, "deduction", { amount: formatRupees(amountPaise), reason: note });
     return saveProgress(tx, job, settled(job.progress), {
       credited: 1,
+      payDecidedAt: instantNow(tx),
       deductionPaise: amountPaise,
       deductionNote: note,
     });

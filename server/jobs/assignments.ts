@@ -1,43 +1,29 @@
-import { jobWindow } from "core/duty";
-import { earnsCredit, needsReview, payOf } from "core/job/pay";
+import { BOOKING_FIELDS, type BookingFields } from "core/bookingFields";
+import { earnsCredit } from "core/job/pay";
 import {
   acceptedProgress,
+  type BookingStatus,
   type EndedReason,
   endProgress,
-  isUnfinished,
   type JobProgress,
 } from "core/job/progress";
-import { RECENT_JOB_DAYS } from "core/job/thresholds";
-import { DAY_MS, slotsOverlap, toInstant } from "core/time";
+import { type Slot, slotsOverlap } from "core/time";
+import { sql } from "kysely";
 import { v7 as newId } from "uuid";
+import { inChunks } from "../chunks";
 import { type Context, instantNow } from "../context";
 import { type AssignmentRow, type BookingRow, NEVER } from "../db/tables";
 import { againstRule, found, refusal } from "../refusal";
 import { creditJob } from "../wallet/ledger";
+import { nextJobChanges } from "./changes";
+import { derivedColumns, newAssignment } from "./derivedColumns";
 import { readProgress } from "./storedProgress";
 
 // Every write here needs the lock of the assignment's partner.
 
-const BOOKING_FIELDS = [
-  "customerName",
-  "customerPhone",
-  "address",
-  "lat",
-  "lng",
-  "notes",
-  "carMake",
-  "carModel",
-  "plate",
-  "packageName",
-  "payoutAmountPaise",
-  "date",
-  "slotStart",
-  "slotEnd",
-] as const;
+type Joined = AssignmentRow & BookingFields & Pick<BookingRow, "packageName">;
 
-type Joined = AssignmentRow & Pick<BookingRow, (typeof BOOKING_FIELDS)[number]>;
-
-/** An assignment with its progress read, and the fields of its booking. */
+/** An assignment with its progress read, and the fields of its booking. The pay is its own. */
 export type AssignedJob = Omit<Joined, "progress"> & { progress: JobProgress };
 
 export const selectAssignedJobs = (ctx: Context) =>
@@ -45,11 +31,12 @@ export const selectAssignedJobs = (ctx: Context) =>
     .selectFrom("assignments")
     .innerJoin("bookings", "bookings.id", "assignments.bookingId")
     .selectAll("assignments")
-    .select(BOOKING_FIELDS);
+    .select([...BOOKING_FIELDS, "packageName"]);
 
-export const readAssignedJob = <Row extends Joined>({ progress, ...row }: Row) => ({
-  ...row,
-  progress: readProgress(progress),
+export const readAssignedJob = <Row extends Joined>(row: Row) => ({
+  ...(row as Omit<Row, "progress">),
+  payoutAmountPaise: row.payPaise,
+  progress: readProgress(row.progress),
 });
 
 export const loadAssignment = async (ctx: Context, id: string): Promise<AssignedJob> =>
@@ -63,81 +50,125 @@ export async function loadOwnAssignment(ctx: Context, partnerId: string, id: str
   return found(job.partnerId === partnerId ? job : null);
 }
 
-export async function unfinishedAssignments(
+const selectUnfinished = (ctx: Context, partnerId: string) =>
+  selectAssignedJobs(ctx)
+    .where("assignments.partnerId", "=", partnerId)
+    .where("listedUntil", "=", NEVER);
+
+export const unfinishedAssignments = async (
   ctx: Context,
   partnerId: string,
-): Promise<AssignedJob[]> {
-  const rows = await selectAssignedJobs(ctx)
-    .where("assignments.partnerId", "=", partnerId)
-    .where("listedUntil", "=", NEVER)
-    .execute();
-  return rows.map((row) => readAssignedJob(row));
-}
+): Promise<AssignedJob[]> =>
+  (await selectUnfinished(ctx, partnerId).execute()).map((row) => readAssignedJob(row));
 
-export async function assign(
-  tx: Context,
-  booking: BookingRow,
+/** Whether these bookings' slots overlap each other, or another of the partner's unfinished jobs. */
+export async function wouldOverlap(
+  ctx: Context,
   partnerId: string,
-): Promise<AssignedJob> {
-  const held = await unfinishedAssignments(tx, partnerId);
-  if (held.some((job) => slotsOverlap(job, booking))) throw againstRule("slot_overlap");
-  const id = newId();
-  const { numUpdatedRows } = await tx.db
-    .updateTable("bookings")
-    .set({ status: "accepted", partnerId, assignmentId: id })
-    .where("id", "=", booking.id)
-    .where("status", "=", "open")
-    .executeTakeFirstOrThrow();
-  if (!numUpdatedRows) throw refusal(409, "already_taken");
-
-  const now = instantNow(tx);
-  const row = await tx.db
-    .insertInto("assignments")
-    .values({
-      id,
-      bookingId: booking.id,
-      partnerId,
-      rev: 1,
-      progress: JSON.stringify(acceptedProgress(JSON.parse(booking.checklist), now)),
-      credited: 0,
-      heldPaise: 0,
-      listedUntil: NEVER,
-      changedAt: now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return readAssignedJob({ ...booking, ...row });
+  bookings: (Slot & { id: string })[],
+): Promise<boolean> {
+  const held = await selectUnfinished(ctx, partnerId)
+    .clearSelect()
+    .select(["bookings.id", "date", "slotStart", "slotEnd"])
+    .execute();
+  const all = [...held, ...bookings];
+  return bookings.some((one) =>
+    all.some((other) => other.id !== one.id && slotsOverlap(one, other)),
+  );
 }
 
-function indexedColumns(job: AssignedJob, progress: JobProgress, credited: boolean, nowMs: number) {
-  const tracked = jobWindow(progress);
-  const justClosed = isUnfinished(job.progress) && !isUnfinished(progress);
-  return {
-    endedReason: progress.endedReason,
-    endedAt: progress.endedAt,
-    listedUntil: justClosed ? toInstant(nowMs + RECENT_JOB_DAYS * DAY_MS) : job.listedUntil,
-    reviewSince: needsReview(progress, credited) ? (job.reviewSince ?? toInstant(nowMs)) : null,
-    heldPaise: payOf(progress, credited) === "under_review" ? job.payoutAmountPaise : 0,
-    trackedFrom: tracked && toInstant(tracked.from),
-    trackedTo: tracked && toInstant(tracked.to),
-    changedAt: toInstant(nowMs),
+interface Pair {
+  booking: Pick<BookingRow, "id">;
+  partnerId: string;
+  /** The new assignment's id, if it has one already. */
+  id?: string;
+}
+
+async function claim(tx: Context, pairs: Required<Pair>[]): Promise<AssignedJob[]> {
+  const byBooking = new Map(pairs.map((pair) => [pair.booking.id, pair]));
+  const eachOwn = (key: "id" | "partnerId") => {
+    const cases = pairs.map((pair) => sql`when ${pair.booking.id} then ${pair[key]}`);
+    return sql<string>`case id ${sql.join(cases, sql` `)} end`;
   };
+  const claimed = await tx.db
+    .updateTable("bookings")
+    .set({ status: "accepted", partnerId: eachOwn("partnerId"), assignmentId: eachOwn("id") })
+    .where("id", "in", [...byBooking.keys()])
+    .where("status", "=", "open")
+    .returningAll()
+    .execute();
+  if (claimed.length < pairs.length) throw refusal(409, "already_taken");
+
+  const nextChangeOf = await nextJobChanges(
+    tx,
+    pairs.map(({ partnerId }) => partnerId),
+  );
+  const bookings = new Map(claimed.map((booking) => [booking.id, booking]));
+  const values = pairs.map(({ id, partnerId, booking: { id: bookingId } }) => {
+    const { checklist, payoutAmountPaise } = bookings.get(bookingId)!;
+    const progress = acceptedProgress(JSON.parse(checklist), instantNow(tx));
+    return newAssignment({
+      id,
+      bookingId,
+      partnerId,
+      progress: JSON.stringify(progress),
+      payPaise: payoutAmountPaise,
+      changedAt: nextChangeOf(partnerId),
+    });
+  });
+  await tx.db.insertInto("assignments").values(values).execute();
+  return values.map((row) => readAssignedJob({ ...bookings.get(row.bookingId)!, ...row }));
+}
+
+/** Gives open bookings to any partners, all or none. The caller has ruled out overlaps. */
+export const assignEach = (tx: Context, pairs: Pair[]): Promise<AssignedJob[]> =>
+  inChunks(pairs, (some) =>
+    claim(
+      tx,
+      some.map((pair) => ({ id: newId(), ...pair })),
+    ),
+  );
+
+export async function assignAll(tx: Context, bookings: BookingRow[], partnerId: string) {
+  if (await wouldOverlap(tx, partnerId, bookings)) throw againstRule("slot_overlap");
+  return assignEach(
+    tx,
+    bookings.map((booking) => ({ booking, partnerId })),
+  );
+}
+
+export const assign = async (tx: Context, booking: BookingRow, partnerId: string) =>
+  (await assignAll(tx, [booking], partnerId))[0]!;
+
+/** A restored job does not close its booking until staff have paid it. */
+function bookingStatusOf({ progress, credited }: AssignedJob): BookingStatus {
+  if (progress.endedReason) return "open";
+  const waitsForStaff = progress.status === "completed" && progress.restored && !credited;
+  return waitsForStaff ? "in_progress" : progress.status;
+}
+
+/** Late work is judged at the pin that the job had when it ended, wherever staff move it later. */
+function tidied(job: AssignedJob, progress: JobProgress, credited: boolean): JobProgress {
+  if (credited) return { ...progress, awaitingGps: [], earlierPins: [] };
+  if (!progress.endedReason || job.endedReason) return progress;
+  return { ...progress, earlierPins: [...progress.earlierPins, { lat: job.lat, lng: job.lng }] };
 }
 
 /** The one way that an assignment changes. It raises `rev`, pays if due, and keeps the booking in step. */
 export async function saveProgress(
   tx: Context,
   job: AssignedJob,
-  progress: JobProgress,
+  changed: JobProgress,
   also: Partial<Omit<AssignmentRow, "progress">> = {},
 ): Promise<AssignedJob> {
-  const paid = Boolean(also.credited ?? job.credited);
-  if (!paid && earnsCredit(progress)) await creditJob(tx, job);
-  const credited = paid || earnsCredit(progress);
+  const isDue = !(also.credited ?? job.credited) && earnsCredit(changed);
+  if (isDue) await creditJob(tx, job);
+  const decided = { ...also, ...(isDue && { credited: 1 as const, payDecidedAt: instantNow(tx) }) };
+  const progress = tidied(job, changed, Boolean(decided.credited ?? job.credited));
   const columns = {
-    ...also,
-    ...indexedColumns(job, progress, credited, tx.now()),
-    credited: credited ? (1 as const) : (0 as const),
+    ...decided,
+    ...derivedColumns(job, { ...job, ...decided, progress }, tx.now()),
+    changedAt: (await nextJobChanges(tx, [job.partnerId]))(job.partnerId),
     rev: job.rev + 1,
   };
   await tx.db
@@ -146,21 +177,36 @@ export async function saveProgress(
     .where("id", "=", job.id)
     .execute();
 
-  if (progress.status !== job.progress.status) {
-    const reopened = { status: "open", partnerId: null, assignmentId: null } as const;
+  const saved = { ...job, ...columns, progress };
+  const status = bookingStatusOf(saved);
+  if (status !== bookingStatusOf(job)) {
     await tx.db
       .updateTable("bookings")
-      .set(progress.endedReason ? reopened : { status: progress.status })
+      .set(status === "open" ? { status, partnerId: null, assignmentId: null } : { status })
       .where("id", "=", job.bookingId)
       .execute();
   }
-  return { ...job, ...columns, progress };
+  return saved;
 }
 
-/** Takes a job from its partner, which leaves the booking open. */
-export const endAssignment = (
+/** Takes jobs from their partners, which leaves the bookings open. They all end at one instant. */
+export async function endAssignments(
+  tx: Context,
+  jobs: AssignedJob[],
+  why: EndedReason,
+  reason: string | null,
+): Promise<AssignedJob[]> {
+  const at = instantNow(tx);
+  const ended: AssignedJob[] = [];
+  for (const job of jobs) {
+    ended.push(await saveProgress(tx, job, endProgress(job.progress, why, at, reason)));
+  }
+  return ended;
+}
+
+export const endAssignment = async (
   tx: Context,
   job: AssignedJob,
   why: EndedReason,
   reason: string | null,
-) => saveProgress(tx, job, endProgress(job.progress, why, instantNow(tx), reason));
+) => (await endAssignments(tx, [job], why, reason))[0]!;

@@ -14,7 +14,7 @@ async function timelineOf(ctx: Context, { id, progress }: AssignedJob) {
   if (Object.keys(progress.outcomes).length === 0) return [];
   const rows = await ctx.db
     .selectFrom("job_events")
-    .select(["event", "fix", "words", "outcome", "at", "receivedAt"])
+    .select(["event", "fix", "lastFix", "words", "outcome", "at", "receivedAt"])
     .where("assignmentId", "=", id)
     .orderBy("position")
     .execute();

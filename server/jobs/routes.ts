@@ -1,12 +1,14 @@
-import { jobsQuery, photoHeaderSchema, statusSchema } from "core/schemas/job";
+import { jobsQuery, photoHeaderSchema, restoreSchema, statusSchema } from "core/schemas/job";
 import { photoQuery } from "core/schemas/queries";
 import { isActiveStaff } from "../http/access";
 import { route } from "../http/route";
 import { photoReply } from "../photos/send";
 import { found } from "../refusal";
 import { loadAssignment, loadOwnAssignment } from "./assignments";
-import { photoFileOf, recordPhoto, recordSteps } from "./events";
+import { recordSteps } from "./events";
 import { listJobs } from "./list";
+import { photoFileOf, recordPhoto } from "./photos";
+import { restoreJob } from "./restore";
 import { jobView } from "./views";
 
 export const jobRoutes = [
@@ -25,6 +27,15 @@ export const jobRoutes = [
     access: "partner",
     handle: async (ctx, { me, params }) =>
       jobView(await loadOwnAssignment(ctx, me.id, params.assignmentId)),
+  }),
+  route({
+    call: "POST /jobs/{assignmentId}/restore",
+    operationId: "restoreJob",
+    summary: "After a restore, read a job, or put back one that was accepted since the backup",
+    access: "partner",
+    body: restoreSchema,
+    handle: async (ctx, { me, params, body }) =>
+      jobView(await restoreJob(ctx, me.id, params.assignmentId, body)),
   }),
   route({
     call: "POST /bookings/{id}/status",

@@ -1,15 +1,21 @@
+import { createHash } from "node:crypto";
 import type { Job, JobPhoto } from "core/api/job";
+import type { Point } from "core/geo";
 import type { FlagName } from "core/job/flags";
+import { awaitsGps } from "core/job/gps";
 import { payOf } from "core/job/pay";
-import { isUnfinished, type JobProgress, openFlags } from "core/job/progress";
+import { isUnfinished, type JobProgress, openFlags, type Pin } from "core/job/progress";
 import { firstName } from "core/names";
 import type { AssignedJob } from "./assignments";
 
 export const openFlagNames = (progress: JobProgress): FlagName[] =>
   openFlags(progress).map(({ name }) => name);
 
-// Here and in other lists' views, no object begins with a spread. Adding fields to one that does
-// is twenty times slower on Node 20.
+/** The columns cannot be null, so a booking whose place is unknown is stored at 0, 0. */
+export const bookingPin = ({ lat, lng }: Point): Pin => (lat || lng ? { lat, lng } : null);
+
+const placeKeyOf = ({ partnerId, lat, lng }: AssignedJob) =>
+  createHash("sha256").update(`${partnerId} ${lat} ${lng}`).digest("base64url").slice(0, 12);
 
 export const photosView = ({ id, progress }: Pick<AssignedJob, "id" | "progress">): JobPhoto[] =>
   progress.photos.map((photo) => ({ fileUrl: `/jobs/${id}/photos/${photo.id}`, ...photo }));
@@ -20,6 +26,7 @@ export const proofView = (job: AssignedJob) => ({
   ...job.progress,
   photos: photosView(job),
   pay: payOf(job.progress, job.credited === 1),
+  payDecidedAt: job.payDecidedAt,
   deduction: job.deductionPaise
     ? { amountPaise: job.deductionPaise, note: job.deductionNote ?? "" }
     : null,
@@ -27,6 +34,7 @@ export const proofView = (job: AssignedJob) => ({
 
 export function jobView(job: AssignedJob): Job {
   const whileUnfinished = <Value>(value: Value) => (isUnfinished(job.progress) ? value : null);
+  const pin = isUnfinished(job.progress) || awaitsGps(job.progress) ? bookingPin(job) : null;
   return {
     id: job.bookingId,
     rev: job.rev,
@@ -34,9 +42,14 @@ export function jobView(job: AssignedJob): Job {
     customerName: whileUnfinished(firstName(job.customerName)),
     customerPhone: whileUnfinished(job.customerPhone),
     address: whileUnfinished(job.address),
-    lat: whileUnfinished(job.lat),
-    lng: whileUnfinished(job.lng),
+    lat: pin?.lat ?? null,
+    lng: pin?.lng ?? null,
+    earlierPins: pin ? job.progress.earlierPins : [],
     notes: whileUnfinished(job.notes),
+    placeKey: placeKeyOf(job),
+    siteName: job.siteName,
+    bay: job.bay,
+    carColour: job.carColour,
     carMake: job.carMake,
     carModel: job.carModel,
     plate: job.plate,

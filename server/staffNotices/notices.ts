@@ -1,52 +1,57 @@
-import type { Page } from "core/api/common";
-import type { StaffNotice } from "core/api/staffNotice";
-import type { StaffNoticesQuery } from "core/schemas/staffNotice";
 import { v7 as newId } from "uuid";
 import { type Context, instantNow } from "../context";
-import { newestFirst, pageOf } from "../db/paging";
-import { found } from "../refusal";
+import type { StaffNoticeRow } from "../db/tables";
+
+type NewNotice = Pick<StaffNoticeRow, "kind" | "partnerId"> & Partial<StaffNoticeRow>;
+
+const insertNotice = (tx: Context, notice: NewNotice) =>
+  tx.db.insertInto("staff_notices").values({ id: newId(), createdAt: instantNow(tx), ...notice });
 
 export const raiseStaffNotice = (
   tx: Context,
-  kind: StaffNotice["kind"],
+  kind: StaffNoticeRow["kind"],
   { partnerId, bookingId }: { partnerId: string; bookingId?: string },
   text: string | null = null,
+  more: Partial<Pick<StaffNoticeRow, "preset" | "assignmentId">> = {},
+) => insertNotice(tx, { kind, partnerId, bookingId, text, ...more }).execute();
+
+/** Raises the notice that `onceKey` names, or if it has been raised, makes these changes to it. */
+export const raiseOnce = (
+  tx: Context,
+  onceKey: string,
+  notice: NewNotice,
+  changes: Partial<StaffNoticeRow>,
 ) =>
-  tx.db
-    .insertInto("staff_notices")
-    .values({ id: newId(), kind, partnerId, bookingId, text, createdAt: instantNow(tx) })
+  insertNotice(tx, { ...notice, onceKey })
+    .onConflict((repeat) => repeat.column("onceKey").doUpdateSet(changes))
     .execute();
 
-const selectNotices = (ctx: Context) =>
-  ctx.db
-    .selectFrom("staff_notices as notice")
-    .innerJoin("partners", "partners.id", "notice.partnerId")
-    .leftJoin("bookings", "bookings.id", "notice.bookingId")
-    .selectAll("notice")
-    .select(["partners.fullName as partnerName", "plate"]);
-
-export function listStaffNotices(
-  ctx: Context,
-  { handled, cursor }: StaffNoticesQuery,
-): Promise<Page<StaffNotice>> {
-  let query = selectNotices(ctx);
-  if (handled) query = query.where("handledAt", handled === "true" ? "is not" : "is", null);
-  return pageOf(query, newestFirst("notice"), cursor);
+/** Takes back a notice that has stopped being true, unless staff have handled it. */
+export async function withdrawNotice(tx: Context, onceKey: string): Promise<void> {
+  await tx.db
+    .deleteFrom("staff_notices")
+    .where("onceKey", "=", onceKey)
+    .where("handledAt", "is", null)
+    .execute();
 }
 
-const handleWaiting = (ctx: Context) =>
-  ctx.db
+const handleWaiting = (tx: Context) =>
+  tx.db
     .updateTable("staff_notices")
-    .set({ handledAt: instantNow(ctx) })
+    .set({ handledAt: instantNow(tx) })
     .where("handledAt", "is", null);
 
-export async function markHandled(ctx: Context, id: string): Promise<StaffNotice> {
-  await handleWaiting(ctx).where("id", "=", id).execute();
-  return found(await selectNotices(ctx).where("notice.id", "=", id).executeTakeFirst());
-}
+export const markHandled = (tx: Context, id: string) =>
+  handleWaiting(tx).where("id", "=", id).execute();
 
 export const handleDeletionNotice = (tx: Context, partnerId: string) =>
   handleWaiting(tx)
     .where("partnerId", "=", partnerId)
     .where("kind", "=", "deletion_request")
     .execute();
+
+/** Staff who have decided a job's pay have looked at its proof. */
+export const handleDoubtNotice = (tx: Context, assignmentId: string) =>
+  handleWaiting(tx).where("onceKey", "=", doubtKey(assignmentId)).execute();
+
+export const doubtKey = (assignmentId: string) => `doubts ${assignmentId}`;

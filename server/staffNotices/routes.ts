@@ -1,12 +1,14 @@
 import { staffNoticesQuery } from "core/schemas/staffNotice";
+import { inTransaction } from "../context";
 import { route } from "../http/route";
-import { listStaffNotices, markHandled } from "./notices";
+import { listStaffNotices, readStaffNotice } from "./list";
+import { markHandled } from "./notices";
 
 export const staffNoticeRoutes = [
   route({
     call: "GET /staff/notices",
     operationId: "listStaffNotices",
-    summary: "Repeated cancellations, reported issues and deletion requests, newest first",
+    summary: "Reports, doubtful proof, cancellations and deletion requests, newest first",
     access: "staff",
     query: staffNoticesQuery,
     handle: (ctx, { query }) => listStaffNotices(ctx, query),
@@ -16,6 +18,9 @@ export const staffNoticeRoutes = [
     operationId: "handleStaffNotice",
     summary: "Mark a notice handled",
     access: "staff",
-    handle: (ctx, { params }) => markHandled(ctx, params.id),
+    async handle(ctx, { params }) {
+      await inTransaction(ctx, (tx) => markHandled(tx, params.id));
+      return readStaffNotice(ctx, params.id);
+    },
   }),
 ];

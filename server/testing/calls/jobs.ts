@@ -1,5 +1,8 @@
+import { restoreInputOf } from "core/job/restore";
+
 export const jobs = ({ job, jpeg, fix }) => ({
   inputs: {
+    "POST /jobs/{assignmentId}/restore": [restoreInputOf(job.accepted)],
     "POST /bookings/{id}/status": job
       .stepsCall({ type: "note", text: "Hello" }, { type: "arrive", fix })
       .slice(1),

@@ -1,3 +1,4 @@
+import IconGps from "@material-symbols/svg-400/rounded/location_searching.svg";
 import IconCredited from "@material-symbols/svg-400/rounded/check_circle.svg";
 import IconHeld from "@material-symbols/svg-400/rounded/hourglass_top.svg";
 import IconUnpaid from "@material-symbols/svg-400/rounded/remove.svg";
@@ -15,6 +16,7 @@ import VerdictButtons from "./VerdictButtons";
 
 const LOOKS: Record<Pay, ChipLook> = {
   none: { icon: IconUnpaid, tone: "plain" },
+  awaiting_gps: { icon: IconGps, tone: "plain" },
   under_review: { icon: IconHeld, tone: "warn" },
   credited: { icon: IconCredited, tone: "good" },
 };

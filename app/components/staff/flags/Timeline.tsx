@@ -17,7 +17,11 @@ type Moment = { title: string; at: Instant } & Partial<
 function titleOf(event: JobEvent): string {
   switch (event.type) {
     case "photo":
-      return i18n.t(`staff:timeline.${event.phase}`);
+      return i18n.t(`staff:timeline.photo.${event.phase}`);
+    case "mark_damage":
+      return i18n.t(event.damaged ? "staff:timeline.mark_damage" : "staff:timeline.unmark_damage");
+    case "located":
+      return i18n.t(event.fix ? "staff:timeline.located" : "staff:timeline.notLocated");
     case "tick": {
       const item = starterText(event.item, currentLanguage());
       return i18n.t(event.done ? "staff:timeline.tick" : "staff:timeline.untick", { item });

@@ -19,6 +19,7 @@ export type Judged = Pick<
   | "status"
   | "flagDetails"
   | "lateCompletedAt"
+  | "restored"
   | "plate"
   | "payoutAmountPaise"
 >;

@@ -1,0 +1,16 @@
+import { awaitsGps } from "./gps";
+import { type JobProgress, unticked } from "./progress";
+import { photosMissing } from "./transitions";
+
+/** Whether every step, photo and tick that a job needs has arrived. Late work may lack some. */
+export const hasAllProof = (job: JobProgress): boolean =>
+  job.startedAt !== null &&
+  photosMissing(job, "before") + photosMissing(job, "after") + unticked(job).length === 0;
+
+/** Late work that would have been credited by itself, had its assignment not ended. */
+export const isSoundLateWork = (job: JobProgress): boolean =>
+  job.lateCompletedAt !== null &&
+  !job.restored &&
+  hasAllProof(job) &&
+  job.flagDetails.every((flag) => flag.settled) &&
+  !awaitsGps(job);
