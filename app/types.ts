@@ -28,8 +28,7 @@ export type Routes = StaffRoutes & {
   /** `replaces` names a photo that cannot be sent, and is to be taken again. `of` is for an empty bay. */
   Capture: OfJob & { replaces?: string; of?: "bay" };
   Note: OfJob;
-  /** With `preset`, that reason is already chosen. */
-  Report: OfJob & { preset?: string };
+  Report: OfJob;
   RegularCars: undefined;
   DaysOff: undefined;
   /** With `assignmentId`, the photo can be removed until its phase ends. */
