@@ -29,9 +29,10 @@ export type StaffRoutes = {
   Payouts: undefined;
   NewPayout: OfPartner;
   Payout: { payoutId: string };
-  EditBooking: { id: string };
+  EditBooking: OfBooking;
   PartnerDay: OfPartner & { date: string };
-  MoveCars: OfPartner & { date: string; bookingIds?: string };
+  MoveCars: { date: string; bookingIds: string };
+  Unassigned: { date: string };
   CloseDay: { date: string };
   Subscriptions: { siteId?: string; partnerId?: string } | undefined;
   Subscription: { id: string };
