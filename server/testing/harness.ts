@@ -31,10 +31,14 @@ export function manualClock(ms = START_MS) {
   return { now: () => ms, set: (to) => void (ms = to), advance: (by) => void (ms += by) };
 }
 
-export const makeJpeg = ({ width = 64, height = 48, colour = "#2f6fd6" } = {}) =>
-  sharp({ create: { width, height, channels: 3, background: colour } })
-    .jpeg()
-    .toBuffer();
+/** Sharp noise that is new each time, as honest proof is. Given a size or colour, it is one flat colour. */
+export function makeJpeg(flat) {
+  const { width = 64, height = 48, colour = "#2f6fd6" } = flat ?? {};
+  const picture = flat
+    ? sharp({ create: { width, height, channels: 3, background: colour } })
+    : sharp(randomBytes(width * height), { raw: { width, height, channels: 1 } });
+  return picture.jpeg().toBuffer();
+}
 
 let passwordHash;
 let phones = 0;
