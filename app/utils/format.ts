@@ -11,9 +11,18 @@ import {
 } from "core/time";
 import dayjs from "dayjs";
 import { currentLanguage, i18n } from "i18n";
+import { serverNow } from "state/session";
 
+const formatAs = (date: LocalDate, pattern: string) =>
+  dayjs(date).locale(currentLanguage()).format(pattern);
+
+export const formatFullDate = (date: LocalDate): string => formatAs(date, "ddd, D MMM YYYY");
+
+/** With its year, unless that is this year. */
 export const formatDate = (date: LocalDate): string =>
-  dayjs(date).locale(currentLanguage()).format("ddd, D MMM");
+  date.slice(0, 4) === dateOf(serverNow()).slice(0, 4)
+    ? formatAs(date, "ddd, D MMM")
+    : formatFullDate(date);
 
 /** "Today", "Tomorrow" or the date. */
 export function formatDay(date: LocalDate, today: LocalDate): string {

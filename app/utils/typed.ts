@@ -2,12 +2,25 @@ import type { Point } from "core/geo";
 import { LIMITS } from "core/limits";
 import { formatRupees } from "core/money";
 import { isProblem, type Problem } from "core/problem";
-import { addDays, type LocalDate, repeatDates } from "core/time";
+import { addDays, dateOf, type LocalDate, repeatDates } from "core/time";
 import { readRupees } from "core/typed/amount";
 import { readDate } from "core/typed/date";
 import { readTime } from "core/typed/time";
 import { i18n } from "i18n";
-import { formatDate, formatTime } from "./format";
+import { serverNow } from "state/session";
+import { formatFullDate, formatTime } from "./format";
+
+/** What `form.field(name)` gives. */
+export interface TypedField {
+  value: string;
+  onChangeText(text: string): void;
+  error?: string;
+}
+
+/** The props of a part that several forms share. */
+export interface FormWith<Name extends string> {
+  form: { field: (name: Name) => TypedField };
+}
 
 export const readable = <Value>(read: Value | Problem): Value | undefined =>
   isProblem(read) ? undefined : read;
@@ -15,7 +28,9 @@ export const readable = <Value>(read: Value | Problem): Value | undefined =>
 export const typePin = ({ lat, lng }: Point): string => `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
 export const typeDate = (date: LocalDate): string => date.split("-").reverse().join("/");
 
-const formatFullDate = (date: LocalDate): string => `${formatDate(date)} ${date.slice(0, 4)}`;
+/** For a form's `toInput`: gives "8 Jan" its year. What is no date stays, for the schema to refuse. */
+export const withYear = (typed: string): string =>
+  readable(readDate(typed, dateOf(serverNow()))) ?? typed;
 
 /** Says how typed text was read, so that a slip is seen before it is saved. */
 const echo =
@@ -40,7 +55,7 @@ interface Repeat {
 }
 
 /** The dates that a repeat books. Null while it is not a whole repeat within the limit. */
-export function repeatsOf({ date, repeatUntil, repeatWeekdays = [] }: Repeat): LocalDate[] | null {
+function repeatsOf({ date, repeatUntil, repeatWeekdays = [] }: Repeat): LocalDate[] | null {
   if (!date || !repeatUntil || repeatUntil >= addDays(date, LIMITS.repeatDays)) return null;
   const dates = repeatDates(date, repeatUntil, repeatWeekdays);
   return dates.length ? dates : null;
@@ -49,6 +64,6 @@ export function repeatsOf({ date, repeatUntil, repeatWeekdays = [] }: Repeat): L
 export const typedRepeats = (typed: Required<Repeat>) =>
   repeatsOf({
     ...typed,
-    date: readable(readDate(typed.date)),
-    repeatUntil: readable(readDate(typed.repeatUntil)),
+    date: readable(readDate(withYear(typed.date))),
+    repeatUntil: readable(readDate(withYear(typed.repeatUntil))),
   });

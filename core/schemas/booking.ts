@@ -12,29 +12,25 @@ import { paise, typedRupees } from "./amounts";
 import * as field from "./fields";
 import { pointFields } from "./job";
 import { cursor, oneOf, search } from "./queries";
+import { note } from "./reason";
+
+const shortText = field.line(LIMITS.nameChars);
+const notes = field.paragraph(LIMITS.bookingNotesChars);
 
 /** The customer, the car and the work. Bookings and subscriptions share these. */
 export const carFields = {
-  customerName: field.line(LIMITS.nameChars),
+  customerName: shortText,
   customerPhone: field.phone(),
-  carMake: field.line(LIMITS.nameChars),
-  carModel: field.line(LIMITS.nameChars),
-  carColour: field.omittable(field.line(LIMITS.nameChars)),
+  carMake: shortText,
+  carModel: shortText,
+  carColour: field.omittable(shortText),
   plate: field.plate(),
-  bay: field.omittable(field.line(LIMITS.nameChars)),
+  bay: field.omittable(shortText),
   packageId: field.id(),
-  notes: field.omittable(field.paragraph(LIMITS.bookingNotesChars)),
+  notes: field.omittable(notes),
 };
 
 export const jobPay = paise(LIMITS.jobPayoutPaise);
-
-const details = {
-  id: field.id(),
-  ...carFields,
-  address: field.paragraph(LIMITS.addressChars),
-  /** 1 for Monday to 7 for Sunday. With `repeatUntil`, it makes a subscription. */
-  repeatWeekdays: field.list(field.wholeNumber(1, 7), 0, 7).optional(),
-};
 
 const isDate = (value: unknown): value is string => typeof value === "string" && isRealDate(value);
 
@@ -57,29 +53,76 @@ const repeatUntil = field.omittable(field.date()).test("repeat", (until, context
   return (repeats && repeatDates(date, until, weekdays).length > 0) || refuse("repeat_no_days");
 });
 
-export const bookingSchema = field.record({
-  ...details,
+const address = field.paragraph(LIMITS.addressChars);
+
+/** 1 for Monday to 7 for Sunday. With `repeatUntil`, it makes a subscription. */
+const repeatWeekdays = field.list(field.wholeNumber(1, 7), 0, 7).optional();
+
+const bookingFields = {
+  ...carFields,
+  address,
   ...pointFields,
   date: field.date(),
   slotStart: field.time(),
   slotEnd,
   payoutAmountPaise: jobPay,
+};
+
+export const bookingSchema = field.record({
+  id: field.id(),
+  ...bookingFields,
+  repeatWeekdays,
   repeatUntil,
 });
 
 /** The booking form: the same fields as people type them, with the pin as one. */
 export const bookingForm = field.record({
-  ...details,
+  id: field.id(),
+  ...carFields,
+  address,
   pin: field.typed(yup.mixed<Point>().required(problem("required")), readPin),
   date: field.typed(field.date(), readDate),
   slotStart: field.typed(field.time(), readTime),
   slotEnd: field.typed(slotEnd, readTime),
   payoutAmountPaise: typedRupees(jobPay),
+  repeatWeekdays,
   repeatUntil: field.typed(repeatUntil, readDate),
 });
 
+/** In an edit, null or blank removes the text, and leaving it out keeps it. */
+const removable = (text: yup.StringSchema<string>) =>
+  text
+    .transform((value: unknown) => (value === "" ? null : value))
+    .nullable()
+    .optional();
+
+const editable = {
+  ...bookingFields,
+  slotEnd: field.time(),
+  carColour: removable(shortText),
+  bay: removable(shortText),
+  notes: removable(notes),
+};
+
+/** `PATCH /staff/bookings/{id}`. `seenFields` holds what the changed fields were on screen. */
+export const bookingEditSchema = field
+  .record({ ...editable, seenFields: field.record(editable).partial().optional() })
+  .partial();
+
+export type BookingEditInput = InferType<typeof bookingEditSchema>;
+
+/** Whose the booking was, and how far it had got, when staff began to decide. */
+export const seenBooking = {
+  seenStatus: field.choice(BOOKING_STATUSES).optional(),
+  seenAssignmentId: field.id().nullable().optional(),
+};
+
+export type SeenBooking = Pick<InferType<typeof reassignSchema>, keyof typeof seenBooking>;
+
 /** `POST /staff/bookings/{id}/reassign`. Null reopens the booking. */
-export const reassignSchema = field.record({ partnerId: field.id().nullable() });
+export const reassignSchema = field.record({ partnerId: field.id().nullable(), ...seenBooking });
+
+export const cancelSchema = field.record({ reason: note, ...seenBooking });
 
 export type BookingInput = yup.InferType<typeof bookingSchema>;
 
@@ -88,6 +131,7 @@ export const bookingsQuery = field.record({
   search,
   status: oneOf(BOOKING_STATUSES),
   date: field.omittable(field.date()),
+  partnerId: field.omittable(field.id()),
 });
 
 export type BookingsQuery = InferType<typeof bookingsQuery>;

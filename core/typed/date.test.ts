@@ -41,6 +41,20 @@ test.each([
   ...["Mon, 5 Jan 2027", "5 से 6 2027"],
 ])("%j is refused", (typed) => expect(readDate(typed)).toEqual({ code: "not_a_typed_date" }));
 
+test.each([
+  ...["8 Jan", "8/1", "08-01", "Jan 8", "Fri 8th Jan", "८ जनवरी"].map((typed) => [
+    typed,
+    "2027-01-08",
+  ]),
+  ["6/1", "2027-01-06"],
+  ["5/1", "2028-01-05"],
+  ["29 Feb", "2028-02-29"],
+  ["5/1/26", "2026-01-05"],
+  ...["31/4", "1/27", "Mon 8 Jan", "8"].map((typed) => [typed, { code: "not_a_typed_date" }]),
+])("on 6 January 2027, %j is %j", (typed, date) => {
+  expect(readDate(typed, "2027-01-06")).toEqual(date);
+});
+
 test("any date of the next ten years is read day first, with any separator", () => {
   holds(
     fc.property(fc.nat(3650), fc.constantFrom("/", "-", ".", " ", " / "), (days, separator) => {

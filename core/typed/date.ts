@@ -6,6 +6,7 @@ import { plainText } from "./digits";
 
 dayjs.extend(customParseFormat);
 
+const STORED = "YYYY-MM-DD";
 const DAY_FIRST = ["M", "MMM", "MMMM"].flatMap((month) => [`D ${month} YYYY`, `D ${month} YY`]);
 const FORMATS = [...DAY_FIRST, "YYYY M D", "MMM D YYYY", "MMMM D YYYY"];
 
@@ -20,10 +21,23 @@ function tidyPart(part: string): string {
   return part.replace(/^0/, "").replace(/^./, (first) => first.toUpperCase());
 }
 
-/** A typed date. All-number dates are day first, as in India, unless they begin with the year. */
-export function readDate(typed: string): LocalDate | Problem {
+// English by name, whatever language the app has set dayjs to.
+const parse = (parts: string[]) => dayjs(parts.join(" "), FORMATS, "en", true);
+
+/** Four years hold even a 29 February. */
+function nextSuchDate(dayAndMonth: string[], today: LocalDate) {
+  return [0, 1, 2, 3, 4]
+    .map((years) => parse([...dayAndMonth, String(Number(today.slice(0, 4)) + years)]))
+    .find((date) => date.isValid() && date.format(STORED) >= today);
+}
+
+/**
+ * A typed date. All-number dates are day first, as in India, unless they begin with the year.
+ * Given `today`, a date with no year is the next such date.
+ */
+export function readDate(typed: string, today?: LocalDate): LocalDate | Problem {
   const text = plainText(typed);
-  const parts = text
+  const words = text
     .normalize("NFD")
     .replace(/\u093c/g, "")
     .replace(WEEKDAY, "")
@@ -31,10 +45,10 @@ export function readDate(typed: string): LocalDate | Problem {
     .replace(/(\d)(st|nd|rd|th)( of\b)?/, "$1 ")
     .replace(/sept(?!e)/, "sep")
     .match(/\d+|[\p{L}\p{M}]+/gu);
-  // English by name, whatever language the app has set dayjs to.
-  const date = dayjs(parts?.map(tidyPart).join(" ") ?? "", FORMATS, "en", true);
+  const parts = words?.map(tidyPart) ?? [];
+  const date = today && parts.length === 2 ? nextSuchDate(parts, today) : parse(parts);
   const weekday = WEEKDAY.exec(text)?.[1];
-  return date.isValid() && (!weekday || weekday === date.format("ddd").toLowerCase())
-    ? date.format("YYYY-MM-DD")
+  return date?.isValid() && (!weekday || weekday === date.format("ddd").toLowerCase())
+    ? date.format(STORED)
     : problem("not_a_typed_date");
 }

@@ -1,4 +1,5 @@
 import { type BookingFields, fieldsOf, type GivenFields } from "core/bookingFields";
+import type { EndedReason } from "core/job/progress";
 import { inChunks } from "../chunks";
 import { type Context, instantNow } from "../context";
 import { searchTextOf } from "../db/search";
@@ -99,7 +100,7 @@ export async function editBookings(tx: Context, edits: BookingEdit[]): Promise<A
 export async function takeBack(
   tx: Context,
   bookings: BookingRow[],
-  why: "reassigned" | "staff_cancelled",
+  why: EndedReason,
   reason: string | null = null,
 ): Promise<AssignedJob[]> {
   const jobs: AssignedJob[] = [];
@@ -114,7 +115,7 @@ export async function takeBack(
 export async function cancelBookings(
   tx: Context,
   bookings: BookingRow[],
-  cancelReason: string,
+  cancelReason: string | null,
 ): Promise<AssignedJob[]> {
   const jobs = await takeBack(tx, bookings, "staff_cancelled", cancelReason);
   await inChunks(

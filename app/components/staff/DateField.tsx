@@ -1,31 +1,27 @@
 import Choices from "components/Choices";
 import Field from "components/Field";
 import type { LocalDate } from "core/time";
-import { readDate } from "core/typed/date";
-import type { BookingForm } from "hooks/staff/bookings/useBookingForm";
 import { useTranslation } from "react-i18next";
-import { echoDate, readable, typeDate } from "utils/typed";
+import { echoDate, type TypedField, typeDate, withYear } from "utils/typed";
 
-interface Props {
-  form: BookingForm;
-  name: "date" | "repeatUntil";
-  shortcuts: { value: LocalDate; label: string }[];
+interface Props extends TypedField {
+  label: string;
+  shortcuts?: { value: LocalDate; label: string }[];
 }
 
-export default function DateField({ form, name, shortcuts }: Props) {
+/** It reads "8 Jan" as the next such date, so pass its text through `withYear` in `toInput`. */
+export default function DateField({ shortcuts = [], ...field }: Props) {
   const { t } = useTranslation("staff");
-  const text = form.values[name];
-  const label = t(`bookingForm.${name}`);
-  const hint = echoDate(text) ?? t("bookingForm.dateHint");
+  const date = withYear(field.value);
   return (
     <>
-      <Field label={label} hint={hint} autoCorrect={false} {...form.field(name)} />
+      <Field hint={echoDate(date) ?? t("bookingForm.dateHint")} autoCorrect={false} {...field} />
       {shortcuts.length > 0 && (
         <Choices
           label={t("bookingForm.shortcuts")}
           options={shortcuts}
-          chosen={readable(readDate(text)) ?? ""}
-          onChoose={(date) => form.set(name, typeDate(date))}
+          chosen={date}
+          onChoose={(chosen) => field.onChangeText(typeDate(chosen))}
         />
       )}
     </>

@@ -11,16 +11,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { describeProblem } from "utils/format";
 import { usePalette } from "utils/theme";
-import { echoPin, readable, typePin } from "utils/typed";
+import { echoPin, readable, type TypedField, typePin } from "utils/typed";
 import MapsButton from "./MapsButton";
 
-interface Props {
-  value: string;
-  onChangeText(text: string): void;
-  error?: string;
-}
-
-export default function PinField(field: Props) {
+export default function PinField(field: TypedField) {
   const { t } = useTranslation("staff");
   const { action } = usePalette();
   // The map takes taps only when asked to, or scrolling past it would move the pin unseen.

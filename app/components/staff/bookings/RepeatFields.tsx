@@ -1,6 +1,6 @@
 import IconRepeat from "@material-symbols/svg-400/rounded/event_repeat.svg";
 import Banner from "components/Banner";
-import Choices from "components/Choices";
+import CheckRow from "components/CheckRow";
 import DateField from "components/staff/DateField";
 import { LIMITS } from "core/limits";
 import { addDays, type LocalDate } from "core/time";
@@ -8,32 +8,41 @@ import { readDate } from "core/typed/date";
 import type { BookingForm } from "hooks/staff/bookings/useBookingForm";
 import { useTranslation } from "react-i18next";
 import { formatDate } from "utils/format";
-import { readable, typedRepeats } from "utils/typed";
+import { readable, typedRepeats, withYear } from "utils/typed";
+import WeekdaysField from "./WeekdaysField";
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 const SPANS = [7, 14, LIMITS.repeatDays];
 
 export default function RepeatFields({ form }: { form: BookingForm }) {
   const { t } = useTranslation("staff");
-  const days = form.values.repeatWeekdays;
-  const first = readable(readDate(form.values.date));
+  const { repeats, repeatWeekdays, date } = form.values;
+  const first = readable(readDate(withYear(date)));
   const dates = typedRepeats(form.values);
   const span = (from: LocalDate) => (count: number) => ({
     value: addDays(from, count - 1),
     label: t("bookingForm.days", { days: count }),
   });
-  const toggled = (day: number) =>
-    days.includes(day) ? days.filter((other) => other !== day) : [...days, day];
   return (
     <>
-      <Choices<number>
-        label={t("bookingForm.repeatWeekdays")}
-        options={WEEKDAYS.map((value) => ({ value, label: t(`bookingForm.weekday.${value}`) }))}
-        chosen={days}
-        onChoose={(day) => form.set("repeatWeekdays", toggled(day))}
+      <CheckRow
+        label={t("bookingForm.repeat")}
+        checked={repeats}
+        onChange={(on) => form.set("repeats", on)}
       />
-      <DateField form={form} name="repeatUntil" shortcuts={first ? SPANS.map(span(first)) : []} />
-      {dates && (
+      {repeats && (
+        <>
+          <WeekdaysField
+            days={repeatWeekdays}
+            onChange={(days) => form.set("repeatWeekdays", days)}
+          />
+          <DateField
+            label={t("bookingForm.repeatUntil")}
+            shortcuts={first ? SPANS.map(span(first)) : []}
+            {...form.field("repeatUntil")}
+          />
+        </>
+      )}
+      {repeats && dates && (
         <Banner
           icon={IconRepeat}
           tone="plain"
@@ -43,6 +52,7 @@ export default function RepeatFields({ form }: { form: BookingForm }) {
               .filter((_, at) => at === 0 || at === dates.length - 1)
               .map(formatDate)
               .join(" – "),
+            t("bookingForm.laterDates"),
           ]}
         />
       )}

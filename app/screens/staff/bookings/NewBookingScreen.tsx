@@ -1,50 +1,38 @@
-import Field from "components/Field";
 import FormScreen from "components/FormScreen";
-import { Section } from "components/Layout";
-import AmountField from "components/staff/AmountField";
-import WhenFields from "components/staff/bookings/WhenFields";
+import BookingFields from "components/staff/bookings/BookingFields";
+import RepeatFields from "components/staff/bookings/RepeatFields";
 import LoadingScreen from "components/staff/LoadingScreen";
-import PackageField from "components/staff/packages/PackageField";
-import PinField from "components/staff/PinField";
 import type { Booking } from "core/api/booking";
+import { newId } from "device/ids";
+import { showToast } from "device/toast";
 import { useBooking } from "hooks/staff/bookings/useBooking";
-import { useBookingForm } from "hooks/staff/bookings/useBookingForm";
+import { typedBooking, useBookingForm } from "hooks/staff/bookings/useBookingForm";
+import { useNav } from "hooks/useNav";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { createOnce } from "state/createOnce";
+import { write } from "state/write";
 import type { ScreenProps } from "types";
-import { typedRepeats } from "utils/typed";
 
 function Form({ earlier }: { earlier?: Booking }) {
   const { t } = useTranslation("staff");
-  const form = useBookingForm(earlier);
-  type Name = Exclude<keyof typeof form.values, "repeats" | "repeatWeekdays">;
-  const field = (name: Name) => ({ ...form.field(name), label: t(`bookingForm.${name}`) });
-  const count = (form.values.repeats && typedRepeats(form.values)?.length) || 1;
+  const navigation = useNav();
+  const [id] = useState(newId);
+  const form = useBookingForm(id, { ...typedBooking(earlier), date: "" }, async (body) => {
+    const created = await createOnce(write("POST /staff/bookings", { body }));
+    if (created) showToast(t(`bookingForm.${created.subscriptionId ? "subscribed" : "created"}`));
+    if (navigation.isFocused()) navigation.replace("Booking", { bookingId: id });
+  });
 
   return (
     <FormScreen
       form={form}
       title={t("bookingForm.title")}
-      submitLabel={t("bookingForm.create", { count })}
+      submitLabel={t(form.values.repeats ? "bookingForm.subscribe" : "bookingForm.create")}
     >
-      <Section title={t("bookingForm.customer")}>
-        <Field autoCapitalize="words" autoComplete="off" {...field("customerName")} />
-        <Field inputMode="tel" autoComplete="off" {...field("customerPhone")} />
-        <Field multiline {...field("address")} />
-        <PinField {...form.field("pin")} />
-      </Section>
-      <Section title={t("bookingForm.car")}>
-        <Field autoCapitalize="words" {...field("carMake")} />
-        <Field autoCapitalize="words" {...field("carModel")} />
-        <Field autoCapitalize="characters" autoCorrect={false} {...field("plate")} />
-      </Section>
-      <Section title={t("bookingForm.packageId")}>
-        <PackageField form={form} />
-      </Section>
-      <WhenFields form={form} />
-      <Section title={t("bookingForm.forPartner")}>
-        <AmountField hint={t("bookingForm.payoutHint")} {...field("payoutAmountPaise")} />
-        <Field multiline {...field("notes")} />
-      </Section>
+      <BookingFields form={form}>
+        <RepeatFields form={form} />
+      </BookingFields>
     </FormScreen>
   );
 }
