@@ -36,8 +36,13 @@ const send = (ctx: Context, partnerId: string, template: Template, urgent: boole
     await deliver(tx, partner, { messageId: id, bannerUntil: urgent ? midnight : null });
   });
 
-export const tellPartner = (tx: Context, partnerId: string, kind: Kind, values: Values = {}) =>
-  send(tx, partnerId, { kind, values }, false);
+export const tellPartner = (
+  tx: Context,
+  partnerId: string,
+  kind: Kind,
+  values: Values = {},
+  dates?: Template["dates"],
+) => send(tx, partnerId, { kind, values, dates }, false);
 
 /** What a text may print about its jobs: `count`, `plate`, `date`, and the first one's `time`. */
 function describe(jobs: ToldJob[], kind: Kind, values: Values): Template {

@@ -4,6 +4,7 @@ import { dateOf } from "core/time";
 import type { Context } from "../context";
 import { newestFirst, ONE, pageOf } from "../db/paging";
 import type { PartnerRow } from "../db/tables";
+import { lastJobChange } from "../jobs/changes";
 import { partnerView } from "../partners/view";
 
 const VERSION_LENGTH = 8;
@@ -11,21 +12,12 @@ const VERSION_LENGTH = 8;
 const versionOf = (...facts: unknown[]): string =>
   createHash("sha256").update(JSON.stringify(facts)).digest("base64url").slice(0, VERSION_LENGTH);
 
-const jobFacts = (ctx: Context, partnerId: string) =>
-  ctx.db
-    .selectFrom("assignments")
-    .select(["changedAt", "id", "rev"])
-    .where("partnerId", "=", partnerId)
-    .orderBy("changedAt", "desc")
-    .limit(ONE)
-    .execute();
-
 async function walletFacts(ctx: Context, partnerId: string) {
   const lastEntry = await ctx.db
     .selectFrom("wallet_entries")
     .select("id")
     .where("partnerId", "=", partnerId)
-    .orderBy("createdAt", "desc")
+    .orderBy("position", "desc")
     .limit(ONE)
     .execute();
   const held = await ctx.db
@@ -56,7 +48,7 @@ export async function versionsOf(
   // The week's and month's totals, and which jobs are recent, change at midnight.
   const today = dateOf(ctx.now());
   return {
-    jobs: versionOf(today, await jobFacts(ctx, me.id)),
+    jobs: versionOf(today, await lastJobChange(ctx, me.id)),
     wallet: versionOf(today, await walletFacts(ctx, me.id)),
     inbox: versionOf(inboxFacts),
     account: versionOf(accountFacts(ctx, me)),
