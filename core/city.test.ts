@@ -11,6 +11,9 @@ test.each([
   ["new-delhi", "Delhi"],
   ["Bombay.", "Mumbai"],
   ["गुड़गाँव", "Gurugram"],
+  ["इंदौर", "Indore"],
+  ["Bengaluru, Karnataka", "Bengaluru"],
+  ["Whitefield (Bangalore)", "Bengaluru"],
   ["Allahabad", "Prayagraj"],
 ])("%j is %s", (typed, name) => {
   expect(cityName(typed)).toBe(name);
