@@ -1,16 +1,22 @@
 import type { InferType } from "yup";
+import type { Pay } from "../job/pay";
+import type { JobProgress } from "../job/progress";
 import type { Language } from "../language";
+import type { PayTo } from "../payTo";
 import type {
   applicationSchema,
   deletionStatusSchema,
+  PartnerEdit,
   partnersQuery,
   partnerStatusSchema,
   profileSchema,
 } from "../schemas/partner";
+import type { balancesQuery } from "../schemas/payout";
 import type { pageQuery, photoQuery } from "../schemas/queries";
-import type { Instant } from "../time";
+import type { Instant, Slot } from "../time";
 import type { Page } from "./common";
 import type { DutyState } from "./duty";
+import type { MemberCalls } from "./member";
 
 export const PARTNER_STATUSES = ["pending", "approved", "rejected", "suspended"] as const;
 export type PartnerStatus = (typeof PARTNER_STATUSES)[number];
@@ -22,11 +28,15 @@ export interface Partner extends DutyState {
   /** Empty until the application is sent, and after deletion. */
   fullName: string;
   phone: string;
+  /** Only for an older account that signs in with another number than `phone`. */
+  signInPhone: string | null;
   city: string;
+  /** Masked, except for staff. */
+  payTo: PayTo | null;
   radiusKm: number;
   idPhotoUrl: string | null;
   status: PartnerStatus;
-  /** Why staff rejected or suspended the account. */
+  /** Why staff rejected or suspended the account, or sent its application back. */
   rejectReason: string | null;
   onDuty: boolean;
   lastLat: number | null;
@@ -44,7 +54,7 @@ export interface Partner extends DutyState {
 export const DELETION_STATUSES = ["received", "in_progress", "done"] as const;
 
 /** What must be settled before a deletion can be marked done. */
-export type DeletionBlocker = "jobs" | "flags" | "payouts" | "balance" | "last_staff";
+export type DeletionBlocker = "jobs" | "gps" | "flags" | "payouts" | "balance" | "last_staff";
 
 /** `GET /deletion-requests` lists the caller's own. */
 export interface DeletionRequest {
@@ -59,6 +69,26 @@ export interface StaffPartner extends Partner {
   balancePaise: number;
   /** When any call last came from their phone. */
   lastHeardAt: Instant | null;
+  /** A write that gives it as `seenVersion` is refused if the status or details have changed since. */
+  version: string;
+}
+
+export interface City {
+  name: string;
+}
+
+export interface CityCount extends City {
+  /** How many approved partners it has. */
+  partners: number;
+}
+
+export interface PartnerJob extends Slot {
+  assignmentId: string;
+  bookingId: string;
+  plate: string;
+  status: JobProgress["status"];
+  pay: Pay;
+  payoutAmountPaise: number;
 }
 
 /** `POST /staff/partners/{id}/reset-code`. The code is shown this once. */
@@ -71,7 +101,7 @@ export interface StaffDeletionRequest extends DeletionRequest {
   partnerName: string;
 }
 
-export interface PartnerCalls {
+export interface PartnerCalls extends MemberCalls {
   "GET /me": { reply: Partner };
   "PATCH /me": { body: InferType<typeof profileSchema>; reply: Partner };
   "PUT /me/id-photo": { bytes: Uint8Array; reply: Partner };
@@ -79,6 +109,11 @@ export interface PartnerCalls {
   "GET /partners/{id}/id-photo": { query: InferType<typeof photoQuery>; reply: Uint8Array };
   "GET /staff/partners": { query: InferType<typeof partnersQuery>; reply: Page<StaffPartner> };
   "GET /staff/partners/{id}": { reply: StaffPartner };
+  "PATCH /staff/partners/{id}": { body: PartnerEdit; reply: StaffPartner };
+  "GET /staff/partners/{id}/jobs": { query: InferType<typeof pageQuery>; reply: Page<PartnerJob> };
+  "GET /staff/balances": { query: InferType<typeof balancesQuery>; reply: Page<StaffPartner> };
+  "GET /cities": { reply: { items: City[] } };
+  "GET /staff/cities": { reply: { items: CityCount[] } };
   "POST /staff/partners/{id}/status": {
     body: InferType<typeof partnerStatusSchema>;
     reply: StaffPartner;

@@ -1,9 +1,11 @@
 import type { InferType } from "yup";
+import type { PayTo } from "../payTo";
 import type {
   entriesQuery,
   payoutSchema,
   payoutsQuery,
   payoutStatusSchema,
+  ReferenceInput,
 } from "../schemas/payout";
 import type { pageQuery } from "../schemas/queries";
 import type { Instant } from "../time";
@@ -19,6 +21,10 @@ export const NEXT_PAYOUT_STATUSES: Record<PayoutStatus, PayoutStatus[]> = {
   paid: ["failed"],
   failed: [],
 };
+
+export const UNPAID_STATUSES: PayoutStatus[] = ["requested", "processing"];
+
+export const isUnpaid = ({ status }: Pick<Payout, "status">) => UNPAID_STATUSES.includes(status);
 
 export interface WalletEntry {
   id: string;
@@ -40,7 +46,11 @@ export interface Payout {
   partnerId: string;
   amountPaise: number;
   status: PayoutStatus;
+  /** The reference as staff typed it. A deletion leaves only `bankRef` of it. */
   providerRef: string | null;
+  /** The bank's own numbers in that reference. */
+  bankRef: string | null;
+  payRunId: string | null;
   failureReason: string | null;
   createdAt: Instant;
   updatedAt: Instant;
@@ -60,6 +70,10 @@ export interface Wallet {
 
 export interface StaffPayout extends Payout {
   partnerName: string;
+  partnerPhone: string;
+  partnerDeletedAt: Instant | null;
+  /** Where the partner is paid today. */
+  payTo: PayTo | null;
 }
 
 export interface WalletCalls {
@@ -72,5 +86,10 @@ export interface WalletCalls {
   "POST /staff/payouts/{id}/status": {
     body: InferType<typeof payoutStatusSchema>;
     reply: StaffPayout;
+  };
+  "POST /staff/payouts/{id}/reference": { body: ReferenceInput; reply: StaffPayout };
+  "GET /staff/partners/{id}/wallet-entries": {
+    query: InferType<typeof entriesQuery>;
+    reply: Page<WalletEntry>;
   };
 }

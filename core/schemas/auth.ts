@@ -3,6 +3,7 @@ import { OAUTH_CLIENT_ID } from "../api/common";
 import { LIMITS } from "../limits";
 import { problem } from "../problem";
 import { plainDigits } from "../typed/digits";
+import { withoutUnseen } from "../typed/unseen";
 import { optionalStamp } from "./duty";
 import * as field from "./fields";
 
@@ -25,7 +26,8 @@ const parameter = () => verbatim(PARAMETER_CHARS).required(problem("required"));
 
 const password = verbatim(max)
   .required(problem("required"))
-  .min(min, problem("too_short", { min }));
+  .min(min, problem("too_short", { min }))
+  .test("seen", problem("required"), (typed = "") => withoutUnseen(typed) !== "");
 
 const authorizeFields = {
   response_type: field.choice(["code"]),

@@ -4,6 +4,7 @@ import { cityName } from "../city";
 import { LANGUAGES } from "../language";
 import { LIMITS } from "../limits";
 import * as field from "./fields";
+import { payToSchema } from "./payTo";
 import { cursor, oneOf, search } from "./queries";
 import { neededFor, note } from "./reason";
 
@@ -27,13 +28,30 @@ export const profileSchema = field.record({
 export type ApplicationInput = InferType<typeof applicationSchema>;
 export type ProfileInput = InferType<typeof profileSchema>;
 
-export const partnerStatusSchema = field.record({
-  status: field.choice(["approved", "rejected", "suspended"]),
-  reason: neededFor(["rejected", "suspended"], note),
+const seenVersion = field.line(LIMITS.nameChars).optional();
+
+export const partnerEditSchema = field.record({
+  fullName: field.line(LIMITS.nameChars).optional(),
+  phone: field.phone().optional(),
+  city: city.optional(),
+  payTo: payToSchema.nullable().optional(),
+  seenVersion,
 });
 
-export const deletionStatusSchema = field.record({ status: field.choice(DELETION_STATUSES) });
+/** "pending" sends an application back to be corrected. */
+export const partnerStatusSchema = field.record({
+  status: field.choice(PARTNER_STATUSES),
+  reason: neededFor(["pending", "rejected", "suspended"], note),
+  seenVersion,
+});
 
+export const deletionStatusSchema = field.record({
+  status: field.choice(DELETION_STATUSES),
+  seenStatus: field.choice(DELETION_STATUSES).optional(),
+});
+
+export type PartnerEdit = InferType<typeof partnerEditSchema>;
+export type DeletionStatusInput = InferType<typeof deletionStatusSchema>;
 export type PartnerStatusInput = InferType<typeof partnerStatusSchema>;
 
 export const partnersQuery = field.record({ cursor, search, status: oneOf(PARTNER_STATUSES) });

@@ -4,7 +4,7 @@ import { LOCALES, type Text } from "core/locales/index";
 import type { AuthorizeRequest } from "core/schemas/auth";
 import type { FastifyReply } from "fastify";
 import { errorBody, startRefusing } from "../http/errors";
-import { renderPage } from "../http/page";
+import { PAGE_SCRIPT, renderPage } from "../http/page";
 import { say } from "../http/text";
 import type { Refusal } from "../refusal";
 
@@ -21,6 +21,7 @@ interface PageState {
   resetting: boolean;
   oneTapAccounts: OneTapAccount[];
   phone?: string;
+  code?: string;
   refused?: Refusal;
 }
 
@@ -40,16 +41,19 @@ const TEMPLATE = `<h1>{{title}}</h1>
 ${FORM}
 {{#fields}}<label for="{{name}}">{{label}}</label>
 <input id="{{name}}" name="{{name}}" type="{{type}}" inputmode="{{mode}}" autocomplete="{{fill}}"
- value="{{value}}" required aria-describedby="{{name}}-note"{{#error}} aria-invalid="true" autofocus{{/error}}>
+ value="{{value}}" required autocapitalize="none" spellcheck="false"
+ aria-describedby="{{name}}-note"{{#error}} aria-invalid="true" autofocus{{/error}}>
 {{#error}}<p id="{{name}}-note" class="error" role="alert">{{error}}</p>{{/error}}
 {{^error}}<p id="{{name}}-note" class="hint">{{hint}}</p>{{/error}}
 {{/fields}}
+<label class="show" hidden><input id="show" type="checkbox">{{text.show}}</label>
 {{#resetting}}<button name="intent" value="reset">{{text.reset}}</button>{{/resetting}}
 {{^resetting}}<button name="intent" value="sign-in">{{text.signIn}}</button>
 <button name="intent" value="create" class="outline">{{text.create}}</button>{{/resetting}}
 </form>
 <nav><a href="/auth/authorize?{{otherQuery}}">{{otherPage}}</a>
-<a href="/privacy?lang={{language}}">{{text.privacy}}</a></nav>`;
+<a href="/privacy?lang={{language}}">{{text.privacy}}</a></nav>
+<script>{{{script}}}</script>`;
 
 export function signInPage(reply: FastifyReply, state: PageState): string {
   const { asked, language, resetting, refused } = state;
@@ -67,7 +71,16 @@ export function signInPage(reply: FastifyReply, state: PageState): string {
       value: state.phone,
     },
     ...(resetting
-      ? [{ name: "code", label: text.code, type: "text", mode: "numeric", fill: "one-time-code" }]
+      ? [
+          {
+            name: "code",
+            label: text.code,
+            type: "text",
+            mode: "numeric",
+            fill: "one-time-code",
+            value: state.code,
+          },
+        ]
       : []),
     {
       name: "password",
@@ -81,6 +94,7 @@ export function signInPage(reply: FastifyReply, state: PageState): string {
   return renderPage(reply, language, TEMPLATE, {
     text,
     resetting,
+    script: PAGE_SCRIPT,
     title: resetting ? text.resetTitle : text.title,
     lead: resetting ? text.resetLead : text.lead,
     alert: error && !error.fields && error.message,

@@ -8,11 +8,15 @@ import type { Context } from "../context";
 import { languageOf } from "../http/input";
 import { route } from "../http/route";
 import { badInput, checked, Refusal } from "../refusal";
-import { createAccount, issueResetCode, resetPassword, signIn } from "./accounts";
+import { createAccount, signIn } from "./accounts";
 import { redeemCode, redirectWithCode } from "./oauth";
 import { type OneTapAccount, signInPage } from "./page";
+import { issueResetCode, resetPassword } from "./resetCodes";
 import { hashPassword } from "./secrets";
 import { signOut } from "./tokens";
+
+const asTyped = (sent: unknown) =>
+  typeof sent === "string" ? sent.slice(0, LIMITS.nameChars) : "";
 
 /** Resolves to the id of the partner that the form has proved to be. */
 async function identify(ctx: Context, request: FastifyRequest, form: { intent: string }) {
@@ -84,8 +88,8 @@ export function authRoutes(origins: () => [string, ...string[]], oneTapAccounts:
           return void reply.redirect(await redirectWithCode(ctx, page.asked, partnerId));
         } catch (refused) {
           if (!(refused instanceof Refusal)) throw refused;
-          const phone = typeof body.phone === "string" ? body.phone.slice(0, LIMITS.nameChars) : "";
-          return signInPage(reply, { ...page, phone, refused });
+          const [phone, code] = [body.phone, body.code].map(asTyped);
+          return signInPage(reply, { ...page, phone, code, refused });
         }
       },
     }),
@@ -101,18 +105,18 @@ export function authRoutes(origins: () => [string, ...string[]], oneTapAccounts:
     route({
       call: "POST /auth/revoke",
       operationId: "signOut",
-      summary: "Sign out, which also ends duty",
+      summary: "Sign out, which also ends a duty begun before `at`",
       access: "public",
       takes: "form",
       body: schemas.revokeSchema,
-      handle: (ctx, { body }) => signOut(ctx, body.token).then(() => ({})),
+      handle: (ctx, { body }) => signOut(ctx, body).then(() => ({})),
     }),
     route({
       call: "POST /staff/partners/{id}/reset-code",
       operationId: "issueResetCode",
-      summary: "Issue a one-use password reset code, and end the account's sign-ins",
+      summary: "Issue a partner a one-use password reset code, and end their sign-ins",
       access: "staff",
-      handle: (ctx, { params }) => issueResetCode(ctx, params.id),
+      handle: (ctx, { me, params }) => issueResetCode(ctx, params.id, me.id),
     }),
   ];
 }

@@ -1,8 +1,9 @@
+import type { RevokeRequest } from "core/schemas/auth";
 import { DAY_MS, HOUR_MS, toInstant } from "core/time";
 import { type Context, instantNow, withPartner } from "../context";
 import { NEVER, type PartnerRow } from "../db/tables";
 import { endDuty } from "../duty/sessions";
-import { updatePartner } from "../partners/profile";
+import { updatePartner } from "../partners/rows";
 import { digestOf, newSecret } from "./secrets";
 
 const TOKEN_LIFE_MS = 30 * DAY_MS;
@@ -45,17 +46,13 @@ export async function accountOf(ctx: Context, token: string): Promise<PartnerRow
   return account;
 }
 
-async function endDutyAndPush(tx: Context, partnerId: string) {
-  await endDuty(tx, partnerId, tx.now());
-  await updatePartner(tx, partnerId, { pushToken: null });
-}
-
-export async function signOut(ctx: Context, token: string): Promise<void> {
+export async function signOut(ctx: Context, { token, ...stamp }: RevokeRequest): Promise<void> {
   const account = await accountOf(ctx, token);
   if (!account) return;
   await withPartner(ctx, account.id, async (tx) => {
     await tx.db.deleteFrom("tokens").where("hash", "=", digestOf(token)).execute();
-    await endDutyAndPush(tx, account.id);
+    await endDuty(tx, account.id, "sign_out", stamp);
+    await updatePartner(tx, account.id, { pushToken: null });
   });
 }
 
@@ -63,11 +60,12 @@ export async function signOut(ctx: Context, token: string): Promise<void> {
 export async function signOutEverywhere(tx: Context, partnerId: string): Promise<void> {
   await tx.db.deleteFrom("tokens").where("partnerId", "=", partnerId).execute();
   await tx.db.deleteFrom("auth_codes").where("partnerId", "=", partnerId).execute();
-  await endDutyAndPush(tx, partnerId);
+  await endDuty(tx, partnerId, "reset_code");
+  await updatePartner(tx, partnerId, { pushToken: null });
 }
 
 /** A deleted account's tokens open nothing. They stay so that its phone is told to erase its copy. */
-export async function retireTokens(tx: Context, partnerId: string): Promise<void> {
+export async function keepTokensAsDeleted(tx: Context, partnerId: string): Promise<void> {
   await tx.db
     .updateTable("tokens")
     .set({ expiresAt: NEVER })

@@ -34,8 +34,6 @@ export function matchesSearch(column: string, typed: string) {
   return sql<boolean>`(${sql.join(tests, sql` and `)})`;
 }
 
-export const searchPattern = (typed: string): string => `%${wordsOf(typed).join("") || "?"}%`;
-
 /** A migration step: formats 1 and 2 stored search text with its accents and marks. */
 export const dropMarksFromSearchText = (table: string) => async (db: MigratingDb) => {
   const rows = await db.selectFrom(table).select("searchText").distinct().execute();

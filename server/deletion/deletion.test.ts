@@ -77,6 +77,8 @@ test("the last staff account cannot be deleted", async () => {
   expect(await (await server.staff({})).outcome(...markDone(request))).toBe("200");
 });
 
+// The rows go at once. SQLite's files lose their last copy at the next VACUUM: in the small hours,
+// or when the server stops. PostgreSQL's own files, and backups, are not looked at.
 test("a finished deletion leaves no trace of the partner, and the ledger's sums stay", async () => {
   const { server, staff, clock, dataDir } = await company();
   const partner = await server.signIn({ phone: "7012345678", intent: "create" });
@@ -94,7 +96,10 @@ test("a finished deletion leaves no trace of the partner, and the ledger's sums 
   await partner.ok("POST /duty", { onDuty: true });
   const at = northOfHome(777);
   await server.ping(partner, at);
-  await (await server.job(partner)).send({ type: "cancel", reason: "Zorawar is ill" });
+  const dropped = await server.job(partner);
+  await dropped.send({ type: "cancel", reason: "Zorawar is ill" });
+  await staff.ok(`POST /staff/bookings/${dropped.id}/cancel`, { reason: "ज़ोरावर नहीं आया" });
+  await staff.ok(`PATCH /staff/partners/${id}`, { payTo: { upiId: "zq.1985@okaxis" } });
   const job = await server.job(partner);
   await job.send(
     { type: "note", text: "Call Zorawar" },
@@ -112,7 +117,7 @@ test("a finished deletion leaves no trace of the partner, and the ledger's sums 
   });
   await staff.ok(`POST /staff/payouts/${payout.id}/status`, {
     status: "paid",
-    providerRef: "7012345678@upi",
+    providerRef: "412345678901 to zq.1985@okaxis, ज़ोरावर, 7012345678",
   });
   await partner.ok("GET /messages");
 
@@ -123,6 +128,8 @@ test("a finished deletion leaves no trace of the partner, and the ledger's sums 
     "7012345678",
     "7087654321",
     "hanjavur",
+    "रावर",
+    "okaxis",
     String(at.lat),
   ];
   const ledger = async () =>
@@ -133,6 +140,8 @@ test("a finished deletion leaves no trace of the partner, and the ledger's sums 
 
   const rows = JSON.stringify(await dump(server));
   expect(traces.filter((trace) => rows.includes(trace))).toEqual([]);
+  expect(await staff.all("/staff/payouts")).toMatchObject([{ providerRef: "412345678901" }]);
+  await server.ctx.vacuumIfOwed();
   expect(tracesIn(dataDir, [...traces, idPhoto])).toEqual([]);
   expect(await ledger()).toEqual(before);
   expect((await staff.ok(`GET /staff/bookings/${job.id}`)).assignments[0].photos).toHaveLength(4);
@@ -149,7 +158,7 @@ test("a finished deletion leaves no trace of the partner, and the ledger's sums 
 
 // SQLite leaves stale copies of rows in a page when it moves them to another.
 test.skipIf(onPostgres)(
-  "no trace stays in a database file whose rows have been moved about",
+  "once the server has stopped, no trace stays in a file whose rows have been moved about",
   async () => {
     const { server, staff, dataDir } = await company();
     const partners = [];
@@ -164,9 +173,12 @@ test.skipIf(onPostgres)(
         pushToken: "t".repeat(1 + (n % 200)),
       });
     }
-    for (const partner of partners.filter((_, n) => n % 20 === 0)) {
+    const deleted = partners.filter((_, n) => n % 20 === 0);
+    for (const partner of deleted) {
       await staff.ok(...markDone(await partner.ok("POST /deletion-requests")));
-      expect(tracesIn(dataDir, [partner.fullName, partner.phone.slice(3)])).toEqual([]);
     }
+    await server.close();
+    const traces = deleted.flatMap(({ fullName, phone }) => [fullName, phone.slice(3)]);
+    expect(tracesIn(dataDir, traces)).toEqual([]);
   },
 );

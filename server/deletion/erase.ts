@@ -1,13 +1,15 @@
-import type { JobProgress } from "core/job/progress";
+import { withoutWords } from "core/job/progress";
 import { type Kysely, type RawBuilder, sql } from "kysely";
+import { voidCodesIssuedBy } from "../auth/resetCodes";
 import { digestOf } from "../auth/secrets";
-import { retireTokens } from "../auth/tokens";
+import { keepTokensAsDeleted } from "../auth/tokens";
 import { type Context, instantNow } from "../context";
 import type { PartnerRow, Tables } from "../db/tables";
 import { endDuty } from "../duty/sessions";
 import { readProgress } from "../jobs/storedProgress";
 import { partnerAudience } from "../messages/audiences";
-import { idPhotoFolder, updatePartner } from "../partners/profile";
+import { idPhotoFolder } from "../partners/profile";
+import { updatePartner } from "../partners/rows";
 import { COLUMNS } from "./columns";
 import type { ColumnClass } from "./columns/classes";
 
@@ -35,57 +37,49 @@ async function eraseAsClassed(tx: Context, id: string, signInPhone: string) {
 }
 
 async function eraseWordsFromJobs(tx: Context, partnerId: string) {
-  const worded = await tx.db
+  const jobs = await tx.db
     .selectFrom("assignments")
     .select(["id", "progress"])
     .where("partnerId", "=", partnerId)
-    // Notes and reports are the only parts of a job's progress that have this key.
-    .where((eb) => eb("progress", "like", '%"createdAt"%').or("endedAt", "is not", null))
     .execute();
-  for (const { id, progress } of worded) {
-    const job = readProgress(progress);
-    const wordless: JobProgress = {
-      ...job,
-      statusUpdates: job.statusUpdates.map((update) => ({ ...update, text: "" })),
-      reports: job.reports.map((report) => ({ ...report, reason: "" })),
-      cancelReason: null,
-    };
+  for (const { id, progress } of jobs) {
+    const wordless = JSON.stringify(withoutWords(readProgress(progress)));
+    if (wordless === progress) continue;
     await tx.db
       .updateTable("assignments")
-      .set({ progress: JSON.stringify(wordless) })
+      .set({ progress: wordless })
       .where("id", "=", id)
       .execute();
   }
 }
 
-/** A reference proves a payment, so it stays. One that is a UPI address or a name does not. */
-async function eraseFromReferences(tx: Context, partner: PartnerRow, signInPhone: string) {
-  const numbers = [partner.phone, signInPhone].map((phone) => phone.slice(-10));
-  const names = partner.fullName.toLowerCase().match(/[\p{L}\p{M}]{3,}/gu) ?? [];
-  const payouts = await tx.db
-    .selectFrom("payouts")
-    .select(["id", "providerRef"])
-    .where("partnerId", "=", partner.id)
+/** What staff wrote about the partner goes whole, since a name has many spellings. */
+async function eraseStaffWords(tx: Context, partnerId: string) {
+  await tx.db
+    .updateTable("payouts")
+    .set((eb) => ({ providerRef: eb.ref("bankRef") }))
+    .where("partnerId", "=", partnerId)
     .execute();
-  for (const { id, providerRef } of payouts) {
-    const squeezed = providerRef?.toLowerCase().replace(/[\s-]/g, "") ?? "";
-    if (![...numbers, ...names].some((trace) => squeezed.includes(trace))) continue;
-    await tx.db.updateTable("payouts").set({ providerRef: null }).where("id", "=", id).execute();
-  }
+  const held = tx.db
+    .selectFrom("assignments")
+    .select("bookingId")
+    .where("partnerId", "=", partnerId);
+  await tx.db
+    .updateTable("bookings")
+    .set({ cancelReason: null })
+    .where("id", "in", held)
+    .where("cancelReason", "is not", null)
+    .execute();
 }
 
 /** Call it with the partner's lock held, once nothing of theirs is left to settle. */
 export async function erasePartner(tx: Context, partner: PartnerRow): Promise<void> {
-  const { phone } = await tx.db
-    .selectFrom("credentials")
-    .select("phone")
-    .where("partnerId", "=", partner.id)
-    .executeTakeFirstOrThrow();
-  await endDuty(tx, partner.id, tx.now());
-  await retireTokens(tx, partner.id);
+  await endDuty(tx, partner.id, "suspension");
+  await keepTokensAsDeleted(tx, partner.id);
+  if (partner.role === "staff") await voidCodesIssuedBy(tx, partner.id);
   await eraseWordsFromJobs(tx, partner.id);
-  await eraseFromReferences(tx, partner, phone);
-  await eraseAsClassed(tx, partner.id, phone);
+  await eraseStaffWords(tx, partner.id);
+  await eraseAsClassed(tx, partner.id, partner.signInPhone ?? partner.phone);
   await updatePartner(tx, partner.id, { status: "suspended", deletedAt: instantNow(tx) });
   // Before the commit, so that a crash cannot leave a finished deletion with its photo.
   await tx.photos.remove(idPhotoFolder(partner.id));

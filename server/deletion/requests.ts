@@ -1,6 +1,8 @@
 import type { Page } from "core/api/common";
 import type { DeletionBlocker, DeletionRequest, StaffDeletionRequest } from "core/api/partner";
+import { UNPAID_STATUSES } from "core/api/wallet";
 import type { Language } from "core/language";
+import type { DeletionStatusInput } from "core/schemas/partner";
 import type { InferResult } from "kysely";
 import { v7 as newId } from "uuid";
 import { type Context, instantNow, withPartner } from "../context";
@@ -8,11 +10,12 @@ import { mapPage, newestFirst, ONE, pageOf } from "../db/paging";
 import { type Db, NEVER } from "../db/tables";
 import { say } from "../http/text";
 import { withAccount } from "../partners/status";
-import { againstRule, found } from "../refusal";
+import { againstRule, found, requireAsSeen } from "../refusal";
 import { handleDeletionNotice, raiseStaffNotice } from "../staffNotices/notices";
+import { balanceColumn } from "../wallet/ledger";
 import { erasePartner } from "./erase";
 
-const BLOCKERS: DeletionBlocker[] = ["jobs", "flags", "payouts", "balance", "last_staff"];
+const BLOCKERS: DeletionBlocker[] = ["jobs", "gps", "flags", "payouts", "balance", "last_staff"];
 
 /** Each request, with a column for each thing that may stand in its way. */
 const selectRequests = (ctx: Context) =>
@@ -29,21 +32,16 @@ const selectRequests = (ctx: Context) =>
         .limit(ONE);
       return [
         jobs.where("listedUntil", "=", NEVER).as("jobs"),
+        jobs.where("gpsDueAt", "is not", null).as("gps"),
         jobs.where("reviewSince", "is not", null).as("flags"),
         eb
           .selectFrom("payouts")
           .select("amountPaise")
           .whereRef("partnerId", "=", "partners.id")
-          .where("payouts.status", "in", ["requested", "processing"])
+          .where("payouts.status", "in", UNPAID_STATUSES)
           .limit(ONE)
           .as("payouts"),
-        eb
-          .selectFrom("wallet_entries")
-          .select("balancePaise")
-          .whereRef("partnerId", "=", "partners.id")
-          .orderBy("position", "desc")
-          .limit(ONE)
-          .as("balance"),
+        balanceColumn(eb).as("balance"),
         eb
           .and([
             eb("partners.role", "=", "staff"),
@@ -95,13 +93,14 @@ export const requestDeletion = (ctx: Context, partnerId: string) =>
     return readRequest(tx, "partnerId", partnerId);
   });
 
-type Move = Pick<DeletionRequest, "id" | "partnerId" | "status">;
+type Move = Pick<DeletionRequest, "id" | "partnerId"> & DeletionStatusInput;
 
-const move = (ctx: Context, { id, partnerId, status }: Move, language: Language) =>
+const move = (ctx: Context, { id, partnerId, status, seenStatus }: Move, language: Language) =>
   withAccount(ctx, partnerId, async (tx, partner) => {
     const request = await readRequest(tx, "id", id);
     if (request.status === status) return;
     if (request.status === "done") throw againstRule("partner_deleted");
+    requireAsSeen(seenStatus, request.status);
     await tx.db.updateTable("deletion_requests").set({ status }).where("id", "=", id).execute();
     if (status !== "done") return;
     if (request.waitingFor.length > 0) {
@@ -117,11 +116,11 @@ const move = (ctx: Context, { id, partnerId, status }: Move, language: Language)
 export async function moveRequest(
   ctx: Context,
   id: string,
-  status: DeletionRequest["status"],
+  input: DeletionStatusInput,
   language: Language,
 ): Promise<StaffDeletionRequest> {
   const { partnerId } = await readRequest(ctx, "id", id);
-  const moveOn = (db: Db) => move({ ...ctx, db }, { id, partnerId, status }, language);
-  await (status === "done" ? ctx.wipeRemnants(moveOn) : moveOn(ctx.db));
+  const moveOn = (db: Db) => move({ ...ctx, db }, { id, partnerId, ...input }, language);
+  await (input.status === "done" ? ctx.wipeRemnants(moveOn) : moveOn(ctx.db));
   return readRequest(ctx, "id", id);
 }

@@ -41,6 +41,6 @@ export const deletionRoutes = [
     access: "staff",
     body: deletionStatusSchema,
     handle: (ctx, { params, body, request }) =>
-      moveRequest(ctx, params.id, body.status, languageOf(request)),
+      moveRequest(ctx, params.id, body, languageOf(request)),
   }),
 ];

@@ -24,6 +24,27 @@ const LAYOUT = `<!doctype html>
 </main></body>
 </html>`;
 
+/**
+ * The sign-in form works without this. It adds Show password, and carries what was typed to the
+ * next page through the tab's own storage, so that the server never sends a password back.
+ */
+export const PAGE_SCRIPT = `
+const { phone, password, show } = document.querySelector("#password").form.elements;
+show.parentElement.hidden = false;
+show.onchange = () => { password.type = show.checked ? "text" : "password" };
+const keep = (typed) => sessionStorage.setItem("typed", JSON.stringify(typed));
+password.form.onsubmit = () => {
+  password.type = "password";
+  show.checked = false;
+  keep({ password: password.value });
+};
+document.querySelector("nav").onclick = () => keep({ phone: phone.value });
+const typed = JSON.parse(sessionStorage.getItem("typed")) || {};
+sessionStorage.removeItem("typed");
+if (typed.phone) phone.value = typed.phone;
+if (typed.password && document.querySelector(".error")) password.value = typed.password;
+`;
+
 const FAILED = `<h1>{{title}}</h1><p class="error" role="alert">{{message}}</p><p>{{lead}}</p>`;
 
 /** Mustache escapes every value, so what people typed stays text. */
@@ -38,7 +59,10 @@ export function renderPage(
   return Mustache.render(LAYOUT, { ...view, language, product, style: PAGE_STYLE }, { content });
 }
 
-/** Gives the routes of `scope` the headers of a page with no script, and errors as pages. */
+const hashOf = (inline: string) =>
+  `'sha256-${createHash("sha256").update(inline).digest("base64")}'`;
+
+/** Lets the routes of `scope` run no script or style but our own, and gives their errors as pages. */
 export async function servePages(scope: FastifyInstance, origins: () => string[]): Promise<void> {
   await scope.register(helmet, {
     ...HTML_HEADERS,
@@ -46,7 +70,8 @@ export async function servePages(scope: FastifyInstance, origins: () => string[]
       useDefaults: false,
       directives: {
         defaultSrc: ["'none'"],
-        styleSrc: [`'sha256-${createHash("sha256").update(PAGE_STYLE).digest("base64")}'`],
+        styleSrc: [hashOf(PAGE_STYLE)],
+        scriptSrc: [hashOf(PAGE_SCRIPT)],
         imgSrc: ["data:"],
         // Browsers hold the redirect after a form to this rule too.
         formAction: ["'self'", `${APP_SCHEME}:`, () => origins().join(" ")],

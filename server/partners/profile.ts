@@ -1,63 +1,17 @@
-import { cityKey } from "core/city";
 import type { Language } from "core/language";
 import { NOTICE_VERSION } from "core/notices/index";
 import type { ApplicationInput, ProfileInput } from "core/schemas/partner";
-import { v4 as randomId, v7 as newId } from "uuid";
+import { v7 as newId } from "uuid";
 import { type Context, instantNow, withPartner } from "../context";
-import { searchTextOf } from "../db/search";
 import type { PartnerRow } from "../db/tables";
-import { NO_DUTY } from "../duty/state";
 import { requireAccess } from "../http/access";
-import { openInbox } from "../messages/delivery";
-import { cleanPhoto } from "../photos/image";
+import { cleanPhoto } from "../photos/clean";
 import { againstRule } from "../refusal";
-
-const DEFAULT_RADIUS_KM = 5;
-/** Larger than a job photo, so that small print stays legible. */
-const ID_PHOTO_EDGE_PX = 2000;
-
-export type NewPartner = Pick<PartnerRow, "phone"> & Partial<PartnerRow>;
+import { saveDetails } from "./details";
+import { updatePartner } from "./rows";
 
 export const ID_PHOTOS = "id";
 export const idPhotoFolder = (partnerId: string) => `${ID_PHOTOS}/${partnerId}`;
-
-const lookUpKeys = ({
-  fullName,
-  phone,
-  city,
-}: Pick<PartnerRow, "fullName" | "phone" | "city">) => ({
-  searchText: searchTextOf(fullName, phone),
-  cityKey: cityKey(city),
-});
-
-export async function addPartner(tx: Context, details: NewPartner): Promise<string> {
-  const partner = {
-    id: newId(),
-    authUserId: randomId(),
-    role: "partner" as const,
-    status: "pending" as const,
-    fullName: "",
-    city: "",
-    radiusKm: DEFAULT_RADIUS_KM,
-    createdAt: instantNow(tx),
-    ...NO_DUTY,
-    ...details,
-  };
-  await tx.db
-    .insertInto("partners")
-    .values({ ...partner, ...lookUpKeys(partner) })
-    .execute();
-  if (partner.approvedAt) await openInbox(tx, partner.id);
-  return partner.id;
-}
-
-export const updatePartner = (tx: Context, id: string, changes: Partial<PartnerRow>) =>
-  tx.db
-    .updateTable("partners")
-    .set(changes)
-    .where("id", "=", id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
 
 export const editProfile = (ctx: Context, id: string, input: ProfileInput) =>
   withPartner(ctx, id, (tx, partner) => {
@@ -73,12 +27,13 @@ function requireUndecided(partner: PartnerRow) {
 }
 
 export const apply = (ctx: Context, id: string, input: ApplicationInput, language: Language) =>
-  withPartner(ctx, id, (tx, partner) => {
+  withPartner(ctx, id, async (tx, partner) => {
     requireUndecided(partner);
     if (!partner.idPhotoFile) throw againstRule("needs_id_photo");
+    await saveDetails(tx, partner, input);
     return updatePartner(tx, id, {
-      ...input,
-      ...lookUpKeys(input),
+      radiusKm: input.radiusKm,
+      rejectReason: null,
       noticeVersion: input.noticeVersion ?? NOTICE_VERSION,
       noticeLanguage: input.noticeLanguage ?? language,
       appliedAt: instantNow(tx),
@@ -88,7 +43,7 @@ export const apply = (ctx: Context, id: string, input: ApplicationInput, languag
 export async function replaceIdPhoto(ctx: Context, me: PartnerRow, bytes: Buffer) {
   requireUndecided(me);
   const idPhotoFile = `${idPhotoFolder(me.id)}/${newId()}.jpg`;
-  const jpeg = await cleanPhoto(bytes, ID_PHOTO_EDGE_PX);
+  const { jpeg } = await cleanPhoto(ctx, bytes, "id");
   // Written under the lock, so that a deletion cannot run between the file and its row.
   const { before, after } = await withPartner(ctx, me.id, async (tx, before) => {
     requireUndecided(before);

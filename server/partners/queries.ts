@@ -1,45 +1,42 @@
-import type { StaffPartner } from "core/api/partner";
+import type { BalancesQuery } from "core/schemas/payout";
 import type { PartnersQuery } from "core/schemas/partner";
 import type { Context } from "../context";
-import { mapPage, newestFirst, ONE, pageOf } from "../db/paging";
+import { mapPage, newestFirst, pageOf } from "../db/paging";
 import { matchesSearch } from "../db/search";
-import type { PartnerRow } from "../db/tables";
 import { found } from "../refusal";
-import { partnerView } from "./view";
+import { balanceColumn } from "../wallet/ledger";
+import { staffView } from "./view";
 
 const withBalances = (ctx: Context) =>
   ctx.db
     .selectFrom("partners")
     .selectAll()
-    .select((eb) =>
-      eb
-        .selectFrom("wallet_entries")
-        .select("balancePaise")
-        .whereRef("partnerId", "=", "partners.id")
-        .orderBy("position", "desc")
-        .limit(ONE)
-        .as("balancePaise"),
-    );
+    .select((eb) => balanceColumn(eb).as("balancePaise"));
 
-const staffView = (
-  ctx: Context,
-  row: PartnerRow & { balancePaise: number | null },
-): StaffPartner => ({
-  balancePaise: row.balancePaise ?? 0,
-  lastHeardAt: row.lastHeardAt,
-  ...partnerView(row, ctx.now()),
-});
+function partnersMatching(ctx: Context, search?: string) {
+  const partners = withBalances(ctx).where("role", "=", "partner");
+  return search ? partners.where(matchesSearch("searchText", search)) : partners;
+}
 
 export async function listPartners(ctx: Context, { status, search, cursor }: PartnersQuery) {
-  let query = withBalances(ctx).where("role", "=", "partner");
+  let query = partnersMatching(ctx, search);
   if (status) query = query.where("status", "=", status).where("deletedAt", "is", null);
-  if (search) query = query.where(matchesSearch("searchText", search));
   const page = await pageOf(query, newestFirst("partners"), cursor);
-  return mapPage(page, (row) => staffView(ctx, row));
+  return mapPage(page, (row) => staffView(row, ctx.now()));
+}
+
+/** Everyone who works or is owed money, the largest balance first. */
+export async function listBalances(ctx: Context, { search, cursor }: BalancesQuery) {
+  const query = ctx.db
+    .selectFrom(partnersMatching(ctx, search).as("partners"))
+    .selectAll()
+    .where((eb) => eb("balancePaise", ">", 0).or("status", "=", "approved"));
+  const page = await pageOf(query, { by: ["balancePaise", "id"], direction: "desc" }, cursor);
+  return mapPage(page, (row) => staffView(row, ctx.now()));
 }
 
 export const partnerForStaff = async (ctx: Context, id: string) =>
-  staffView(ctx, found(await withBalances(ctx).where("id", "=", id).executeTakeFirst()));
+  staffView(found(await withBalances(ctx).where("id", "=", id).executeTakeFirst()), ctx.now());
 
 export async function idPhotoFileOf(ctx: Context, id: string): Promise<string> {
   const query = ctx.db.selectFrom("partners").select("idPhotoFile").where("id", "=", id);

@@ -1,17 +1,22 @@
 import {
   applicationSchema,
+  partnerEditSchema,
   partnersQuery,
   partnerStatusSchema,
   profileSchema,
 } from "core/schemas/partner";
-import { photoQuery } from "core/schemas/queries";
+import { balancesQuery } from "core/schemas/payout";
+import { pageQuery, photoQuery } from "core/schemas/queries";
 import { isActiveStaff } from "../http/access";
 import { languageOf } from "../http/input";
 import { route } from "../http/route";
 import { photoReply } from "../photos/send";
 import { refusal } from "../refusal";
+import { listCities } from "./cities";
+import { editPartner } from "./details";
+import { listPartnerJobs } from "./jobs";
 import { apply, editProfile, replaceIdPhoto } from "./profile";
-import { idPhotoFileOf, listPartners, partnerForStaff } from "./queries";
+import { idPhotoFileOf, listBalances, listPartners, partnerForStaff } from "./queries";
 import { setPartnerStatus } from "./status";
 import { partnerView } from "./view";
 
@@ -44,7 +49,7 @@ export const partnerRoutes = [
   route({
     call: "POST /application",
     operationId: "sendApplication",
-    summary: "Send or edit the application, after the ID photo",
+    summary: "Send or edit the application, after the ID photo. Its phone becomes the sign-in.",
     access: "applicant",
     body: applicationSchema,
     handle: async (ctx, { me, body, request }) =>
@@ -80,12 +85,53 @@ export const partnerRoutes = [
   route({
     call: "POST /staff/partners/{id}/status",
     operationId: "setPartnerStatus",
-    summary: "Approve, reinstate, reject or suspend",
+    summary: "Approve, reinstate, reject, suspend, or send an application back",
     access: "staff",
     body: partnerStatusSchema,
     async handle(ctx, { params, body }) {
       await setPartnerStatus(ctx, params.id, body);
       return partnerForStaff(ctx, params.id);
     },
+  }),
+  route({
+    call: "PATCH /staff/partners/{id}",
+    operationId: "editPartner",
+    summary: "Correct a name, number or city, or set where payouts go",
+    access: "staff",
+    body: partnerEditSchema,
+    async handle(ctx, { params, body }) {
+      await editPartner(ctx, params.id, body);
+      return partnerForStaff(ctx, params.id);
+    },
+  }),
+  route({
+    call: "GET /staff/partners/{id}/jobs",
+    operationId: "listPartnerJobs",
+    summary: "A partner's jobs: unfinished ones, and then the most recently closed",
+    access: "staff",
+    query: pageQuery,
+    handle: (ctx, { params, query }) => listPartnerJobs(ctx, params.id, query.cursor),
+  }),
+  route({
+    call: "GET /staff/balances",
+    operationId: "listBalances",
+    summary: "Partners who work or are owed money, the largest balance first",
+    access: "staff",
+    query: balancesQuery,
+    handle: (ctx, { query }) => listBalances(ctx, query),
+  }),
+  route({
+    call: "GET /cities",
+    operationId: "listCities",
+    summary: "The cities that the company works in",
+    access: "unblocked",
+    handle: async (ctx) => ({ items: (await listCities(ctx)).map(({ name }) => ({ name })) }),
+  }),
+  route({
+    call: "GET /staff/cities",
+    operationId: "countCities",
+    summary: "The company's cities, with how many approved partners each has",
+    access: "staff",
+    handle: async (ctx) => ({ items: await listCities(ctx) }),
   }),
 ];

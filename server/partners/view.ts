@@ -1,17 +1,31 @@
-import type { Partner } from "core/api/partner";
 import { parse } from "node:path";
+import type { Partner, StaffPartner } from "core/api/partner";
+import { maskPayTo, type PayTo } from "core/payTo";
+import { digestOf } from "../auth/secrets";
 import type { PartnerRow } from "../db/tables";
 import { dutyStateOf } from "../duty/state";
 
+export const readPayTo = ({ payTo }: Pick<PartnerRow, "payTo">): PayTo | null =>
+  payTo ? JSON.parse(payTo) : null;
+
+/** Changes whenever something does that staff decide by. */
+export function versionOf(row: PartnerRow): string {
+  const details = [row.fullName, row.phone, row.signInPhone, row.city, row.idPhotoFile, row.payTo];
+  return digestOf(JSON.stringify([row.status, row.rejectReason, row.appliedAt, ...details]));
+}
+
 export function partnerView(row: PartnerRow, nowMs: number): Partner {
   const duty = dutyStateOf(row, nowMs);
+  const payTo = readPayTo(row);
   return {
     id: row.id,
     authUserId: row.authUserId,
     role: row.role,
     fullName: row.fullName,
     phone: row.phone,
+    signInPhone: row.signInPhone,
     city: row.city,
+    payTo: payTo && maskPayTo(payTo),
     radiusKm: row.radiusKm,
     idPhotoUrl: row.idPhotoFile && `/partners/${row.id}/id-photo?v=${parse(row.idPhotoFile).name}`,
     status: row.status,
@@ -29,3 +43,14 @@ export function partnerView(row: PartnerRow, nowMs: number): Partner {
     createdAt: row.createdAt,
   };
 }
+
+export const staffView = (
+  row: PartnerRow & { balancePaise: number },
+  nowMs: number,
+): StaffPartner => ({
+  ...partnerView(row, nowMs),
+  payTo: readPayTo(row),
+  balancePaise: row.balancePaise,
+  lastHeardAt: row.lastHeardAt,
+  version: versionOf(row),
+});

@@ -36,14 +36,17 @@ export const balanceOf = async (ctx: Context, partnerId: string): Promise<number
 
 /** The balance, as a column of a query that reads `partners`. */
 export const balanceColumn = (eb: ExpressionBuilder<Tables, "partners">) =>
-  eb.fn.coalesce(
-    eb
-      .selectFrom("wallet_entries")
-      .select("balancePaise")
-      .whereRef("wallet_entries.partnerId", "=", "partners.id")
-      .orderBy("position", "desc")
-      .limit(ONE),
-    sql.lit(0),
+  eb.cast<number>(
+    eb.fn.coalesce(
+      eb
+        .selectFrom("wallet_entries")
+        .select("balancePaise")
+        .whereRef("wallet_entries.partnerId", "=", "partners.id")
+        .orderBy("position", "desc")
+        .limit(ONE),
+      sql.lit(0),
+    ),
+    "bigint",
   );
 
 async function append(tx: Context, partnerId: string, entries: NewEntry[]): Promise<void> {

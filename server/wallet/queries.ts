@@ -3,9 +3,10 @@ import type { Payout, StaffPayout, Wallet, WalletEntry } from "core/api/wallet";
 import type { PayoutsQuery } from "core/schemas/payout";
 import { dateOf, type LocalDate, monthStart, startOf, toInstant, weekStart } from "core/time";
 import type { Context } from "../context";
-import { newestFirst, pageOf } from "../db/paging";
+import { mapPage, newestFirst, pageOf } from "../db/paging";
 import { found } from "../refusal";
 import { balanceOf } from "./ledger";
+import { namedPayouts, staffPayoutView } from "./view";
 
 export const listEntries = (
   ctx: Context,
@@ -69,19 +70,12 @@ export async function walletOf(ctx: Context, partnerId: string): Promise<Wallet>
   return { balancePaise, heldPaise, weekPaise, monthPaise, entries, payouts };
 }
 
-const namedPayouts = (ctx: Context) =>
-  ctx.db
-    .selectFrom("payouts")
-    .innerJoin("partners", "partners.id", "payouts.partnerId")
-    .selectAll("payouts")
-    .select("partners.fullName as partnerName");
-
-export function listPayouts(ctx: Context, filter: PayoutsQuery): Promise<Page<StaffPayout>> {
+export async function listPayouts(ctx: Context, filter: PayoutsQuery): Promise<Page<StaffPayout>> {
   let query = namedPayouts(ctx);
   if (filter.partnerId) query = query.where("partnerId", "=", filter.partnerId);
   if (filter.status) query = query.where("payouts.status", "=", filter.status);
-  return pageOf(query, newestFirst("payouts"), filter.cursor);
+  return mapPage(await pageOf(query, newestFirst("payouts"), filter.cursor), staffPayoutView);
 }
 
 export const payoutForStaff = async (ctx: Context, id: string): Promise<StaffPayout> =>
-  found(await namedPayouts(ctx).where("payouts.id", "=", id).executeTakeFirst());
+  staffPayoutView(found(await namedPayouts(ctx).where("payouts.id", "=", id).executeTakeFirst()));

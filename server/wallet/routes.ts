@@ -1,7 +1,13 @@
-import { entriesQuery, payoutSchema, payoutsQuery, payoutStatusSchema } from "core/schemas/payout";
+import {
+  entriesQuery,
+  payoutSchema,
+  payoutsQuery,
+  payoutStatusSchema,
+  referenceSchema,
+} from "core/schemas/payout";
 import { pageQuery } from "core/schemas/queries";
 import { route } from "../http/route";
-import { createPayout, movePayout } from "./payouts";
+import { correctReference, createPayout, movePayout } from "./payouts";
 import { listEntries, listOwnPayouts, listPayouts, payoutForStaff, walletOf } from "./queries";
 
 export const walletRoutes = [
@@ -9,14 +15,14 @@ export const walletRoutes = [
     call: "GET /wallet",
     operationId: "readWallet",
     summary: "The balance and earnings, with the first pages of entries and payouts",
-    access: "partner",
+    access: "earner",
     handle: (ctx, { me }) => walletOf(ctx, me.id),
   }),
   route({
     call: "GET /wallet/entries",
     operationId: "listOwnWalletEntries",
     summary: "Wallet entries, newest first",
-    access: "partner",
+    access: "earner",
     query: entriesQuery,
     handle: (ctx, { me, query }) => listEntries(ctx, me.id, query.cursor),
   }),
@@ -24,7 +30,7 @@ export const walletRoutes = [
     call: "GET /wallet/payouts",
     operationId: "listOwnPayouts",
     summary: "The caller's payouts, newest first",
-    access: "partner",
+    access: "earner",
     query: pageQuery,
     handle: (ctx, { me, query }) => listOwnPayouts(ctx, me.id, query.cursor),
   }),
@@ -64,5 +70,24 @@ export const walletRoutes = [
       await movePayout(ctx, params.id, body);
       return payoutForStaff(ctx, params.id);
     },
+  }),
+  route({
+    call: "POST /staff/payouts/{id}/reference",
+    operationId: "correctPayoutReference",
+    summary: "Correct a paid payout's reference",
+    access: "staff",
+    body: referenceSchema,
+    async handle(ctx, { params, body }) {
+      await correctReference(ctx, params.id, body);
+      return payoutForStaff(ctx, params.id);
+    },
+  }),
+  route({
+    call: "GET /staff/partners/{id}/wallet-entries",
+    operationId: "listWalletEntries",
+    summary: "A partner's wallet entries, newest first",
+    access: "staff",
+    query: entriesQuery,
+    handle: (ctx, { params, query }) => listEntries(ctx, params.id, query.cursor),
   }),
 ];

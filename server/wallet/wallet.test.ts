@@ -95,3 +95,67 @@ test("the ledger keeps its order and its true dates when the server's clock is s
   expect(Date.parse(entries.items[1].createdAt)).toBe(start);
   expect(balancePaise).toBe(500_00 - 6);
 });
+
+test("a second Paid with another reference is refused, and a reference can be corrected", async () => {
+  const { staff, partner } = await withEarnings();
+  const { id } = await staff.ok(...payout(partner, 500_00));
+  const send = (step, body) => staff.outcome(`POST /staff/payouts/${id}/${step}`, body);
+  expect(await send("reference", { providerRef: "UTR1" })).toBe("422 not_paid");
+  const paid = { status: "paid", providerRef: "UTR1", seenStatus: "requested" };
+  expect(await times(2, () => send("status", paid))).toEqual(["200", "200"]);
+  expect(await send("status", { ...paid, providerRef: "UTR2" })).toBe("422 already_paid");
+
+  const corrected = { providerRef: "UTR2", seenProviderRef: "UTR1" };
+  expect(await times(2, () => send("reference", corrected))).toEqual(["200", "200"]);
+  expect(await send("reference", { ...corrected, providerRef: "UTR3" })).toBe(
+    "409 changed_meanwhile",
+  );
+  expect(await partner.all("/wallet/payouts")).toMatchObject([{ providerRef: "UTR2" }]);
+  expect((await partner.all("/messages")).map(({ title }) => title)).toEqual([
+    "Reference corrected for ₹500.00",
+    "Payout of ₹500.00 paid",
+    "Payout of ₹500.00 started",
+  ]);
+});
+
+test("a payout is neither made nor failed from a screen that is out of date", async () => {
+  const { staff, partner } = await withEarnings();
+  const seeing500 = () => {
+    const [call, body] = payout(partner, 200_00);
+    return [call, { ...body, seenBalancePaise: 500_00 }];
+  };
+  const first = seeing500();
+  const [{ id }] = await times(2, () => staff.ok(...first));
+  expect(await staff.outcome(...seeing500())).toBe("409 changed_meanwhile");
+  const move = (body) => staff.outcome(`POST /staff/payouts/${id}/status`, body);
+  await move({ status: "paid", providerRef: "UTR1" });
+  const failed = { status: "failed", failureReason: "Bounced", seenStatus: "requested" };
+  expect(await move(failed)).toBe("409 changed_meanwhile");
+  expect(await balanceOf(partner)).toBe(300_00);
+});
+
+test("a payout fails into a deleted account only when staff confirm it", async () => {
+  const { staff, partner } = await withEarnings();
+  const { id } = await staff.ok(...payout(partner, 500_00));
+  const move = (body) => staff.outcome(`POST /staff/payouts/${id}/status`, body);
+  await move({ status: "paid", providerRef: "UTR1" });
+  const request = await partner.ok("POST /deletion-requests");
+  await staff.ok(`POST /staff/deletion-requests/${request.id}/status`, { status: "done" });
+  const failed = { status: "failed", failureReason: "Ravi closed his account" };
+  expect(await move(failed)).toBe("422 payout_to_deleted");
+  expect(await move({ ...failed, toDeletedAccount: true })).toBe("200");
+  expect(await staff.all("/staff/balances")).toMatchObject([
+    { fullName: "", balancePaise: 500_00 },
+  ]);
+  expect(await staff.all("/staff/payouts")).toMatchObject([{ failureReason: null }]);
+});
+
+test("a suspended partner can see their money", async () => {
+  const { staff, partner } = await withEarnings();
+  await staff.ok(`POST /staff/partners/${partner.id}/status`, {
+    status: "suspended",
+    reason: "Rude",
+  });
+  expect(await balanceOf(partner)).toBe(500_00);
+  expect(await partner.all("/wallet/entries")).toHaveLength(1);
+});

@@ -1,9 +1,12 @@
 import type { DeletionRequest, Partner } from "core/api/partner";
 import type { Instant } from "core/time";
 import type { DutyColumns } from "./duty";
+import type { Json } from "./values";
 
-export interface PartnerRow extends Omit<Partner, "idPhotoUrl" | "onDuty">, DutyColumns {
+export interface PartnerRow extends Omit<Partner, "idPhotoUrl" | "onDuty" | "payTo">, DutyColumns {
   idPhotoFile: string | null;
+  /** A `PayTo`. */
+  payTo: Json | null;
   searchText: string;
   cityKey: string;
   approvedAt: Instant | null;
@@ -17,6 +20,7 @@ export interface AccountTables {
     passwordHash: string;
     resetCodeHash: string | null;
     resetExpiresAt: Instant | null;
+    resetIssuedBy: string | null;
   };
   tokens: { hash: string; partnerId: string; expiresAt: Instant };
   auth_codes: {

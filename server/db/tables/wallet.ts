@@ -1,4 +1,5 @@
 import type { Payout, WalletEntry } from "core/api/wallet";
+import type { Instant } from "core/time";
 
 export interface WalletEntryRow extends Omit<WalletEntry, "plate"> {
   /** Names what the entry is for. It is unique, so nothing is paid or reversed twice. */
@@ -8,6 +9,7 @@ export interface WalletEntryRow extends Omit<WalletEntry, "plate"> {
 }
 
 export interface WalletTables {
+  pay_runs: { id: string; createdAt: Instant };
   payouts: Payout;
   wallet_entries: WalletEntryRow;
 }

@@ -6,8 +6,9 @@ export const accounts: Classed<AccountTables> = {
   partners: {
     ...each(PLAIN, "id", "role", "status", "appliedAt", "approvedAt", "deletedAt", "createdAt"),
     ...each(blanked("details", ""), "fullName", "phone", "searchText", "city", "cityKey"),
-    ...each(blanked("details"), "rejectReason", "noticeLanguage"),
+    ...each(blanked("details"), "signInPhone", "rejectReason", "noticeLanguage"),
     ...each(blanked("location"), "lastLat", "lastLng", "lastLocAt"),
+    payTo: blanked("details"),
     noticeVersion: PLAIN,
     radiusKm: blanked("details", 0),
     authUserId: blanked("sign_in", ""),
@@ -22,6 +23,7 @@ export const accounts: Classed<AccountTables> = {
     "passwordHash",
     "resetCodeHash",
     "resetExpiresAt",
+    "resetIssuedBy",
   ),
   // The hash of a random number, which after deletion can only be told that its account is gone.
   tokens: { hash: PLAIN, partnerId: PLAIN, expiresAt: rewritten("sign_in") },

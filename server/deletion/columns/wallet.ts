@@ -1,9 +1,11 @@
 import type { WalletTables } from "../../db/tables/wallet";
-import { blanked, type Classed, each, kept, rewritten } from "./classes";
+import { blanked, type Classed, each, kept, PLAIN, rewritten } from "./classes";
 
 export const wallet: Classed<WalletTables> = {
+  pay_runs: each(PLAIN, "id", "createdAt"),
   payouts: {
     ...each(kept("pay"), "id", "partnerId", "amountPaise", "status", "createdAt", "updatedAt"),
+    ...each(kept("pay"), "bankRef", "payRunId"),
     providerRef: rewritten("pay"),
     failureReason: blanked("pay"),
   },
