@@ -22,7 +22,7 @@ function nothingIsLost({ server, witness, phone }) {
   const held = new Set(server.events.map(({ id }) => id));
   for (const disk of phone.disks.values()) {
     const photoIds = disk.photoIds();
-    for (const event of disk.lanes().flatMap(({ waiting }) => waiting)) {
+    for (const event of disk.waiting()) {
       if (event.type !== "photo" || photoIds.includes(event.id)) held.add(event.id);
     }
   }

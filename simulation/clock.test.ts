@@ -65,7 +65,7 @@ test("a clock set back stamps nothing before the last reply, and a fix keeps its
   const [{ event }] = m.phone.view(m.job).waiting;
   expect(Date.parse(event.at)).toBe(m.phone.link.lastReply().phoneMs);
   expect((await sendAll(m)).flagDetails).toEqual([]);
-  expect((await m.onServer(m.jobs[1])).flagDetails).toMatchObject([{ reason: "no_fix" }]);
+  expect((await m.onServer(m.jobs[1])).awaitingGps).toMatchObject([{ name: "arrival_far" }]);
 });
 
 test("a fix older than 120 s is left off a photo", async () => {

@@ -8,9 +8,9 @@ export const MUTATIONS = {
   },
   "one transaction to absorb": {
     file: "app/outbox/jobSender.ts",
-    find: "return store.remember((contents) => absorbJob(contents, result.body));",
-    put: `await store.remember((contents) => absorbJob(contents, { ...result.body, rev: 0 }));
-      return store.remember((contents) => absorbJob(contents, result.body));`,
+    find: "return store.update((contents) => absorbJob(contents, result.body));",
+    put: `await store.update((contents) => absorbJob(contents, { ...result.body, rev: 0 }));
+      return store.update((contents) => absorbJob(contents, result.body));`,
     breaks: [4],
   },
   "one transaction to record": {
@@ -21,8 +21,8 @@ export const MUTATIONS = {
   },
   "the rev check": {
     file: "app/outbox/absorb.ts",
-    find: "job.rev > lane.snapshot.rev ? job : lane.snapshot",
-    put: "job",
+    find: "job.rev > lane.snapshot.rev",
+    put: "true",
     breaks: [4],
   },
   lanes: {
@@ -33,10 +33,10 @@ export const MUTATIONS = {
   },
   "assignment ids": {
     file: "server/jobs/events.ts",
-    find: "const work = await loadOwnAssignment(ctx, partnerId, assignmentId);",
+    find: "const job = await loadOwnAssignment(ctx, partnerId, assignmentId);",
     put: `const booking = await ctx.db.selectFrom("bookings").selectAll().where("id", "=", bookingId)
         .where("partnerId", "=", partnerId).executeTakeFirst();
-      const work = await loadOwnAssignment(ctx, partnerId, booking?.assignmentId ?? assignmentId);`,
+      const job = await loadOwnAssignment(ctx, partnerId, booking?.assignmentId ?? assignmentId);`,
     breaks: [2],
   },
   tombstones: {

@@ -116,8 +116,7 @@ export function createPartner({ random, world, phone, witness, bookings }) {
   }
 
   function readMe() {
-    const askedMs = phone.now();
-    inBackground({ method: "GET", path: "/me" }, (outbox, me) => outbox.absorbPartner(me, askedMs));
+    inBackground({ method: "GET", path: "/me" }, (outbox, me) => outbox.absorbPartner(me));
   }
 
   const offerFix = () => attempt(phone.outbox.offerFix(fix()));

@@ -68,7 +68,7 @@ describe("reading jobs", () => {
     const statements = [];
     m.phone.diskOf(m.account).onStatement = (sql) => statements.push(sql);
     await m.arrive(m.job);
-    expect(statements).toEqual(["INSERT OR REPLACE INTO jobs VALUES (?, ?)"]);
+    expect(statements).toEqual([expect.stringContaining("INSERT INTO events")]);
   });
 
   test("each waiting event says whether it is on its way", async () => {
@@ -81,7 +81,7 @@ describe("reading jobs", () => {
 });
 
 describe("what leaves the phone", () => {
-  test("the customer's details go at once, the photos next day and the job after a week", async () => {
+  test("the customer's details go at once, the photos after three days and the job after a week", async () => {
     const folder = scratchFolder();
     const m = await startMorning(1, { disk: createDisk(join(folder, "work.db")) });
     const fileHolds = async (text) => {
@@ -99,10 +99,13 @@ describe("what leaves the phone", () => {
       true,
     ]);
 
+    await returnAfter(m, 3 * DAY_MS);
+    expect(await fileHolds("a marked photo")).toBe(true);
     await returnAfter(m, DAY_MS);
+    expect(m.phone.diskOf(m.account).sent()).toEqual([]);
     expect(await fileHolds("a marked photo")).toBe(false);
     expect(m.phone.view(m.job).job.photos[0].fileUrl).toMatch(/^\//);
-    await returnAfter(m, 7 * DAY_MS);
+    await returnAfter(m, 4 * DAY_MS);
     expect([m.phone.state().jobs, await fileHolds(m.job.plate)]).toEqual([[], false]);
   });
 

@@ -9,11 +9,20 @@ const NOTHING: OutboxState = {
   loaded: false,
   refreshFailed: false,
   unsent: { jobs: 0, photos: 0, steps: 0 },
+  unsentOther: false,
   dutyStartAt: null,
+  dutyChanges: [],
   tracking: null,
   timedOut: null,
+  dutyEndedBy: null,
   lastPingAt: null,
   lastSentPingAt: null,
+  lastFix: null,
+  awaitingGps: 0,
+  confirmed: null,
+  kept: {},
+  readMessageIds: [],
+  unsentReads: [],
 };
 
 /**

@@ -1,10 +1,11 @@
 import type { Job } from "core/api/job";
+import { replay } from "core/job/apply";
 import type { JobEvent, Refusal } from "core/job/events";
+import { pinOf } from "core/job/progress";
 import { refusalFor } from "core/job/transitions";
 import { SECOND_MS } from "core/time";
 import { type Lane, withWaiting } from "./contents";
 import { serverMsOf } from "./stamps";
-import { replayed } from "./view";
 
 const REPEAT_MS = 10 * SECOND_MS;
 
@@ -17,41 +18,49 @@ function addsNothing(job: Job, event: JobEvent): boolean {
       return job.checklist.includes(event.item) && job.ticked.includes(event.item) === event.done;
     case "remove_photo":
       return !job.photos.some(({ id }) => id === event.photoId);
+    case "mark_damage":
+      return !job.photos.some(({ id, damage }) => id === event.photoId && damage !== event.damaged);
     case "note":
       return job.statusUpdates.some((note) => note.text === event.text && isJustNow(note));
     case "report":
       if (event.cannotDo && !job.cannotDoAt) return false;
-      return job.reports.some((report) => report.reason === event.reason && isJustNow(report));
+      return job.reports.some(
+        (report) =>
+          report.preset === (event.preset ?? null) &&
+          report.reason === (event.reason ?? "") &&
+          isJustNow(report),
+      );
     default:
       return false;
   }
 }
 
-function withPhotoIdsFor(lane: Lane, events: JobEvent[]): Lane {
-  const photoIds = events.reduce((ids, event) => {
-    if (event.type === "remove_photo") return ids.filter((id) => id !== event.photoId);
-    return event.type === "photo" ? [...ids, event.id] : ids;
-  }, lane.photoIds);
-  return { ...lane, photoIds };
+/** A removed photo's bytes go, so it can never be sent again. */
+function withPhotosOf(lane: Lane, event: JobEvent): Lane {
+  if (event.type === "photo") return { ...lane, photoIds: [...lane.photoIds, event.id] };
+  if (event.type !== "remove_photo") return lane;
+  const photoIds = lane.photoIds.filter((id) => id !== event.photoId);
+  return { ...lane, photoIds, sent: lane.sent.filter(({ id }) => id !== event.photoId) };
 }
+
+const outcomesOf = ({ snapshot, waiting }: Lane) =>
+  replay(snapshot, waiting, pinOf(snapshot)).outcomes;
+
+export const append = (lane: Lane, event: JobEvent): Lane =>
+  withPhotosOf({ ...lane, waiting: [...lane.waiting, event] }, event);
 
 /**
  * Puts events in the place of a waiting photo, which is then never sent. Refused if a step behind
  * it, such as Start, would no longer hold.
  */
-export function inPlaceOf(
-  lane: Lane,
-  job: Job,
-  photoId: string,
-  events: JobEvent[],
-): Lane | Refusal {
+export function inPlaceOf(lane: Lane, photoId: string, events: JobEvent[]): Lane | Refusal {
   const waiting = lane.waiting.flatMap((event) => (event.id === photoId ? events : [event]));
-  const next = withPhotoIdsFor(withWaiting(lane, waiting), events);
-  const { outcomes } = replayed(next);
+  const next = events.reduce(withPhotosOf, withWaiting(lane, waiting));
+  const [before, outcomes] = [outcomesOf(lane), outcomesOf(next)];
   for (const { id } of waiting) {
     const outcome = outcomes[id];
     const isRefused = outcome && outcome !== "applied" && outcome !== "removed";
-    if (isRefused && job.outcomes[id] === "applied") return outcome;
+    if (isRefused && before[id] === "applied") return outcome;
   }
   return next;
 }
@@ -62,9 +71,9 @@ export function enqueue(lane: Lane, job: Job, event: JobEvent): Lane | Refusal {
   if (event.type === "remove_photo" && lane.waiting.some(({ id }) => id === event.photoId)) {
     // A stuck photo may go even after its phase has ended, since it holds up all the rest.
     const mayGo = !refusal || lane.stuck?.eventId === event.photoId;
-    if (mayGo && !addsNothing(job, event)) return inPlaceOf(lane, job, event.photoId, [event]);
+    if (mayGo && !addsNothing(job, event)) return inPlaceOf(lane, event.photoId, [event]);
   }
   if (refusal) return refusal;
   if (addsNothing(job, event)) return lane;
-  return withPhotoIdsFor(withWaiting(lane, [...lane.waiting, event]), [event]);
+  return append(lane, event);
 }

@@ -1,6 +1,6 @@
 import type { Database } from "./types";
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 /** The file was written by a later version of the app. It is left untouched. */
 export class NewerFormatError extends Error {
@@ -11,18 +11,29 @@ export class NewerFormatError extends Error {
   }
 }
 
-const TABLES = `
-  CREATE TABLE jobs (assignment_id TEXT PRIMARY KEY, lane TEXT NOT NULL);
+/** Each takes a file from the format before to its own. A new file goes through them all. */
+const UPGRADES = [
+  `CREATE TABLE jobs (assignment_id TEXT PRIMARY KEY, lane TEXT NOT NULL);
   CREATE TABLE photos (id TEXT PRIMARY KEY, bytes BLOB NOT NULL);
   CREATE TABLE duty_lane (position INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, item TEXT NOT NULL);
-  CREATE TABLE memo (id INTEGER PRIMARY KEY CHECK (id = 1), memo TEXT NOT NULL);
-  PRAGMA user_version = ${FORMAT_VERSION};
-`;
+  CREATE TABLE memo (id INTEGER PRIMARY KEY CHECK (id = 1), memo TEXT NOT NULL);`,
 
-export async function inTransaction(database: Database, work: () => Promise<void>): Promise<void> {
+  `CREATE TABLE events (
+    position INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, assignment_id TEXT NOT NULL, event TEXT NOT NULL
+  );
+  INSERT INTO events (id, assignment_id, event)
+    SELECT json_extract(value, '$.id'), assignment_id, value
+    FROM jobs, json_each(lane, '$.waiting') ORDER BY assignment_id, key;
+  UPDATE jobs SET lane = json_set(json_remove(lane, '$.waiting'), '$.sent', json_array());
+  CREATE TABLE kept_reads (key TEXT PRIMARY KEY, kept TEXT NOT NULL);
+  ALTER TABLE memo RENAME TO meta;
+  ALTER TABLE meta RENAME COLUMN memo TO meta;`,
+];
+
+export async function inTransaction(database: Database, run: () => Promise<void>): Promise<void> {
   try {
     await database.exec("BEGIN IMMEDIATE");
-    await work();
+    await run();
     await database.exec("COMMIT");
   } catch (error) {
     // On a full disk SQLite may have rolled back already, and then refuses to do so again.
@@ -40,5 +51,7 @@ export async function prepareFile(database: Database): Promise<void> {
   await database.exec(
     "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;",
   );
-  if (version === 0) await inTransaction(database, () => database.exec(TABLES));
+  if (version === FORMAT_VERSION) return;
+  const upgrade = [...UPGRADES.slice(version), `PRAGMA user_version = ${FORMAT_VERSION};`];
+  await inTransaction(database, () => database.exec(upgrade.join("\n")));
 }

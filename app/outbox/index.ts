@@ -1,12 +1,20 @@
-import { MINUTE_MS } from "core/time";
+import { api } from "core/api/request";
+import { dateOf, type LocalDate, MINUTE_MS } from "core/time";
 import { absorbJob } from "./absorb";
+import { cleanedUp } from "./cleanUp";
+import { withMeta } from "./contents";
 import { openDuty } from "./duty";
-import { createDutySender } from "./dutySender";
-import { createGate } from "./gate";
+import { nextDutyErrand } from "./dutyErrands";
 import { createJobSender } from "./jobSender";
+import { withKept } from "./kept";
 import { createListeners } from "./listeners";
+import { createLocator } from "./locator";
+import { nextReadErrand, withRead } from "./messageReads";
+import { createPermit } from "./permit";
 import { createRecorder } from "./recorder";
 import { createRefresher } from "./refresher";
+import { inGeneration } from "./restore";
+import { createSerialSender } from "./serialSender";
 import { createStamper } from "./stamps";
 import { createStateBuilder } from "./state";
 import { openStore } from "./store";
@@ -21,88 +29,141 @@ export async function openOutbox(ports: OutboxPorts): Promise<Outbox> {
   const { subscribe, notify } = createListeners();
   const store = await openStore(database, link);
   const stamper = createStamper(clock, link, store);
-  const gate = createGate(link, onChange);
+  const permit = createPermit(link, onChange, onRefused);
   const jobOf = createJobCache();
-  const parts = { ...ports, store, stamper, gate, jobOf, onChange };
-  const duty = await openDuty(parts);
+  const duty = await openDuty({ ...ports, store, stamper, jobOf });
+  const parts = { ...ports, store, stamper, permit, duty, jobOf, onChange };
+  const locator = createLocator(parts);
   const jobSender = createJobSender(parts);
-  const dutySender = createDutySender({ ...parts, duty });
+  const senders = [
+    jobSender,
+    createSerialSender(parts, (contents) => nextDutyErrand(contents, duty, stamper)),
+    createSerialSender(parts, nextReadErrand),
+  ];
   const refresher = createRefresher(parts);
   const buildState = createStateBuilder(jobOf);
   let state: OutboxState;
   let closed = false;
+  let cleanedOn: LocalDate | null = null;
   let cancelWake = () => {};
 
   /** Sends whatever can go and brings the state up to date. Anything that happens ends here. */
   function onChange() {
     if (closed) return;
-    jobSender.send();
-    dutySender.send();
-    const watches = duty.watches();
+    senders.forEach((sender) => sender.send());
+    const periods = duty.periods(store.contents());
     const nowMs = stamper.now();
     // At least once a minute, since timers stand still while the phone sleeps.
-    const endsInMs = watches.map(({ to }) => to - nowMs).filter((ms) => ms > 0);
+    const endsInMs = periods.map(({ to }) => to - nowMs).filter((ms) => ms > 0);
     cancelWake();
     if (endsInMs.length) cancelWake = clock.after(Math.min(MINUTE_MS, ...endsInMs), onChange);
     const before = state;
     state = buildState({
       contents: store.contents(),
-      watches,
+      periods,
       nowMs,
-      mayTrack: gate.isOpen(),
+      mayTrack: permit.isOpen(),
       refreshFailed: refresher.hasFailed(),
       sending: jobSender.sending,
     });
+    if (state.awaitingGps > 0 || (state.lastFix && endsInMs.length === 0)) locator.expire();
     if (state !== before) notify();
   }
 
-  store.subscribe(onChange);
-  const leaveLink = link.subscribe(() => {
-    if (link.isOnline()) void refresher.refresh();
+  /** Whoever is suspended or signed out goes on duty again only by a tap. */
+  function onRefused() {
+    void duty.setDuty(false);
+    void locator.forget();
+  }
+
+  async function onLinkChange() {
     onChange();
-  });
-  onChange();
+    const generation = link.generation();
+    if (generation) {
+      await store.update((contents) => inGeneration(contents, generation, duty.isOnByServer()));
+    }
+    refresher.readIfUnread();
+  }
+
+  /** Only after hearing from the server, which may have been restored and need it all again. */
+  async function cleanUp() {
+    const today = link.lastReply() && dateOf(stamper.lastReplyMs());
+    // Once a day, so that an old job which the partner has just opened stays on the screen.
+    if (!today || today === cleanedOn) return;
+    cleanedOn = today;
+    await store.update((contents) => cleanedUp(contents, today));
+  }
+
+  store.subscribe(onChange);
+  const leaveLink = link.subscribe(() => void onLinkChange().then(cleanUp));
+  await onLinkChange();
+
+  const isEmpty = () => state.unsent.jobs === 0 && !state.unsentOther;
 
   return {
     getState: () => state,
     subscribe,
     now: stamper.now,
-    ...createRecorder(parts),
+    stamp: () => stamper.stamp(),
+    ...createRecorder({ ...parts, locator }),
     photoBytes: store.photoBytes,
     retry: jobSender.retry,
     setDuty: duty.setDuty,
+    locationLost: locator.forget,
     dismissTimedOut: duty.dismissTimedOut,
-    refresh: refresher.refresh,
-    flushDuty: dutySender.flush,
-    absorb: (job) => store.remember((contents) => absorbJob(contents, job)),
+    dismissConfirmed: () => store.update((contents) => withMeta(contents, { confirmed: null })),
+    markRead: (id) => store.update((contents) => withRead(contents, id)),
+    absorb: (job) => store.update((contents) => absorbJob(contents, job)),
+
+    keep(key, value, phoneMs) {
+      const readMs = phoneMs && phoneMs + stamper.offsetMs();
+      return store.update((contents) => withKept(contents, stamper, key, value, readMs));
+    },
+
+    async refresh() {
+      const worked = await refresher.refresh();
+      if (worked) await cleanUp();
+      return worked;
+    },
 
     // While another app is in front, this is the only thing that runs. It does the timers' work.
     async offerFix(fix) {
-      const isPing = await duty.offerFix(fix);
-      if (isPing && !link.isOnline()) link.probe();
-      refresher.refreshIfDue();
+      const { lastPingAt } = state;
+      await locator.offerFix(fix);
+      if (state.lastPingAt !== lastPingAt && !link.isOnline()) link.probe();
       onChange();
     },
 
-    async absorbPartner(partner, askedMs) {
-      await duty.absorbPartner(partner, askedMs);
-      if (partner.status === "approved") gate.readmit();
+    async absorbPartner(partner) {
+      await store.update((contents) => duty.adopt(contents, partner));
+      if (partner.status === "approved") permit.readmit();
       onChange();
     },
 
     setAllowed(allowed) {
       if (closed) return;
-      const wasOpen = gate.isOpen();
-      gate.setAllowed(allowed);
-      if (allowed && !wasOpen) void refresher.refresh();
+      const wasOpen = permit.isOpen();
+      permit.setAllowed(allowed);
+      if (!wasOpen) refresher.readIfUnread();
+    },
+
+    async drain() {
+      if (!isEmpty() && permit.isOpen() && !link.isOnline()) await link.call(api("GET /health"));
+      for (;;) {
+        await store.idle();
+        onChange();
+        const requests = senders.flatMap((sender) => sender.inFlight());
+        if (requests.length === 0) return isEmpty();
+        await Promise.all(requests);
+      }
     },
 
     close() {
       closed = true;
-      gate.setAllowed(false);
-      [cancelWake, leaveLink, jobSender.close, dutySender.close, refresher.close].forEach((stop) =>
-        stop(),
-      );
+      permit.close();
+      cancelWake();
+      leaveLink();
+      senders.forEach((sender) => sender.close());
       return store.close();
     },
   };

@@ -57,6 +57,7 @@ describe("what a reply means", () => {
 
   test("no reply within 15 s is a failure while /health answers", async () => {
     const { timeline, link, ask, onMe } = setUp();
+    await ask();
     const fromMs = timeline.now();
     onMe({ lose: "reply" });
     expect(await ask()).toEqual({ kind: "failed", error: null });
@@ -71,7 +72,8 @@ describe("what a reply means", () => {
   });
 
   test("a call that the phone slept through is not a failure", async () => {
-    const { timeline, start, onMe, phone } = setUp();
+    const { timeline, start, ask, onMe, phone } = setUp();
+    await ask();
     onMe({ lose: "reply" });
     const result = start();
     phone.skewMs += HOUR_MS;
@@ -103,6 +105,13 @@ describe("going offline and coming back", () => {
     expect(changes).toEqual([false, true]);
   });
 
+  test("a cold start on a link that hangs says Offline well within 15 s", async () => {
+    const { timeline, network, link, start } = setUp();
+    Object.assign(network, { hasSignal: false, hangs: true });
+    void start();
+    expect(await timeline.until(() => !link.isOnline())).toBe(10 * SECOND_MS);
+  });
+
   test("an old probe that times out does not undo a newer answer", async () => {
     const { timeline, network, link } = setUp();
     Object.assign(network, { hasSignal: false, hangs: true });
@@ -121,6 +130,38 @@ describe("going offline and coming back", () => {
     network.calls.length = 0;
     await timeline.advance(HOUR_MS);
     expect(network.calls).toEqual([]);
+  });
+});
+
+describe("which server answers", () => {
+  const from = (reply, id, generation) => ({
+    ...reply,
+    headers: { ...reply.headers, "server-id": id, "server-generation": generation },
+  });
+
+  test("another server's 401 signs nobody out, and the link waits for its own", async () => {
+    const { timeline, network, link, ask, phone } = setUp();
+    const ours = () => ({ reply: from(ourReply(timeline, 200, {}), "ours", "first") });
+    network.fateOf = ours;
+    await ask();
+    network.fateOf = () => ({ reply: from(ourError(timeline, 401), "theirs", "other") });
+    expect(await ask()).toEqual({ kind: "offline" });
+    expect([link.isOtherServer(), link.generation(), phone.shutOuts]).toEqual([true, "first", []]);
+    network.fateOf = ours;
+    await timeline.until(link.isOnline);
+    expect([link.isOtherServer(), link.serverId()]).toEqual([false, "ours"]);
+  });
+
+  test("a slow reply from before a restore is not taken after one from since", async () => {
+    const { timeline, network, link, ask, start } = setUp();
+    const reply = (generation) => from(ourReply(timeline, 200, {}), "ours", generation);
+    network.fateOf = () => ({ reply: reply("old"), replyLateMs: 5 * SECOND_MS });
+    await ask();
+    const slow = start();
+    network.fateOf = () => ({ reply: reply("new") });
+    await ask();
+    expect((await timeline.finish(slow)).kind).not.toBe("ok");
+    expect(link.generation()).toBe("new");
   });
 });
 

@@ -1,3 +1,4 @@
+import { GENERATION_HEADER, SERVER_ID_HEADER } from "core/api/common";
 import type { Request } from "core/api/request";
 import { SECOND_MS } from "core/time";
 import { createListeners } from "./listeners";
@@ -9,19 +10,26 @@ export const CALL_TIMEOUT_MS = 15 * SECOND_MS;
 const PROBE_GAP_MS = 5 * SECOND_MS;
 /** A call that ends this long after its deadline was frozen along with the app. */
 const SUSPENDED_AFTER_MS = 5 * SECOND_MS;
+/** A new link that stays silent this long is offline. A deadline and then a probe would take 30 s. */
+const FIRST_REPLY_MS = 10 * SECOND_MS;
 
-export function createLink({ transport, clock, onShutOut }: LinkPorts): Link {
+export function createLink({ transport, clock, onShutOut, serverId = null }: LinkPorts): Link {
   const { subscribe, notify } = createListeners();
   let online = true;
   let closed = false;
   let outages = 0;
   let replies = 0;
   let lastReply: ReturnType<Link["lastReply"]> = null;
+  let isOtherServer = false;
+  let generation: string | null = null;
+  let generationsHeard = 0;
   let cancelProbe = () => {};
+  let cancelFirstWait: (() => void) | undefined;
 
   function setOnline(value: boolean) {
     if (closed) return;
     cancelProbe();
+    cancelFirstWait?.();
     if (!value) cancelProbe = clock.after(PROBE_GAP_MS, probe);
     if (online === value) return;
     online = value;
@@ -38,17 +46,39 @@ export function createLink({ transport, clock, onShutOut }: LinkPorts): Link {
     lastReply = { offsetMs, phoneMs: serverMs - offsetMs };
   }
 
+  /** Whether the reply is from the server that this account belongs to. */
+  function recognise({ headers }: Reply): boolean {
+    const id = headers[SERVER_ID_HEADER];
+    if (!id) return true;
+    serverId ??= id;
+    if (isOtherServer !== (id !== serverId)) {
+      isOtherServer = id !== serverId;
+      if (isOtherServer) setOnline(false);
+      notify();
+    }
+    return !isOtherServer;
+  }
+
   /** Resolves to a reply of ours, or to null. */
   async function exchange(call: Request & { timeoutMs: number }): Promise<Reply | null> {
-    const askedMs = clock.now();
+    const asked = { ms: clock.now(), generationsHeard };
+    cancelFirstWait ??= clock.after(FIRST_REPLY_MS, () => setOnline(false));
     const reply = await transport(call);
     const serverMs = serverTimeOf(reply);
-    if (serverMs === null) return null;
-    // An image may come from a cache, which says nothing of the time or the signal.
-    if (call.wantsBytes) return reply;
+    if (!reply || serverMs === null) return null;
+    // An image may come from a cache, which says nothing of the server, its time or the signal.
+    if (call.wantsBytes && reply.status === 200) return reply;
+    if (!recognise(reply)) return null;
+    const heard = reply.headers[GENERATION_HEADER] ?? generation;
+    const isNew = heard !== generation;
+    // It left the server before a restore that a faster reply has told of.
+    if (isNew && asked.generationsHeard !== generationsHeard) return null;
+    if (isNew) generationsHeard += 1;
+    generation = heard;
     replies += 1;
-    learnOffset(serverMs, askedMs);
+    learnOffset(serverMs, asked.ms);
     setOnline(true);
+    if (isNew && !closed) notify();
     return reply;
   }
 
@@ -84,11 +114,15 @@ export function createLink({ transport, clock, onShutOut }: LinkPorts): Link {
     call,
     isOnline: () => online && !closed,
     lastReply: () => lastReply,
+    serverId: () => serverId,
+    isOtherServer: () => isOtherServer,
+    generation: () => generation,
     probe,
     subscribe,
     close() {
       closed = true;
       cancelProbe();
+      cancelFirstWait?.();
     },
   };
 }

@@ -1,17 +1,26 @@
+import { distanceM } from "core/geo";
 import { flagsRaisedBy } from "core/job/apply";
-import type { PhotoEvent, PhotoStep, Refusal, Step, StepEvent } from "core/job/events";
+import type { Fix, PhotoEvent, PhotoStep, Refusal, Step, StepEvent } from "core/job/events";
 import { isFresh } from "core/job/flags";
+import { isGoodFix, wouldAwaitGps } from "core/job/gps";
 import { pinOf } from "core/job/progress";
+import { SECOND_FAR_FIX_M } from "core/job/thresholds";
 import { LIMITS } from "core/limits";
 import { problem } from "core/problem";
 import { check, type FieldProblems } from "core/schemas/check";
 import { eventSchemas } from "core/schemas/job";
+import { SECOND_MS } from "core/time";
 import { type Lane, withLane } from "./contents";
+import type { Duty } from "./duty";
 import { enqueue, inPlaceOf } from "./enqueue";
+import type { Locator } from "./locator";
 import type { Stamper } from "./stamps";
 import type { Store } from "./store";
 import type { Outbox } from "./types";
 import type { JobOf } from "./view";
+
+/** A fix this new was taken at the tap. */
+const AT_THE_TAP_MS = 15 * SECOND_MS;
 
 /** The server would refuse the form of this step or photo, so it was not stored. */
 export class InvalidStepError extends Error {
@@ -27,25 +36,46 @@ export class InvalidStepError extends Error {
 interface RecorderParts {
   store: Store;
   stamper: Stamper;
+  duty: Duty;
+  locator: Locator;
   jobOf: JobOf;
   newId(): string;
 }
 
-export function createRecorder({
-  store,
-  stamper,
-  jobOf,
-  newId,
-}: RecorderParts): Pick<Outbox, "record" | "recordPhoto" | "flagsIfRecorded"> {
-  function stamped(step: Step, id: string): StepEvent {
-    const fix = "fix" in step && { fix: stamper.fixFor(step.fix) };
-    return { ...step, ...fix, id, ...stamper.stamp() };
+type Recorder = Pick<Outbox, "record" | "recordPhoto" | "flagsIfRecorded" | "lastFixFor">;
+
+export function createRecorder(parts: RecorderParts): Recorder {
+  const { store, stamper, duty, locator, jobOf, newId } = parts;
+
+  /** A lone far fix from between the steps may be a wrong Wi-Fi position, and judges no step. */
+  function ownFix(offered: Fix | undefined, at: string): Fix | undefined {
+    const fix = stamper.fixFor(offered);
+    const { stray } = store.contents().meta.trail;
+    const isStray = fix && stray && distanceM(fix, stray) < SECOND_FAR_FIX_M;
+    return isStray && Date.parse(at) - Date.parse(fix.at) > AT_THE_TAP_MS ? undefined : fix;
   }
 
-  function stepEvent(step: Step): StepEvent {
+  /** Only if tracking goes on after the step, since nothing else could confirm it. */
+  function lastFixAfter(assignmentId: string, type: "arrive" | "complete"): Fix | undefined {
+    const contents = store.contents();
+    const bookingId = type === "complete" && contents.lanes.get(assignmentId)?.snapshot.id;
+    const goesOn = duty.running(contents).some((period) => period.bookingId !== bookingId);
+    return goesOn ? contents.meta.trail.lastFix : undefined;
+  }
+
+  function stamped(assignmentId: string, step: Step, id: string): StepEvent {
+    const stamp = stamper.stamp();
+    if (step.type !== "arrive" && step.type !== "complete") return { ...step, id, ...stamp };
+    const fix = ownFix(step.fix, stamp.at);
+    const isPlaced = fix && isGoodFix(fix) && isFresh(fix, stamp.at);
+    const lastFix = isPlaced ? undefined : lastFixAfter(assignmentId, step.type);
+    return { type: step.type, id, ...stamp, ...(fix && { fix }), ...(lastFix && { lastFix }) };
+  }
+
+  function stepEvent(assignmentId: string, step: Step): StepEvent {
     const schema = eventSchemas.get(step.type);
     if (!schema) throw new InvalidStepError({ type: problem("required") });
-    const checked = check<StepEvent>(schema, stamped(step, newId()));
+    const checked = check<StepEvent>(schema, stamped(assignmentId, step, newId()));
     if (checked.problems) throw new InvalidStepError(checked.problems);
     return checked.value;
   }
@@ -58,7 +88,8 @@ export function createRecorder({
     const stamp = stamper.stamp();
     const fix = stamper.fixFor(step.fix);
     const place = fix && isFresh(fix, stamp.at) && { fix };
-    return { id: newId(), type: "photo", phase: step.phase, ...stamp, ...place };
+    const { phase, doubt } = step;
+    return { id: newId(), type: "photo", phase, ...stamp, ...place, ...(doubt && { doubt }) };
   }
 
   /** The check and the write share one turn of the queue, so no other tap comes between them. */
@@ -80,8 +111,10 @@ export function createRecorder({
 
   return {
     async record(assignmentId, step) {
-      const event = stepEvent(step);
-      return commit(assignmentId, (lane) => enqueue(lane, jobOf(lane), event));
+      const event = stepEvent(assignmentId, step);
+      const refusal = await commit(assignmentId, (lane) => enqueue(lane, jobOf(lane), event));
+      if (!refusal && "fix" in step && step.fix) void locator.offerStepFix(step.fix);
+      return refusal;
     },
 
     async recordPhoto(assignmentId, step, jpeg, replaces) {
@@ -90,15 +123,25 @@ export function createRecorder({
         const old = lane.waiting.find(({ id }) => id === replaces);
         if (old?.type !== "photo") return enqueue(lane, jobOf(lane), photo);
         // The old one's upload may yet land, so the server is told to remove it.
-        const removal = stepEvent({ type: "remove_photo", photoId: old.id });
-        return inPlaceOf(lane, jobOf(lane), old.id, [removal, { ...photo, phase: old.phase }]);
+        const removal = stepEvent(assignmentId, { type: "remove_photo", photoId: old.id });
+        return inPlaceOf(lane, old.id, [removal, { ...photo, phase: old.phase }]);
       }
       return commit(assignmentId, decide, { id: photo.id, bytes: jpeg });
     },
 
     flagsIfRecorded(assignmentId, step) {
       const lane = store.contents().lanes.get(assignmentId);
-      return lane ? flagsRaisedBy(jobOf(lane), stamped(step, ""), pinOf(lane.snapshot)) : [];
+      return lane
+        ? flagsRaisedBy(jobOf(lane), stamped(assignmentId, step, ""), pinOf(lane.snapshot))
+        : [];
+    },
+
+    lastFixFor(assignmentId) {
+      const lane = store.contents().lanes.get(assignmentId);
+      const lastFix = lastFixAfter(assignmentId, "arrive");
+      if (!lane || !lastFix) return null;
+      const step = { type: "arrive" as const, lastFix, ...stamper.stamp() };
+      return wouldAwaitGps(jobOf(lane), step, pinOf(lane.snapshot)) ? lastFix : null;
     },
   };
 }

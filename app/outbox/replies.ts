@@ -1,4 +1,5 @@
 import { type ErrorBody, SERVER_TIME_HEADER } from "core/api/common";
+import { SECOND_MS } from "core/time";
 import type { Reply, Result } from "./types";
 
 /** Null for a reply that is not ours, such as a Wi-Fi login page or a proxy's error. */
@@ -18,7 +19,10 @@ export function resultOf<Body>({ status, body, headers }: Reply): Result<Body> {
     return isCutOff ? { kind: "failed", error: null } : { kind: "ok", body: body as Body };
   }
   const error = isErrorBody(body) ? body : null;
-  if (status === 429 || status === 503) return { kind: "busy", error };
+  if (status === 429 || status === 503) {
+    const waitMs = Number(headers["retry-after"]) * SECOND_MS;
+    return { kind: "busy", error, ...(waitMs > 0 && { waitMs }) };
+  }
   if (!error || status >= 500 || status === 408) return { kind: "failed", error };
   if (status === 401 || status === 403) return { kind: "shut_out", status, error };
   return { kind: "refused", status, error };

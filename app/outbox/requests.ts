@@ -1,6 +1,8 @@
+import { GENERATION_HEADER } from "core/api/common";
 import type { Job } from "core/api/job";
-import { api } from "core/api/request";
+import { api, type Request } from "core/api/request";
 import type { JobEvent, PhotoEvent, StepEvent } from "core/job/events";
+import { restoreInputOf } from "core/job/restore";
 import type { PhotoHeader } from "core/schemas/job";
 import { SECOND_MS, toInstant } from "core/time";
 import type { Lane } from "./contents";
@@ -12,11 +14,21 @@ const SLOWEST_BYTES_PER_SECOND = 4096;
 
 /** What goes in the lane's next request: one photo, or the steps up to the next photo. */
 export function nextBatch({ waiting, stuck }: Lane): JobEvent[] {
-  const sendable = stuck ? waiting.filter(({ type }) => type === "report") : waiting;
-  const batch = sendable.filter(({ id }) => id !== stuck?.eventId).slice(0, STEPS_PER_REQUEST);
+  const goesPast = ({ id, type }: JobEvent) => type === "report" && id !== stuck?.eventId;
+  const batch = (stuck ? waiting.filter(goesPast) : waiting).slice(0, STEPS_PER_REQUEST);
   const firstPhoto = batch.findIndex(({ type }) => type === "photo");
   return firstPhoto === -1 ? batch : batch.slice(0, Math.max(1, firstPhoto));
 }
+
+/** A restored server turns the call away unread. It would refuse for good a step whose start it has lost. */
+export const forGeneration = (generation: string | null, call: Request<Job>): Request<Job> =>
+  generation ? { ...call, headers: { ...call.headers, [GENERATION_HEADER]: generation } } : call;
+
+export const restoreCall = (job: Job) =>
+  api("POST /jobs/{assignmentId}/restore", {
+    params: { assignmentId: job.assignmentId },
+    body: restoreInputOf(job),
+  });
 
 export const stepsCall = (job: Job, events: StepEvent[], phoneMs: number) =>
   api("POST /bookings/{id}/status", {

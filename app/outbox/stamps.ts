@@ -14,7 +14,7 @@ export type Stamper = ReturnType<typeof createStamper>;
 
 /** Dates things by the phone's clock, and never before the last reply of the server. */
 export function createStamper(clock: Clock, link: Link, store: Store) {
-  const lastReply = () => link.lastReply() ?? store.contents().memo.lastReply;
+  const lastReply = () => link.lastReply() ?? store.contents().meta.lastReply;
   const offsetMs = () => lastReply()?.offsetMs ?? 0;
   const phoneMs = () => Math.max(clock.now(), lastReply()?.phoneMs ?? 0);
 

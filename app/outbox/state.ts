@@ -1,13 +1,14 @@
 import type { JobEvent } from "core/job/events";
+import { awaitsThisPhone } from "./places";
 import { bySlot, toInstant } from "core/time";
-import type { Contents, Lane } from "./contents";
-import { isRunning, type Watch } from "./tracking";
+import { type Contents, isDutyChange, type Lane, lanesOf } from "./contents";
+import { isRunning, type TrackingPeriod } from "./tracking";
 import type { JobView, OutboxState } from "./types";
 import type { JobOf } from "./view";
 
 export interface Facts {
   contents: Contents;
-  watches: Watch[];
+  periods: TrackingPeriod[];
   nowMs: number;
   mayTrack: boolean;
   refreshFailed: boolean;
@@ -21,11 +22,15 @@ function reused<Value extends object>(old: Value | undefined, next: Value): Valu
   return isSame && keys.every((key) => old[key] === next[key]) ? old : next;
 }
 
-function unsentOf(jobs: JobView[]): OutboxState["unsent"] {
-  const events = jobs.flatMap(({ waiting }) => waiting);
-  const photos = events.filter(({ event }) => event.type === "photo").length;
-  const unsentJobs = jobs.filter(({ waiting }) => waiting.length).length;
-  return { jobs: unsentJobs, photos, steps: events.length - photos };
+function unsentOf(lanes: Lane[]): OutboxState["unsent"] {
+  const unsent = { jobs: 0, photos: 0, steps: 0 };
+  for (const { waiting } of lanes) {
+    const photos = waiting.filter(({ type }) => type === "photo").length;
+    unsent.jobs += Math.min(1, waiting.length);
+    unsent.photos += photos;
+    unsent.steps += waiting.length - photos;
+  }
+  return unsent;
 }
 
 /** Returns a function from the facts to the state, in which all that is unchanged keeps its identity. */
@@ -44,24 +49,36 @@ export function createStateBuilder(jobOf: JobOf) {
     return view;
   }
 
-  return ({ contents, watches, nowMs, mayTrack, refreshFailed, sending }: Facts): OutboxState => {
-    const { since, timeoutsSeenMs, lastPingAt, lastSentPingAt } = contents.memo;
-    const jobs = [...contents.lanes]
-      .map(([assignmentId, lane]) => viewOf(lane, sending(assignmentId)))
+  return ({ contents, periods, nowMs, mayTrack, refreshFailed, sending }: Facts): OutboxState => {
+    const { meta, dutyLane, kept } = contents;
+    const lanes = lanesOf(contents);
+    const jobs = lanes
+      .map((lane) => viewOf(lane, sending(lane.snapshot.assignmentId)))
       .sort((a, b) => bySlot(a.job, b.job));
-    const running = watches.filter((watch) => isRunning(watch, nowMs));
+    const running = periods.filter((period) => isRunning(period, nowMs));
     const duty = running.find(({ reason }) => reason === "duty");
-    const news = watches.find((watch) => !running.includes(watch) && watch.to > timeoutsSeenMs);
+    const news = periods.find(
+      (period) => !running.includes(period) && period.to > meta.timeoutsSeenMs,
+    );
     return (state = reused(state, {
       jobs: reused(state?.jobs, jobs),
-      loaded: since !== null,
+      loaded: meta.since !== null,
       refreshFailed,
-      unsent: reused(state?.unsent, unsentOf(jobs)),
+      unsent: reused(state?.unsent, unsentOf(lanes)),
+      unsentOther: dutyLane.length > 0 || meta.unsentReads.length > 0,
       dutyStartAt: duty ? toInstant(duty.from) : null,
       tracking: (mayTrack && running[0]?.reason) || null,
       timedOut: news?.reason ?? null,
-      lastPingAt,
-      lastSentPingAt,
+      dutyEndedBy: meta.dutyEndedBy,
+      dutyChanges: reused(state?.dutyChanges, dutyLane.filter(isDutyChange)),
+      lastPingAt: meta.lastPingAt,
+      lastSentPingAt: meta.lastSentPingAt,
+      lastFix: meta.trail.lastFix ?? null,
+      awaitingGps: lanes.filter((lane) => awaitsThisPhone(lane, jobOf(lane))).length,
+      confirmed: meta.confirmed,
+      kept,
+      readMessageIds: meta.readMessageIds,
+      unsentReads: meta.unsentReads,
     }));
   };
 }

@@ -1,8 +1,9 @@
 import pLimit from "p-limit";
-import { type Contents, withMemo } from "./contents";
+import { type Contents, withMeta } from "./contents";
 import { inTransaction, prepareFile } from "./format";
 import { createListeners } from "./listeners";
-import { dropsCustomer, erasures, readContents, type Statement, updates } from "./rows";
+import { readContents } from "./rowsIn";
+import { type Statement, writesBetween } from "./rowsOut";
 import type { Database, Link } from "./types";
 
 type Change = (contents: Contents) => Contents | Promise<Contents>;
@@ -13,10 +14,12 @@ export interface Store {
   /** For the partner's work: it shows only once it is on disk, and rejects if it cannot be. */
   commit(change: Change, photo?: { id: string; bytes: Uint8Array }): Promise<void>;
   /**
-   * For what must go on with a full disk, above all sending. The file catches up at the next
+   * For what must go on with a full disk, above all sending. It never rejects. The file catches up at the next
    * write that works; a kill before then only makes the phone send again.
    */
-  remember(change: Change): Promise<void>;
+  update(change: Change): Promise<void>;
+  /** Resolves once every change asked for so far is made. */
+  idle(): Promise<void>;
   photoBytes(id: string): Promise<Uint8Array | null>;
   close(): Promise<void>;
 }
@@ -30,9 +33,8 @@ export async function openStore(database: Database, link: Pick<Link, "lastReply"
   let closed = false;
 
   async function save(next: Contents, extra: Statement[]) {
-    const erasing = erasures(saved, next);
-    const leavesTraces = erasing.length > 0 || dropsCustomer(saved, next);
-    const statements = [...erasing, ...updates(saved, next), ...extra];
+    const { statements, erases } = writesBetween(saved, next);
+    statements.push(...extra);
     async function runAll() {
       for (const [sql, params] of statements) await database.run(sql, params);
     }
@@ -40,18 +42,18 @@ export async function openStore(database: Database, link: Pick<Link, "lastReply"
     await (statements.length > 1 ? inTransaction(database, runAll) : runAll());
     saved = next;
     // The log still holds a copy of what was erased. The commit stands whether or not this works.
-    if (leavesTraces) await database.exec("PRAGMA wal_checkpoint(TRUNCATE)").catch(() => {});
+    if (erases) await database.exec("PRAGMA wal_checkpoint(TRUNCATE)").catch(() => {});
   }
 
   function withLastReply(next: Contents): Contents {
-    const lastReply = link.lastReply() ?? next.memo.lastReply;
-    return lastReply === next.memo.lastReply ? next : withMemo(next, { lastReply });
+    const lastReply = link.lastReply() ?? next.meta.lastReply;
+    return lastReply === next.meta.lastReply ? next : withMeta(next, { lastReply });
   }
 
   /** A tap does not wait for a second statement only to say that the server has answered since. */
   function withNewOffset(next: Contents): Contents {
-    const isKnown = link.lastReply()?.offsetMs === next.memo.lastReply?.offsetMs;
-    return isKnown && next.memo === saved.memo ? next : withLastReply(next);
+    const isKnown = link.lastReply()?.offsetMs === next.meta.lastReply?.offsetMs;
+    return isKnown && next.meta === saved.meta ? next : withLastReply(next);
   }
 
   async function apply(
@@ -77,10 +79,11 @@ export async function openStore(database: Database, link: Pick<Link, "lastReply"
         : [];
       await queue(apply, change, withNewOffset, (next) => save(next, extra));
     },
-    async remember(change) {
+    async update(change) {
       if (!closed)
         await queue(apply, change, withLastReply, (next) => save(next, []).catch(() => {}));
     },
+    idle: () => queue(() => {}),
     async photoBytes(id) {
       if (closed) return null;
       const sql = "SELECT bytes FROM photos WHERE id = ?";

@@ -1,8 +1,9 @@
 import type { ErrorBody } from "core/api/common";
+import type { DutyEnd } from "core/api/duty";
 import type { Job } from "core/api/job";
 import type { Partner } from "core/api/partner";
 import type { Request } from "core/api/request";
-import type { Fix, JobEvent, PhotoStep, Refusal, Step } from "core/job/events";
+import type { Fix, JobEvent, PhotoStep, Refusal, Stamp, Step } from "core/job/events";
 import type { Flag } from "core/job/flags";
 import type { Instant } from "core/time";
 
@@ -40,7 +41,7 @@ export type Result<Body> =
   /** No reply of ours although `/health` answers, or our own 500. */
   | { kind: "failed"; error: ErrorBody | null }
   /** 429 or 503, or the app was suspended meanwhile. */
-  | { kind: "busy"; error: ErrorBody | null }
+  | { kind: "busy"; error: ErrorBody | null; waitMs?: number }
   /** 401 or 403. */
   | { kind: "shut_out"; status: 401 | 403; error: ErrorBody }
   /** Any other 4xx of ours. */
@@ -52,9 +53,15 @@ export interface Link {
   isOnline(): boolean;
   /** Server minus phone, and the phone's time, at the last reply. Null before the first. */
   lastReply(): { offsetMs: number; phoneMs: number } | null;
+  /** The id that the link was given, or else the first that it heard. */
+  serverId(): string | null;
+  /** Whether another server now answers at the address. The link then counts as offline. */
+  isOtherServer(): boolean;
+  /** It changes when the server is restored from a backup. Null before the first reply. */
+  generation(): string | null;
   /** Asks `/health` now, as when the system says that the network has changed. */
   probe(): void;
-  /** Hears of each change of `isOnline`. */
+  /** Hears of each change of `isOnline`, `isOtherServer` and `generation`. */
   subscribe(listener: () => void): () => void;
   close(): void;
 }
@@ -62,6 +69,8 @@ export interface Link {
 export interface LinkPorts {
   transport: Transport;
   clock: Clock;
+  /** The server that the account signed in to. */
+  serverId?: string | null;
   onShutOut(status: 401 | 403, error: ErrorBody): void;
 }
 
@@ -99,15 +108,32 @@ export interface OutboxState {
   /** Whether the last refresh failed for a reason other than being offline. */
   refreshFailed: boolean;
   unsent: { jobs: number; photos: number; steps: number };
+  /** Whether a duty change, a ping or a message's read mark waits. */
+  unsentOther: boolean;
   /** When the current duty began, by the server's clock. Null off duty. */
   dutyStartAt: Instant | null;
+  /** The changes of duty that wait to be sent, oldest first. */
+  dutyChanges: ({ onDuty: boolean } & Stamp)[];
   /** Why location is collected right now. It changes by itself when 12 hours are up. */
   tracking: "duty" | "job" | null;
   /** What ended by itself after 12 hours, until the partner dismisses the news. */
   timedOut: "duty" | "job" | null;
+  /** What ended a duty that this phone did not end, until the partner dismisses the news. */
+  dutyEndedBy: DutyEnd | null;
   /** The last ping recorded, and the last that the server took. */
   lastPingAt: Instant | null;
   lastSentPingAt: Instant | null;
+  /** The latest good fix of unbroken tracking, dated by the phone's clock. */
+  lastFix: Fix | null;
+  /** How many jobs wait for this phone's next good fix. */
+  awaitingGps: number;
+  /** The finished cars whose place a fix has confirmed, until the partner dismisses the news. */
+  confirmed: { cars: number; paise: number } | null;
+  /** The last reply of each read that screens show offline. `readAt` is on the server's clock. */
+  kept: Record<string, { value: unknown; readAt: Instant } | undefined>;
+  /** The messages last read on this phone, and those of them that the server has yet to hear of. */
+  readMessageIds: string[];
+  unsentReads: string[];
 }
 
 /** Writes reject, and change nothing, when the phone cannot store them. */
@@ -116,6 +142,8 @@ export interface Outbox {
   subscribe(listener: () => void): () => void;
   /** The server's time, as well as the phone knows it. */
   now(): number;
+  /** The present moment, as an event would be dated. */
+  stamp(): Stamp;
 
   /**
    * Resolves once committed: to null, or to why the rules refuse it. A step whose form the server
@@ -131,24 +159,37 @@ export interface Outbox {
   ): Promise<Refusal | null>;
   /** The flags that the step would raise if it were recorded now. */
   flagsIfRecorded(assignmentId: string, step: Step): Flag[];
+  /** The fix that would let a step of this job await GPS now, if there is one. */
+  lastFixFor(assignmentId: string): Fix | null;
   /** Null once the bytes have left the phone, when the photo's `fileUrl` serves. */
   photoBytes(photoId: string): Promise<Uint8Array | null>;
   retry(assignmentId: string): Promise<void>;
 
   setDuty(onDuty: boolean): Promise<void>;
-  /** Stores a ping if location may be collected and one is due. Call it with every fix. */
+  /** Call it with every fix. While location may be collected, it makes pings and confirms places. */
   offerFix(fix: Fix): Promise<void>;
+  /** Call it on seeing that location is switched off or refused. */
+  locationLost(): Promise<void>;
+  /** Dismisses `timedOut` and `dutyEndedBy`. */
   dismissTimedOut(): Promise<void>;
+  dismissConfirmed(): Promise<void>;
+
+  /** Stores a reply under `kept`. It was read at `phoneMs`, by default now. */
+  keep(key: string, value: unknown, phoneMs?: number): Promise<void>;
+  markRead(messageId: string): Promise<void>;
 
   /** Takes in a snapshot that came another way, such as the reply to Accept. */
   absorb(job: Job): Promise<void>;
-  /** Takes in the duty state from a `GET /me` that was asked at `askedMs` on the phone's clock. */
-  absorbPartner(partner: Partner, askedMs: number): Promise<void>;
-  /** Reads the jobs from the server. Resolves to whether that worked. */
+  /** Takes in the duty state from a `GET /me`. */
+  absorbPartner(partner: Partner): Promise<void>;
+  /** Reads the jobs that have changed. Resolves to whether that worked. */
   refresh(): Promise<boolean>;
-  /** Nothing is sent, and no location collected, until this is called with true: the account is approved. */
+  /**
+   * Nothing is sent, and no location collected, until this is called with true: the account is
+   * approved. False also ends duty.
+   */
   setAllowed(allowed: boolean): void;
-  /** Resolves once the duty lane is empty or can go no further for now, as sign-out needs. */
-  flushDuty(): Promise<void>;
+  /** Sends all that can go now, waiting on no timer. Resolves to whether nothing is left. */
+  drain(): Promise<boolean>;
   close(): Promise<void>;
 }

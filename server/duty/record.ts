@@ -1,5 +1,5 @@
 import type { DutySession } from "core/api/duty";
-import { dutyWindow, TRACKING_MAX_MS } from "core/duty";
+import { asOf, dutyWindow, TRACKING_MAX_MS } from "core/duty";
 import { type Instant, toInstant } from "core/time";
 import { v7 as newId } from "uuid";
 import type { Context } from "../context";
@@ -37,11 +37,6 @@ export async function closeSession(tx: Context, { id, startAt }: DutySession, en
 
 export async function listDutySessions(ctx: Context, partnerId: string, cursor?: string) {
   const order = { by: ["startAt", "id"], direction: "desc" as const };
-  return mapPage(
-    await pageOf(sessionsOf(ctx, partnerId), order, cursor),
-    (session): DutySession => {
-      const { to } = dutyWindow(session);
-      return { ...session, endAt: session.endAt ?? (to <= ctx.now() ? toInstant(to) : null) };
-    },
-  );
+  const page = await pageOf(sessionsOf(ctx, partnerId), order, cursor);
+  return mapPage(page, (session): DutySession => asOf(session, ctx.now()));
 }

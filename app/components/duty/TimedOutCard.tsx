@@ -7,15 +7,17 @@ import { useOutbox } from "hooks/useOutbox";
 import { useTranslation } from "react-i18next";
 import { dismissTimedOut } from "state/record";
 
-/** Says that duty, or a job's location sharing, ended by itself. */
+/** Says why duty, or a job's location sharing, ended with no tap on this phone. */
 export default function TimedOutCard() {
   const { t } = useTranslation();
-  const what = useOutbox((state) => state.timedOut);
+  const what = useOutbox((state) => state.timedOut ?? state.dutyEndedBy);
   if (!what) return null;
+  const cause = what === "duty" ? "time_limit" : what;
   return (
     <Banner
+      alert
       icon={IconTimedOut}
-      title={t(`duty.timedOut_${what}`, { hours: TRACKING_MAX_MS / HOUR_MS })}
+      title={t(`dutyEnded.${cause}`, { hours: TRACKING_MAX_MS / HOUR_MS })}
     >
       <Button small kind="outline" label={t("common.ok")} onPress={dismissTimedOut} />
     </Banner>

@@ -39,7 +39,8 @@ export function createDisk(path = ":memory:") {
       if (sqlite.inTransaction) sqlite.exec("ROLLBACK");
     },
 
-    lanes: () => sqlite.prepare("SELECT lane FROM jobs").pluck().all().map(JSON.parse),
+    waiting: () => sqlite.prepare("SELECT event FROM events").pluck().all().map(JSON.parse),
+    sent: () => sqlite.prepare("SELECT lane -> 'sent' FROM jobs").pluck().all().flatMap(JSON.parse),
     photoIds: () => sqlite.prepare("SELECT id FROM photos").pluck().all(),
   };
   return disk;

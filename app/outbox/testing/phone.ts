@@ -1,9 +1,19 @@
 import { randomUUID } from "node:crypto";
-import { toInstant } from "core/time";
+import { MINUTE_MS, toInstant } from "core/time";
 import { openOutbox } from "../index";
 import { createLink } from "../link";
 import { createDisk } from "./disk";
 import { createNetwork } from "./network";
+
+/** In place of the app's poll, as if it always said that some job had changed. */
+function keepRefreshing(outbox, link, clock) {
+  const refresh = () => link.isOnline() && void outbox.refresh();
+  link.subscribe(refresh);
+  (function poll() {
+    refresh();
+    clock.after(MINUTE_MS, poll);
+  })();
+}
 
 /** A phone that runs the real link and outbox, with a file and a duty flag for each account. */
 export function createPhone(timeline, serve, newId = randomUUID) {
@@ -34,7 +44,7 @@ export function createPhone(timeline, serve, newId = randomUUID) {
     },
 
     /** Starts the app, signed in as `{id, token}`. */
-    async open(account = phone.account, { allowed = true } = {}) {
+    async open(account = phone.account, { allowed = true, polls = true } = {}) {
       phone.kill();
       const own = (life = {});
       const whileAlive = (run) => (value) => void (life === own && run(value));
@@ -51,10 +61,11 @@ export function createPhone(timeline, serve, newId = randomUUID) {
         write: async (value) => whileAlive(() => flags.set(account.id, value))(),
       };
       phone.account = account;
-      phone.link = createLink({ transport, clock, onShutOut });
+      phone.link = createLink({ transport, clock, onShutOut, serverId: account.serverId });
       const database = phone.diskOf(account).connect();
       phone.outbox = await openOutbox({ database, link: phone.link, clock, newId, dutyFlag });
       phone.outbox.setAllowed(allowed);
+      if (polls) keepRefreshing(phone.outbox, phone.link, clock);
       return phone.outbox;
     },
 

@@ -1,10 +1,10 @@
 import type { Request } from "core/api/request";
 import type { Link, Result } from "./types";
 
-export type Gate = ReturnType<typeof createGate>;
+export type Permit = ReturnType<typeof createPermit>;
 
 /** Whether the outbox may send and track. All of its calls pass through here. */
-export function createGate(link: Link, onChange: () => void) {
+export function createPermit(link: Link, onChange: () => void, onRefused: () => void) {
   let allowed = false;
   let shutOut = false;
 
@@ -19,11 +19,18 @@ export function createGate(link: Link, onChange: () => void) {
     isAllowed: () => allowed,
     isOpen: () => allowed && !shutOut,
     canSend: () => allowed && !shutOut && link.isOnline(),
-    setAllowed: (value: boolean) => set({ allowed: value, shutOut: false }),
+    setAllowed(value: boolean) {
+      set({ allowed: value, shutOut: false });
+      if (!value) onRefused();
+    },
+    close: () => set({ allowed: false, shutOut }),
     readmit: () => set({ allowed, shutOut: false }),
     async call<Body>(call: Request<Body>): Promise<Result<Body>> {
       const result = await link.call<Body>(call);
-      if (result.kind === "shut_out") set({ allowed, shutOut: true });
+      if (result.kind === "shut_out") {
+        set({ allowed, shutOut: true });
+        onRefused();
+      }
       return result;
     },
   };

@@ -1,0 +1,35 @@
+import { isUnfinished } from "core/job/progress";
+import { RECENT_JOB_DAYS } from "core/job/thresholds";
+import { addDays, dateOf, type LocalDate } from "core/time";
+import { type Contents, type Lane, lanesOf, withLane } from "./contents";
+
+/** Whole days after the one on which a job finished, in which a restored server can get it back. */
+const SENT_WORK_DAYS = 3;
+
+const isBefore = (at: string | null, date: LocalDate) =>
+  at !== null && dateOf(Date.parse(at)) < date;
+
+/** Whether the job finished before `date` and the server holds all of it. */
+function isSettledBefore({ snapshot, waiting }: Lane, date: LocalDate): boolean {
+  if (waiting.length || isUnfinished(snapshot)) return false;
+  return isBefore(snapshot.completedAt ?? snapshot.lateCompletedAt ?? snapshot.endedAt, date);
+}
+
+/** A job stays while its pay is undecided, and for as long as the decision can be questioned. */
+function isOver(lane: Lane, oldest: LocalDate): boolean {
+  const { pay, payDecidedAt } = lane.snapshot;
+  if (pay === "under_review" || pay === "awaiting_gps") return false;
+  return isSettledBefore(lane, oldest) && (!payDecidedAt || isBefore(payDecidedAt, oldest));
+}
+
+/** Without the photos, events and jobs that the phone no longer needs. */
+export function cleanedUp(contents: Contents, today: LocalDate): Contents {
+  const oldest = addDays(today, -RECENT_JOB_DAYS);
+  const kept = [...contents.lanes].filter(([, lane]) => !isOver(lane, oldest));
+  const recent =
+    kept.length < contents.lanes.size ? { ...contents, lanes: new Map(kept) } : contents;
+  return lanesOf(recent)
+    .filter((lane) => lane.photoIds.length > 0 || lane.sent.length > 0)
+    .filter((lane) => isSettledBefore(lane, addDays(today, -SENT_WORK_DAYS)))
+    .reduce((cleaned, lane) => withLane(cleaned, { ...lane, photoIds: [], sent: [] }), recent);
+}

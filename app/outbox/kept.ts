@@ -1,0 +1,19 @@
+import { toInstant } from "core/time";
+import type { Contents } from "./contents";
+import type { Stamper } from "./stamps";
+
+/** The first page of `GET /duty-sessions`, which the outbox reads whenever duty has changed. */
+export const DUTY_RECORD = "dutyRecord";
+
+/** With a reply that was read at `readMs` on the server's clock, unless a later one is kept. */
+export function withKept(
+  contents: Contents,
+  stamper: Stamper,
+  key: string,
+  value: unknown,
+  readMs = stamper.now(),
+): Contents {
+  const keptMs = Date.parse(contents.kept[key]?.readAt ?? "");
+  if (readMs < keptMs && keptMs <= stamper.now()) return contents;
+  return { ...contents, kept: { ...contents.kept, [key]: { value, readAt: toInstant(readMs) } } };
+}
