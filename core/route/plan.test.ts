@@ -2,23 +2,34 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { shifted } from "../geo";
 import { holds } from "../testing/property";
-import { MINUTE_MS, startOf, timeOf } from "../time";
+import { MINUTE_MS, startOf, timeOf, toInstant } from "../time";
+import { isLate } from "./visits";
 import { directLeg } from "./pace";
-import { MAX_ORDERED_JOBS, planRoute } from "./plan";
+import { MAX_ORDERED_VISITS, nextJob, planRoute } from "./plan";
 
 const DATE = "2027-01-06";
 const HOME = { lat: 12.97, lng: 77.59 };
 const clock = (minutes) => timeOf(startOf(DATE) + minutes * MINUTE_MS);
 
-const job = (name, northKm, slotStart, slotEnd, status = "accepted") => ({
+const job = (name, northKm, slotStart, slotEnd, progress = {}) => ({
   ...shifted(HOME, northKm * 1000, 0),
-  bookingId: name,
+  placeKey: `${northKm} km`,
+  id: name,
   assignmentId: `assignment ${name}`,
   date: DATE,
   slotStart,
   slotEnd,
-  status,
+  status: "accepted",
+  ...progress,
 });
+const at = (time, date = DATE) => toInstant(startOf(date, time));
+const done = (time) => ({ status: "completed", completedAt: at(time), lat: null, lng: null });
+
+/** Cars at one place in 12-minute slots, named by the letters given. */
+const round = (letters, northKm, fromMinute) =>
+  [...letters].map((name, n) =>
+    job(name, northKm, clock(fromMinute + n * 12), clock(fromMinute + n * 12 + 12)),
+  );
 
 const plan = (now, jobs, rest = {}) =>
   planRoute({ from: HOME, nowMs: startOf(DATE, now), jobs, ...rest });
@@ -71,15 +82,54 @@ test("arriving as the slot ends keeps it, and a minute later does not", () => {
   expect(plan("06:24", jobs).stops[0].late).toBe(true);
 });
 
-test("a job in progress comes first, then one arrived at, whatever their slots", () => {
+test("the cars under way come first, the latest begun leading, whatever their slots", () => {
   const route = plan("06:00", [
     job("c", 0, "06:00", "06:30"),
-    job("b", 0, "05:00", "05:30", "arrived"),
-    job("a", 0, "09:00", "09:30", "in_progress"),
+    job("b", 0, "05:00", "05:30", { status: "arrived", arrivedAt: at("05:40") }),
+    job("a", 0, "09:00", "09:30", { status: "in_progress", startedAt: at("05:50") }),
   ]);
   expect(names(route)).toBe("abc");
-  expect(etas(route)).toEqual(["06:00", "06:13", "06:36"]);
-  expect(route.stops.map((stop) => stop.late)).toEqual([false, false, true]);
+  expect(etas(route)).toEqual(["06:00", "06:10", "06:30"]);
+  expect(route.stops.map((stop) => stop.late)).toEqual([false, false, false]);
+});
+
+test("a round is one point of the line, and no time passes between its cars", () => {
+  const route = plan("04:40", [...round("abc", 1, 300), ...round("de", 2, 360)]);
+  expect(etas(route)).toEqual(["05:00", "05:12", "05:24", "06:00", "06:12"]);
+  expect(route.line).toHaveLength(3);
+});
+
+test("a round that runs late keeps its order, and is finished before the next place", () => {
+  const [a, ...rest] = round("abcd", 1, 300);
+  const jobs = [{ ...a, ...done("05:58") }, ...rest, job("e", 2, "06:00", "06:15")];
+  expect(names(plan("06:00", jobs, { from: null }))).toBe("bcde");
+  expect(jobs.map((car) => isLate(car, startOf(DATE, "05:30")))).toEqual([
+    ...[false, true],
+    ...[false, false, false],
+  ]);
+});
+
+test("a late start does not send the partner to wait at the second round", () => {
+  const jobs = [...round("abcde", 1, 300), ...round("fg", 0.5, 370)];
+  expect(names(plan("05:15", jobs))).toBe("abcdefg");
+});
+
+test("a car that cannot be done, or was taken away, is no stop and delays no other", () => {
+  const jobs = [
+    job("a", 1, "06:00", "06:30", { cannotDoAt: at("05:59") }),
+    job("b", 3, "06:00", "06:30", { status: "cancelled", endedReason: "reassigned" }),
+    job("c", 2, "06:00", "07:00"),
+  ];
+  expect([names(plan("06:00", jobs)), etas(plan("06:00", jobs))]).toEqual(["c", ["06:11"]]);
+});
+
+test("a job that runs over midnight is still first, and one left days ago is not", () => {
+  const begun = (date) => ({ date, status: "arrived", arrivedAt: at("23:50", date) });
+  const jobs = [
+    job("a", 1, "23:30", "23:59", begun("2027-01-05")),
+    job("b", 1, "23:30", "23:59", begun("2027-01-03")),
+  ];
+  expect(names(plan("00:05", jobs))).toBe("a");
 });
 
 test("with no known position, the first stop has no distance and the line starts there", () => {
@@ -91,7 +141,7 @@ test("with no known position, the first stop has no distance and the line starts
 });
 
 test("a day of any size visits each job once, in the same order however the jobs are listed", () => {
-  const sizes = fc.constantFrom(1, 2, 12, 13, 30, MAX_ORDERED_JOBS + 5);
+  const sizes = fc.constantFrom(1, 2, 12, 13, 30, MAX_ORDERED_VISITS + 5);
   const days = sizes.chain((size) =>
     fc.array(fc.integer({ min: -9, max: 9 }), { minLength: size, maxLength: size }),
   );
@@ -99,8 +149,9 @@ test("a day of any size visits each job once, in the same order however the jobs
     fc.property(days, (kms) => {
       const jobs = kms.map((km, n) => job(`${n} `, km, clock(n * 10), clock(n * 10 + 10)));
       const route = plan("00:30", jobs);
-      const ids = (list) => list.map(({ bookingId }) => bookingId).sort();
-      expect(ids(route.stops)).toEqual(ids(jobs));
+      const ids = route.stops.map(({ bookingId }) => bookingId);
+      expect(ids.toSorted()).toEqual(jobs.map(({ id }) => id).sort());
+      expect(nextJob({ from: HOME, nowMs: startOf(DATE, "00:30"), jobs }).id).toBe(ids[0]);
       expect(plan("00:30", jobs.toReversed())).toEqual(route);
     }),
     18,

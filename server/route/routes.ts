@@ -1,11 +1,10 @@
 import type { Route } from "core/api/route";
-import { pinOf } from "core/job/progress";
+import { isUnfinished, pinOf } from "core/job/progress";
 import { directLeg } from "core/route/pace";
-import { planRoute } from "core/route/plan";
+import { planRoute, POSITION_MAX_AGE_MS } from "core/route/plan";
 import { routeQuery } from "core/schemas/route";
-import { dateOf } from "core/time";
 import { route } from "../http/route";
-import { unfinishedAssignments } from "../jobs/assignments";
+import { dayJobs } from "./queries";
 
 export const routeRoutes = [
   route({
@@ -17,14 +16,11 @@ export const routeRoutes = [
     async handle(ctx, { me, query }): Promise<Route> {
       const { pace } = ctx;
       const nowMs = ctx.now();
-      const from = pinOf({ lat: query.lat ?? me.lastLat, lng: query.lng ?? me.lastLng });
-      const unfinished = await unfinishedAssignments(ctx, me.id);
-      const jobs = unfinished
-        .filter(({ date }) => date === dateOf(nowMs))
-        .map(({ id, bookingId, lat, lng, date, slotStart, slotEnd, progress: { status } }) => {
-          return { assignmentId: id, bookingId, lat, lng, date, slotStart, slotEnd, status };
-        });
-      const target = unfinished.find(({ bookingId }) => bookingId === query.bookingId);
+      const justSeen = me.lastLocAt && nowMs - Date.parse(me.lastLocAt) <= POSITION_MAX_AGE_MS;
+      const lastPing = justSeen ? pinOf({ lat: me.lastLat, lng: me.lastLng }) : null;
+      const from = pinOf({ lat: query.lat ?? null, lng: query.lng ?? null }) ?? lastPing;
+      const jobs = await dayJobs(ctx, me.id);
+      const target = jobs.find((job) => job.id === query.bookingId && isUnfinished(job));
       const direct = from && target ? directLeg(from, target, pace) : null;
       return { from, ...planRoute({ from, nowMs, jobs, pace }), direct };
     },
