@@ -3,6 +3,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Path, Polyline, Text as SvgText } from "react-native-svg";
 import { formatDistance } from "utils/format";
+import { HEAD_RADIUS, PIN_HEIGHT, placeHeads, type Spot } from "utils/pinHeads";
 import { fitToBox, type Projection } from "utils/projection";
 import { usePalette } from "utils/theme";
 
@@ -14,7 +15,6 @@ export interface MapContent {
   onPick?(point: Point): void;
 }
 
-const PIN = "M0 0C-4 -8 -13 -14 -13 -24A13 13 0 1 1 13 -24C13 -14 4 -8 0 0Z";
 const FONT = { fontFamily: "Montserrat-Bold", fontSize: 15 };
 
 function gridPath({ width, height, gridPx }: Projection): string {
@@ -26,10 +26,20 @@ function gridPath({ width, height, gridPx }: Projection): string {
   ].join("");
 }
 
+/** A wedge from the place to the head, which is narrower the further the head has had to move. */
+function stemPath(tip: Spot, head: Spot): string {
+  const [dx, dy] = [head.x - tip.x, head.y - tip.y];
+  const spread = (HEAD_RADIUS * PIN_HEIGHT) / (dx * dx + dy * dy);
+  const side = (sign: number) => `${head.x + sign * dy * spread} ${head.y - sign * dx * spread}`;
+  return `M${tip.x} ${tip.y}L${side(1)}L${side(-1)}Z`;
+}
+
 function Drawing({ fit, pins, position, line = [] }: MapContent & { fit: Projection }) {
   const palette = usePalette();
   const { width, height, gridPx, toScreen } = fit;
   const here = position && toScreen(position);
+  const tips = pins.map(({ point }) => toScreen(point));
+  const heads = placeHeads(tips, fit, here ? [here] : []);
   return (
     <Svg width={width} height={height} pointerEvents="none">
       <Path d={gridPath(fit)} stroke={palette.line} strokeWidth={0.5} />
@@ -50,17 +60,17 @@ function Drawing({ fit, pins, position, line = [] }: MapContent & { fit: Project
           strokeWidth={3}
         />
       )}
-      {pins.map(({ point, label, color }, index) => {
-        const { x, y } = toScreen(point);
-        return (
-          <G key={index} transform={`translate(${x} ${y})`}>
-            <Path d={PIN} fill={color} stroke={palette.ground} strokeWidth={1.5} />
-            <SvgText y={-18.5} textAnchor="middle" fill={palette.ground} {...FONT}>
-              {label || "•"}
-            </SvgText>
-          </G>
-        );
-      })}
+      {pins.map(({ color }, index) => (
+        <Path key={index} d={stemPath(tips[index]!, heads[index]!)} fill={color} />
+      ))}
+      {pins.map(({ label, color }, index) => (
+        <G key={index} transform={`translate(${heads[index]!.x} ${heads[index]!.y})`}>
+          <Circle r={HEAD_RADIUS} fill={color} />
+          <SvgText y={5.5} textAnchor="middle" fill={palette.ground} {...FONT}>
+            {label || "•"}
+          </SvgText>
+        </G>
+      ))}
       <Path
         d={`M12 ${height - 16}v6h${gridPx}v-6`}
         fill="none"
