@@ -2,7 +2,11 @@ import { CameraView } from "expo-camera";
 import { type Ref, useImperativeHandle, useRef } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { toJpeg } from "./jpeg";
-import type { Shot } from "./photos";
+
+/** A picture that has been taken and not yet compressed. It can be compressed once. */
+export interface Shot {
+  toJpeg(): Promise<Uint8Array>;
+}
 
 export interface ViewfinderHandle {
   capture(): Promise<Shot>;

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { askForCamera, hasCameraPermission } from "./cameraPermission";
+import { withDeadline } from "./deadline";
 
 export type CameraPermission = "checking" | "granted" | "denied";
 
@@ -10,7 +11,9 @@ const toPermission = (answer: Promise<boolean>): Promise<CameraPermission> =>
     () => "denied",
   );
 
-const checkOrAsk = async () => (await hasCameraPermission()) || askForCamera();
+const check = () => withDeadline(hasCameraPermission());
+
+const checkOrAsk = async () => (await check()) || askForCamera();
 
 /** Once it has been allowed, the camera opens without waiting to be told so again. */
 let wasGranted = false;
@@ -28,8 +31,7 @@ export function useCameraPermission(): { permission: CameraPermission; ask(): vo
   useEffect(() => {
     const asked = toPermission(checkOrAsk()).then(setPermission);
     const returns = AppState.addEventListener("change", (state) => {
-      if (state === "active")
-        void asked.then(() => toPermission(hasCameraPermission())).then(setPermission);
+      if (state === "active") void asked.then(() => toPermission(check())).then(setPermission);
     });
     return () => returns.remove();
   }, []);

@@ -1,6 +1,7 @@
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { JPEG_QUALITY, keptSize } from "./photoSize";
+import { withDeadline } from "./deadline";
+import { JPEG_QUALITY, keptSize, type Size } from "./photoSize";
 
 /** A file in the cache, or in a browser the chosen file itself. */
 export interface Picture {
@@ -16,23 +17,34 @@ function discard(uri: string) {
   }
 }
 
-/** Upright, scaled down and with no metadata. The picture's file is removed. */
-export async function toJpeg(picture: Picture): Promise<Uint8Array> {
-  const files = [picture.uri];
-  const context = ImageManipulator.manipulate(picture.uri);
-  // Decoded pictures are large, and the garbage collector does not vibrate their weight.
+/** Scales a picture through each of `sizes` in turn, and encodes it. The picture's file is removed. */
+export async function rescale(
+  uri: string,
+  sizes: (upright: Size) => Size[],
+  quality: number,
+): Promise<Uint8Array> {
+  const files = [uri];
+  const context = ImageManipulator.manipulate(uri);
+  // Decoded pictures are large, and the garbage collector does not know their weight.
   const held: { release(): void }[] = [context];
   try {
     // Only the decoded picture knows its upright size.
-    const upright = await context.renderAsync();
+    const upright = await withDeadline(context.renderAsync());
     held.push(upright);
-    const scaled = await context.resize(keptSize(upright)).renderAsync();
+    for (const size of sizes(upright)) context.resize(size);
+    const scaled = await withDeadline(context.renderAsync());
     held.push(scaled);
-    const { uri } = await scaled.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    files.push(uri);
-    return await new File(uri).bytes();
+    const saved = await withDeadline(
+      scaled.saveAsync({ format: SaveFormat.JPEG, compress: quality }),
+    );
+    files.push(saved.uri);
+    return await withDeadline(new File(saved.uri).bytes());
   } finally {
     held.forEach((object) => object.release());
     files.forEach(discard);
   }
 }
+
+/** Upright, scaled down and with no metadata. */
+export const toJpeg = ({ uri }: Picture): Promise<Uint8Array> =>
+  rescale(uri, (upright) => [keptSize(upright)], JPEG_QUALITY);

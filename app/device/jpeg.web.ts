@@ -1,11 +1,12 @@
 import type * as Native from "./jpeg";
-import { JPEG_QUALITY, keptSize } from "./photoSize";
+import { JPEG_QUALITY, keptSize, type Size } from "./photoSize";
 
-/** expo-image-manipulator's web build scales pixel by pixel in script, which freezes the page. */
-export async function encodeJpeg(bitmap: ImageBitmap): Promise<Uint8Array> {
-  const { width, height } = keptSize(bitmap);
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext("2d", { willReadFrequently: true });
+/**
+ * Scales the bitmap onto a canvas, and closes it. expo-image-manipulator's web build scales pixel by
+ * pixel in script, which freezes the page.
+ */
+export function drawn(bitmap: ImageBitmap, { width, height }: Size) {
+  const context = new OffscreenCanvas(width, height).getContext("2d", { willReadFrequently: true });
   if (!context) throw new Error("No canvas to draw on");
   // JPEG would turn a scan's transparent paper black.
   context.fillStyle = "white";
@@ -13,6 +14,11 @@ export async function encodeJpeg(bitmap: ImageBitmap): Promise<Uint8Array> {
   context.imageSmoothingQuality = "high";
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
+  return context;
+}
+
+export async function encodeJpeg(bitmap: ImageBitmap): Promise<Uint8Array> {
+  const { canvas } = drawn(bitmap, keptSize(bitmap));
   const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY });
   return new Uint8Array(await jpeg.arrayBuffer());
 }
