@@ -8,7 +8,7 @@ import type { BookingStatus } from "core/job/progress";
 import { useTranslation } from "react-i18next";
 import Chip, { type ChipLook } from "./Chip";
 
-const LOOKS: Record<BookingStatus, ChipLook> = {
+export const STATUS_LOOKS: Record<BookingStatus, ChipLook> = {
   open: { icon: IconOpen, tone: "plain" },
   accepted: { icon: IconAccepted, tone: "plain" },
   arrived: { icon: IconArrived, tone: "warn" },
@@ -19,5 +19,5 @@ const LOOKS: Record<BookingStatus, ChipLook> = {
 
 export default function StatusChip({ status }: { status: BookingStatus }) {
   const { t } = useTranslation();
-  return <Chip {...LOOKS[status]} label={t(`status.${status}`)} />;
+  return <Chip {...STATUS_LOOKS[status]} label={t(`status.${status}`)} />;
 }

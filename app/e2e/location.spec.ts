@@ -81,11 +81,28 @@ test("a position that never comes leads to a confirmation, and a no_fix flag", a
   await phone.tap("Mark arrived");
   await phone.context.clock.runFor(8000);
   await phone.sees("No GPS.");
-  await phone.sees("at the gate");
+  await phone.sees("Walk up the ramp once");
+  await phone.tap("Close");
+
+  // The wait has just failed, so the answer comes with the clock stopped, and with no advice again.
+  await phone.button("Mark arrived").click({ trial: true });
+  await phone.context.clock.pauseAt((await phone.page.evaluate(() => Date.now())) + 1000);
+  await phone.tap("Mark arrived");
+  await phone.sees("No GPS.");
+  await phone.lacks("ramp");
+  await phone.context.clock.resume();
   await phone.tap("Mark arrived anyway");
   await expect
     .poll(job.read)
     .toMatchObject({ flagDetails: [{ name: "arrival_far", reason: "no_fix" }] });
+});
+
+test("with location denied, Mark arrived names that cause and no basement", async ({ atJob }) => {
+  const { phone } = await atJob({ permissions: ["camera"] });
+  await phone.tap("Mark arrived");
+  await phone.sees("This app is not allowed to use location.");
+  await phone.sees("address bar");
+  await phone.lacks(/basement|No GPS/);
 });
 
 test("a partner who was too far can walk to the car and try again, with no flag", async ({
@@ -114,10 +131,9 @@ test("off duty, location goes on for an active job until it is reported undoable
   await phone.tap("Report issue");
   await phone.choose("Car not there");
   await phone.tap("Send report");
-  await phone.tap("Back");
   await phone.tap("Profile");
   await phone.sees("Location is not being shared");
   const staff = await company.staff();
-  await expect.poll(() => staff.all("/staff/notices")).toMatchObject([{ text: "Car not there" }]);
+  await expect.poll(() => staff.all("/staff/notices")).toMatchObject([{ preset: "car_missing" }]);
   expect(await statusOf(job)).toBe("arrived");
 });

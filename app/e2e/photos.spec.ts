@@ -1,4 +1,4 @@
-import { failPhotos, fillDisk } from "./testing/faults";
+import { failPhotos, fillDisk, withAimedCamera } from "./testing/faults";
 import { expect, statusOf, test } from "./testing/fixtures";
 import { phoneOf } from "./testing/phone";
 
@@ -132,4 +132,69 @@ test("a denied camera is explained, and the job cannot start", async ({ atJob })
   await phone.sees("a job cannot start without them");
   await phone.tap("Start");
   await phone.sees("Start needs 2 photos");
+});
+
+test("a dark or blurred shot is warned of offline, and can be retaken or kept", async ({
+  atJob,
+}) => {
+  const { phone, job } = await atJob({ prepare: withAimedCamera });
+  await phone.loseSignal();
+  await phone.tap("Mark arrived");
+  await phone.sees("Front corner");
+  await phone.aimAt("dark");
+  await phone.shoot(1);
+  await phone.sees("Too dark, or the lens is covered");
+  await phone.tap("Retake with the torch");
+  await phone.sees("0 of 2");
+  await expect(phone.role("switch", "Torch")).toBeChecked();
+
+  await phone.aimAt("car");
+  await phone.shoot(1);
+  await phone.sees("Opposite corner");
+  await phone.aimAt("blur");
+  await phone.shoot(2);
+  await phone.sees("Blurred");
+  await phone.tap("Use anyway");
+  await phone.lacks("Blurred");
+  await phone.tap("Start");
+  await phone.regainSignal();
+  await expect
+    .poll(job.read)
+    .toMatchObject({ status: "in_progress", photos: [{ doubt: null }, { doubt: "blurred" }] });
+});
+
+test("a shot that is never answered frees the shutter, and holds up nothing", async ({ atJob }) => {
+  const { phone, job } = await atJob({ prepare: withAimedCamera });
+  await phone.tap("Mark arrived");
+  await phone.shoot(1);
+  await phone.aimAt("hang");
+  await phone.tap("Take photo");
+  await phone.context.clock.runFor(10_000);
+  await phone.sees("The camera took no photo");
+  await phone.aimAt("car");
+  await phone.shoot(2);
+  await phone.tap("Start");
+  await expect.poll(() => statusOf(job)).toBe("in_progress");
+});
+
+test("old damage is marked on a before photo, and a retake is shown the angle it replaces", async ({
+  atJob,
+}) => {
+  const { phone, job } = await atJob();
+  await phone.tap("Mark arrived");
+  await phone.shoot(1, 2);
+  const start = await phone.button("Start").boundingBox();
+  await phone.tap(/^Before photo 2/);
+  expect((await phone.button("Remove photo").boundingBox()).y).toBeLessThan(start.y - 400);
+  await phone.role("checkbox", "Shows damage that was already there").click();
+  await phone.tap("Close");
+  await phone.tap("Start");
+  await expect.poll(job.read).toMatchObject({ photos: [{ damage: false }, { damage: true }] });
+
+  await phone.tap("Take after photos");
+  await phone.shoot(1, 2);
+  await phone.tap(/^After photo 1/);
+  await phone.tap("Remove photo");
+  await phone.sees("Same angle");
+  await expect(phone.button(/^Before photo/)).toHaveAccessibleName("Before photo 1");
 });

@@ -2,12 +2,12 @@ import { HOME } from "./testing/company";
 import { balanceOf, expect, statusOf, test } from "./testing/fixtures";
 import { phoneOf } from "./testing/phone";
 
-/** Does a whole job with no signal, from its page back to Today. */
+/** Does a whole job with no signal, from its page to the next car's, or back to Today. */
 async function workOffline(phone) {
   await phone.arriveAndStart();
   await phone.pass(15);
   await phone.finish();
-  await phone.tap("Back to Today");
+  await phone.tap(/^(Next car|Back to Today)/);
 }
 
 test("of two jobs finished offline, the one that staff cancelled is kept as late work", async ({
@@ -19,12 +19,10 @@ test("of two jobs finished offline, the one that staff cancelled is kept as late
   const second = await company.job(partner);
   await phone.page.reload();
   await phone.tap("Back");
-  await phone.sees("Today's jobs");
+  await phone.sees("0 of 2");
   await phone.loseSignal();
-  for (let car = 0; car < 2; car++) {
-    await phone.tap("Open job");
-    await workOffline(phone);
-  }
+  await phone.openNextJob();
+  for (let car = 0; car < 2; car++) await workOffline(phone);
   const staff = await company.staff();
   await staff.ok(`POST /staff/bookings/${first.id}/cancel`, { reason: "The customer is away" });
 
@@ -49,12 +47,9 @@ test("after a 401, sign-in says that three jobs wait, and each is then credited 
   const partner = await company.partner({ at: HOME });
   for (let car = 0; car < 3; car++) await company.job(partner);
   const phone = await signedIn(partner);
-  await expect(phone.button("Open job")).toBeVisible();
+  await phone.openNextJob();
   await phone.loseSignal();
-  for (let car = 0; car < 3; car++) {
-    await phone.tap("Open job");
-    await workOffline(phone);
-  }
+  for (let car = 0; car < 3; car++) await workOffline(phone);
   const { code } = await (
     await company.staff()
   ).ok(`POST /staff/partners/${partner.id}/reset-code`);

@@ -1,4 +1,5 @@
 import IconStorage from "@material-symbols/svg-400/rounded/sd_card_alert.svg";
+import type { Job } from "core/api/job";
 import type { Step } from "core/job/events";
 import { reportCrash } from "device/crashReports";
 import { vibrate } from "device/haptics";
@@ -33,3 +34,14 @@ export const retryJob = (assignmentId: string) => saveOrWarn(() => outbox().retr
 export const dismissTimedOut = () => saveOrWarn(() => outbox().dismissTimedOut());
 
 export const refreshJobs = () => outbox().refresh();
+
+export const dismissConfirmed = () => saveOrWarn(() => outbox().dismissConfirmed());
+
+/** The jobs as they stand this instant, for a handler that has just recorded a step. */
+export const currentJobs = (): Job[] =>
+  outbox()
+    .getState()
+    .jobs.map(({ job }) => job);
+
+export const currentJob = (assignmentId: string): Job | undefined =>
+  currentJobs().find((job) => job.assignmentId === assignmentId);

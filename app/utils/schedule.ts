@@ -1,45 +1,57 @@
 import type { Job } from "core/api/job";
-import { covers, jobWindow } from "core/duty";
+import { awaitsGps } from "core/job/gps";
 import { isUnfinished } from "core/job/progress";
-import { currentPhase } from "core/job/transitions";
-import { addDays, bySlot, dateOf, type Instant, type LocalDate } from "core/time";
+import { isToDo, underWay } from "core/route/visits";
+import { addDays, bySlot, dateOf, type Instant } from "core/time";
 import type { JobView } from "outbox/types";
 
-const isUnderWay = (job: Job) => currentPhase(job) !== null && !job.cannotDoAt;
+export const PARTS = ["today", "unfinished", "earlier", "tomorrow", "later"] as const;
+export type Part = (typeof PARTS)[number];
 
-const lastStepAt = (job: Job) => job.startedAt ?? job.arrivedAt ?? "";
+/** The jobs at one place on one date. It is a lone job if it has only one. */
+export type Round = JobView[];
 
-const latestUnderWay = (views: JobView[]) =>
-  views
-    .filter(({ job }) => isUnderWay(job))
-    .sort((a, b) => lastStepAt(b.job).localeCompare(lastStepAt(a.job)))[0];
+/** A job that the partner let go needs no explaining. */
+const OWN_CHOICES: Job["endedReason"][] = ["partner_cancelled", "day_off", "given_up"];
 
-/** The car that the partner is standing at, if they arrived within the tracking time. */
-export const activeJob = (views: JobView[], nowMs: number): Job | undefined =>
-  latestUnderWay(views.filter(({ job }) => covers(jobWindow(job), nowMs)))?.job;
-
-/** Sorts the phone's jobs into Today's parts. Each job is in one part at most. */
-export function schedule(views: JobView[], today: LocalDate) {
+/** Where on Today a job belongs, or null once there is nothing more to say of it. */
+function partOf({ job, waiting }: JobView, nowMs: number): Part | null {
+  const today = dateOf(nowMs);
   const isToday = (at: Instant | null) => at !== null && dateOf(Date.parse(at)) === today;
-  const sorted = views
-    .filter(({ job, waiting }) => job.endedReason !== "partner_cancelled" || waiting.length > 0)
-    .sort((a, b) => bySlot(a.job, b.job));
-  const next =
-    latestUnderWay(sorted.filter(({ job }) => job.date >= today || isToday(job.arrivedAt))) ??
-    sorted.find(({ job }) => job.date === today && isUnfinished(job) && !job.cannotDoAt);
-  const rest = sorted.filter((view) => view !== next);
-  // A job from another day that was finished or taken away today is part of today's work.
-  const isTodays = ({ job }: JobView) =>
-    job.date === today || isToday(job.completedAt ?? job.endedAt);
-  const others = rest.filter((view) => !isTodays(view));
-  const tomorrow = addDays(today, 1);
+  if (OWN_CHOICES.includes(job.endedReason) && waiting.length === 0) return null;
+  if (job.date === today || underWay([job], nowMs).length > 0) return "today";
+  if (job.date > today) return job.date === addDays(today, 1) ? "tomorrow" : "later";
+  if (isUnfinished(job)) return "unfinished";
+  if (isToday(job.completedAt)) return "today";
+  return waiting.length > 0 || awaitsGps(job) || isToday(job.endedAt) ? "earlier" : null;
+}
+
+/** Sorts the phone's jobs into Today's parts and rounds: the next job, what is to do, what is over. */
+export function schedule(views: JobView[], nowMs: number, next?: Job): Record<Part, Round[]> {
+  const rank = ({ job }: JobView) =>
+    job.assignmentId === next?.assignmentId ? 0 : isToDo(job) ? 1 : 2;
+  const parts = Object.fromEntries(PARTS.map((part) => [part, [] as Round[]]));
+  const rounds = new Map<string, Round>();
+  for (const view of [...views].sort((a, b) => rank(a) - rank(b) || bySlot(a.job, b.job))) {
+    const part = partOf(view, nowMs);
+    if (!part) continue;
+    const key = `${part} ${view.job.date} ${view.job.placeKey}`;
+    const round = rounds.get(key) ?? [];
+    if (round.length === 0) parts[part]!.push(round);
+    round.push(view);
+    rounds.set(key, round);
+  }
+  return parts as Record<Part, Round[]>;
+}
+
+/** How far a round has come, and what its finished cars pay. Cars that were taken away do not count. */
+export function progressOf(round: Round) {
+  const jobs = round.map(({ job }) => job).filter((job) => !job.endedReason);
+  const done = jobs.filter(({ status }) => status === "completed");
+  const pay = (job: Job) => job.payoutAmountPaise - (job.deduction?.amountPaise ?? 0);
   return {
-    next,
-    today: rest.filter(isTodays),
-    unfinished: others.filter(
-      ({ job, waiting }) => job.date < today && (isUnfinished(job) || waiting.length > 0),
-    ),
-    tomorrow: others.filter(({ job }) => job.date === tomorrow),
-    later: others.filter(({ job }) => job.date > tomorrow),
+    done: done.length,
+    total: jobs.length,
+    paise: done.reduce((sum, job) => sum + pay(job), 0),
   };
 }

@@ -4,10 +4,11 @@ import IconTorchOn from "@material-symbols/svg-400/rounded/flashlight_on-fill.sv
 import IconCamera from "@material-symbols/svg-400/rounded/photo_camera-fill.svg";
 import Icon, { IconDisc } from "components/Icon";
 import Tappable from "components/Tappable";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { saveSettings, useSettings } from "state/settings";
-import { buttonGuard } from "state/tapGuard";
+import { buttonGuard, createTapGuard } from "state/tapGuard";
 import { SIZE, usePalette } from "utils/theme";
 
 interface Props {
@@ -20,13 +21,14 @@ export default function CameraControls({ ready, onShoot, onNote }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
   const torch = useSettings((settings) => settings.torch);
+  const [guard] = useState(createTapGuard);
   return (
-    <View style={styles.controls}>
+    <View testID="camera-controls" style={styles.controls}>
       <Tappable
         role="switch"
         aria-label={t("capture.torch")}
         aria-checked={torch}
-        onPress={() => void saveSettings({ torch: !torch })}
+        onPress={() => guard.admit(() => saveSettings({ torch: !torch }))}
       >
         <IconDisc
           of={torch ? IconTorchOn : IconTorchOff}
@@ -37,7 +39,7 @@ export default function CameraControls({ ready, onShoot, onNote }: Props) {
       <Tappable
         aria-label={t("capture.shutter")}
         disabled={!ready}
-        onPress={() => buttonGuard.isPaused() || onShoot()}
+        onPress={() => buttonGuard.isPaused() || guard.admit(onShoot)}
         style={[styles.ring, { borderColor: palette.text }]}
       >
         <View style={[styles.shutter, { backgroundColor: ready ? palette.text : palette.line }]}>

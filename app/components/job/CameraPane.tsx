@@ -1,15 +1,20 @@
 import IconDenied from "@material-symbols/svg-400/rounded/no_photography.svg";
+import Banner from "components/Banner";
 import Button from "components/Button";
 import Hero from "components/Hero";
 import { Loading } from "components/ReadState";
 import { Cramped } from "components/Text";
+import { SECOND_MS } from "core/time";
 import { useCameraPermission } from "device/camera";
 import { canOpenSettings, openSettings } from "device/links";
 import Viewfinder, { type ViewfinderHandle } from "device/Viewfinder";
-import { type ReactNode, type Ref, useState } from "react";
+import { type ReactNode, type Ref, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { FIXED, SIZE } from "utils/theme";
+
+/** A camera that has not opened by then may never say so. */
+const OPENING_MS = 10 * SECOND_MS;
 
 interface Props {
   camera: Ref<ViewfinderHandle>;
@@ -26,16 +31,24 @@ interface Props {
 export default function CameraPane({ camera, torch, overlay, message, controls }: Props) {
   const { t } = useTranslation();
   const { permission, ask } = useCameraPermission();
-  const [state, setState] = useState<"opening" | "ready" | "failed">("opening");
+  const [state, setState] = useState<"opening" | "slow" | "ready" | "failed">("opening");
+  const [tries, setTries] = useState(0);
+  const opening = state === "opening" && permission === "granted";
+  useEffect(() => {
+    const timer = opening ? setTimeout(() => setState("slow"), OPENING_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [opening]);
+
+  function tryAgain() {
+    setState("opening");
+    setTries(tries + 1);
+    ask();
+  }
 
   if (permission === "checking") return <Loading />;
   if (permission === "denied" || state === "failed") {
     const cause = permission === "denied" ? "denied" : "failed";
     const how = cause === "denied" && !canOpenSettings ? ` ${t("capture.allowInBrowser")}` : "";
-    const tryAgain = () => {
-      setState("opening");
-      ask();
-    };
     return (
       <ScrollView tabIndex={0} contentContainerStyle={styles.problem}>
         <Hero
@@ -58,11 +71,20 @@ export default function CameraPane({ camera, torch, overlay, message, controls }
       </ScrollView>
     );
   }
+  const said =
+    state === "slow" ? (
+      <Banner alert title={t("capture.failed")}>
+        <Button small kind="outline" label={t("common.tryAgain")} onPress={tryAgain} />
+      </Banner>
+    ) : (
+      message
+    );
   return (
     <Cramped>
       <View style={styles.picture}>
         <View style={StyleSheet.absoluteFill}>
           <Viewfinder
+            key={tries}
             ref={camera}
             torch={torch}
             onReady={() => setState("ready")}
@@ -71,7 +93,7 @@ export default function CameraPane({ camera, torch, overlay, message, controls }
         </View>
         {overlay}
       </View>
-      {message ? <View style={styles.message}>{message}</View> : null}
+      {said ? <View style={styles.message}>{said}</View> : null}
       {controls(state === "ready")}
     </Cramped>
   );

@@ -5,19 +5,22 @@ import { formatRupees } from "core/money";
 import { useToday } from "hooks/useNow";
 import type { JobView } from "outbox/types";
 import { StyleSheet, View } from "react-native";
-import { formatCar, formatJobTime } from "utils/format";
+import { formatJobTime } from "utils/format";
+import { describeCar } from "utils/jobWords";
+import Bay from "./Bay";
 import JobChips from "./JobChips";
 
-/** Which car, when, and for how much. */
+/** Which car, where, when, and for how much. */
 export default function CarHeading({ view }: { view: JobView }) {
   const { job } = view;
   const today = useToday();
   return (
     <View style={styles.heading}>
       <Plate plate={job.plate} />
+      <Bay job={job} />
       <Line spread>
         <Text kind="heading" style={styles.car}>
-          {formatCar(job)}
+          {describeCar(job)}
         </Text>
         <Text kind="heading">{formatRupees(job.payoutAmountPaise)}</Text>
       </Line>

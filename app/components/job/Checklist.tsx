@@ -1,19 +1,24 @@
 import CheckRow from "components/CheckRow";
 import { Card, Section } from "components/Layout";
 import Text from "components/Text";
+import type { Job } from "core/api/job";
+import { unticked } from "core/job/progress";
 import { starterText } from "core/starterPackages";
 import { vibrate } from "device/haptics";
 import { useLanguage } from "hooks/useLanguage";
-import type { JobView } from "outbox/types";
-import { recordStep } from "state/record";
+import { currentJob, recordStep } from "state/record";
+import { buttonGuard } from "state/tapGuard";
 
 /** The package's items: a list to read before Start, and to tick after it. */
-export default function Checklist({ view: { job } }: { view: JobView }) {
+export default function Checklist({ job, onAllTicked }: { job: Job; onAllTicked?(): void }) {
   const language = useLanguage();
 
-  function tick(item: string, done: boolean) {
+  async function tick(item: string, done: boolean) {
     vibrate("tap");
-    void recordStep(job.assignmentId, { type: "tick", item, done });
+    // The last tick may put the shutter under the thumb.
+    if (done && unticked(job).length === 1) buttonGuard.pause();
+    const saved = await recordStep(job.assignmentId, { type: "tick", item, done });
+    if (saved && unticked(currentJob(job.assignmentId) ?? job).length === 0) onAllTicked?.();
   }
 
   return (
@@ -24,7 +29,7 @@ export default function Checklist({ view: { job } }: { view: JobView }) {
             key={item}
             label={starterText(item, language)}
             checked={job.ticked.includes(item)}
-            onChange={(done) => tick(item, done)}
+            onChange={(done) => void tick(item, done)}
           />
         ))
       ) : (

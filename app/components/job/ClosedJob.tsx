@@ -4,14 +4,17 @@ import { IconDisc } from "components/Icon";
 import Plate from "components/Plate";
 import Text from "components/Text";
 import { announce } from "device/announce";
+import { useNextJob } from "hooks/today/useNextJob";
 import type { JobView } from "outbox/types";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import BackToToday from "./BackToToday";
+import { reasonWords } from "utils/flagWords";
+import GateCard from "./GateCard";
 import JobFrame from "./JobFrame";
 import JobPhotos from "./JobPhotos";
 import JobSteps from "./JobSteps";
+import MoveOn from "./MoveOn";
 import PayCard from "./PayCard";
 import StuckCard from "./StuckCard";
 
@@ -19,14 +22,16 @@ import StuckCard from "./StuckCard";
 export default function ClosedJob({ view }: { view: JobView }) {
   const { t } = useTranslation();
   const { job } = view;
-  const { endedReason, cancelReason } = job;
+  const { endedReason } = job;
+  const next = useNextJob();
+  const reason = endedReason && reasonWords(job.cancelPreset, job.cancelReason);
   const title = t(endedReason ? `ended.${endedReason}` : "job.done");
   // A job can be taken away while its page is open.
   useEffect(() => {
     if (endedReason) announce(title);
   }, [endedReason, title]);
   return (
-    <JobFrame job={job} footer={<BackToToday />}>
+    <JobFrame job={job} footer={<MoveOn from={job} next={next} />}>
       <View style={styles.top}>
         <IconDisc
           of={endedReason ? IconEnded : IconDone}
@@ -38,9 +43,11 @@ export default function ClosedJob({ view }: { view: JobView }) {
         </Text>
       </View>
       <Plate plate={job.plate} />
-      {endedReason && cancelReason && <Text>{t("ended.reason", { reason: cancelReason })}</Text>}
+      {endedReason === "already_done" && <Text>{t("ended.alreadyDoneText")}</Text>}
+      {reason ? <Text>{t("ended.reason", { reason })}</Text> : null}
       {endedReason && job.photos.length > 0 && <Text kind="strong">{t("ended.photosKept")}</Text>}
       <StuckCard view={view} />
+      <GateCard />
       <PayCard view={view} />
       <JobPhotos view={view} />
       <JobSteps view={view} />

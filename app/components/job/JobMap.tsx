@@ -4,13 +4,13 @@ import type { Job } from "core/api/job";
 import { pinOf } from "core/job/progress";
 import { openExternalMaps } from "device/links";
 import { useTranslation } from "react-i18next";
-import { usePosition } from "state/position";
+import { recentFix, usePosition } from "state/position";
 import { usePalette } from "utils/theme";
 
 export default function JobMap({ job }: { job: Job }) {
   const { t } = useTranslation();
   const { action } = usePalette();
-  const position = usePosition((known) => known.fix);
+  const position = usePosition(recentFix);
   const point = pinOf(job);
   if (!point) return null;
   return (

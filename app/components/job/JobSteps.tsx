@@ -5,6 +5,7 @@ import type { Instant } from "core/time";
 import type { JobView } from "outbox/types";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { reasonWords } from "utils/flagWords";
 import { formatClock } from "utils/format";
 import { type SendState, sendState, sendStateOf } from "utils/sendState";
 import SendMark from "./SendMark";
@@ -46,7 +47,9 @@ export default function JobSteps({ view }: { view: JobView }) {
     ...timed("complete", job.completedAt ?? job.lateCompletedAt),
     ...timed("cancel", job.endedReason === "partner_cancelled" ? job.endedAt : null),
     ...job.statusUpdates.map(({ id, text }) => written("note", id, text)),
-    ...job.reports.map(({ id, reason }) => written("report", id, reason)),
+    ...job.reports.map(({ id, preset, reason }) =>
+      written("report", id, reasonWords(preset, reason)),
+    ),
   ];
   if (steps.length === 0) return null;
   return (

@@ -1,44 +1,35 @@
+import IconEnough from "@material-symbols/svg-400/rounded/check_circle.svg";
 import IconTimer from "@material-symbols/svg-400/rounded/timer.svg";
-import Icon from "components/Icon";
-import Text from "components/Text";
+import Chip from "components/Chip";
 import { MIN_JOB_MS } from "core/job/thresholds";
 import { type Instant, MINUTE_MS, SECOND_MS } from "core/time";
 import { useNow } from "hooks/useNow";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { SIZE, usePalette } from "utils/theme";
+import { View } from "react-native";
+import { formatDuration } from "utils/format";
 
-const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, "0");
-
-export default function JobTimer({ startedAt }: { startedAt: Instant }) {
+/** How long is left until Complete holds no pay, and after that how long the job has taken. */
+export default function JobTimer({ startedAt, brief }: { startedAt: Instant; brief?: boolean }) {
   const { t } = useTranslation();
   const ms = Math.max(0, useNow(SECOND_MS) - Date.parse(startedAt));
-  const early = ms < MIN_JOB_MS;
-  const { ink, fill } = usePalette()[early ? "plain" : "good"];
-  const minutes = ms / MINUTE_MS;
-  const clock = [minutes >= 60 && Math.floor(minutes / 60), twoDigits(minutes % 60)];
+  const leftS = Math.ceil((MIN_JOB_MS - ms) / SECOND_MS);
+  const left = `${Math.floor(leftS / 60)}:${String(leftS % 60).padStart(2, "0")}`;
+  const minutes = MIN_JOB_MS / MINUTE_MS;
   return (
-    <View role="timer" style={[styles.timer, { backgroundColor: fill }]}>
-      <Icon of={IconTimer} color={ink} />
-      <Text kind="title" color={ink} style={styles.clock}>
-        {[...clock.filter(Boolean), twoDigits((ms / SECOND_MS) % 60)].join(":")}
-      </Text>
-      <Text color={ink}>
-        {t(early ? "job.timerEarly" : "job.timerEnough", { minutes: MIN_JOB_MS / MINUTE_MS })}
-      </Text>
+    <View role="timer">
+      {leftS > 0 ? (
+        <Chip
+          icon={IconTimer}
+          tone="warn"
+          label={t(brief ? "job.timeLeftBrief" : "job.timeLeft", { left, minutes })}
+        />
+      ) : (
+        <Chip
+          icon={IconEnough}
+          tone="good"
+          label={t("job.timeTaken", { time: formatDuration(ms) })}
+        />
+      )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  timer: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: 6,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-    borderRadius: SIZE.corner,
-  },
-  clock: { fontVariant: ["tabular-nums"], flexGrow: 1, flexShrink: 0 },
-});

@@ -1,4 +1,3 @@
-import IconNote from "@material-symbols/svg-400/rounded/edit_note.svg";
 import IconReported from "@material-symbols/svg-400/rounded/flag.svg";
 import IconReview from "@material-symbols/svg-400/rounded/hourglass_top.svg";
 import IconCamera from "@material-symbols/svg-400/rounded/photo_camera.svg";
@@ -6,27 +5,37 @@ import IconNotes from "@material-symbols/svg-400/rounded/sticky_note_2.svg";
 import Banner from "components/Banner";
 import Button from "components/Button";
 import { Line } from "components/Layout";
+import Plate from "components/Plate";
+import Text from "components/Text";
+import type { Job } from "core/api/job";
 import { openFlags } from "core/job/progress";
 import { currentPhase, photosMissing } from "core/job/transitions";
 import { useNextStep } from "hooks/job/useNextStep";
 import { useWarmFix } from "hooks/job/useWarmFix";
+import { useNextJob } from "hooks/today/useNextJob";
 import { useNav } from "hooks/useNav";
 import type { JobView } from "outbox/types";
-import { useEffect, useRef } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
-import { flagCause } from "utils/flagWords";
-import BackToToday from "./BackToToday";
+import { flagCause, presetWords } from "utils/flagWords";
+import { describeBay } from "utils/jobWords";
 import CarHeading from "./CarHeading";
 import Checklist from "./Checklist";
+import GateCard from "./GateCard";
+import GateLine from "./GateLine";
 import JobFrame from "./JobFrame";
 import JobMap from "./JobMap";
 import JobPhotos from "./JobPhotos";
 import JobSteps from "./JobSteps";
 import JobTimer from "./JobTimer";
+import JobTools from "./JobTools";
+import MoveOn from "./MoveOn";
 import { NextStepButton, WhatIsMissing } from "./NextStep";
 import StuckCard from "./StuckCard";
 import Whereabouts from "./Whereabouts";
+
+const ToNextCar = ({ from }: { from: Job }) => <MoveOn from={from} next={useNextJob()} />;
 
 /** Job detail until the job is finished. What matters at this step comes first. */
 export default function OpenJob({ view }: { view: JobView }) {
@@ -37,38 +46,35 @@ export default function OpenJob({ view }: { view: JobView }) {
   const step = useNextStep(job);
   const phase = currentPhase(job);
   const flags = openFlags(job);
-  const openCamera = () => navigation.navigate("Capture", { assignmentId });
+  const page = useRef<ScrollView>(null);
   useWarmFix();
 
-  // Start reorders the page, and the checklist is then at its top.
-  const page = useRef<ScrollView>(null);
-  const startedOnOpening = useRef(startedAt);
-  useEffect(() => {
-    if (startedAt !== startedOnOpening.current) page.current?.scrollTo({ y: 0, animated: false });
-  }, [startedAt]);
+  function openCamera() {
+    // The way back from the camera leads to the checklist, which is at the top.
+    page.current?.scrollTo({ y: 0, animated: false });
+    navigation.navigate("Capture", { assignmentId });
+  }
 
-  const needsPhotos = phase && photosMissing(job, phase) > 0;
+  const needsPhotos = phase !== null && photosMissing(job, phase) > 0;
   // A job that cannot be done may still be carried on, but what comes next is the next car.
   const kind = job.cannotDoAt ? "outline" : "main";
-  const carryOn = needsPhotos ? (
-    <Button kind={kind} icon={IconCamera} label={t(`job.take_${phase}`)} onPress={openCamera} />
-  ) : (
-    <>
-      <WhatIsMissing step={step} />
-      <NextStepButton kind={kind} step={step} onDone={phase ? undefined : openCamera} />
-    </>
-  );
-
   const footer = (
     <>
-      {carryOn}
-      {job.cannotDoAt && <BackToToday />}
+      {startedAt && <JobTimer startedAt={startedAt} />}
+      {needsPhotos ? (
+        <Button kind={kind} icon={IconCamera} label={t(`job.take_${phase}`)} onPress={openCamera} />
+      ) : (
+        <>
+          <WhatIsMissing step={step} />
+          <NextStepButton kind={kind} step={step} onDone={phase ? undefined : openCamera} />
+        </>
+      )}
+      {job.cannotDoAt && <ToNextCar from={job} />}
     </>
   );
 
-  return (
-    <JobFrame job={job} footer={footer} scrollRef={page}>
-      <CarHeading view={view} />
+  const troubles = (
+    <>
       <StuckCard view={view} />
       {job.cannotDoAt && (
         <Banner
@@ -77,37 +83,65 @@ export default function OpenJob({ view }: { view: JobView }) {
           lines={[t("job.reportedText")]}
         />
       )}
-      {startedAt ? <JobTimer startedAt={startedAt} /> : <Whereabouts job={job} />}
-      {job.notes && (
-        <Banner icon={IconNotes} tone="plain" title={t("job.notes")} lines={[job.notes]} />
+    </>
+  );
+  const notes = job.notes && (
+    <Banner icon={IconNotes} tone="plain" title={t("job.notes")} lines={[job.notes]} />
+  );
+  const atTheCar = (
+    <>
+      {notes}
+      {!job.cannotDoAt && (
+        <Button
+          small
+          kind="outline"
+          label={presetWords("car_missing")}
+          onPress={() => navigation.navigate("Capture", { assignmentId, of: "bay" })}
+        />
       )}
-      <Checklist view={view} />
-      {flags.length > 0 && (
-        <Banner icon={IconReview} title={t("hold.title")} lines={flags.map(flagCause)} />
+    </>
+  );
+  const held = flags.length > 0 && (
+    <Banner icon={IconReview} title={t("hold.title")} lines={flags.map(flagCause)} />
+  );
+
+  return (
+    // Start lays the page out anew, from its top.
+    <JobFrame key={startedAt ? "started" : "ahead"} job={job} footer={footer} scrollRef={page}>
+      {startedAt ? (
+        <>
+          <Line style={{ rowGap: 2 }}>
+            <Plate small plate={job.plate} />
+            <Text kind="strong" numberOfLines={1}>
+              {describeBay(job)}
+            </Text>
+          </Line>
+          {troubles}
+          <Checklist job={job} onAllTicked={needsPhotos ? openCamera : undefined} />
+          {notes}
+          <GateLine job={job} />
+          {held}
+          <JobPhotos view={view} />
+          <JobTools job={job} onCamera={openCamera} />
+          <Whereabouts job={job} />
+        </>
+      ) : (
+        <>
+          <GateCard />
+          <CarHeading view={view} />
+          <GateLine job={job} />
+          {troubles}
+          {/* With a bay, the partner is in the car park already, and needs no address. */}
+          {job.bay ? atTheCar : null}
+          <Whereabouts job={job} />
+          {job.bay ? null : atTheCar}
+          <Checklist job={job} />
+          {held}
+          <JobMap job={job} />
+          <JobPhotos view={view} />
+          {phase && <JobTools job={job} onCamera={openCamera} />}
+        </>
       )}
-      {!startedAt && <JobMap job={job} />}
-      <JobPhotos view={view} />
-      {phase && (
-        <Line>
-          <Button
-            small
-            kind="outline"
-            icon={IconCamera}
-            label={t("job.camera")}
-            onPress={openCamera}
-            style={{ flexGrow: 1 }}
-          />
-          <Button
-            small
-            kind="outline"
-            icon={IconNote}
-            label={t("note.add")}
-            onPress={() => navigation.navigate("Note", { assignmentId })}
-            style={{ flexGrow: 1 }}
-          />
-        </Line>
-      )}
-      {startedAt && <Whereabouts job={job} />}
       <JobSteps view={view} />
     </JobFrame>
   );

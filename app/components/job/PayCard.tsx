@@ -1,7 +1,9 @@
 import IconCredited from "@material-symbols/svg-400/rounded/account_balance_wallet.svg";
 import IconReview from "@material-symbols/svg-400/rounded/hourglass_top.svg";
+import IconGate from "@material-symbols/svg-400/rounded/where_to_vote.svg";
 import IconUnsent from "@material-symbols/svg-400/rounded/schedule.svg";
 import Banner from "components/Banner";
+import { awaitsGps } from "core/job/gps";
 import { openFlags } from "core/job/progress";
 import { formatRupees } from "core/money";
 import type { JobView } from "outbox/types";
@@ -17,6 +19,7 @@ export default function PayCard({ view }: { view: JobView }) {
   const amount = formatRupees(job.payoutAmountPaise - (deduction?.amountPaise ?? 0));
   const reasons = [
     ...(job.lateCompletedAt ? [t("pay.late")] : []),
+    ...(job.restored ? [t("pay.restored")] : []),
     ...openFlags(job).map(describeFlag),
   ];
 
@@ -43,6 +46,9 @@ export default function PayCard({ view }: { view: JobView }) {
         lines={[...reasons, t("pay.reviewText")]}
       />
     );
+  }
+  if (job.status === "completed" && awaitsGps(job) && reasons.length === 0) {
+    return <Banner icon={IconGate} tone="plain" title={t("pay.atTheGate", { amount })} />;
   }
   if (!isDoneUnsent(view)) return null;
   return (

@@ -17,6 +17,7 @@ export default function Whereabouts({ job }: { job: Job }) {
   const { assignmentId, customerName, customerPhone } = job;
   return (
     <Card>
+      {job.siteName && <Text kind="strong">{job.siteName}</Text>}
       <Text selectable>{job.address}</Text>
       {customerPhone && (
         <Line spread style={styles.customer}>

@@ -11,10 +11,11 @@ import type { JobView } from "outbox/types";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
-import { formatCar, formatJobTime } from "utils/format";
+import { formatJobTime } from "utils/format";
+import { describeCar } from "utils/jobWords";
 import { usePalette } from "utils/theme";
 
-function useOpenJob({ job: { assignmentId } }: JobView) {
+function useOpen({ job: { assignmentId } }: JobView) {
   const navigation = useNav();
   return () => navigation.navigate("Job", { assignmentId });
 }
@@ -22,7 +23,7 @@ function useOpenJob({ job: { assignmentId } }: JobView) {
 export function NextJobCard({ view }: { view: JobView }) {
   const { t } = useTranslation();
   const { action } = usePalette();
-  const open = useOpenJob(view);
+  const open = useOpen(view);
   const { job } = view;
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={open}>
@@ -39,7 +40,7 @@ export function NextJobCard({ view }: { view: JobView }) {
 }
 
 export const JobCard = memo(function JobCard({ view, today }: { view: JobView; today: LocalDate }) {
-  const open = useOpenJob(view);
+  const open = useOpen(view);
   const { job } = view;
   return (
     <Tappable onPress={open}>
@@ -50,7 +51,7 @@ export const JobCard = memo(function JobCard({ view, today }: { view: JobView; t
         </Line>
         <Line>
           <Plate small plate={job.plate} />
-          <Text kind="strong">{formatCar(job)}</Text>
+          <Text kind="strong">{describeCar(job)}</Text>
         </Line>
         {job.address && (
           <Text quiet numberOfLines={2}>

@@ -8,6 +8,42 @@ export function failPhotos(company, status, message, when = () => true) {
   };
 }
 
+/**
+ * Gives the page a camera whose picture a test sets with `phone.aimAt`: "car" is sharp, "blur" is
+ * the same out of focus, and "dark" is a covered lens. With "hang", a shot is never answered.
+ */
+export async function withAimedCamera(phone) {
+  phone.aimAt = (scene) => phone.page.evaluate((name) => window.aimAt(name), scene);
+  await phone.context.addInitScript(() => {
+    const canvas = Object.assign(document.createElement("canvas"), { width: 640, height: 480 });
+    const pen = canvas.getContext("2d");
+    let scene = "car";
+    function draw() {
+      pen.filter = "none";
+      pen.fillStyle = scene === "dark" ? "#080808" : "#999";
+      pen.fillRect(0, 0, 640, 480);
+      pen.filter = scene === "blur" ? "blur(12px)" : "none";
+      for (let n = 0; n < 24 && scene !== "dark"; n++) {
+        pen.fillStyle = n % 2 ? "#123" : "#eee";
+        pen.beginPath();
+        pen.arc(60 + (n % 6) * 104, 60 + Math.floor(n / 6) * 120, 30 + Math.random() * 9, 0, 7);
+        pen.fill();
+      }
+    }
+    const { createImageBitmap: grab } = window;
+    window.createImageBitmap = (source) => {
+      if (!(source instanceof HTMLVideoElement)) return grab(source);
+      return scene === "hang" ? new Promise(() => {}) : grab(canvas);
+    };
+    window.aimAt = (name) => ((scene = name), draw());
+    navigator.mediaDevices.getUserMedia = async () => {
+      const stream = canvas.captureStream();
+      draw();
+      return stream;
+    };
+  });
+}
+
 /** Stops the phone's database from growing. Gives a function that frees the space again. */
 export async function fillDisk(phone) {
   const [database] = phone.page.workers();

@@ -14,9 +14,12 @@ export function pauseAfterTaps() {
   addEventListener(
     "click",
     ({ target }) => {
-      const checkbox = target.closest("[role=checkbox]");
-      if (checkbox) pause(checkbox);
-      else if (target.closest("[data-testid=pill]")) pause(document.body);
+      const toggle = target.closest("[role=checkbox], [role=switch]");
+      const camera = target.closest("[data-testid=camera-controls]");
+      const unticked = document.querySelectorAll("[role=checkbox][aria-checked=false]");
+      const isLastTick = unticked.length === 1 && unticked[0] === toggle;
+      if (isLastTick || target.closest("[data-testid=pill]")) pause(document.body);
+      else if (camera || toggle) pause(camera ?? toggle);
     },
     { capture: true },
   );

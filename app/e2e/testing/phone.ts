@@ -24,6 +24,9 @@ export function phoneOf(page) {
     sees: (words) => expect(text(words).first()).toBeVisible(),
     lacks: (words) => expect(text(words)).toHaveCount(0),
     moveTo: (point) => context.setGeolocation(toGeolocation(point)),
+    loseGps: () => context.setGeolocation(null),
+    /** From Today, whether the next job stands alone or leads a round. */
+    openNextJob: () => phone.tap(/^(Open job|Continue job|Next job:|Current job:)/),
 
     async fill(fields) {
       for (const [label, value] of Object.entries(fields)) await role("textbox", label).fill(value);
@@ -85,10 +88,12 @@ export function phoneOf(page) {
         await expect(text(/^Started$/).locator("../..")).toContainText("Sent");
     },
 
+    /** The last tick opens the camera, unless the after photos are taken already. */
     async tickAll() {
-      for (const item of await page.getByRole("checkbox").all()) {
-        await item.click();
-        await expect(item).toBeChecked();
+      const unticked = page.getByRole("checkbox", { checked: false });
+      for (let left = await unticked.count(); left > 0; left--) {
+        await unticked.first().click();
+        await expect(unticked).toHaveCount(left - 1);
       }
     },
 
@@ -96,7 +101,6 @@ export function phoneOf(page) {
     async finish() {
       await expect(phone.button("Take after photos")).toBeVisible();
       await phone.tickAll();
-      await phone.tap("Take after photos");
       await phone.shoot(1, 2);
       await phone.tap("Complete");
     },

@@ -7,7 +7,7 @@ import { LANGUAGES, LONG, openInLanguage } from "../testing/looks";
 const NEEDED = /This is needed|भरना ज़रूरी/;
 
 for (const [language, { words }] of Object.entries(LANGUAGES)) {
-  const { common, job, capture, hold, report, today } = words;
+  const { common, job, capture, hold, preset, report, today } = words;
   const taken = (count) => capture.count.replace("{{taken}}", count).replace("{{needed}}", 2);
 
   test(`each step of a job is legible and accessible: ${language}`, async ({
@@ -56,12 +56,11 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
     await step(job.complete, capture.toChecklist, "complete-blocked");
     await step(capture.toChecklist, job.take_after);
     await phone.tickAll();
-    await phone.tap(job.take_after);
     await step(capture.shutter, taken(1));
     await step(capture.shutter, taken(2));
     await step(job.complete, hold.title, "too-fast");
     await step(hold.completeAnyway, job.done, "done-unsent");
-    await step(job.backToToday, words.send.goesLater, "today-unsent");
+    await step(common.back, words.send.goesLater, "today-unsent");
     await phone.tab(words.offers.title);
     await phone.sees(words.offers.needsSignal);
     await phone.inspect("offers-offline");
@@ -114,7 +113,7 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
     await step(report.cancelOrReport, report.text, "report");
     await phone.choose(report.cancel);
     await phone.refusedWhileTyping(report.confirmCancel, NEEDED, "cancel");
-    await phone.choose(report.reasons.unwell);
+    await phone.choose(preset.unwell);
     await phone.lacks(NEEDED);
     await phone.inspect("cancel");
     await step(common.close, words.form.leaveTitle, "leave-form");
@@ -126,7 +125,7 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
     await context.setGeolocation({ latitude: HOME.lat, longitude: HOME.lng, accuracy: 1500 });
     await phone.tap(common.tryAgain);
     await context.clock.runFor(8000);
-    await phone.sees(hold.basement);
+    await phone.sees(hold.ramp);
     await phone.inspect("weak-gps");
     await step(hold.arriveAnyway, capture.denied, "no-camera");
     await context.grantPermissions(["camera", "geolocation"]);
@@ -153,8 +152,10 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
 
     await phone.tap(today.resume);
     await phone.tap(report.title);
-    await phone.choose(report.reasons.carMissing);
-    await step(report.send, job.reportedTitle, "car-missing");
+    await phone.choose(preset.car_missing);
+    await phone.tap(report.send);
+    await phone.tap(common.back);
+    await step(new RegExp(job.reported), job.reportedTitle, "car-missing");
     await staff.ok(`POST /staff/bookings/${first.id}/reassign`, { partnerId: null });
     await staff.ok(`POST /staff/bookings/${second.id}/cancel`, { reason: "The customer is away" });
     await phone.pass(1);
@@ -165,7 +166,7 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
 
     await phone.loseSignal();
     await phone.tap(report.title);
-    await phone.choose(report.reasons.payWrong);
+    await phone.choose(preset.pay_wrong);
     await phone.tap(report.send);
     await phone.tap(job.backToToday);
     await phone.tap(words.profile.title);

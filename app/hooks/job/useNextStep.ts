@@ -5,13 +5,13 @@ import { currentPhase, photosMissing } from "core/job/transitions";
 import { starterText } from "core/starterPackages";
 import { announce } from "device/announce";
 import { vibrate } from "device/haptics";
-import { findJob } from "hooks/useOutbox";
 import { currentLanguage, i18n } from "i18n";
 import { useState } from "react";
 import { takePlaceStep } from "state/placeStep";
-import { recordStep } from "state/record";
-import { outbox } from "state/session";
-import { photosSaved } from "./useCapture";
+import { currentJob } from "state/record";
+import { shotsSaved } from "state/shots";
+import { takeStartStep } from "state/startStep";
+import { useOpenJob } from "./useOpenJob";
 
 /** Most steps are stored sooner, and a spinner would only delay them. The tap guard lasts longer. */
 const QUICK_MS = 250;
@@ -32,24 +32,19 @@ function missingFrom(job: Job): string[] {
 const nextType = ({ status }: Job): "arrive" | "start" | "complete" =>
   status === "accepted" ? "arrive" : status === "arrived" ? "start" : "complete";
 
-async function advance(job: Job): Promise<boolean> {
+/** Mark arrived, Start or Complete, whichever comes next. `atCamera` is where photo warnings show. */
+export function useNextStep(job: Job, atCamera = false) {
+  const openJob = useOpenJob();
   const type = nextType(job);
-  if (type !== "start") return takePlaceStep(job, type);
-  const started = await recordStep(job.assignmentId, { type });
-  if (started) vibrate("success");
-  return started;
-}
-
-/** Mark arrived, Start or Complete, whichever comes next. */
-export function useNextStep(job: Job) {
   const [busy, setBusy] = useState(false);
   // Kept by status, so that what was missing for Start is not held against Complete.
   const [blockedAt, setBlockedAt] = useState<Job["status"] | null>(null);
-  const latest = () => findJob(outbox().getState(), job.assignmentId)?.job ?? job;
+  const latest = () => currentJob(job.assignmentId) ?? job;
 
   async function attempt() {
-    // A photo that is still being saved counts.
-    await photosSaved();
+    // A photo that is still being saved counts. If it brings a warning, that is seen first.
+    const doubtful = await shotsSaved(job.assignmentId);
+    if (atCamera && doubtful.length > 0) return false;
     const now = latest();
     if (now.status !== job.status) return false;
     if (missingFrom(now).length > 0) {
@@ -57,13 +52,13 @@ export function useNextStep(job: Job) {
       setBlockedAt(now.status);
       return false;
     }
-    const done = await advance(now);
+    const done = await (type === "start" ? takeStartStep(now, openJob) : takePlaceStep(now, type));
     if (done) announce(i18n.t(`status.${latest().status}`));
     return done;
   }
 
   return {
-    type: nextType(job),
+    type,
     busy,
     /** Empty until a tap has been blocked. It then shrinks as the partner catches up. */
     missing: blockedAt === job.status ? missingFrom(job) : [],

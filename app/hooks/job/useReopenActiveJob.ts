@@ -1,13 +1,14 @@
+import { underWay } from "core/route/visits";
 import { useNav } from "hooks/useNav";
 import { useEffect } from "react";
-import { outbox, serverNow } from "state/session";
-import { activeJob } from "utils/schedule";
+import { currentJobs } from "state/record";
+import { serverNow } from "state/session";
 
 /** After a kill or a restart, the partner is put back at the car that they were cleaning. */
 export function useReopenActiveJob(): void {
   const navigation = useNav();
   useEffect(() => {
-    const job = activeJob(outbox().getState().jobs, serverNow());
+    const [job] = underWay(currentJobs(), serverNow());
     // In a browser, the address may already name a screen.
     if (!job || navigation.getState().routes.length > 1) return;
     const params = { assignmentId: job.assignmentId };

@@ -5,8 +5,10 @@ import { isUnfinished } from "core/job/progress";
 import type { ScreenProps } from "types";
 
 export default function JobScreen({ route }: ScreenProps<"Job">) {
+  const { assignmentId } = route.params;
   return (
-    <WithJob assignmentId={route.params.assignmentId}>
+    // The next car takes this screen's place, and must inherit nothing from it.
+    <WithJob key={assignmentId} assignmentId={assignmentId}>
       {(view) => (isUnfinished(view.job) ? <OpenJob view={view} /> : <ClosedJob view={view} />)}
     </WithJob>
   );

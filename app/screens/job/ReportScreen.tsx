@@ -5,56 +5,61 @@ import FormScreen from "components/FormScreen";
 import WithJob from "components/job/WithJob";
 import Text from "components/Text";
 import type { Job } from "core/api/job";
+import { meansCannotDo, type Preset, PRESETS_FOR } from "core/job/presets";
 import { isUnfinished } from "core/job/progress";
 import { CANCELLATION_NOTICE } from "core/job/thresholds";
-import { reasonSchema } from "core/schemas/reason";
+import { jobReasonSchema } from "core/schemas/job";
 import { showToast } from "device/toast";
+import { useMoveOn } from "hooks/job/useMoveOn";
 import { useForm } from "hooks/useForm";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
 import { recordStep } from "state/record";
 import type { ScreenProps } from "types";
+import { presetWords } from "utils/flagWords";
 
-/** Each one-tap reason, and whether it means that the job cannot be done. */
-const PRESETS = {
-  report: { carMissing: true, entryRefused: true, noWater: false, damage: false },
-  cancel: { carMissing: true, entryRefused: true, cannotReach: true, unwell: true },
-  finished: { payWrong: false, cannotSend: false, damage: false },
-};
+interface Typed {
+  type: "report" | "cancel";
+  preset: Preset | undefined;
+  reason: string;
+  cannotDo: boolean;
+}
+
+const BLANK: Typed = { type: "report", preset: undefined, reason: "", cannotDo: false };
 
 function Report({ job }: { job: Job }) {
   const { t } = useTranslation();
   const navigation = useNav();
+  const moveOn = useMoveOn();
   const form = useForm({
-    schema: reasonSchema,
-    initial: { reason: "", type: "report" as "report" | "cancel", cannotDo: false },
-    toInput: ({ reason }) => ({ reason }),
-    async submit({ reason }): Promise<void> {
-      const step = cancelling
-        ? { type: "cancel" as const }
-        : { type: "report" as const, cannotDo: form.values.cannotDo };
-      if (!(await recordStep(job.assignmentId, { ...step, reason })))
+    schema: jobReasonSchema,
+    initial: BLANK,
+    toInput: ({ preset, reason }) => ({ preset, reason }),
+    async submit(why): Promise<void> {
+      const cannotDo = isUnfinished(job) && form.values.cannotDo;
+      const step = cancelling ? { type: "cancel" as const } : { type: "report" as const, cannotDo };
+      if (!(await recordStep(job.assignmentId, { ...step, ...why })))
         throw new Error(t("form.notSaved"));
       showToast(t(cancelling ? "report.cancelled" : "report.sent"));
       if (cancelling) navigation.popTo("Home", { screen: "Today" });
+      else if (cannotDo) moveOn();
       else navigation.goBack();
     },
   });
   const cancellable = job.status === "accepted";
   const cancelling = cancellable && form.values.type === "cancel";
-  const presets = Object.entries(
-    PRESETS[cancelling ? "cancel" : isUnfinished(job) ? "report" : "finished"],
-  ).map(([key, cannotDo]) => {
-    const label = t(`report.reasons.${key}`, { defaultValue: key });
-    return { value: label, label, cannotDo };
-  });
+  const presets: Preset[] =
+    PRESETS_FOR[cancelling ? "cancel" : isUnfinished(job) ? "report" : "finished"];
 
-  function choosePreset(reason: string) {
-    form.set("reason", reason);
-    form.set(
-      "cannotDo",
-      presets.some(({ value, cannotDo }) => value === reason && cannotDo),
-    );
+  function choosePreset(preset: Preset | undefined) {
+    form.set("preset", preset);
+    form.set("cannotDo", preset !== undefined && meansCannotDo(preset));
+  }
+
+  function chooseType(type: Typed["type"]) {
+    form.set("type", type);
+    const offered: (Preset | undefined)[] = PRESETS_FOR[type];
+    if (!offered.includes(form.values.preset)) choosePreset(undefined);
   }
 
   return (
@@ -71,7 +76,7 @@ function Report({ job }: { job: Job }) {
             { value: "cancel" as const, label: t("report.cancel") },
           ]}
           chosen={form.values.type}
-          onChoose={(type) => form.set("type", type)}
+          onChoose={chooseType}
         />
       )}
       <Text quiet>
@@ -84,11 +89,15 @@ function Report({ job }: { job: Job }) {
       </Text>
       <Choices
         label={t("report.common")}
-        options={presets}
-        chosen={form.values.reason}
+        options={presets.map((value) => ({ value, label: presetWords(value) }))}
+        chosen={form.values.preset}
         onChoose={choosePreset}
       />
-      <Field multiline label={t("report.reason")} {...form.field("reason")} />
+      <Field
+        multiline
+        label={t(form.values.preset ? "report.more" : "report.reason")}
+        {...form.field("reason")}
+      />
       {!cancelling && isUnfinished(job) && (
         <CheckRow
           label={t("report.cannotDo")}

@@ -4,78 +4,55 @@ import UrgentBanner from "components/inbox/UrgentBanner";
 import WithJob from "components/job/WithJob";
 import { Section } from "components/Layout";
 import MapCard from "components/MapCard";
+import StopRow, { stopsOf } from "components/navigate/StopRow";
 import Plate from "components/Plate";
-import Row from "components/Row";
 import Screen from "components/Screen";
 import Text from "components/Text";
 import type { Job } from "core/api/job";
-import type { RouteStop } from "core/api/route";
 import { distanceM } from "core/geo";
-import { pinOf } from "core/job/progress";
-import { formatPlate } from "core/plate";
+import { isUnfinished, pinOf } from "core/job/progress";
 import { MINUTE_MS } from "core/time";
 import { openExternalMaps } from "device/links";
+import { useOpenJob } from "hooks/job/useOpenJob";
 import { useWarmFix } from "hooks/job/useWarmFix";
-import { useNav } from "hooks/useNav";
-import { useJob } from "hooks/useOutbox";
-import { useRead } from "hooks/useRead";
+import { useRoute } from "hooks/navigate/useRoute";
+import { useJobs, useOutbox } from "hooks/useOutbox";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { usePosition } from "state/position";
-import { useOnline } from "state/session";
+import { recentFix, usePosition } from "state/position";
 import type { ScreenProps } from "types";
-import { formatClock, formatDistance, formatDuration, formatSlot } from "utils/format";
+import { formatDistance, formatDuration } from "utils/format";
 import { usePalette } from "utils/theme";
-
-function Stop({ stop, number }: { stop: RouteStop; number: number }) {
-  const { t } = useTranslation();
-  const navigation = useNav();
-  const { assignmentId } = stop;
-  const job = useJob(assignmentId)?.job;
-  if (!job) return null;
-  return (
-    <Row
-      title={`${number}. ${formatPlate(job.plate)}`}
-      detail={formatSlot(job)}
-      onPress={() => navigation.popTo("Job", { assignmentId })}
-    >
-      <Text>
-        {t(stop.late ? "navigate.late" : "navigate.reach", { time: formatClock(stop.eta) })}
-      </Text>
-    </Row>
-  );
-}
 
 function Navigate({ job }: { job: Job }) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const online = useOnline();
-  const fix = usePosition((known) => known.fix);
+  const openJob = useOpenJob();
+  const tracking = useOutbox((state) => state.tracking !== null);
+  const position = usePosition(recentFix);
+  const { direct, ...route } = useRoute(job);
+  const jobs = useJobs().map((view) => view.job);
   useWarmFix();
-  // Rounded to about 100 m, so that the route is read again as the partner moves and not at each fix.
-  const query = {
-    bookingId: job.id,
-    lat: fix && Number(fix.lat.toFixed(3)),
-    lng: fix && Number(fix.lng.toFixed(3)),
-  };
-  const read = useRead("GET /route", { query, keepLast: true, everyMs: MINUTE_MS });
-  const { stops = [], direct, from, line = [] } = read.data ?? {};
+
+  // Nobody should drive on to a job that has been cancelled. Its page says why.
+  useEffect(() => {
+    if (!isUnfinished(job)) openJob(job);
+  }, [job, openJob]);
+
+  const stops = stopsOf(route.stops, jobs);
   const pin = pinOf(job);
-  const position = fix ?? from;
-  const ordered = stops.length > 1 && stops.some((stop) => stop.bookingId === job.id);
-  const colorOf = (id: string) => (id === job.id ? palette.action : palette.quiet);
-  const pins = ordered
-    ? stops.map((point, index) => ({
-        point,
-        label: `${index + 1}`,
-        color: colorOf(point.bookingId),
-      }))
-    : pin
-      ? [{ point: pin, label: "", color: palette.action }]
-      : [];
-  const fromHere = from && position ? [position, ...line.slice(1)] : line;
-  const straight = position && pin ? [position, pin] : [];
-  const noEta =
-    read.isPending && online ? "common.loading" : read.data ? "offers.locating" : "navigate.noEta";
+  const ordered = stops.length > 1 && stops.some((stop) => stop.jobs.includes(job));
+  // A place that is visited twice has one pin, with the number of its first visit.
+  const places = stops.map((stop) => stop.jobs[0]!.placeKey);
+  const numbered = stops
+    .map(({ arrival }, index) => ({
+      point: arrival,
+      label: `${index + 1}`,
+      color: places[index] === job.placeKey ? palette.action : palette.quiet,
+    }))
+    .filter((_, index) => places.indexOf(places[index]!) === index);
+  const alone = pin ? [{ point: pin, label: "", color: palette.action }] : [];
+  const ahead = ordered ? route.line.slice(route.from ? 1 : 0) : pin ? [pin] : [];
 
   return (
     <Screen
@@ -95,26 +72,26 @@ function Navigate({ job }: { job: Job }) {
       <MapCard
         height={250}
         label={t("navigate.map")}
-        pins={pins}
+        pins={ordered ? numbered : alone}
         position={position}
-        line={ordered ? fromHere : straight}
+        line={position ? [position, ...ahead] : ahead}
       />
       <Text kind="heading">
         {direct
           ? t("navigate.eta", { time: formatDuration(direct.travelMinutes * MINUTE_MS) })
-          : t(noEta)}
+          : t(tracking ? "navigate.locating" : "navigate.offDuty")}
       </Text>
       {position && pin && (
         <Text quiet>
           {t("navigate.straight", { distance: formatDistance(distanceM(position, pin)) })}
         </Text>
       )}
-      <Plate small plate={job.plate} />
+      {job.siteName ? <Text kind="strong">{job.siteName}</Text> : <Plate small plate={job.plate} />}
       <Text selectable>{job.address}</Text>
       {stops.length > 1 && (
         <Section title={t("navigate.order")}>
           {stops.map((stop, index) => (
-            <Stop key={stop.assignmentId} stop={stop} number={index + 1} />
+            <StopRow key={stop.arrival.assignmentId} stop={stop} number={index + 1} />
           ))}
         </Section>
       )}

@@ -1,0 +1,82 @@
+import IconNext from "@material-symbols/svg-400/rounded/arrow_forward.svg";
+import Icon from "components/Icon";
+import Tappable from "components/Tappable";
+import Text from "components/Text";
+import { formatPlate } from "core/plate";
+import { useNav } from "hooks/useNav";
+import type { JobView } from "outbox/types";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { formatSlot, formatTime } from "utils/format";
+import { briefStanding } from "utils/jobStanding";
+import { describeBay } from "utils/jobWords";
+import { usePalette } from "utils/theme";
+
+interface Props {
+  view: JobView;
+  late: boolean;
+  /** The next car's row is filled, since it is the screen's main button. */
+  next: boolean;
+}
+
+/** One car of a round. The plate's last four digits are what a partner looks for. */
+export default memo(function CarRow({ view, late, next }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNav();
+  const palette = usePalette();
+  const { job } = view;
+  const { assignmentId } = job;
+  const plate = formatPlate(job.plate);
+  const [, before = "", digits = plate, after = ""] = plate.match(/^(.*)(\d{4})(.*)$/) ?? [];
+  const begun = job.status !== "accepted";
+  const standing = briefStanding(view, late);
+  const mark = next && !begun && !late ? { icon: IconNext, label: t("today.nextCar") } : standing;
+  const ink = next ? palette.onAction : palette.text;
+  const plainMark = standing.tone === "plain" ? palette.quiet : palette[standing.tone].ink;
+  const markInk = next ? ink : plainMark;
+  const spoken = [describeBay(job), plate, formatSlot(job), standing.label].join(", ");
+  return (
+    <Tappable
+      aria-label={next ? `${t(begun ? "today.current" : "today.next")}: ${spoken}` : spoken}
+      onPress={() => navigation.navigate("Job", { assignmentId })}
+      style={[styles.row, { backgroundColor: next ? palette.action : palette.card }]}
+    >
+      <View style={styles.line}>
+        <Text color={ink}>
+          {before}
+          <Text kind="title" color={ink} style={styles.digits}>
+            {digits}
+          </Text>
+          {after}
+        </Text>
+        <View style={styles.mark}>
+          <Icon of={mark.icon} size={18} color={markInk} />
+          <Text kind="strong" color={markInk}>
+            {mark.label}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.line}>
+        <Text kind="strong" color={ink} numberOfLines={2} style={styles.bay}>
+          {describeBay(job)}
+        </Text>
+        <Text color={next ? ink : palette.quiet}>{formatTime(job.slotStart)}</Text>
+      </View>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { justifyContent: "center", paddingHorizontal: 12, paddingBottom: 2, borderRadius: 12 },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: 8,
+  },
+  digits: { fontFamily: "Montserrat-Bold", fontWeight: "normal" },
+  mark: { flexDirection: "row", alignItems: "center", gap: 4, maxWidth: "100%" },
+  bay: { flexGrow: 1, flexBasis: "60%" },
+});

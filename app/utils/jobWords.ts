@@ -1,0 +1,19 @@
+import type { Job } from "core/api/job";
+import { i18n } from "i18n";
+
+const joined = (parts: (string | null)[], between: string) => parts.filter(Boolean).join(between);
+
+/** "White Maruti Suzuki Swift". */
+export const describeCar = (job: Job): string =>
+  joined([job.carColour, job.carMake, job.carModel], " ");
+
+/** What finds a car in a basement, in one short line: "B2-14 · White Swift". */
+export const describeBay = (job: Job): string =>
+  joined([job.bay, joined([job.carColour ?? job.carMake, job.carModel], " ")], " · ");
+
+/** A place's name and address. A finished job has no address, so any of its jobs may give it. */
+export function describePlace(jobs: Job[]): { name: string; address: string | null } {
+  const site = jobs.find((job) => job.siteName)?.siteName;
+  const address = jobs.find((job) => job.address)?.address ?? null;
+  return { name: site ?? i18n.t("today.cars", { count: jobs.length }), address };
+}
