@@ -1,6 +1,6 @@
 import type { Point } from "core/geo";
 import Constants from "expo-constants";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { Fragment, useEffect, useEffectEvent, useRef, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
 
@@ -64,6 +64,10 @@ export default function TileMap(props: TileMapProps) {
     if (ready) fit();
   }, [ready, shown]);
 
+  // On Android a child that is put in before another takes its place in the library's list, and the
+  // other can never be removed. So when the children change, all of them are replaced.
+  const children = JSON.stringify([line.length > 1, pins.map((pin) => pin.color)]);
+
   return (
     <MapView
       ref={map}
@@ -84,23 +88,20 @@ export default function TileMap(props: TileMapProps) {
         onPick({ lat: coordinate.latitude, lng: coordinate.longitude });
       }}
     >
-      {line.length > 1 && (
-        <Polyline
-          coordinates={line.map(toLatLng)}
-          strokeColor={lineColor}
-          strokeWidth={4}
-          lineCap="butt"
-          lineDashPattern={[3 * dashUnit, 2 * dashUnit]}
-        />
-      )}
-      {pins.map(({ point, label, color }, index) => (
-        <Marker
-          key={`${index} ${color}`}
-          coordinate={toLatLng(point)}
-          title={label}
-          pinColor={color}
-        />
-      ))}
+      <Fragment key={children}>
+        {line.length > 1 && (
+          <Polyline
+            coordinates={line.map(toLatLng)}
+            strokeColor={lineColor}
+            strokeWidth={4}
+            lineCap="butt"
+            lineDashPattern={[3 * dashUnit, 2 * dashUnit]}
+          />
+        )}
+        {pins.map(({ point, label, color }, index) => (
+          <Marker key={index} coordinate={toLatLng(point)} title={label} pinColor={color} />
+        ))}
+      </Fragment>
     </MapView>
   );
 }

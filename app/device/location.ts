@@ -1,6 +1,7 @@
 import type { Fix } from "core/job/events";
 import * as Location from "expo-location";
-import { AppState, PermissionsAndroid, Platform } from "react-native";
+import { AppState, Platform } from "react-native";
+import { withDeadline } from "./deadline";
 import { toFix } from "./fix";
 
 export type LocationPermission =
@@ -16,18 +17,16 @@ const WATCH: Location.LocationOptions = {
 
 export async function locationPermission(): Promise<LocationPermission> {
   // First, because iOS reports every app as denied while location is off.
-  if (!(await Location.hasServicesEnabledAsync())) return "switched_off";
-  const { granted, status, android, ios } = await Location.getForegroundPermissionsAsync();
+  if (!(await withDeadline(Location.hasServicesEnabledAsync()))) return "switched_off";
+  const { granted, status, android, ios } = await withDeadline(
+    Location.getForegroundPermissionsAsync(),
+  );
   if (!granted) return status === Location.PermissionStatus.DENIED ? "denied" : "undetermined";
   return android?.accuracy === "coarse" || ios?.accuracy === "reduced" ? "approximate" : "granted";
 }
 
 export async function askForLocation(): Promise<LocationPermission> {
-  const { granted } = await Location.requestForegroundPermissionsAsync();
-  // From Android 13 the notice that location is being shared stays hidden without this.
-  if (granted && Platform.OS === "android" && Platform.Version >= 33) {
-    await PermissionsAndroid.request("android.permission.POST_NOTIFICATIONS");
-  }
+  await Location.requestForegroundPermissionsAsync();
   return locationPermission();
 }
 

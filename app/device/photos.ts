@@ -1,5 +1,6 @@
 import * as ImagePicker from "expo-image-picker";
 import { Platform } from "react-native";
+import { withDeadline } from "./deadline";
 import { toJpeg } from "./jpeg";
 
 /** A picture that has been taken and not yet compressed. It can be compressed once. */
@@ -26,6 +27,6 @@ export async function pickIdPhoto(source: "camera" | "library"): Promise<Uint8Ar
 
 /** The photo that was being picked when Android killed the app, if there is one. */
 export async function recoverIdPhoto(): Promise<Uint8Array | null> {
-  const pending = await ImagePicker.getPendingResultAsync();
+  const pending = await withDeadline(ImagePicker.getPendingResultAsync());
   return pending && "assets" in pending ? pickedJpeg(pending) : null;
 }

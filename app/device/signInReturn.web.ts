@@ -19,3 +19,6 @@ export const finishSignInPopup: typeof Native.finishSignInPopup = () => {
   maybeCompleteAuthSession();
   return true;
 };
+
+/** The redirect goes to the popup, and never to this page. */
+export const useRedirect: typeof Native.useRedirect = () => null;

@@ -2,6 +2,7 @@ import type { Fix } from "core/job/events";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
 import { Platform } from "react-native";
+import { withDeadline } from "./deadline";
 import { toFix } from "./fix";
 
 export interface TrackingNotification {
@@ -13,6 +14,9 @@ export interface TrackingNotification {
 const TASK = "duty-location";
 const FIX_INTERVAL_MS = 10_000;
 const LAGS_KEPT = 4;
+
+/** Whether fixes should keep coming after the app has been closed. */
+export const tracksWhileClosed: boolean = true;
 
 let lags: number[] = [];
 
@@ -39,23 +43,25 @@ export function onTrackedFix(handler: (fix: Fix) => Promise<void>): void {
  * permission, and on Android while the app is hidden.
  */
 export const startTracking = (notification: TrackingNotification): Promise<void> =>
-  Location.startLocationUpdatesAsync(TASK, {
-    accuracy: Location.Accuracy.High,
-    timeInterval: FIX_INTERVAL_MS,
-    // iOS ignores `timeInterval`, and would wake the task every second.
-    deferredUpdatesInterval: Platform.OS === "ios" ? FIX_INTERVAL_MS : 0,
-    distanceInterval: 0,
-    pausesUpdatesAutomatically: false,
-    showsBackgroundLocationIndicator: true,
-    foregroundService: {
-      notificationTitle: notification.title,
-      notificationBody: notification.body,
-      notificationColor: notification.color,
-    },
-  });
+  withDeadline(
+    Location.startLocationUpdatesAsync(TASK, {
+      accuracy: Location.Accuracy.High,
+      timeInterval: FIX_INTERVAL_MS,
+      // iOS ignores `timeInterval`, and would wake the task every second.
+      deferredUpdatesInterval: Platform.OS === "ios" ? FIX_INTERVAL_MS : 0,
+      distanceInterval: 0,
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: {
+        notificationTitle: notification.title,
+        notificationBody: notification.body,
+        notificationColor: notification.color,
+      },
+    }),
+  );
 
 export async function stopTracking(): Promise<void> {
-  if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
-    await Location.stopLocationUpdatesAsync(TASK);
+  if (await withDeadline(Location.hasStartedLocationUpdatesAsync(TASK))) {
+    await withDeadline(Location.stopLocationUpdatesAsync(TASK));
   }
 }

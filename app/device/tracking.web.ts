@@ -5,6 +5,8 @@ import type * as Native from "./tracking";
 let handler: ((fix: Fix) => Promise<void>) | undefined;
 let stop: (() => void) | undefined;
 
+export const tracksWhileClosed: typeof Native.tracksWhileClosed = false;
+
 export const onTrackedFix: typeof Native.onTrackedFix = (next) => {
   handler = next;
 };

@@ -4,20 +4,19 @@ import IconInbox from "@material-symbols/svg-400/rounded/mail.svg";
 import IconToday from "@material-symbols/svg-400/rounded/today.svg";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import TabBar from "components/TabBar";
+import { useUnreadCount } from "hooks/inbox/useInbox";
 import { useReopenActiveJob } from "hooks/job/useReopenActiveJob";
 import { useTranslation } from "react-i18next";
 import EarningsScreen from "screens/earnings/EarningsScreen";
 import InboxScreen from "screens/inbox/InboxScreen";
 import OffersScreen from "screens/offers/OffersScreen";
 import TodayScreen from "screens/today/TodayScreen";
-import { useInbox, usePushChannel } from "state/inbox";
 
 const Tabs = createBottomTabNavigator();
 
 export default function PartnerTabs() {
   const { t } = useTranslation();
-  const unread = useInbox((inbox) => inbox.unread);
-  usePushChannel();
+  const unread = useUnreadCount();
   useReopenActiveJob();
   const tabs = {
     Today: { label: t("today.title"), icon: IconToday },

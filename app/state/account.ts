@@ -3,22 +3,38 @@ import { request } from "api/request";
 import type { ErrorBody } from "core/api/common";
 import type { Partner } from "core/api/partner";
 import { api } from "core/api/request";
+import { reportCrash } from "device/crashReports";
+import { isInFront } from "device/foreground";
 import { eraseSecret, readSecret, writeSecret } from "device/secrets";
 import { NewerFormatError } from "outbox";
+import pLimit from "p-limit";
 import { eraseAccountFile, openAccountFile } from "./accountFile";
 import { connect, withLink } from "./connect";
 import { dismissPrompt } from "./prompt";
-import { revokeOldTokens, revokeToken } from "./revoke";
-import { type Account, useSession } from "./session";
+import { revokeOldToken, revokeSoon } from "./revoke";
+import { type Account, isWorking, useSession } from "./session";
 import { saveSettings, useSettings } from "./settings";
 
 const TOKEN = "token";
 
+/** Opening and closing take turns, so that an account's file is never open twice. */
+const inTurn = pLimit(1);
+
+/** An approved partner's record is read when the poll says that it has changed. */
+export function refreshUnlessPolled(): void {
+  if (!isWorking(useSession.getState().account)) void refreshAccount();
+}
+
 async function open(token: string, partner: Partner): Promise<void> {
-  const link = connect(token, (status, error) => void shutOut(token, status, error));
+  const link = connect(token, {
+    serverId: useSettings.getState().serverId,
+    onShutOut: (status, error) => void shutOut(token, status, error),
+  });
   link.subscribe(() => {
-    useSession.setState({ online: link.isOnline() });
-    if (link.isOnline()) void Promise.all([queryClient.invalidateQueries(), refreshAccount()]);
+    useSession.setState({ online: link.isOnline(), otherServer: link.isOtherServer() });
+    if (!link.isOnline()) return;
+    void queryClient.invalidateQueries();
+    refreshUnlessPolled();
   });
   try {
     const onBusy = () => useSession.setState({ obstacle: "other_tab" });
@@ -29,9 +45,9 @@ async function open(token: string, partner: Partner): Promise<void> {
       await file?.close();
     };
     const account = { token, partner, link, outbox: file?.outbox ?? null, close };
-    useSession.setState({ account, obstacle: null, online: true, signedOutBecause: null });
     file?.outbox.setAllowed(partner.status === "approved");
-    void refreshAccount();
+    useSession.setState({ account, obstacle: null, online: true, signedOutBecause: null });
+    refreshUnlessPolled();
   } catch (error) {
     link.close();
     useSession.setState({
@@ -40,87 +56,105 @@ async function open(token: string, partner: Partner): Promise<void> {
   }
 }
 
-/** Opens the account that was signed in last. It needs no network. */
-export async function restoreAccount(): Promise<void> {
-  const token = await readSecret(TOKEN);
-  const { partner } = useSettings.getState();
-  if (token && partner) await open(token, partner);
-  else useSession.setState({ obstacle: null });
+/**
+ * A keystore can fail for a moment or for good. The first failure offers Try again, and the next
+ * leads to Sign in. Nothing is erased, so the account opens as soon as its token can be read.
+ */
+function onUnreadableToken(error: unknown): void {
+  reportCrash(error);
+  const isLasting = isInFront() && useSession.getState().obstacle !== "starting";
+  useSession.setState(
+    isLasting ? { obstacle: null, signedOutBecause: "expired" } : { obstacle: "storage" },
+  );
 }
 
+/** Opens the account that was signed in last, unless one is open. It needs no network. */
+export const restoreAccount = (): Promise<void> =>
+  inTurn(async () => {
+    if (useSession.getState().account) return;
+    const { partner } = useSettings.getState();
+    const token = partner && (await readSecret(TOKEN));
+    if (token) await open(token, partner);
+    else useSession.setState({ obstacle: null });
+  }).catch(onUnreadableToken);
+
 export async function beginAccount(token: string): Promise<void> {
-  // Revoking ends duty, so it must not come after this sign-in's duty has begun.
-  await revokeOldTokens();
-  const partner = await withLink(token, (link) => request(link, api("GET /me")));
-  await saveSettings({ partner });
-  await writeSecret(TOKEN, token);
-  await open(token, partner);
+  await revokeOldToken();
+  const link = connect(token);
+  const partner = await withLink(link, () => request(link, api("GET /me")));
+  await inTurn(async () => {
+    await useSession.getState().account?.close();
+    // First, so that a token which could not be read is never taken for this account's.
+    await eraseSecret(TOKEN);
+    await saveSettings({ partner, serverId: link.serverId() });
+    // With a broken keystore the sign-in lasts until the app closes.
+    await writeSecret(TOKEN, token).catch(reportCrash);
+    await open(token, partner);
+  });
 }
 
 /** Takes in the account's record as the server last gave it. */
 export function updatePartner(partner: Partner): void {
   const { account } = useSession.getState();
   if (account?.partner.id !== partner.id) return;
-  useSession.setState({ account: { ...account, partner } });
   account.outbox?.setAllowed(partner.status === "approved");
+  useSession.setState({ account: { ...account, partner } });
   void saveSettings({ partner });
 }
 
-/** Reads the account and the operator again. If that fails, the last copies stand. */
-export async function refreshAccount(): Promise<void> {
+/** Reads the account and the operator again, and resolves to whether that worked. */
+export async function refreshAccount(): Promise<boolean> {
   const { account } = useSession.getState();
-  if (!account) return;
-  const askedMs = Date.now();
+  if (!account) return false;
   const [me, operator] = await Promise.all([
     account.link.call(api("GET /me")),
     account.link.call(api("GET /operator")),
   ]);
   if (operator.kind === "ok") void saveSettings({ operator: operator.body });
-  if (me.kind !== "ok" || useSession.getState().account?.token !== account.token) return;
+  if (me.kind !== "ok" || useSession.getState().account?.token !== account.token) return false;
+  // A sign-in from the first release learns its server here.
+  void saveSettings({ serverId: account.link.serverId() });
   updatePartner(me.body);
-  await account.outbox?.absorbPartner(me.body, askedMs).catch(() => undefined);
+  await account.outbox?.absorbPartner(me.body).catch(() => undefined);
+  return operator.kind === "ok";
 }
 
 async function shutOut(token: string, status: 401 | 403, { code }: ErrorBody): Promise<void> {
   const { account } = useSession.getState();
   if (account?.token !== token) return;
   if (status === 401) {
+    account.outbox?.setAllowed(false);
     const deleted = code === "account_deleted";
     return end(account, deleted ? "deleted" : "expired", deleted);
   }
   // Tracking stops now, and the reason follows with the account's record.
   if (code === "account_suspended") updatePartner({ ...account.partner, status: "suspended" });
-  return refreshAccount();
+  await refreshAccount();
 }
 
-async function end(
-  account: Account,
-  signedOutBecause: "expired" | "deleted" | null,
-  erase: boolean,
-) {
+function end(account: Account, signedOutBecause: "expired" | "deleted" | null, erase: boolean) {
   const { id } = account.partner;
   const unsent = erase ? 0 : (account.outbox?.getState().unsent.jobs ?? 0);
-  // Sign-in is held back until the file is closed, since the same account may open it again.
-  useSession.setState({ account: null, signedOutBecause, online: true, obstacle: "starting" });
+  useSession.setState({ account: null, signedOutBecause, online: true, otherServer: false });
   queryClient.clear();
   dismissPrompt();
-  try {
-    await eraseSecret(TOKEN);
-    const waitingJobs = { ...useSettings.getState().waitingJobs, [id]: unsent };
-    await saveSettings({ partner: null, applicationDraft: null, waitingJobs });
-    await account.close();
+  const waitingJobs = { ...useSettings.getState().waitingJobs, [id]: unsent };
+  const saved = saveSettings({ partner: null, applicationDraft: null, waitingJobs });
+  return inTurn(async () => {
+    await Promise.all([saved, eraseSecret(TOKEN).catch(reportCrash), account.close()]);
     if (erase && account.outbox) await eraseAccountFile(id);
-  } finally {
-    useSession.setState({ obstacle: null });
-  }
+  });
 }
 
-/** Ends duty and signs out. Unsent work stays on the phone for this account's next sign-in. */
+/**
+ * Ends duty and signs out, without waiting for the server. Whatever is unsent stays on the phone
+ * for this account's next sign-in.
+ */
 export async function endAccount(account: Account): Promise<void> {
   const { outbox, token } = account;
-  if (outbox?.getState().dutyStartAt) await outbox.setDuty(false).catch(() => undefined);
-  await outbox?.flushDuty();
+  const state = outbox?.getState();
+  await outbox?.setDuty(false).catch(() => undefined);
   outbox?.setAllowed(false);
-  const revoked = await revokeToken(token);
-  await end(account, null, revoked && !outbox?.getState().unsent.jobs);
+  await revokeSoon(token, outbox?.stamp() ?? null);
+  await end(account, null, !state?.unsent.jobs && !state?.unsentOther);
 }

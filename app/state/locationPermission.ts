@@ -1,27 +1,39 @@
 import IconLocation from "@material-symbols/svg-400/rounded/location_on.svg";
 import { PING_INTERVAL_MS } from "core/duty";
 import { SECOND_MS } from "core/time";
+import { reportCrash } from "device/crashReports";
 import { askForLocation, locationPermission, type LocationPermission } from "device/location";
+import { askToNotify } from "device/notifications";
 import { i18n } from "i18n";
 import { create } from "zustand";
-import { confirm } from "./confirm";
+import { ask } from "./prompt";
 
-/** `wanted` is set once the partner has tried something that needs location. */
-export const useLocationPermission = create<{ permission: LocationPermission; wanted: boolean }>(
-  () => ({
-    permission: "undetermined",
-    wanted: false,
-  }),
-);
-
-export async function recheckLocationPermission(): Promise<LocationPermission> {
-  const permission = await locationPermission();
-  useLocationPermission.setState({ permission });
-  return permission;
+interface State {
+  permission: LocationPermission;
+  /** False until the system has answered once. */
+  checked: boolean;
+  /** Set once the partner has tried something that needs location. */
+  wanted: boolean;
 }
 
+export const useLocationPermission = create<State>(() => ({
+  permission: "undetermined",
+  checked: false,
+  wanted: false,
+}));
+
+/** If the system does not answer, the last answer stands. */
+export async function recheckLocationPermission(): Promise<LocationPermission> {
+  await locationPermission().then(
+    (permission) => useLocationPermission.setState({ permission, checked: true }),
+    reportCrash,
+  );
+  return useLocationPermission.getState().permission;
+}
+
+/** It has no "Not now": Apple wants the refusal to be made in the system's prompt. */
 const explain = () =>
-  confirm({
+  ask({
     icon: IconLocation,
     title: i18n.t("location.explainTitle"),
     lines: [
@@ -36,6 +48,7 @@ export async function ensureLocation(): Promise<boolean> {
   let permission = await recheckLocationPermission();
   if (permission === "undetermined" && !(await explain())) return false;
   if (permission !== "granted") permission = await askForLocation();
-  useLocationPermission.setState({ permission, wanted: true });
+  useLocationPermission.setState({ permission, checked: true, wanted: true });
+  if (permission === "granted") await askToNotify().catch(reportCrash);
   return permission === "granted";
 }

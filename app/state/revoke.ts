@@ -1,20 +1,34 @@
 import { api } from "core/api/request";
 import { eraseSecret, readSecret, writeSecret } from "device/secrets";
-import { withLink } from "./connect";
+import pLimit from "p-limit";
+import { connect, withLink } from "./connect";
+import { saveSettings, type SignOutTime, useSettings } from "./settings";
 
-// A sign-out with no signal leaves its token here. There is never a second, since signing in needs a signal.
+// Sign-out never waits for the server: it leaves its token here. The next sign-in, which needs a
+// signal, sends it first, so there is never a second.
 const UNREVOKED = "unrevoked-token";
 
-/** Resolves to whether the server was told. */
-export async function revokeToken(token: string): Promise<boolean> {
-  const body = { token };
-  const { kind } = await withLink(token, (link) => link.call(api("POST /auth/revoke", { body })));
-  const told = kind === "ok" || kind === "shut_out";
-  await (told ? eraseSecret(UNREVOKED) : writeSecret(UNREVOKED, token));
-  return told;
+const inTurn = pLimit(1);
+
+async function revoke(token: string): Promise<void> {
+  const { serverId, signedOutAt } = useSettings.getState();
+  const { kind } = await withLink(connect(token, { serverId }), (link) =>
+    link.call(api("POST /auth/revoke", { body: { token, ...signedOutAt } })),
+  );
+  const isTold = kind === "ok" || kind === "shut_out";
+  if (isTold && (await readSecret(UNREVOKED)) === token) await eraseSecret(UNREVOKED);
 }
 
-export async function revokeOldTokens(): Promise<void> {
-  const token = await readSecret(UNREVOKED);
-  if (token) await revokeToken(token);
+/** The server ends a duty as of `signedOutAt`, however late it hears. */
+export async function revokeSoon(token: string, signedOutAt: SignOutTime | null): Promise<void> {
+  await saveSettings({ signedOutAt });
+  await writeSecret(UNREVOKED, token).catch(() => {});
+  inTurn(() => revoke(token)).catch(() => {});
 }
+
+/** If it fails, the next start or change of network tries again. */
+export const revokeOldToken = (): Promise<void> =>
+  inTurn(async () => {
+    const token = await readSecret(UNREVOKED);
+    if (token) await revoke(token);
+  }).catch(() => {});

@@ -13,11 +13,19 @@ export interface Account {
   close(): Promise<void>;
 }
 
+/** An approved partner's. */
+export type WorkingAccount = Account & { outbox: Outbox };
+
+export const isWorking = (account: Account | null): account is WorkingAccount =>
+  Boolean(account?.outbox) && account?.partner.status === "approved";
+
 interface Session {
   /** Why no screen can be shown yet, if so. */
   obstacle: "starting" | "other_tab" | "newer_format" | "storage" | null;
   account: Account | null;
   online: boolean;
+  /** Whether the address now leads to a server other than the one that the account is on. */
+  otherServer: boolean;
   /** Why the last account was signed out, if it did not ask to be. */
   signedOutBecause: "expired" | "deleted" | null;
 }
@@ -26,6 +34,7 @@ export const useSession = create<Session>(() => ({
   obstacle: "starting",
   account: null,
   online: true,
+  otherServer: false,
   signedOutBecause: null,
 }));
 
@@ -43,6 +52,21 @@ export function outbox(): Outbox {
   const { outbox } = signedIn();
   if (!outbox) throw new Error("Staff accounts have no outbox");
   return outbox;
+}
+
+/** Hears each change of the session and of its outbox. Returns a function that stops listening. */
+export function followOutbox(listener: () => void): () => void {
+  const follow = () => useSession.getState().account?.outbox?.subscribe(() => listener());
+  let leaveOutbox = follow();
+  const leaveSession = useSession.subscribe(() => {
+    leaveOutbox?.();
+    leaveOutbox = follow();
+    listener();
+  });
+  return () => {
+    leaveSession();
+    leaveOutbox?.();
+  };
 }
 
 /** Calls the server as the signed-in account. Rejects with a message that is ready to show. */

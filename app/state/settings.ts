@@ -4,6 +4,7 @@ import type { Partner } from "core/api/partner";
 import type { Language } from "core/language";
 import { UNNAMED_OPERATOR } from "core/notices/index";
 import { newId } from "device/ids";
+import type { Outbox } from "outbox/types";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
@@ -14,6 +15,8 @@ export interface ApplicationDraft {
   radiusKm: string;
 }
 
+export type SignOutTime = ReturnType<Outbox["stamp"]>;
+
 interface Settings {
   installId: string;
   /** Null follows the phone. */
@@ -22,6 +25,9 @@ interface Settings {
   /** As last read, so that the notices and a cold start need no network. */
   operator: Operator;
   partner: Partner | null;
+  /** The server of the last sign-in. */
+  serverId: string | null;
+  signedOutAt: SignOutTime | null;
   /** Android may kill the app while the ID photo is being picked. */
   applicationDraft: ApplicationDraft | null;
   /** By account, how many jobs were unsent when it was signed out. */
@@ -36,6 +42,8 @@ export const useSettings = create<Settings>()(
       torch: false,
       operator: UNNAMED_OPERATOR,
       partner: null,
+      serverId: null,
+      signedOutAt: null,
       applicationDraft: null,
       waitingJobs: {},
     }),

@@ -1,5 +1,6 @@
 import IconPayout from "@material-symbols/svg-400/rounded/account_balance.svg";
 import IconCredit from "@material-symbols/svg-400/rounded/add.svg";
+import IconGps from "@material-symbols/svg-400/rounded/location_searching.svg";
 import IconReview from "@material-symbols/svg-400/rounded/hourglass_top.svg";
 import IconDeduction from "@material-symbols/svg-400/rounded/remove.svg";
 import IconUnsent from "@material-symbols/svg-400/rounded/schedule.svg";
@@ -12,8 +13,8 @@ import { formatRupees } from "core/money";
 import { formatPlate } from "core/plate";
 import { useNav } from "hooks/useNav";
 import { useOutbox } from "hooks/useOutbox";
-import type { JobView } from "outbox/types";
 import { useTranslation } from "react-i18next";
+import type { PendingPay } from "utils/earnings";
 import { flagTitle } from "utils/flagWords";
 import { formatInstant } from "utils/format";
 
@@ -64,22 +65,27 @@ export function PayoutRow({ payout }: { payout: Payout }) {
   );
 }
 
-/** A finished job whose pay is not in the balance yet. */
-export function PendingRow({ view: { job } }: { view: JobView }) {
+const PENDING_ICONS = { unsent: IconUnsent, gps: IconGps, review: IconReview };
+
+export function PendingRow({ pending: { job, stage } }: { pending: PendingPay }) {
   const { t } = useTranslation();
   const navigation = useNav();
-  const held = job.pay === "under_review";
   const reasons = [
     ...(job.lateCompletedAt ? [t("pay.lateTitle")] : []),
     ...openFlags(job).map(flagTitle),
   ];
+  const details = {
+    unsent: t("pay.waiting"),
+    gps: t("earnings.paidAtGate"),
+    review: [t("earnings.pending.review"), reasons.join(", ")].filter(Boolean).join(": "),
+  };
   return (
     <Row
-      icon={held ? IconReview : IconUnsent}
-      tone="warn"
+      icon={PENDING_ICONS[stage]}
+      tone={stage === "gps" ? "plain" : "warn"}
       title={formatPlate(job.plate)}
       value={formatRupees(job.payoutAmountPaise)}
-      detail={held ? `${t("pay.review")}: ${reasons.join(", ")}` : t("pay.waiting")}
+      detail={details[stage]}
       onPress={() => navigation.navigate("Job", { assignmentId: job.assignmentId })}
     />
   );

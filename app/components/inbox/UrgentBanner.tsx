@@ -4,10 +4,10 @@ import Icon from "components/Icon";
 import Tappable from "components/Tappable";
 import Text from "components/Text";
 import type { Message } from "core/api/message";
+import { useUrgentMessage } from "hooks/inbox/useInbox";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type ViewStyle } from "react-native";
-import { useInbox } from "state/inbox";
 import { SIZE, usePalette } from "utils/theme";
 
 interface Props {
@@ -32,9 +32,9 @@ function Urgent({ message: { id, title }, style }: Props & { message: Message })
   );
 }
 
-/** Stays until the message has been opened. */
+/** Stays until the message has been opened, or its job is closed. */
 export default function UrgentBanner({ style }: Props) {
-  const message = useInbox((inbox) => inbox.urgent);
+  const message = useUrgentMessage();
   return message && <Urgent message={message} style={style} />;
 }
 

@@ -1,21 +1,26 @@
 import { api } from "core/api/request";
-import { useSignInRequest } from "device/signIn";
+import { resumeSignIn, useRedirect, useSignInRequest } from "device/signIn";
+import { useAction } from "hooks/useAction";
 import { useLanguage } from "hooks/useLanguage";
-import { i18n } from "i18n";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
 import { beginAccount } from "state/account";
 import { connect } from "state/connect";
 import { useSession } from "state/session";
 import { saveSettings } from "state/settings";
 
 export function useSignIn() {
+  const { t } = useTranslation();
   const request = useSignInRequest(useLanguage());
-  const [busy, setBusy] = useState(false);
-  const [failure, setFailure] = useState<string | null>(null);
+  const redirect = useRedirect();
+  const { mutate, isPending, isError } = useAction(async (attempt: Promise<string | null>) => {
+    const token = await attempt;
+    if (token) await beginAccount(token);
+  });
 
   // This one call also tells the screen whether there is a signal.
   useEffect(() => {
-    const link = connect(null, () => undefined);
+    const link = connect(null);
     link.subscribe(() => useSession.setState({ online: link.isOnline() }));
     void link
       .call(api("GET /operator"))
@@ -25,18 +30,13 @@ export function useSignIn() {
     return () => link.close();
   }, []);
 
-  async function signIn() {
-    setBusy(true);
-    setFailure(null);
-    try {
-      const token = await request.signIn();
-      if (token) await beginAccount(token);
-    } catch {
-      setFailure(i18n.t("signIn.failed"));
-    } finally {
-      setBusy(false);
-    }
-  }
+  useEffect(() => {
+    if (redirect) mutate(resumeSignIn(redirect));
+  }, [redirect, mutate]);
 
-  return { signIn, busy: busy || !request.ready, failure };
+  return {
+    signIn: () => mutate(request.signIn()),
+    busy: isPending || !request.ready,
+    failure: isError ? t("signIn.failed") : null,
+  };
 }

@@ -2,64 +2,64 @@ import IconWallet from "@material-symbols/svg-400/rounded/account_balance_wallet
 import IconPayouts from "@material-symbols/svg-400/rounded/account_balance.svg";
 import { useFocusEffect } from "@react-navigation/native";
 import Choices from "components/Choices";
+import KeptAge from "components/duty/KeptAge";
 import { EntryRow, PayoutRow, PendingRow } from "components/earnings/WalletRows";
+import WalletTotals from "components/earnings/WalletTotals";
 import Hero from "components/Hero";
-import { Card, Fact } from "components/Layout";
+import { Fact } from "components/Layout";
 import PagedList from "components/PagedList";
 import PartnerTab from "components/PartnerTab";
-import Text from "components/Text";
-import type { Wallet } from "core/api/wallet";
+import type { Payout, WalletEntry } from "core/api/wallet";
 import { formatRupees } from "core/money";
+import { useWallet } from "hooks/earnings/useWallet";
+import { useKeptList } from "hooks/useKeptList";
 import { useJobs } from "hooks/useOutbox";
 import { usePages } from "hooks/usePages";
-import { useRead } from "hooks/useRead";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { refreshJobs } from "state/record";
-import { isDoneUnsent } from "utils/sendState";
+import { pollNow } from "state/push";
+import { PENDING_STAGES, pendingPay, type PendingPay } from "utils/earnings";
 
-function Totals({ wallet }: { wallet: Wallet }) {
+type Item = PendingPay | WalletEntry | Payout;
+
+function row(item: Item) {
+  if ("stage" in item) return <PendingRow pending={item} />;
+  return "type" in item ? <EntryRow entry={item} /> : <PayoutRow payout={item} />;
+}
+
+function PendingTotals({ pending }: { pending: PendingPay[] }) {
   const { t } = useTranslation();
-  return (
-    <Card style={{ gap: 4 }}>
-      <Text kind="strong" quiet>
-        {t("earnings.balance")}
-      </Text>
-      <Text kind="display">{formatRupees(wallet.balancePaise)}</Text>
-      <Fact label={t("earnings.week")} value={formatRupees(wallet.weekPaise)} />
-      <Fact label={t("earnings.month")} value={formatRupees(wallet.monthPaise)} />
-      {wallet.heldPaise > 0 && (
-        <Fact label={t("pay.review")} value={formatRupees(wallet.heldPaise)} />
-      )}
-    </Card>
-  );
+  return PENDING_STAGES.map((stage) => {
+    const jobs = pending.filter((each) => each.stage === stage);
+    const paise = jobs.reduce((sum, { job }) => sum + job.payoutAmountPaise, 0);
+    if (paise === 0) return null;
+    return <Fact key={stage} label={t(`earnings.pending.${stage}`)} value={formatRupees(paise)} />;
+  });
 }
 
 export default function EarningsScreen() {
   const { t } = useTranslation();
   const [list, setList] = useState<"entries" | "payouts">("entries");
-  const wallet = useRead("GET /wallet").data;
-  const pages = usePages(`GET /wallet/${list}`);
-  const jobs = useJobs();
-  // A job that staff have just settled must not show as both credited and under review.
-  useFocusEffect(useCallback(() => void refreshJobs(), []));
-  const pending = jobs.filter(
-    (view) => view.job.pay === "under_review" || (view.job.pay === "none" && isDoneUnsent(view)),
-  );
+  const wallet = useWallet();
+  const pending = pendingPay(useJobs());
+  const fromServer = usePages(`GET /wallet/${list}`);
+  const { read, items, asOf } = useKeptList<Item>("wallet", fromServer, wallet?.[list].items);
+  const onTop = list === "entries" ? pending : [];
+  useFocusEffect(useCallback(() => void pollNow(), []));
   return (
     <PartnerTab fixed title={t("earnings.title")}>
       <PagedList
-        pages={pages}
+        pages={{ read, items: onTop.length > 0 ? [...onTop, ...(items ?? [])] : items }}
         keyOf={(item) => item.id}
-        render={(item) =>
-          "type" in item ? <EntryRow entry={item} /> : <PayoutRow payout={item} />
-        }
+        render={row}
         header={
           <>
-            {wallet && <Totals wallet={wallet} />}
-            {pending.map((view) => (
-              <PendingRow key={view.job.assignmentId} view={view} />
-            ))}
+            {asOf && <KeptAge readAt={asOf} />}
+            {wallet && (
+              <WalletTotals wallet={wallet}>
+                <PendingTotals pending={pending} />
+              </WalletTotals>
+            )}
             <Choices
               label={t("earnings.title")}
               options={(["entries", "payouts"] as const).map((value) => ({

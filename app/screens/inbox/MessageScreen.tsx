@@ -1,26 +1,34 @@
 import IconUrgent from "@material-symbols/svg-400/rounded/campaign.svg";
 import Chip from "components/Chip";
+import ReadState from "components/ReadState";
 import Screen from "components/Screen";
 import Text from "components/Text";
-import { useEffect, useState } from "react";
+import { useKeptMessage } from "hooks/inbox/useInbox";
+import { useRead } from "hooks/useRead";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { knownMessage, markRead } from "state/inbox";
-import { useOnline } from "state/session";
+import { outbox } from "state/session";
 import type { ScreenProps } from "types";
 import { formatInstant } from "utils/format";
 
-export default function MessageScreen({ navigation, route: { params } }: ScreenProps<"Message">) {
+export default function MessageScreen({ route: { params } }: ScreenProps<"Message">) {
   const { t } = useTranslation();
-  const online = useOnline();
-  const [message] = useState(() => knownMessage(params.id));
+  const kept = useKeptMessage(params.id);
+  const read = useRead("GET /messages/{id}", { params, enabled: !kept });
+  const message = kept ?? read.data;
+  const unreadId = message && !message.readAt ? message.id : null;
   useEffect(() => {
-    // A reloaded web page knows no messages yet.
-    if (!message) navigation.goBack();
-    else if (online && !message.readAt) markRead(message.id);
-  }, [message, online, navigation]);
-  if (!message) return null;
+    if (unreadId) void outbox().markRead(unreadId);
+  }, [unreadId]);
+  if (!message) {
+    return (
+      <Screen noKeyboard title={t("inbox.message")}>
+        <ReadState read={read} />
+      </Screen>
+    );
+  }
   return (
-    <Screen title={t("inbox.message")}>
+    <Screen noKeyboard title={t("inbox.message")}>
       {message.urgent && <Chip icon={IconUrgent} tone="bad" label={t("inbox.urgent")} />}
       <Text kind="title" role="heading" aria-level={2}>
         {message.title}
