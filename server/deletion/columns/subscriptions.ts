@@ -1,4 +1,18 @@
 import type { SubscriptionTables } from "../../db/tables/subscriptions";
-import type { Classed } from "./classes";
+import { blanked, type Classed, CUSTOMER, each, kept, PLAIN, removed } from "./classes";
 
-export const subscriptions: Classed<SubscriptionTables> = {};
+export const subscriptions: Classed<SubscriptionTables> = {
+  sites: each(PLAIN, "id", "name", "address", "lat", "lng", "searchText", "rev", "createdAt"),
+  subscriptions: {
+    ...each(PLAIN, "id", "rev", "packageId", "payoutAmountPaise", "createdAt", "madeOn"),
+    ...each(PLAIN, "weekdays", "windowStart", "windowEnd", "startDate", "endDate", "pauses"),
+    ...each(PLAIN, "stopped", "keepsSlot", "repeatedFrom", "withheldDates"),
+    ...each(CUSTOMER, "customerName", "customerPhone", "searchText", "notes"),
+    ...each(CUSTOMER, "siteId", "siteName", "address", "lat", "lng", "bay"),
+    ...each(CUSTOMER, "carMake", "carModel", "carColour", "plate"),
+    ...each(blanked("work"), "partnerId", "partnerAnswer"),
+    createdBy: kept("work"),
+  },
+  days_off: each(removed("work"), "partnerId", "date"),
+  subscriptions_lock: each(PLAIN, "id"),
+};

@@ -1,0 +1,97 @@
+import { type Problem, problem } from "core/problem";
+import type { SubscriptionEdit } from "core/schemas/subscription";
+import { covers, datesFrom, firstSharedDate } from "core/subscription/dates";
+import { changesOf, needsAskingAgain, type Terms } from "core/subscription/terms";
+import { dateOf, type LocalDate } from "core/time";
+import type { Context } from "../context";
+import type { PartnerRow } from "../db/tables";
+import { choosablePackage } from "../packages/packages";
+import { badInput, fieldAgainstRule } from "../refusal";
+import { isWithPartner, type StoredSubscription, subscriptionsWith } from "./store";
+
+type Place = Pick<Terms, "siteId" | "siteName" | "address" | "lat" | "lng">;
+type GivenPlace = Pick<SubscriptionEdit, "siteId" | "address" | "lat" | "lng">;
+
+/** A site's address and pin, or else the ones given. */
+export async function placeFor(tx: Context, given: GivenPlace): Promise<Place> {
+  const { siteId, address, lat, lng } = given;
+  if (siteId) {
+    const site = await tx.db
+      .selectFrom("sites")
+      .select(["name as siteName", "address", "lat", "lng"])
+      .where("id", "=", siteId)
+      .executeTakeFirst();
+    if (!site) throw badInput({ siteId: problem("unknown_site") });
+    return { siteId, ...site };
+  }
+  if (address === undefined) throw badInput({ address: problem("site_or_address") });
+  if (lat === undefined) throw badInput({ lat: problem("required") });
+  if (lng === undefined) throw badInput({ lng: problem("required") });
+  return { siteId: null, siteName: null, address, lat, lng };
+}
+
+export const inWeekOrder = (weekdays: number[]) => [...new Set(weekdays)].sort();
+
+/** What is wrong with the days and times taken together, by the field to correct. */
+export function scheduleProblem(terms: Terms): [keyof Terms, Problem] | null {
+  const { windowStart, windowEnd, startDate, endDate } = terms;
+  if (windowEnd <= windowStart) return ["windowEnd", problem("window_ends_first")];
+  if (endDate === null) return null;
+  if (endDate < startDate) return ["endDate", problem("dates_reversed")];
+  const hasDate = datesFrom(startDate, 7).some((date) => covers(terms, date));
+  return hasDate ? null : ["endDate", problem("no_dates")];
+}
+
+export const canWork = (partner?: Pick<PartnerRow, "role" | "status">): boolean =>
+  partner?.role === "partner" && partner.status === "approved";
+
+/** Why the subscription cannot stand beside the others, if it cannot. */
+export function clashOf(
+  subscription: StoredSubscription,
+  others: StoredSubscription[],
+  today: LocalDate,
+): Problem | null {
+  const { id, plate, packageId } = subscription;
+  const date = others
+    .filter((other) => other.id !== id && other.plate === plate && other.packageId === packageId)
+    .map((other) => firstSharedDate(subscription, other, today))
+    .find(Boolean);
+  return date ? problem("already_subscribed", { date: date.split("-").reverse().join("/") }) : null;
+}
+
+/** Checks what `changes` bear on. `partners` must hold a newly named one, locked. */
+export async function requireSound(
+  tx: Context,
+  subscription: StoredSubscription,
+  changes: Partial<Terms>,
+  partners: PartnerRow[],
+): Promise<void> {
+  const changed = (...names: (keyof Terms)[]) => names.some((name) => name in changes);
+  const wrong = scheduleProblem(subscription);
+  if (wrong && changed("windowStart", "windowEnd", "weekdays", "startDate", "endDate")) {
+    throw badInput({ [wrong[0]]: wrong[1] });
+  }
+  if (changes.packageId) await choosablePackage(tx, changes.packageId);
+  if (changes.partnerId && !canWork(partners.find(({ id }) => id === changes.partnerId))) {
+    throw fieldAgainstRule("partnerId", "not_approved");
+  }
+  if (!changed("plate", "packageId", "weekdays", "startDate", "endDate")) return;
+  const others = await subscriptionsWith(tx, "plate", [subscription.plate]);
+  const clash = clashOf(subscription, others, dateOf(tx.now()));
+  if (clash) throw fieldAgainstRule("plate", clash.code, clash.values);
+}
+
+/** The subscription with these terms. Naming a partner who has said no asks them again. */
+export function withTerms(before: StoredSubscription, terms: Partial<Terms>): StoredSubscription {
+  const changes = changesOf<Terms>(before, terms);
+  const after = { ...before, ...changes };
+  if ("endDate" in changes) after.stopped = false;
+  if ("windowStart" in changes || "windowEnd" in changes) after.keepsSlot = false;
+  const isRestarted = before.stopped && !after.stopped;
+  const isAsked = isWithPartner(before)
+    ? "partnerId" in changes || isRestarted || needsAskingAgain(before, after)
+    : Boolean(terms.partnerId);
+  if (!after.partnerId) after.partnerAnswer = null;
+  else if (isAsked) after.partnerAnswer = "proposed";
+  return after;
+}
