@@ -5,10 +5,12 @@ import { MIN_JOB_MS } from "./thresholds";
 
 // Proof that is doubtful although it is paid. It holds no pay, and raises a notice to staff.
 
+type Times = "startedAt" | "completedAt" | "lateCompletedAt";
+
 export type JobDoubt = "dark_before" | "dark_after" | "reused" | "early";
 
 /** A phase is judged once it is over, since a dark photo may still be retaken. */
-export function doubtsOf(job: JobProgress, date: LocalDate): JobDoubt[] {
+export function doubtsOf(job: Pick<JobProgress, "photos" | Times>, date: LocalDate): JobDoubt[] {
   const finished = finishedAt(job);
   function isAllDark(phase: Phase) {
     const photos = photosOf(job, phase);
@@ -30,9 +32,7 @@ export interface WorkRate {
 }
 
 /** Of the finished ones among a partner's jobs at one place, or null if there are none. */
-export function workRateOf(
-  jobs: Pick<JobProgress, "startedAt" | "completedAt" | "lateCompletedAt">[],
-): WorkRate | null {
+export function workRateOf(jobs: Pick<JobProgress, Times>[]): WorkRate | null {
   const spans = jobs
     .map((job) => ({
       from: Date.parse(job.startedAt ?? ""),

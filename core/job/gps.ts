@@ -21,7 +21,7 @@ export const awaitsGps = (job: Pick<JobProgress, "awaitingGps">): boolean =>
   job.awaitingGps.length > 0;
 
 /** Not clamped to the time of receipt as a status is, since that would shorten a gap. */
-const onServerClock = (at: Instant, { clockOffsetMs = 0 }: Stamp): Instant =>
+export const onServerClock = (at: Instant, { clockOffsetMs = 0 }: Stamp): Instant =>
   toInstant(Date.parse(at) + clockOffsetMs);
 
 const msBetween = (from: Instant, to: Instant) => Date.parse(to) - Date.parse(from);

@@ -1,9 +1,9 @@
 import { awaitsGps } from "./gps";
-import { type JobProgress, unticked } from "./progress";
+import { type BookingStatus, type JobProgress, unticked } from "./progress";
 import { photosMissing } from "./transitions";
 
 /** Whether every step, photo and tick that a job needs has arrived. Late work may lack some. */
-export const hasAllProof = (job: JobProgress): boolean =>
+export const hasAllProof = (job: Omit<JobProgress, "outcomes">): boolean =>
   job.startedAt !== null &&
   photosMissing(job, "before") + photosMissing(job, "after") + unticked(job).length === 0;
 
@@ -14,3 +14,7 @@ export const isSoundLateWork = (job: JobProgress): boolean =>
   hasAllProof(job) &&
   job.flagDetails.every((flag) => flag.settled) &&
   !awaitsGps(job);
+
+/** A cancelled booking stays cancelled, and a next partner who has arrived keeps the job. */
+export const isOpenToLateWork = (booking: BookingStatus): boolean =>
+  booking === "open" || booking === "accepted";

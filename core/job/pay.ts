@@ -4,8 +4,7 @@ import { holdsOf } from "./holds";
 import { type JobProgress, openFlags } from "./progress";
 import { DEDUCTION_DAYS } from "./thresholds";
 
-export const PAY_STATES = ["none", "awaiting_gps", "under_review", "credited"] as const;
-export type Pay = (typeof PAY_STATES)[number];
+export type Pay = "none" | "awaiting_gps" | "under_review" | "credited";
 
 export const earnsCredit = (job: JobProgress): boolean =>
   job.status === "completed" && holdsOf(job).length === 0 && !awaitsGps(job);

@@ -18,6 +18,8 @@ export const GPS_SILENCE_MAX_MS = 24 * HOUR_MS;
 export const SECOND_FAR_FIX_M = 50;
 
 export const MIN_JOB_MS = 10 * MINUTE_MS;
+/** A job shorter than this is never cleared together with the rest of its visit. */
+export const VERY_SHORT_JOB_MS = 5 * MINUTE_MS;
 /** A clock that moves less than this while an event waits is put down to slow delivery. */
 export const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
 

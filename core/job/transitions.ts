@@ -6,7 +6,7 @@ import { MAX_PHOTOS, MIN_PHOTOS } from "./thresholds";
 export const currentPhase = ({ status }: { status: BookingStatus }): Phase | null =>
   status === "arrived" ? "before" : status === "in_progress" ? "after" : null;
 
-export const photosMissing = (job: JobProgress, phase: Phase): number =>
+export const photosMissing = (job: Pick<JobProgress, "photos">, phase: Phase): number =>
   Math.max(0, MIN_PHOTOS - photosOf(job, phase).length);
 
 /** Late work has no statuses, so its phases stay open until its Complete. */

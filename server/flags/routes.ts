@@ -1,8 +1,11 @@
 import { clearManySchema, deductSchema, payByHandSchema } from "core/schemas/flag";
 import { pageQuery } from "core/schemas/queries";
 import { route } from "../http/route";
-import { listFlagged } from "./list";
-import { clearFlags, clearJob, deduct, payByHand } from "./settle";
+import { reopenBooking } from "../jobs/lateWork";
+import { clearJob, clearJobs, payByHand } from "./clear";
+import { decideOne } from "./decision";
+import { deduct } from "./deduct";
+import { listFlagged, listVisits } from "./list";
 
 export const flagRoutes = [
   route({
@@ -14,12 +17,20 @@ export const flagRoutes = [
     handle: (ctx, { query }) => listFlagged(ctx, query.cursor),
   }),
   route({
+    call: "GET /staff/flags/visits",
+    operationId: "listFlaggedVisits",
+    summary: "The same jobs, grouped by partner, place and date",
+    access: "staff",
+    query: pageQuery,
+    handle: (ctx, { query }) => listVisits(ctx, query.cursor),
+  }),
+  route({
     call: "POST /staff/flags/clear",
     operationId: "clearJobs",
-    summary: "Clear several jobs at once, except any with a hold that `seen` lacks",
+    summary: "Clear several jobs at once, except any that has changed from what `seen` says",
     access: "staff",
     body: clearManySchema,
-    handle: (ctx, { body }) => clearFlags(ctx, body),
+    handle: (ctx, { body }) => clearJobs(ctx, body),
   }),
   route({
     call: "POST /staff/flags/{assignmentId}/clear",
@@ -31,7 +42,7 @@ export const flagRoutes = [
   route({
     call: "POST /staff/flags/{assignmentId}/deduct",
     operationId: "deduct",
-    summary: "Pay finished work, less a deduction",
+    summary: "Pay finished work less a deduction, or with `afterCredit` deduct from a paid job",
     access: "staff",
     body: deductSchema,
     handle: (ctx, { params, body }) => deduct(ctx, params.assignmentId, body),
@@ -39,9 +50,16 @@ export const flagRoutes = [
   route({
     call: "POST /staff/assignments/{assignmentId}/pay",
     operationId: "payByHand",
-    summary: "Pay an ended assignment by hand",
+    summary: "Pay by hand an ended assignment, or a job that awaits GPS",
     access: "staff",
     body: payByHandSchema,
-    handle: (ctx, { params, body }) => payByHand(ctx, params.assignmentId, body.note),
+    handle: (ctx, { params, body }) => payByHand(ctx, params.assignmentId, body),
+  }),
+  route({
+    call: "POST /staff/assignments/{assignmentId}/reopen",
+    operationId: "reopenBooking",
+    summary: "Offer again a booking that this assignment's late work completed",
+    access: "staff",
+    handle: (ctx, { params }) => decideOne(ctx, params.assignmentId, reopenBooking),
   }),
 ];

@@ -1,3 +1,4 @@
+import { isOpenToLateWork } from "core/job/lateWork";
 import { type Context, instantNow } from "../context";
 import { lockPartners } from "../db/locks";
 import type { PartnerRow } from "../db/tables";
@@ -28,7 +29,7 @@ const lockBooking = (tx: Context, id: string) =>
 export async function completeByLateWork(tx: Context, job: AssignedJob): Promise<AssignedJob> {
   if (!job.progress.lateCompletedAt || job.closedBookingAt) return job;
   const { status, partnerId, assignmentId } = await lockBooking(tx, job.bookingId);
-  if (status !== "open" && status !== "accepted") return job;
+  if (!isOpenToLateWork(status)) return job;
   if (partnerId && assignmentId) {
     // Already held, unless they accepted in the last moment.
     await lockPartners(tx.db, [partnerId]);

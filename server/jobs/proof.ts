@@ -1,8 +1,12 @@
-import type { Assignment } from "core/api/flag";
+import type { Assignment, JudgedJob, Standing } from "core/api/flag";
+import type { JobPhoto } from "core/api/job";
+import { inChunks } from "../chunks";
 import type { Context } from "../context";
 import { type AssignedJob, readAssignedJob, selectAssignedJobs } from "./assignments";
+import { readStandings } from "./standing";
 import { eventFrom } from "./storedEvent";
-import { proofView } from "./views";
+import { readProgress } from "./storedProgress";
+import { photosView, proofView } from "./views";
 
 /** For staff, who see the partner's name beside their job. */
 export const selectNamedJobs = (ctx: Context) =>
@@ -40,13 +44,24 @@ const pingsDuring = async (ctx: Context, { partnerId, trackedFrom, trackedTo }: 
 
 export type NamedJob = AssignedJob & { partnerName: string };
 
-export const withProof = async (ctx: Context, job: NamedJob): Promise<Assignment> => ({
-  partnerId: job.partnerId,
-  partnerName: job.partnerName,
-  ...proofView(job),
-  timeline: await timelineOf(ctx, job),
-  pings: await pingsDuring(ctx, job),
-});
+export function judgedView(job: NamedJob, standing: Standing): JudgedJob {
+  const { bookingId, partnerId, partnerName, plate, payoutAmountPaise } = job;
+  const { outcomes: _, ...proof } = proofView(job);
+  return { bookingId, partnerId, partnerName, plate, payoutAmountPaise, standing, ...proof };
+}
+
+export async function withProof(ctx: Context, jobs: NamedJob[]): Promise<Assignment[]> {
+  const standingOf = await readStandings(ctx, jobs);
+  return Promise.all(
+    jobs.map(async (job) => ({
+      ...judgedView(job, standingOf(job.id)),
+      outcomes: job.progress.outcomes,
+      payNote: job.payNote,
+      timeline: await timelineOf(ctx, job),
+      pings: await pingsDuring(ctx, job),
+    })),
+  );
+}
 
 /** Newest first. */
 export async function assignmentsOf(ctx: Context, bookingId: string): Promise<Assignment[]> {
@@ -54,5 +69,29 @@ export async function assignmentsOf(ctx: Context, bookingId: string): Promise<As
     .where("bookingId", "=", bookingId)
     .orderBy("assignments.id", "desc")
     .execute();
-  return Promise.all(rows.map((row) => withProof(ctx, readAssignedJob(row))));
+  return withProof(
+    ctx,
+    rows.map((row) => readAssignedJob(row)),
+  );
+}
+
+/** Every photo that any partner took for these bookings, by booking. */
+export async function photosOfBookings(
+  ctx: Context,
+  bookingIds: string[],
+): Promise<Map<string, JobPhoto[]>> {
+  const rows = await inChunks(bookingIds, (ids) =>
+    ctx.db
+      .selectFrom("assignments")
+      .select(["id", "bookingId", "progress"])
+      .where("bookingId", "in", ids)
+      .orderBy("bookingId")
+      .orderBy("id")
+      .execute(),
+  );
+  const photos = new Map(bookingIds.map((id) => [id, [] as JobPhoto[]]));
+  for (const { id, bookingId, progress } of rows) {
+    photos.get(bookingId)?.push(...photosView({ id, progress: readProgress(progress) }));
+  }
+  return photos;
 }

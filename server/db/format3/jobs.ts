@@ -1,6 +1,7 @@
 import { RECENT_JOB_DAYS } from "core/job/thresholds";
 import { DAY_MS, toInstant } from "core/time";
 import type { MigratingDb, Migration } from "../migration";
+import { NEVER } from "../tables";
 
 /** A deduction stays in the partner's list, to be questioned, for 7 days from when it was made. */
 async function relistRecentDeductions(db: MigratingDb, nowMs: number) {
@@ -17,9 +18,22 @@ async function relistRecentDeductions(db: MigratingDb, nowMs: number) {
   }
 }
 
+async function copyCannotDo(db: MigratingDb) {
+  const unfinished = await db
+    .selectFrom("assignments")
+    .select(["id", "progress"])
+    .where("listedUntil", "=", NEVER)
+    .execute();
+  for (const { id, progress } of unfinished) {
+    const { cannotDoAt } = JSON.parse(String(progress)) as { cannotDoAt: string | null };
+    if (!cannotDoAt) continue;
+    await db.updateTable("assignments").set({ cannotDoAt }).where("id", "=", id!).execute();
+  }
+}
+
 export const jobs: Migration = (text) => [
   `alter table assignments add column "payPaise" bigint not null default 0`,
-  ...["payDecidedAt", "payNote", "closedBookingAt", "gpsDueAt"].map(
+  ...["payDecidedAt", "payNote", "closedBookingAt", "cannotDoAt", "gpsDueAt"].map(
     (column) => `alter table assignments add column "${column}" ${text}`,
   ),
   `update assignments set
@@ -29,6 +43,8 @@ export const jobs: Migration = (text) => [
   // A held job stays listed until its pay is decided.
   `update assignments set "listedUntil" = '9998-12-31T00:00:00.000Z' where "heldPaise" > 0`,
   relistRecentDeductions,
+  copyCannotDo,
+  `create index assignments_cannot_do on assignments ("bookingId") where "cannotDoAt" is not null`,
   `create index assignments_gps_due on assignments ("gpsDueAt", id) where "gpsDueAt" is not null`,
   `create index assignments_awaiting_gps on assignments ("partnerId", "gpsDueAt")
     where "gpsDueAt" is not null`,

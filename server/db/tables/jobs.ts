@@ -34,6 +34,8 @@ export interface AssignmentRow {
   listedUntil: Instant;
   reviewSince: Instant | null;
   heldPaise: number;
+  /** Set only while the job is unfinished. */
+  cannotDoAt: Instant | null;
   trackedFrom: Instant | null;
   trackedTo: Instant | null;
   /** While it awaits GPS, when the server stops waiting. */

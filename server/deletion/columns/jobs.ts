@@ -6,6 +6,7 @@ export const jobs: Classed<JobTables> = {
     ...each(PLAIN, "id", "bookingId", "rev", "listedUntil", "changedAt"),
     ...each(kept("work"), "partnerId", "endedReason", "endedAt", "reviewSince"),
     ...each(kept("work"), "trackedFrom", "trackedTo", "gpsDueAt", "closedBookingAt"),
+    cannotDoAt: kept("work"),
     ...each(kept("pay"), "payPaise", "credited", "payDecidedAt", "heldPaise", "deductionPaise"),
     ...each(blanked("location"), "arrivedLat", "arrivedLng", "completedLat", "completedLng"),
     progress: rewritten("work"),

@@ -1,17 +1,18 @@
-import IconGps from "@material-symbols/svg-400/rounded/location_searching.svg";
 import IconCredited from "@material-symbols/svg-400/rounded/check_circle.svg";
 import IconHeld from "@material-symbols/svg-400/rounded/hourglass_top.svg";
+import IconGps from "@material-symbols/svg-400/rounded/location_searching.svg";
 import IconUnpaid from "@material-symbols/svg-400/rounded/remove.svg";
 import Button from "components/Button";
 import Chip, { type ChipLook } from "components/Chip";
 import { Card, Fact, Line } from "components/Layout";
 import Text from "components/Text";
-import type { Booking } from "core/api/booking";
 import type { Assignment } from "core/api/flag";
-import { needsReview, type Pay } from "core/job/pay";
+import { isStillDeductible, needsReview, type Pay } from "core/job/pay";
 import { formatRupees } from "core/money";
 import { useNav } from "hooks/useNav";
+import { useMinute } from "hooks/useNow";
 import { useTranslation } from "react-i18next";
+import ReopenButton from "./ReopenButton";
 import VerdictButtons from "./VerdictButtons";
 
 const LOOKS: Record<Pay, ChipLook> = {
@@ -21,25 +22,34 @@ const LOOKS: Record<Pay, ChipLook> = {
   credited: { icon: IconCredited, tone: "good" },
 };
 
-export default function PayState({ job, booking }: { job: Assignment; booking: Booking }) {
+export default function PayState({ job }: { job: Assignment }) {
   const { t } = useTranslation("staff");
   const navigation = useNav();
-  const { id: bookingId, plate, payoutAmountPaise } = booking;
-  const { assignmentId, pay, deduction } = job;
+  const now = useMinute();
+  const { bookingId, assignmentId, pay, deduction, payDecidedAt } = job;
   return (
     <Card>
       <Line spread>
         <Chip {...LOOKS[pay]} label={t(`job.pay.${pay}`)} />
-        {pay !== "none" && <Text kind="heading">{formatRupees(payoutAmountPaise)}</Text>}
+        {pay !== "none" && <Text kind="heading">{formatRupees(job.payoutAmountPaise)}</Text>}
       </Line>
+      {job.payNote !== null && <Text>{t("payByHand.noted", { note: job.payNote })}</Text>}
       {deduction && (
         <>
           <Fact label={t("job.deducted")} value={formatRupees(-deduction.amountPaise)} />
           <Text>{deduction.note}</Text>
         </>
       )}
-      {needsReview(job, pay === "credited") && (
-        <VerdictButtons job={{ ...job, bookingId, plate, payoutAmountPaise }} />
+      {(pay === "awaiting_gps" || needsReview(job, pay === "credited")) && (
+        <VerdictButtons job={job} />
+      )}
+      {payDecidedAt && !deduction && isStillDeductible(payDecidedAt, now) && (
+        <Button
+          small
+          kind="danger"
+          label={t("deduct.title")}
+          onPress={() => navigation.navigate("Deduct", { bookingId, assignmentId })}
+        />
       )}
       {job.endedReason && pay === "none" && (
         <Button
@@ -49,6 +59,7 @@ export default function PayState({ job, booking }: { job: Assignment; booking: B
           onPress={() => navigation.navigate("PayByHand", { bookingId, assignmentId })}
         />
       )}
+      {job.standing.closedByLateWork && <ReopenButton job={job} />}
     </Card>
   );
 }

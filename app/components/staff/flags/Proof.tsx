@@ -3,7 +3,6 @@ import IconPartner from "@material-symbols/svg-400/rounded/person.svg";
 import IconReport from "@material-symbols/svg-400/rounded/report.svg";
 import IconNote from "@material-symbols/svg-400/rounded/sticky_note_2.svg";
 import Banner from "components/Banner";
-import BeforeAfter from "components/BeforeAfter";
 import CheckRow from "components/CheckRow";
 import { Section } from "components/Layout";
 import Row from "components/Row";
@@ -11,12 +10,15 @@ import Text from "components/Text";
 import type { Booking } from "core/api/booking";
 import type { Assignment } from "core/api/flag";
 import type { JobPhoto } from "core/api/job";
+import { finishedAt } from "core/job/progress";
 import { starterText } from "core/starterPackages";
 import { useLanguage } from "hooks/useLanguage";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
+import { reasonWords } from "utils/flagWords";
 import { formatClock, formatDuration, formatInstant } from "utils/format";
 import { fromPin, joined, nameOf } from "utils/staffWords";
+import DayPhotos from "./DayPhotos";
 import FlagWords from "./FlagWords";
 import LocationPoints from "./LocationPoints";
 import PayState from "./PayState";
@@ -28,14 +30,10 @@ export default function Proof({ job, booking }: { job: Assignment; booking: Book
   const language = useLanguage();
   const navigation = useNav();
   const { partnerId, endedReason, checklist, ticked } = job;
-  // Late work has no statuses, so its Start is only in the timeline.
-  const startedAt =
-    job.startedAt ??
-    job.timeline.find(
-      ({ event, outcome }) => event.type === "start" && outcome === "assignment_ended",
-    )?.at;
-  const finishedAt = job.completedAt ?? job.lateCompletedAt;
-  const took = startedAt && finishedAt && Date.parse(finishedAt) - Date.parse(startedAt);
+  const { startedAt } = job;
+  const finished = finishedAt(job);
+  const took = startedAt && finished && Date.parse(finished) - Date.parse(startedAt);
+  const endedWhy = reasonWords(job.cancelPreset, job.cancelReason);
 
   function caption({ id, takenAt }: JobPhoto) {
     const event = job.timeline.find((entry) => entry.event.id === id)?.event;
@@ -51,26 +49,26 @@ export default function Proof({ job, booking }: { job: Assignment; booking: Book
         detail={took ? t("job.took", { time: formatDuration(Math.max(0, took)) }) : null}
         onPress={() => navigation.push("Partner", { partnerId })}
       />
-      {endedReason && (!job.lateCompletedAt || job.cancelReason !== null) && (
+      {endedReason && (!job.lateCompletedAt || endedWhy !== "") && (
         <Banner
           icon={IconEnded}
           tone="plain"
           title={t(`job.ended.${endedReason}`)}
-          lines={[job.cancelReason]}
+          lines={[endedWhy]}
         />
       )}
-      <FlagWords job={job} />
-      {job.reports.map(({ id, reason, createdAt }) => (
+      <FlagWords job={job} date={booking.date} />
+      {job.reports.map(({ id, preset, reason, createdAt }) => (
         <Banner
           key={id}
           icon={IconReport}
           title={t(createdAt === job.cannotDoAt ? "job.cannotDo" : "timeline.report")}
-          lines={[reason, formatInstant(createdAt)]}
+          lines={[reasonWords(preset, reason), formatInstant(createdAt)]}
         />
       ))}
-      <PayState job={job} booking={booking} />
+      <PayState job={job} />
       {job.photos.length === 0 && <Text quiet>{t("job.noPhotos")}</Text>}
-      <BeforeAfter full photos={job.photos} caption={caption} />
+      <DayPhotos full photos={job.photos} caption={caption} />
       {job.statusUpdates.map(({ id, text, createdAt }) => (
         <Row
           key={id}

@@ -1,65 +1,75 @@
 import IconClear from "@material-symbols/svg-400/rounded/check_circle.svg";
 import IconHeld from "@material-symbols/svg-400/rounded/flag.svg";
-import type { FlaggedJob } from "core/api/flag";
-import { holdsOf } from "core/job/holds";
+import type { Cleared, JudgedJob } from "core/api/flag";
 import { isFinishedWork } from "core/job/pay";
+import { seenOf } from "core/job/review";
 import { formatRupees } from "core/money";
 import { formatPlate } from "core/plate";
 import { showToast } from "device/toast";
 import { useAction } from "hooks/useAction";
-import { useTranslation } from "react-i18next";
-import { confirm } from "state/confirm";
+import { i18n } from "i18n";
+import { confirm, confirmWarily } from "state/confirm";
 import { ask } from "state/prompt";
 import { write } from "state/write";
+import { alsoPaidWords } from "utils/reviewWords";
 
-export type Judged = Pick<
-  FlaggedJob,
-  | "assignmentId"
-  | "bookingId"
-  | "status"
-  | "flagDetails"
-  | "lateCompletedAt"
-  | "restored"
-  | "plate"
-  | "payoutAmountPaise"
->;
+/** Clearing pays, and pay cannot be taken back, so it first says how much, and who else is paid. */
+function confirmClearing(jobs: JudgedJob[]) {
+  const finished = jobs.filter(isFinishedWork);
+  const amount = formatRupees(finished.reduce((sum, job) => sum + job.payoutAmountPaise, 0));
+  const waiting = jobs.length - finished.length;
+  const others = finished.flatMap(alsoPaidWords);
+  const lines = [
+    ...others,
+    ...(finished.length ? [i18n.t("staff:flags.clearPays", { amount })] : []),
+    ...(waiting ? [i18n.t("staff:flags.clearUnfinished", { count: waiting })] : []),
+  ];
+  if (others.length > 0) {
+    const title = i18n.t("staff:standing.twiceTitle");
+    const main = i18n.t("staff:standing.twice");
+    return confirmWarily({ icon: IconHeld, tone: "warn", title, lines, main });
+  }
+  const title = i18n.t("staff:flags.clearTitle", { count: jobs.length });
+  return confirm({ icon: IconClear, title, lines, main: i18n.t("staff:flags.clear") });
+}
 
-/** Clearing pays, and pay cannot be taken back, so it first says how much. */
-export function useClearFlags() {
-  const { t } = useTranslation("staff");
-  return useAction(async (jobs: Judged[]) => {
-    const finished = jobs.filter(isFinishedWork);
-    const amount = formatRupees(finished.reduce((sum, job) => sum + job.payoutAmountPaise, 0));
-    const waiting = jobs.length - finished.length;
-    const confirmed = await confirm({
-      icon: IconClear,
-      title: t("flags.clearTitle", { count: jobs.length }),
-      lines: [
-        ...(finished.length ? [t("flags.clearPays", { amount })] : []),
-        ...(waiting ? [t("flags.clearUnfinished", { count: waiting })] : []),
-      ],
-      main: t("flags.clear"),
-    });
-    if (!confirmed) return;
-    const { assignmentIds, stillHeld } = await write("POST /staff/flags/clear", {
+async function sayWhatHappened(jobs: JudgedJob[], reply: Cleared) {
+  const { assignmentIds, stillHeld, alreadySettled, creditedPaise } = reply;
+  const plateOf = (id: string) =>
+    formatPlate(jobs.find(({ assignmentId }) => assignmentId === id)?.plate ?? "");
+  const count = assignmentIds.length - alreadySettled.length;
+  const cleared = creditedPaise
+    ? i18n.t("staff:flags.clearedAndPaid", { count, amount: formatRupees(creditedPaise) })
+    : i18n.t("staff:flags.cleared", { count });
+  if (count === jobs.length) return showToast(cleared);
+
+  const lines = alreadySettled.map(({ assignmentId, deductionPaise }) =>
+    i18n.t(deductionPaise ? "staff:flags.alreadyDeducted" : "staff:flags.alreadyCleared", {
+      plate: plateOf(assignmentId),
+      amount: formatRupees(deductionPaise),
+    }),
+  );
+  const plates = stillHeld.map(plateOf).join(", ");
+  if (plates) lines.unshift(i18n.t("staff:flags.stillHeldText", { plates }));
+  if (count > 0) lines.push(cleared);
+  await ask({
+    icon: IconHeld,
+    tone: "warn",
+    title: i18n.t("staff:flags.changed", { count: jobs.length - count }),
+    lines,
+    main: i18n.t("staff:flags.lookAgain"),
+  });
+}
+
+export const useClearFlags = () =>
+  useAction(async (jobs: JudgedJob[]) => {
+    if (!(await confirmClearing(jobs))) return;
+    const reply = await write("POST /staff/flags/clear", {
       body: {
         assignmentIds: jobs.map((job) => job.assignmentId),
-        seen: jobs.map((job) => ({ assignmentId: job.assignmentId, holds: holdsOf(job) })),
+        seen: jobs.map((job) => ({ assignmentId: job.assignmentId, ...seenOf(job) })),
       },
       rereads: ["GET /staff/counts", "GET /staff/bookings/{id}"],
     });
-    if (stillHeld.length === 0) return showToast(t("flags.cleared", { count: jobs.length }));
-
-    const held = jobs.filter((job) => stillHeld.includes(job.assignmentId));
-    await ask({
-      icon: IconHeld,
-      tone: "warn",
-      title: t("flags.stillHeld", { count: held.length }),
-      lines: [
-        t("flags.stillHeldText", { plates: held.map((job) => formatPlate(job.plate)).join(", ") }),
-        ...(assignmentIds.length ? [t("flags.restCleared")] : []),
-      ],
-      main: t("flags.lookAgain"),
-    });
+    await sayWhatHappened(jobs, reply);
   });
-}

@@ -1,31 +1,32 @@
 import JobPayRow from "components/staff/flags/JobPayRow";
 import LoadingScreen from "components/staff/LoadingScreen";
 import ReasonForm from "components/staff/ReasonForm";
+import { alsoPaid, seenOf } from "core/job/review";
 import { formatRupees } from "core/money";
-import { useAssignment } from "hooks/staff/flags/useAssignment";
-import { useSendAndClose } from "hooks/staff/useSendAndClose";
+import { useJobBeingDecided } from "hooks/staff/flags/useJobBeingDecided";
 import { useTranslation } from "react-i18next";
 import { write } from "state/write";
 import type { ScreenProps } from "types";
 
 export default function PayByHandScreen({ route }: ScreenProps<"PayByHand">) {
   const { t } = useTranslation("staff");
-  const send = useSendAndClose();
-  const { read, booking, job } = useAssignment(route.params);
+  const { read, booking, job, send } = useJobBeingDecided(route.params);
   const title = t("payByHand.title");
   if (!booking || !job)
     return <LoadingScreen title={title} read={read} missing={Boolean(booking)} />;
-  const amount = formatRupees(booking.payoutAmountPaise);
+  const amount = formatRupees(job.payoutAmountPaise);
   const params = { assignmentId: job.assignmentId };
+  const seen = seenOf(job);
+  const paysTwice = alsoPaid(job.standing).length > 0;
   return (
     <ReasonForm
       title={title}
       label={t("shared.note")}
       effect={t("payByHand.effect", { amount })}
-      submitLabel={t("payByHand.pay", { amount })}
+      submitLabel={paysTwice ? t("standing.twice") : t("payByHand.pay", { amount })}
       submit={(note) =>
         send(
-          write("POST /staff/assignments/{assignmentId}/pay", { params, body: { note } }),
+          write("POST /staff/assignments/{assignmentId}/pay", { params, body: { note, seen } }),
           t("payByHand.done", { amount }),
         )
       }
