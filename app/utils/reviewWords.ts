@@ -32,14 +32,14 @@ export function standingWords(job: JudgedJob): string[] {
   return lines;
 }
 
-/** Such as "No GPS: 15 · 12 min 4 s a car". */
+/** For jobs with only routine flags, such as "No GPS: 15 · 12 min 4 s a car". */
 export function visitWords(jobs: FlaggedJob[]): string {
-  const reasons = jobs.flatMap((job) => [...new Set(openFlags(job).map(({ reason }) => reason))]);
-  const counted = [...new Set(reasons)].map((reason) =>
-    i18n.t(`staff:visit.reason.${reason}`, {
-      number: reasons.filter((one) => one === reason).length,
-    }),
-  );
+  const counted = (["no_fix", "poor_accuracy", "short"] as const).map((reason) => {
+    const number = jobs.filter((job) =>
+      openFlags(job).some((flag) => flag.reason === reason),
+    ).length;
+    return number > 0 && i18n.t(`staff:visit.reason.${reason}`, { number });
+  });
   const rate = workRateOf(jobs);
   const time = rate && minutesAndSeconds(rate.secondsPerCar);
   return joined(...counted, time && i18n.t("staff:visit.perCar", { time }));

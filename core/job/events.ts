@@ -6,7 +6,7 @@ export const PHASES = ["before", "after"] as const;
 export type Phase = (typeof PHASES)[number];
 
 /** A `report` photo shows why a job cannot be done, such as an empty bay. */
-export const PHOTO_KINDS = [...PHASES, "report"] as const;
+export const PHOTO_KINDS = ["before", "after", "report"] as const;
 export type PhotoKind = (typeof PHOTO_KINDS)[number];
 
 export type PhotoDoubt = "dark" | "blurred" | "reused";

@@ -140,10 +140,11 @@ test("the third cancellation in 7 days, and every report, reach staff", async ()
   expect(await staff.all("/staff/notices?handled=true")).toMatchObject([{ kind: "report" }]);
 });
 
-test("the list holds unfinished and recent jobs, and with since only those that changed", async () => {
+test("the list holds unfinished, held and recent jobs, and with since only those that changed", async () => {
   const { server, staff, partner, clock } = await company();
   const jobs = await times(55, () => server.job(partner));
   await jobs[0].perform({ afterMs: MINUTE_MS });
+  await jobs[1].perform();
   expect(await partner.all("/jobs")).toHaveLength(55);
   clock.advance(8 * DAY_MS);
   expect(await partner.all("/jobs")).toHaveLength(54);
