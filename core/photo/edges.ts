@@ -1,10 +1,10 @@
 import type { GreyImage } from "./grey";
 
 /** The change in luma across a pixel that makes it part of an edge, and not noise. */
-const EDGE_SLOPE = 16;
+const EDGE_SLOPE = 20;
 const TILES_A_SIDE = 3;
 /** With fewer edge pixels than this, a tile says nothing of sharpness. */
-const MIN_EDGE_PIXELS = 15;
+const MIN_EDGE_PIXELS = 10;
 
 export function strongEdgeShare({ width, height, luma }: GreyImage): number {
   let edges = 0;

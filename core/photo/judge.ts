@@ -9,7 +9,7 @@ export const JUDGED_EDGE_PX = 128;
 /** Dark means that the 95th percentile of luma is under 40. */
 const DARK = { luma: 40, share: 0.95 };
 const COVERED_EDGE_SHARE = 0.005;
-const BLURRED_SHARPNESS = 0.49;
+const BLURRED_SHARPNESS = 0.505;
 
 export type PhotoFault = "dark" | "blurred";
 

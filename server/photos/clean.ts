@@ -60,7 +60,7 @@ async function decode(bytes: Buffer, edgePx: number): Promise<CleanPhoto> {
     .catch(damaged);
   const raw = { width: info.width, height: info.height, channels: info.channels };
   const small = await sharp(data, { raw })
-    .resize({ ...within(JUDGED_EDGE_PX), kernel: "linear" })
+    .resize({ ...within(JUDGED_EDGE_PX), kernel: "cubic" })
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
