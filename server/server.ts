@@ -6,6 +6,7 @@ import type { OneTapAccount } from "./auth/page";
 import { accountOf } from "./auth/tokens";
 import type { Context } from "./context";
 import { migrate } from "./db/migrate";
+import { ONE } from "./db/paging";
 import { heardRecorder } from "./duty/heard";
 import { recorded } from "./history/record";
 import { createHttp, type HttpOptions, originsOf } from "./http/app";
@@ -14,6 +15,7 @@ import { openApiRoute } from "./http/openapi";
 import { servePages } from "./http/page";
 import type { Route } from "./http/route";
 import { serveWebApp, type WebAppOptions } from "./http/webApp";
+import { namedPhotos } from "./photos/upkeep";
 import { openInstallation } from "./restore/generations";
 import { allRoutes } from "./routes";
 import type { Storage } from "./storage";
@@ -42,6 +44,7 @@ export async function openContext(storage: Storage, options: ServerOptions = {})
   try {
     await migrate(database, now());
     const { secret, ...installation } = await openInstallation(db, now());
+    await photos.prepare(!!(await namedPhotos(db).limit(ONE).executeTakeFirst()));
     return {
       ...{ db, wipeRemnants, vacuumIfOwed, photos, now, operator, pace, installation, secret },
       transaction: (work) => db.transaction().execute(work),
@@ -58,9 +61,19 @@ export async function buildServer(storage: Storage, options: ServerOptions = {})
     now: ctx.now,
     installation: ctx.installation,
     accountOf: (token) => accountOf(ctx, token),
+    hasAccounts: async () =>
+      !!(await ctx.db
+        .selectFrom("partners")
+        .select("id")
+        .orderBy("id")
+        .limit(ONE)
+        .executeTakeFirst()),
     noteHeard: heardRecorder(ctx),
   });
-  app.addHook("onClose", () => ctx.vacuumIfOwed().finally(() => ctx.db.destroy()));
+  app.addHook("onClose", async () => {
+    await ctx.vacuumIfOwed().catch((err: unknown) => app.log.error({ err }, "vacuum failed"));
+    await ctx.db.destroy();
+  });
   const origins = () => originsOf(app, options.publicUrl);
 
   const routes = allRoutes(ctx, origins, options.oneTapAccounts);

@@ -7,7 +7,10 @@ export const APP_PATH = "/app/";
 export const SERVER_TIME_HEADER = "server-time";
 /** On every reply. It differs between companies, and stays the same through a restore. */
 export const SERVER_ID_HEADER = "server-id";
-/** On every reply. It changes when the server's data is restored from a backup. */
+/**
+ * On every reply. It changes when the server's data is restored from a backup. A request may carry
+ * the one that its sender knows, and is then refused with 409 `restored` if that is out of date.
+ */
 export const GENERATION_HEADER = "server-generation";
 
 /** Holds, as JSON, what is known of the photo in the request's body. */

@@ -3,7 +3,7 @@ import { request } from "node:http";
 import { json } from "node:stream/consumers";
 import { expect, test } from "vitest";
 import { FORMAT_VERSION } from "../db/migrate";
-import { company, filesIn, scratchFolder } from "../testing/fixtures";
+import { company, filesIn, onPostgres, scratchFolder } from "../testing/fixtures";
 import { run, serverProcess, settingsFor } from "../testing/processes";
 import { readSettings } from "./settings";
 
@@ -27,13 +27,40 @@ test("add-staff makes an account that can sign in, and refuses a number that has
   });
 });
 
+test("a staff account's password is reset, and the account removed, by command", async () => {
+  const { server, staff, ...place } = await company({ clock: Date });
+  const leaver = await server.staff({ fullName: "Meera" });
+  const command = (name, { phone }) =>
+    run([name, "--phone", phone], settingsFor(place), { input: "another password\n" }).ended;
+  expect(await command("reset-staff-password", leaver)).toEqual({ code: 0, errors: "" });
+  expect(await leaver.outcome("GET /me")).toBe("401 unauthorized");
+  const again = await server.signIn({ phone: leaver.phone, password: "another password" });
+  expect(await command("remove-staff", leaver)).toEqual({ code: 0, errors: "" });
+  expect(await again.outcome("GET /staff/partners")).toBe("401 unauthorized");
+  expect(await command("remove-staff", staff)).toMatchObject({ code: 1 });
+  expect(await staff.outcome("GET /staff/partners")).toBe("200");
+});
+
+test.skipIf(onPostgres)(
+  "a second server on one folder is refused, until the first is gone",
+  async () => {
+    const env = { DATA_DIR: scratchFolder() };
+    const first = run(["serve"], env);
+    await first.address();
+    await expect(run(["serve"], env).address()).rejects.toThrow("already in use by a server");
+    first.child.kill("SIGKILL");
+    await first.ended;
+    expect(await run(["serve"], env).address()).toContain("/app/");
+  },
+);
+
 test("serve prints its address, gives one line for a busy port, and stops cleanly", async () => {
   const { dataDir, databaseUrl } = await company();
   const env = { DATA_DIR: dataDir, DATABASE_URL: databaseUrl };
   const first = run(["serve"], env);
   const { origin, port } = new URL(await first.address());
   expect((await (await fetch(`${origin}/health`)).json()).ok).toBe(true);
-  const busy = await run(["serve"], { ...env, PORT: port }).ended;
+  const busy = await run(["serve"], { DATA_DIR: scratchFolder(), PORT: port }).ended;
   expect(busy).toEqual({
     code: 1,
     errors: expect.stringMatching(/^[^\n]*already in use[^\n]*\n$/),
@@ -88,6 +115,7 @@ test("a bad setting is named, and a blank one is as good as none", () => {
     PUBLIC_URL: "https://partners.example/app",
     DATABASE_URL: "mysql://user:secret@db",
     PING_RETENTION_DAYS: "0",
+    PHOTO_RETENTION_DAYS: "7",
     ETA_MINUTES_PER_KM: "fast",
     LOG_LEVEL: "loud",
     SENTRY_DSN: "key",

@@ -1,34 +1,13 @@
 import { Command } from "commander";
 import { version } from "../../package.json";
-import { backUp } from "../copy/backup";
-import { moveToPostgres } from "../copy/move";
 import { buildDemo } from "../demo/demo";
-import { errorBody } from "../http/errors";
-import { Refusal } from "../refusal";
-import { buildServer, openContext } from "../server";
-import { existingSqliteFile, type Storage, storedIn } from "../storage";
+import { runBackup, runMove, runRestore } from "./copies";
 import { listen } from "./listen";
-import { readSettings, type Settings, SETTINGS_HELP } from "./settings";
-import { createStaff, offerFirstStaff } from "./staff";
+import { readSettings, SETTINGS_HELP } from "./settings";
+import { createStaff, offerFirstStaff, removeStaff, resetPassword } from "./staff";
+import { existing, oneLine, openServer, withContext } from "./storedData";
 
-function oneLine(error: unknown): string {
-  if (error instanceof Refusal) return errorBody(error, "en").message;
-  const { message, code } = error as NodeJS.ErrnoException;
-  return message || String(code);
-}
-
-async function withStoredData<Opened>(
-  settings: Settings,
-  open: (storage: Storage) => Promise<Opened>,
-) {
-  const { dataDir, databaseUrl } = settings;
-  try {
-    return await open(storedIn(dataDir, databaseUrl));
-  } catch (error) {
-    const place = databaseUrl ? "DATABASE_URL and DATA_DIR" : `DATA_DIR (${dataDir})`;
-    throw new Error(`Cannot open the data in ${place}: ${oneLine(error)}`, { cause: error });
-  }
-}
+const settings = () => readSettings(process.env);
 
 const program = new Command("partner-workforce")
   .description("The server and web app for doorstep car care partners and their staff")
@@ -39,20 +18,17 @@ program
   .command("serve")
   .description("run the server and the web app on stored data")
   .action(async () => {
-    const settings = readSettings(process.env);
-    const server = await withStoredData(settings, (storage) =>
-      buildServer(storage, settings.server),
-    );
+    const server = await openServer(settings());
     await offerFirstStaff(server.ctx);
-    await listen(server, settings);
+    await listen(server, settings());
   });
 
 program
   .command("demo")
   .description("run them in memory, with sample records")
   .action(async () => {
-    const settings = readSettings({ LOG_LEVEL: "warn", ...process.env });
-    await listen(await buildDemo(settings.server), settings);
+    const quiet = readSettings({ LOG_LEVEL: "warn", ...process.env });
+    await listen(await buildDemo(quiet.server), quiet);
     console.log("This is a demo with sample records. Nothing is kept after it stops.");
   });
 
@@ -61,37 +37,44 @@ program
   .description("create a staff account; the password comes from a prompt or standard input")
   .requiredOption("--phone <number>", "the phone number to sign in with")
   .requiredOption("--name <name>", "the person's name")
-  .action(async (details: { phone: string; name: string }) => {
-    const ctx = await withStoredData(readSettings(process.env), openContext);
-    await createStaff(ctx, details).finally(() => ctx.db.destroy());
-  });
+  .action((details: { phone: string; name: string }) =>
+    withContext(settings(), (ctx) => createStaff(ctx, details)),
+  );
+
+program
+  .command("remove-staff")
+  .description("end a staff account's access")
+  .requiredOption("--phone <number>", "the phone number that it signs in with")
+  .action((details: { phone: string }) =>
+    withContext(existing(settings()), (ctx) => removeStaff(ctx, details)),
+  );
+
+program
+  .command("reset-staff-password")
+  .description("set a staff account's password, which comes from a prompt or standard input")
+  .requiredOption("--phone <number>", "the phone number that it signs in with")
+  .action((details: { phone: string }) =>
+    withContext(existing(settings()), (ctx) => resetPassword(ctx, details)),
+  );
 
 program
   .command("backup")
-  .description("copy the stored data, also while it is served, to a folder usable as DATA_DIR")
+  .description("copy the stored data, also while it is served")
   .argument("<folder>", "a new or empty folder")
-  .action(async (folder: string) => {
-    const settings = readSettings(process.env);
-    if (!settings.databaseUrl) existingSqliteFile(settings.dataDir);
-    const storage = await withStoredData(settings, async (opened) => opened);
-    const lost = await backUp(storage, folder).finally(() => storage.database.db.destroy());
-    if (lost.length > 0) {
-      throw new Error(
-        `The backup in ${folder} lacks photos that DATA_DIR does not have: ${lost.length}, such as ${lost[0]}.`,
-      );
-    }
-    console.log(`The backup is in ${folder}.`);
-  });
+  .option("--link-to <earlier>", "hard-link the photos that this earlier backup already has")
+  .action((folder: string, { linkTo }: { linkTo?: string }) =>
+    runBackup(settings(), folder, linkTo),
+  );
+
+program
+  .command("restore")
+  .description("put a backup in the place of the stored data; stop the server first")
+  .argument("<folder>", "a folder that backup made")
+  .action((folder: string) => runRestore(settings(), folder));
 
 program
   .command("move-to-postgres")
   .description("move the SQLite database in DATA_DIR to the empty database at DATABASE_URL")
-  .action(async () => {
-    const { dataDir, databaseUrl } = readSettings(process.env);
-    if (!databaseUrl) throw new Error("Set DATABASE_URL to the PostgreSQL database to move to.");
-    const setAside = await moveToPostgres(dataDir, databaseUrl);
-    console.log("Moved. Serve with this DATABASE_URL and the same DATA_DIR, which has the photos.");
-    console.log(`Once that works, delete ${setAside}.`);
-  });
+  .action(() => runMove(settings()));
 
 program.parseAsync().catch((error: unknown) => program.error(oneLine(error)));

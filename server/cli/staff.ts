@@ -6,6 +6,7 @@ import type { Schema } from "yup";
 import { addStaff } from "../auth/staff";
 import type { Context } from "../context";
 import { sayProblem } from "../http/text";
+import { removeStaffByPhone, resetStaffPassword } from "../members/members";
 import { activeStaffIds } from "../partners/status";
 
 const validate = (name: keyof typeof staffSchema.fields) => (typed: string) => {
@@ -34,6 +35,18 @@ export async function createStaff(ctx: Context, details: { phone: string; name: 
   console.log("The staff account is ready. Sign in with its phone number and password.");
 }
 
+export async function removeStaff(ctx: Context, details: { phone: string }) {
+  await removeStaffByPhone(ctx, details);
+  console.log(
+    "The staff account is removed. Its sign-ins, and the reset codes it gave, have ended.",
+  );
+}
+
+export async function resetPassword(ctx: Context, details: { phone: string }) {
+  await resetStaffPassword(ctx, { ...details, password: await askPassword() });
+  console.log("The password is changed, and the account is signed out everywhere.");
+}
+
 export async function offerFirstStaff(ctx: Context): Promise<void> {
   if ((await activeStaffIds(ctx)).length > 0) return;
   const onTerminal = process.stdin.isTTY && process.stdout.isTTY;
@@ -46,4 +59,5 @@ export async function offerFirstStaff(ctx: Context): Promise<void> {
     return createStaff(ctx, { phone, name });
   }
   console.log("There is no staff account yet. Create one with: add-staff --phone P --name N");
+  console.log("If this company is not new, check DATA_DIR and DATABASE_URL: its data is not here.");
 }

@@ -1,4 +1,4 @@
-import type { RawBuilder } from "kysely";
+import type { Compilable, RawBuilder } from "kysely";
 import type { Db } from "./tables";
 
 export type Row = Record<string, string | number | null>;
@@ -6,11 +6,13 @@ export type Row = Record<string, string | number | null>;
 /** Few enough that the widest table's rows fit in one insert. */
 export const BATCH_ROWS = 500;
 
+export type Selection<Result> = Compilable<Result> | RawBuilder<Result>;
+
 /** The database as it was at one instant. */
 export interface Snapshot {
   db: Db;
   /** Reads a result of any size, up to `BATCH_ROWS` at a time. */
-  batches<Result>(query: RawBuilder<Result>): AsyncIterable<Result[]>;
+  batches<Result>(query: Selection<Result>): AsyncIterable<Result[]>;
 }
 
 /** An open database, with the few things that differ between SQLite and PostgreSQL. */
@@ -18,8 +20,8 @@ export interface Database {
   db: Db;
   /** The column type for text that sorts byte by byte. */
   textType: string;
-  /** Keeps other processes from migrating until the transaction ends. */
-  lockForMigration(transaction: Db): Promise<unknown>;
+  /** A transaction for a migration or a copy. It has no time limit, and one runs at a time. */
+  longTransaction(work: (transaction: Db) => Promise<void>): Promise<void>;
   /** Reads without holding up those who write. */
   snapshot<Result>(read: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
   /** Inserts a batch of rows that have the same columns, in the way that is quickest here. */

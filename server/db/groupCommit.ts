@@ -61,7 +61,7 @@ export class GroupCommitDriver extends SqliteDriver {
   async whenIdle<Result>(work: () => Result): Promise<Result> {
     await this.#takeTurn();
     try {
-      this.#commitGroup();
+      this.commitGroup();
       return work();
     } finally {
       this.#leave();
@@ -69,7 +69,7 @@ export class GroupCommitDriver extends SqliteDriver {
   }
 
   /** Leaves the connection in no transaction. Call it while holding the connection. */
-  #commitGroup() {
+  commitGroup() {
     if (!this.#commit) return;
     this.#commit = undefined;
     try {

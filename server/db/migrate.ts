@@ -20,8 +20,7 @@ export function requireReadable(version: number): void {
 
 /** Brings the database to the current format, in one transaction. */
 export async function migrate(database: Database, nowMs: number): Promise<void> {
-  await database.db.transaction().execute(async (db) => {
-    await database.lockForMigration(db);
+  await database.longTransaction(async (db) => {
     await sql`create table if not exists format (version integer not null)`.execute(db);
     const { version = 0 } = (await db.selectFrom("format").selectAll().executeTakeFirst()) ?? {};
     requireReadable(version);

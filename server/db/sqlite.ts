@@ -12,6 +12,7 @@ import {
 } from "kysely";
 import { BATCH_ROWS, type Database, type Snapshot } from "./database";
 import { GroupCommitDriver } from "./groupCommit";
+import { keepPrivate, markAsServed } from "./sqliteFile";
 import type { Db, Tables } from "./tables";
 import { emptyLog, oweVacuum, vacuumIfOwed } from "./vacuum";
 
@@ -66,6 +67,8 @@ async function readThrough<Result>(
 /** `file` may be ":memory:". */
 export function openSqlite(file: string): Database {
   const connection = new Sqlite(file);
+  if (!connection.memory) keepPrivate(file);
+  markAsServed(connection);
   connection.pragma("journal_mode = WAL");
   connection.pragma("synchronous = FULL");
   connection.pragma("foreign_keys = ON");
@@ -73,15 +76,17 @@ export function openSqlite(file: string): Database {
   connection.pragma("temp_store = MEMORY");
   const driver = new GroupCommitDriver(connection);
   const db = queryingThrough(driver);
-  // A database in memory cannot be opened twice, so its reader gets a copy.
-  const openReader = async () =>
-    new Sqlite(connection.memory ? await driver.whenIdle(() => connection.serialize()) : file, {
-      readonly: true,
+  // A database in memory cannot be opened twice, so its reader gets a copy. Going through `db` also
+  // starts it, without which `destroy` would not close the connection.
+  const openReader = () =>
+    db.connection().execute(async () => {
+      driver.commitGroup();
+      return new Sqlite(connection.memory ? connection.serialize() : file, { readonly: true });
     });
   return {
     db,
     textType: "text",
-    lockForMigration: async () => {},
+    longTransaction: (work) => db.transaction().execute(work),
     snapshot: async (read) => readThrough(await openReader(), read),
     // A statement of many rows would first save each page that it touches, so as to undo itself.
     async insertBatch(_transaction, table, rows) {

@@ -1,6 +1,6 @@
 import type Sqlite from "better-sqlite3";
 import type { PostgresPool, PostgresPoolClient, SqliteStatement } from "kysely";
-import type pg from "pg";
+import pg from "pg";
 
 // Kysely has each statement parsed and planned anew, which costs more than running most of ours.
 
@@ -39,7 +39,11 @@ export function withNamedStatements(pool: pg.Pool): PostgresPool {
     async connect() {
       const client = await pool.connect();
       const query = (text: string, values: unknown[]) =>
-        client.query({ name: nameOf(text, values), text, values });
+        client.query({ name: nameOf(text, values), text, values }).catch((error: Error) => {
+          // Unless PostgreSQL itself refused, the connection may be stuck inside a transaction.
+          if (!(error instanceof pg.DatabaseError)) void client.end();
+          throw error;
+        });
       // Kysely's other use of `query` is for streams, which are not set up.
       return { query, release: client.release } as unknown as PostgresPoolClient;
     },

@@ -33,6 +33,7 @@ export interface HttpOptions {
 
 interface HttpPorts extends Pick<Context, "now" | "installation"> {
   accountOf(token: string): Promise<PartnerRow | undefined>;
+  hasAccounts(): Promise<boolean>;
   noteHeard(account: PartnerRow): Promise<unknown>;
 }
 
@@ -81,11 +82,16 @@ export async function createHttp(options: HttpOptions, ports: HttpPorts): Promis
     const account = token && (await ports.accountOf(token));
     if (!account || !access) {
       await app.limit.publicCallsPerAddress(request);
+      // A 401 would sign the phone out, when it is the server's data that is missing.
+      if (token && !(await ports.hasAccounts())) throw refusal(503, "not_set_up");
       throw refusal(401, "unauthorized");
     }
     request.account = account;
     await app.limit.callsPerAccount(request);
     requireAccess(account, access);
+    // A step that follows work lost in a restore would be refused for good.
+    const knownGeneration = request.headers[GENERATION_HEADER] ?? ports.installation.generation;
+    if (knownGeneration !== ports.installation.generation) throw refusal(409, "restored");
     await ports.noteHeard(account);
   });
   boundBodies(app);

@@ -14,7 +14,7 @@ export const loggerOptions = (options: LogOptions) => ({
     // A database's message can quote the values that it refused, so only the place is kept.
     err: (error: Error & { code?: string }) => ({
       type: error.name,
-      message: error.code ?? "",
+      message: (error.cause as typeof error | undefined)?.code ?? error.code ?? "",
       stack: (error.stack?.match(/^ +at .*/gm) ?? []).join("\n"),
     }),
   },

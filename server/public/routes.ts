@@ -8,10 +8,11 @@ export const publicRoutes = [
   route({
     call: "GET /health",
     operationId: "readHealth",
-    summary: "Whether the server and its database answer",
+    summary: "Whether the database answers, and the disk and the photo folder can take more",
     access: "public",
     async handle(ctx): Promise<Health> {
       await ctx.db.selectFrom("format").selectAll().execute();
+      await ctx.photos.check();
       return { ok: true, time: instantNow(ctx) };
     },
   }),

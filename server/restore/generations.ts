@@ -43,8 +43,12 @@ export const openInstallation = (db: Db, nowMs: number) =>
       .executeTakeFirstOrThrow();
     if (!backupAt) return { id, secret, generation };
     const next = randomBytes(6).toString("base64url");
-    await held.updateTable("installation").set({ generation: next, backupAt: null }).execute();
-    await recordRestore(held, backupAt, toInstant(nowMs));
+    const now = toInstant(nowMs);
+    await held
+      .updateTable("installation")
+      .set({ generation: next, backupAt: null, upgradedAt: null, straysRemovedUntil: now })
+      .execute();
+    await recordRestore(held, backupAt, now);
     return { id, secret, generation: next };
   });
 

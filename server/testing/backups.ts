@@ -6,9 +6,8 @@ import { inMemory } from "../storage";
 export async function backupInMemory(storage, nowMs) {
   const backup = inMemory();
   await copyAsBackup(storage.database, backup.database, toInstant(nowMs));
-  for (const file of await storage.photos.list("")) {
-    const bytes = await storage.photos.get(file);
-    if (bytes) await backup.photos.put(file, bytes);
+  for await (const files of storage.photos.list()) {
+    for (const file of files) await backup.photos.put(file, await storage.photos.get(file));
   }
   return backup;
 }

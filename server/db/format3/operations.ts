@@ -19,6 +19,7 @@ async function addInstallation(db: MigratingDb, nowMs: number) {
       generation: random(6),
       secret: random(32),
       upgradedAt: first ? toInstant(nowMs) : null,
+      straysRemovedUntil: toInstant(nowMs),
     })
     .execute();
 }
@@ -26,8 +27,9 @@ async function addInstallation(db: MigratingDb, nowMs: number) {
 export const operations: Migration = (text) => [
   `create table installation (
     id ${text} primary key, generation ${text} not null, secret ${text} not null,
-    "backupAt" ${text}, "upgradedAt" ${text})`,
+    "backupAt" ${text}, "upgradedAt" ${text}, "straysRemovedUntil" ${text} not null)`,
   addInstallation,
+  `create index job_events_by_file on job_events ("photoFile") where "photoFile" is not null`,
   `create table restores (
     id ${text} primary key, "backupAt" ${text} not null, "restoredAt" ${text} not null,
     "checkedAt" ${text})`,

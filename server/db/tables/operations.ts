@@ -12,6 +12,8 @@ export interface OperationTables {
     backupAt: Instant | null;
     /** When data of an older format was opened. Its backups bear no mark, so it may have been one. */
     upgradedAt: Instant | null;
+    /** Photo files from before this have been looked through, or are not of this generation. */
+    straysRemovedUntil: Instant;
   };
   restores: { id: string; backupAt: Instant; restoredAt: Instant; checkedAt: Instant | null };
   staff_history: {
