@@ -57,6 +57,17 @@ export function fieldsOf(source: GivenFields): BookingFields {
   return fields as BookingFields;
 }
 
+/** Those of the wanted values that are given, and differ from the booking's. */
+export const changesTo = (
+  booking: BookingFields,
+  wanted: Partial<BookingFields>,
+): Partial<BookingFields> =>
+  Object.fromEntries(
+    BOOKING_FIELDS.filter(
+      (name) => wanted[name] !== undefined && wanted[name] !== booking[name],
+    ).map((name) => [name, wanted[name]]),
+  );
+
 /** Until its partner arrives, a booking can be edited, moved or paused. */
 export const isNotBegun = ({ status }: { status: BookingStatus }): boolean =>
   status === "open" || status === "accepted";

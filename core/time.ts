@@ -43,6 +43,9 @@ export const monthStart = (date: LocalDate): LocalDate => `${date.slice(0, 8)}01
 export const slotsOverlap = (a: Slot, b: Slot): boolean =>
   a.date === b.date && a.slotStart < b.slotEnd && b.slotStart < a.slotEnd;
 
+export const hasEnded = ({ date, slotEnd }: Slot, nowMs: number): boolean =>
+  startOf(date, slotEnd) <= nowMs;
+
 export const bySlot = (a: Slot, b: Slot): number =>
   startOf(a.date, a.slotStart) - startOf(b.date, b.slotStart);
 

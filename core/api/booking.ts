@@ -1,12 +1,18 @@
 import type { InferType } from "yup";
 import type { BookingFields } from "../bookingFields";
 import type { FlagName } from "../job/flags";
-import type { BookingStatus } from "../job/progress";
-import type { bookingSchema, bookingsQuery, reassignSchema } from "../schemas/booking";
+import type { BookingStatus, JobProgress } from "../job/progress";
+import type {
+  BookingEditInput,
+  bookingSchema,
+  cancelSchema,
+  MoveInput,
+  bookingsQuery,
+  reassignSchema,
+} from "../schemas/booking";
 import type { packageSchema } from "../schemas/package";
 import type { pageQuery } from "../schemas/queries";
-import type { reasonSchema } from "../schemas/reason";
-import type { Instant } from "../time";
+import type { Instant, Slot } from "../time";
 import type { Page } from "./common";
 import type { Assignment } from "./flag";
 
@@ -37,6 +43,9 @@ export interface StoredBooking extends BookingFields {
 export interface Booking extends StoredBooking {
   checklist: string[];
   partnerName: string | null;
+  partnerLastHeardAt: Instant | null;
+  /** The partner's report that this unfinished job cannot be done. */
+  cannotDo: JobProgress["reports"][number] | null;
   acceptedAt: Instant | null;
   arrivedAt: Instant | null;
   startedAt: Instant | null;
@@ -53,18 +62,33 @@ export interface BookingDetail extends Booking {
   assignments: Assignment[];
 }
 
+/** One car of a move, with the slot that it gets. */
+export interface Move extends Slot {
+  bookingId: string;
+  plate: string;
+  bay: string | null;
+  before: Pick<StoredBooking, "status" | "assignmentId" | "slotStart" | "slotEnd">;
+}
+
+export interface MovePlan {
+  at: Instant;
+  moves: Move[];
+}
+
 export interface BookingCalls {
   "GET /staff/packages": { query: InferType<typeof pageQuery>; reply: Page<Package> };
   "POST /staff/packages": { body: InferType<typeof packageSchema>; reply: Package };
   "GET /staff/bookings": { query: InferType<typeof bookingsQuery>; reply: Page<Booking> };
   "GET /staff/bookings/{id}": { reply: BookingDetail };
   "POST /staff/bookings": { body: InferType<typeof bookingSchema>; reply: BookingDetail };
+  "PATCH /staff/bookings/{id}": { body: BookingEditInput; reply: BookingDetail };
+  "POST /staff/bookings/move": { body: MoveInput; reply: MovePlan };
   "POST /staff/bookings/{id}/reassign": {
     body: InferType<typeof reassignSchema>;
     reply: BookingDetail;
   };
   "POST /staff/bookings/{id}/cancel": {
-    body: InferType<typeof reasonSchema>;
+    body: InferType<typeof cancelSchema>;
     reply: BookingDetail;
   };
 }

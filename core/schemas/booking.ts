@@ -3,6 +3,7 @@ import type { InferType } from "yup";
 import type { Point } from "../geo";
 import { BOOKING_STATUSES } from "../job/progress";
 import { LIMITS } from "../limits";
+import { CARS_AT_ONCE } from "../moveCars";
 import { problem } from "../problem";
 import { addDays, isRealDate, repeatDates } from "../time";
 import { readDate } from "../typed/date";
@@ -123,6 +124,20 @@ export type SeenBooking = Pick<InferType<typeof reassignSchema>, keyof typeof se
 export const reassignSchema = field.record({ partnerId: field.id().nullable(), ...seenBooking });
 
 export const cancelSchema = field.record({ reason: note, ...seenBooking });
+
+const seenMove = field.record({ bookingId: field.id(), slotStart: field.time(), ...seenBooking });
+
+/** `POST /staff/bookings/move`. With `preview` it only gives the plan. */
+export const moveSchema = field.record({
+  bookingIds: field.list(field.id(), 1, CARS_AT_ONCE),
+  partnerId: field.id(),
+  preview: field.yesOrNo().optional(),
+  seenPlan: field
+    .record({ at: field.instant(), moves: field.list(seenMove, 0, CARS_AT_ONCE) })
+    .optional(),
+});
+
+export type MoveInput = InferType<typeof moveSchema>;
 
 export type BookingInput = yup.InferType<typeof bookingSchema>;
 

@@ -1,27 +1,38 @@
+import type { PartOf } from "core/api/calls";
 import type { Context } from "../context";
 import { assign } from "../jobs/assignments";
 import { tellAboutJobs } from "../messages/system";
-import { againstRule, found } from "../refusal";
 import { withBooking } from "./lock";
+import {
+  needsCancelling,
+  requireAssignable,
+  requireBookingAsSeen,
+  requireNotClosed,
+} from "./rules";
 import { cancelBookings, takeBack } from "./store";
 
-export const reassignBooking = (ctx: Context, id: string, partnerId: string | null) =>
+export const reassignBooking = (
+  ctx: Context,
+  id: string,
+  { partnerId, ...seen }: PartOf<"POST /staff/bookings/{id}/reassign", "body">,
+) =>
   withBooking(ctx, id, partnerId, async (tx, booking, partner) => {
-    if (booking.status === "completed" || booking.status === "cancelled") {
-      throw againstRule("booking_closed");
-    }
-    if (booking.partnerId === partnerId) return;
+    const isAlreadySo = booking.partnerId === partnerId;
+    if (!isAlreadySo) requireBookingAsSeen(seen, booking);
+    requireNotClosed(booking);
+    if (isAlreadySo) return;
+    if (partnerId) requireAssignable(tx, [booking], partner);
     await tellAboutJobs(tx, await takeBack(tx, [booking], "reassigned"), "reassigned");
-    if (!partnerId) return;
-    const { role, status } = found(partner);
-    if (role !== "partner" || status !== "approved") throw againstRule("not_approved");
-    await tellAboutJobs(tx, [await assign(tx, booking, partnerId)], "assigned");
+    if (partnerId) await tellAboutJobs(tx, [await assign(tx, booking, partnerId)], "assigned");
   });
 
-export const cancelBooking = (ctx: Context, id: string, reason: string) =>
+export const cancelBooking = (
+  ctx: Context,
+  id: string,
+  { reason, ...seen }: PartOf<"POST /staff/bookings/{id}/cancel", "body">,
+) =>
   withBooking(ctx, id, null, async (tx, booking) => {
-    if (booking.status === "cancelled") return;
-    if (booking.status === "completed") throw againstRule("booking_closed");
+    if (!needsCancelling(booking, reason, seen)) return;
     const jobs = await cancelBookings(tx, [booking], reason);
     await tellAboutJobs(tx, jobs, "staff_cancelled", { reason });
   });

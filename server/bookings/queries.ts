@@ -1,6 +1,7 @@
 import type { Booking, BookingDetail } from "core/api/booking";
 import type { Page } from "core/api/common";
 import { fieldsOf } from "core/bookingFields";
+import { finishedAt, isUnfinished, type JobProgress } from "core/job/progress";
 import type { BookingsQuery } from "core/schemas/booking";
 import { type InferResult, sql } from "kysely";
 import type { Context } from "../context";
@@ -15,18 +16,24 @@ import { fewCustomers } from "./customers";
 const NEWEST: Order = { by: ["bookings.createdAt", "date", "bookings.id"], direction: "desc" };
 const BY_SLOT: Order = { by: ["slotStart", "bookings.id"], direction: "asc" };
 
-const selectBookings = (ctx: Context) =>
+export const selectBookings = (ctx: Context) =>
   ctx.db
     .selectFrom("bookings")
     .leftJoin("assignments", "assignments.id", "bookings.assignmentId")
     .leftJoin("partners", "partners.id", "bookings.partnerId")
     .selectAll("bookings")
     .select(["progress", "arrivedLat", "arrivedLng", "completedLat", "completedLng"])
-    .select("partners.fullName as partnerName");
+    .select(["partners.fullName as partnerName", "partners.lastHeardAt as partnerLastHeardAt"]);
 
 type Selected = InferResult<ReturnType<typeof selectBookings>>[number];
 
-function bookingView(row: Selected): Booking {
+function cannotDoReport(progress: JobProgress) {
+  const { reports, cannotDoAt } = progress;
+  if (!cannotDoAt || !isUnfinished(progress)) return null;
+  return reports.find(({ createdAt }) => createdAt === cannotDoAt) ?? reports.at(-1) ?? null;
+}
+
+export function bookingView(row: Selected): Booking {
   const progress = row.progress ? readProgress(row.progress) : null;
   return {
     id: row.id,
@@ -37,6 +44,8 @@ function bookingView(row: Selected): Booking {
     status: row.status,
     partnerId: row.partnerId,
     partnerName: row.partnerName,
+    partnerLastHeardAt: row.partnerLastHeardAt,
+    cannotDo: progress && cannotDoReport(progress),
     assignmentId: row.assignmentId,
     cancelReason: row.cancelReason,
     createdBy: row.createdBy,
@@ -48,14 +57,14 @@ function bookingView(row: Selected): Booking {
     acceptedAt: progress?.acceptedAt ?? null,
     arrivedAt: progress?.arrivedAt ?? null,
     startedAt: progress?.startedAt ?? null,
-    completedAt: progress?.completedAt ?? null,
+    completedAt: progress && finishedAt(progress),
     flags: progress ? openFlagNames(progress) : [],
   };
 }
 
 export async function listBookings(
   ctx: Context,
-  { status, date, search, cursor }: BookingsQuery,
+  { status, date, partnerId, search, cursor }: BookingsQuery,
 ): Promise<Page<Booking>> {
   let query = selectBookings(ctx);
   const customers = search && !date ? await fewCustomers(ctx, search) : null;
@@ -63,8 +72,9 @@ export async function listBookings(
   if (customers) query = query.where("bookings.searchText", "in", customers);
   else if (search) query = query.where(matchesSearch("bookings.searchText", search));
   if (date) query = query.where("date", "=", date);
-  if (status && (date || customers)) {
-    // A day or a customer has few bookings and a status has years of them, so its index is hidden.
+  if (partnerId) query = query.where("bookings.partnerId", "=", partnerId);
+  if (status && (date || customers || partnerId)) {
+    // A day, a customer or a partner has few bookings and a status has years of them, so its index is hidden.
     query = query.where(sql`bookings.status || ''`, "=", status);
   } else if (status) {
     // Only its index gives this order. Given a plain equality, PostgreSQL would sooner read every

@@ -1,8 +1,16 @@
-import { bookingSchema, bookingsQuery, reassignSchema } from "core/schemas/booking";
-import { reasonSchema } from "core/schemas/reason";
+import {
+  bookingEditSchema,
+  bookingSchema,
+  bookingsQuery,
+  cancelSchema,
+  moveSchema,
+  reassignSchema,
+} from "core/schemas/booking";
 import { route } from "../http/route";
 import { cancelBooking, reassignBooking } from "./changes";
-import { createBookings } from "./create";
+import { createBooking } from "./create";
+import { editBooking } from "./edit";
+import { moveBookings } from "./move";
 import { bookingDetail, listBookings } from "./queries";
 
 export const bookingRoutes = [
@@ -24,13 +32,32 @@ export const bookingRoutes = [
   route({
     call: "POST /staff/bookings",
     operationId: "createBooking",
-    summary: "Create a booking, or repeat one on chosen weekdays. The reply is the first.",
+    summary: "Create a booking, or with a repeat a subscription and its first booking",
     access: "staff",
     body: bookingSchema,
     async handle(ctx, { me, body }) {
-      await createBookings(ctx, body, me.id);
+      await createBooking(ctx, body, me.id);
       return bookingDetail(ctx, body.id);
     },
+  }),
+  route({
+    call: "PATCH /staff/bookings/{id}",
+    operationId: "editBooking",
+    summary: "Change a booking that is not yet begun. Accepted pay is never lowered.",
+    access: "staff",
+    body: bookingEditSchema,
+    async handle(ctx, { params, body }) {
+      await editBooking(ctx, params.id, body);
+      return bookingDetail(ctx, params.id);
+    },
+  }),
+  route({
+    call: "POST /staff/bookings/move",
+    operationId: "moveBookings",
+    summary: "Give bookings to a partner. A slot that has ended or would overlap gets a new time.",
+    access: "staff",
+    body: moveSchema,
+    handle: (ctx, { body }) => moveBookings(ctx, body),
   }),
   route({
     call: "POST /staff/bookings/{id}/reassign",
@@ -39,7 +66,7 @@ export const bookingRoutes = [
     access: "staff",
     body: reassignSchema,
     async handle(ctx, { params, body }) {
-      await reassignBooking(ctx, params.id, body.partnerId);
+      await reassignBooking(ctx, params.id, body);
       return bookingDetail(ctx, params.id);
     },
   }),
@@ -48,9 +75,9 @@ export const bookingRoutes = [
     operationId: "cancelBooking",
     summary: "Cancel a booking at any status before completed",
     access: "staff",
-    body: reasonSchema,
+    body: cancelSchema,
     async handle(ctx, { params, body }) {
-      await cancelBooking(ctx, params.id, body.reason);
+      await cancelBooking(ctx, params.id, body);
       return bookingDetail(ctx, params.id);
     },
   }),

@@ -4,11 +4,17 @@ import { inChunks } from "../chunks";
 import { type Context, instantNow } from "../context";
 import { searchTextOf } from "../db/search";
 import type { BookingRow } from "../db/tables";
-import { type AssignedJob, endAssignment, loadAssignment, saveProgress } from "../jobs/assignments";
+import {
+  type AssignedJob,
+  endAssignments,
+  readAssignedJob,
+  selectAssignedJobs,
+} from "../jobs/assignments";
+import { carryEdit } from "../jobs/edits";
 import { found } from "../refusal";
 import { addCustomers, dropUnusedCustomers } from "./customers";
 
-// These take any number of bookings, refuse nothing and send no message. To change a booking, hold
+// These take any number of bookings, check none of staff's rules and send no message. To change a booking, hold
 // its locks from `withBookings`.
 
 export type NewBooking = GivenFields & {
@@ -64,52 +70,51 @@ export interface BookingEdit {
   changes: Partial<BookingFields>;
 }
 
-/** Gives the jobs that the edits reached, as they now stand. */
+async function jobsOf(tx: Context, bookings: BookingRow[]): Promise<AssignedJob[]> {
+  const ids = bookings.map(({ assignmentId }) => assignmentId).filter((id) => id !== null);
+  const rows = await inChunks(ids, (chunk) =>
+    selectAssignedJobs(tx).where("assignments.id", "in", chunk).execute(),
+  );
+  return rows.map((row) => readAssignedJob(row));
+}
+
+/** Gives the jobs that the edits reached, as they now stand. It refuses a partner's overlap. */
 export async function editBookings(tx: Context, edits: BookingEdit[]): Promise<AssignedJob[]> {
   const copyOf = await packageCopier(tx);
-  const jobs: AssignedJob[] = [];
-  const renamed: { from: string; to: string }[] = [];
+  const bookings = edits.map(({ booking }) => booking);
+  const jobsBefore = await jobsOf(tx, bookings);
+  const edited = new Map<string, BookingFields>();
   for (const { booking, changes } of edits) {
     const fields = fieldsOf({ ...booking, ...changes });
-    const searchText = searchTextFor(fields);
     const copy = fields.packageId !== booking.packageId && copyOf(fields.packageId);
     await tx.db
       .updateTable("bookings")
-      .set({ ...fields, ...copy, searchText })
+      .set({ ...fields, ...copy, searchText: searchTextFor(fields) })
       .where("id", "=", booking.id)
       .execute();
-    if (searchText !== booking.searchText) {
-      renamed.push({ from: booking.searchText, to: searchText });
-    }
-    if (!booking.assignmentId) continue;
-    const job = await loadAssignment(tx, booking.assignmentId);
-    jobs.push(await saveProgress(tx, job, job.progress));
+    edited.set(booking.id, fields);
   }
-  await addCustomers(
-    tx,
-    renamed.map(({ to }) => to),
+  await addCustomers(tx, [...edited.values()].map(searchTextFor));
+  const renamed = bookings.filter(
+    (each) => each.searchText !== searchTextFor(edited.get(each.id)!),
   );
   await dropUnusedCustomers(
     tx,
-    renamed.map(({ from }) => from),
+    renamed.map(({ searchText }) => searchText),
   );
+  // Only now, or a slot could seem to overlap one that was about to move.
+  const jobs: AssignedJob[] = [];
+  for (const job of jobsBefore) jobs.push(await carryEdit(tx, job, edited.get(job.bookingId)!));
   return jobs;
 }
 
 /** Takes these bookings from their partners, which leaves them open, and gives the ended jobs. */
-export async function takeBack(
+export const takeBack = async (
   tx: Context,
   bookings: BookingRow[],
   why: EndedReason,
   reason: string | null = null,
-): Promise<AssignedJob[]> {
-  const jobs: AssignedJob[] = [];
-  for (const { assignmentId } of bookings) {
-    if (!assignmentId) continue;
-    jobs.push(await endAssignment(tx, await loadAssignment(tx, assignmentId), why, reason));
-  }
-  return jobs;
-}
+): Promise<AssignedJob[]> => endAssignments(tx, await jobsOf(tx, bookings), why, reason);
 
 /** Gives the jobs that it ended. */
 export async function cancelBookings(

@@ -8,6 +8,8 @@ export const bookings: Migration = (text) => [
   `create unique index bookings_by_subscription on bookings ("subscriptionId", date)
     where "subscriptionId" is not null`,
   `create index bookings_by_plate on bookings (plate, date)`,
+  `create index bookings_by_partner on bookings ("partnerId", date, "slotStart", id)
+    where "partnerId" is not null`,
 
   dropMarksFromSearchText("bookings"),
   `drop table customer_fragments`,
