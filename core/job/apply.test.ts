@@ -153,3 +153,23 @@ test("the phone's view is what the server will hold, however much has been sent"
     }),
   );
 });
+
+test("a retaken photo takes the angle of the one that it replaces", () => {
+  const first = photosOf(JOBS.readyToComplete, "after")[0];
+  const job = deliver(JOBS.readyToComplete, [
+    step("remove_photo", 500, { photoId: first.id }),
+    step("photo", 510, { phase: "after" }),
+  ]);
+  expect(photosOf(job, "after").map(({ angle }) => angle)).toEqual([2, 1]);
+});
+
+test("only a before photo can be marked as showing damage, and only until Complete", () => {
+  const mark = (job, phase) => {
+    const event = step("mark_damage", 500, { photoId: photosOf(job, phase)[0].id, damaged: true });
+    const marked = deliver(job, [event]);
+    return [marked.outcomes[event.id], photosOf(marked, phase)[0].damage];
+  };
+  expect(mark(JOBS.readyToComplete, "before")).toEqual(["applied", true]);
+  expect(mark(JOBS.readyToComplete, "after")).toEqual(["wrong_status", false]);
+  expect(mark(JOBS.completed, "before")).toEqual(["wrong_status", false]);
+});

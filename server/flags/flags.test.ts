@@ -1,5 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { holdsOf } from "core/job/holds";
-import { SECOND_MS } from "core/time";
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "core/time";
 import { expect, test } from "vitest";
 import { balanceOf, company, HOME, northOfHome, tally, times } from "../testing/fixtures";
 
@@ -94,7 +95,12 @@ test("a flag raised after staff read the list keeps its job held, and the rest a
   await hurried.complete({ afterMs: 60 * SECOND_MS });
 
   const reply = { assignmentIds: [finished.assignmentId], stillHeld: [hurried.assignmentId] };
-  expect([await clearAsRead(), await clearAsRead()]).toEqual([reply, reply]);
+  expect(await clearAsRead()).toEqual({ ...reply, alreadySettled: [], creditedPaise: 500_00 });
+  expect(await clearAsRead()).toEqual({
+    ...reply,
+    alreadySettled: [{ assignmentId: finished.assignmentId, deductionPaise: 0 }],
+    creditedPaise: 0,
+  });
   expect(await hurried.read()).toMatchObject({
     flags: ["arrival_far", "too_fast"],
     pay: "under_review",
@@ -135,10 +141,12 @@ test("a job that `seen` leaves out counts as unseen", async () => {
   expect(await staff.ok("POST /staff/flags/clear", { assignmentIds, seen: [] })).toEqual({
     assignmentIds: [],
     stillHeld: assignmentIds,
+    alreadySettled: [],
+    creditedPaise: 0,
   });
 });
 
-test("finished work gains no flag, so a deduction settles only what staff saw", async () => {
+test("steps sent again after a Complete raise no further flag", async () => {
   const { server, staff, partner } = await company();
   const [hurried, late] = [await server.job(partner), await server.job(partner)];
   await hurried.perform({ afterMs: 60 * SECOND_MS });
@@ -184,4 +192,94 @@ test("an ended assignment is paid by hand once, and a live one is not", async ()
     { amountPaise: 500_00, note: "Travelled" },
   ]);
   expect(await staff.all("/staff/flags")).toEqual([]);
+});
+
+test("a Clear after a colleague's deduction pays nothing, and says what was deducted", async () => {
+  const { server, staff, partner } = await company();
+  const job = await server.job(partner);
+  await job.perform(FAR);
+  const clearAsRead = await readFlags(staff);
+  await staff.ok(flagsCall(job, "deduct"), { amountPaise: 400_00, note: "Not on site" });
+  expect(await clearAsRead()).toMatchObject({
+    alreadySettled: [{ assignmentId: job.assignmentId, deductionPaise: 400_00 }],
+    creditedPaise: 0,
+  });
+  expect(await balanceOf(partner)).toBe(100_00);
+});
+
+test("Pay by hand is refused if a colleague has paid, or late work has come in, since it opened", async () => {
+  const { server, staff, partner } = await company();
+  const [paid, done] = [await server.job(partner), await server.job(partner)];
+  const pay = (job, note) =>
+    staff.outcome(`POST /staff/assignments/${job.assignmentId}/pay`, { note, seen: { holds: [] } });
+  for (const { id } of [paid, done]) {
+    await staff.ok(`POST /staff/bookings/${id}/reassign`, { partnerId: null });
+  }
+  expect([await pay(paid, "Travelled"), await pay(paid, "Travelled")]).toEqual(["200", "200"]);
+  expect(await pay(paid, "Goodwill")).toBe("422 already_credited");
+  await done.perform(FAR);
+  expect(await pay(done, "Travelled")).toBe("409 changed_meanwhile");
+  expect(await balanceOf(partner)).toBe(500_00);
+});
+
+test("for 7 days a credited job takes one deduction, of at most its pay and the balance", async () => {
+  const { server, staff, partner, clock } = await company();
+  const [first, second, third] = await times(3, () => server.job(partner));
+  const deduct = (job, amountPaise, afterCredit = true) =>
+    staff.outcome(flagsCall(job, "deduct"), { amountPaise, note: "Dark photos", afterCredit });
+  for (const job of [third, second, first]) await job.perform();
+  expect(await deduct(first, 100_00, false)).toBe("422 already_credited");
+  expect(await deduct(first, 500_01)).toBe("422 exceeds_job_pay");
+  clock.advance(7 * DAY_MS - 30 * MINUTE_MS);
+  expect(tally(await times(3, () => deduct(first, 100_00)))).toEqual({ 200: 3 });
+  expect(await deduct(first, 1)).toBe("422 already_deducted");
+  expect(await deduct(third, 1)).toBe("422 too_late_to_deduct");
+  const payout = { id: randomUUID(), partnerId: partner.id, amountPaise: 1390_00 };
+  await staff.ok("POST /staff/payouts", payout);
+  expect(await deduct(second, 10_01)).toBe("422 deduction_exceeds_balance");
+  expect(await deduct(second, 10_00)).toBe("200");
+  expect(await balanceOf(partner)).toBe(0);
+  expect(await first.read()).toMatchObject({ pay: "credited", deduction: { amountPaise: 100_00 } });
+});
+
+test("a held job stays in the partner's list, and then for 7 days from the decision", async () => {
+  const { server, staff, partner, clock } = await company();
+  const job = await server.job(partner);
+  await job.perform(FAR);
+  clock.advance(9 * DAY_MS);
+  expect(await partner.all("/jobs")).toMatchObject([{ pay: "under_review", payDecidedAt: null }]);
+  await staff.ok(flagsCall(job, "deduct"), { amountPaise: 50_00, note: "Not on site" });
+  const payDecidedAt = new Date(clock.now()).toISOString();
+  clock.advance(7 * DAY_MS - 1);
+  expect(await partner.all("/jobs")).toMatchObject([{ pay: "credited", payDecidedAt }]);
+  clock.advance(1);
+  expect(await partner.all("/jobs")).toEqual([]);
+});
+
+test("flags are grouped by partner, place and date, and a visit's Clear sends one message", async () => {
+  const { server, staff, partner } = await company();
+  const other = await server.partner({ at: HOME, fullName: "Other Partner" });
+  const flagged = async (who, details) => {
+    const job = await server.job(who, details);
+    await job.perform({ at: northOfHome(9000), afterMs: 10 * MINUTE_MS });
+    return job.assignmentId;
+  };
+  const visit = [await flagged(partner)];
+  const others = [await flagged(other)];
+  for (let place = 1; place <= 10; place++) {
+    others.push(await flagged(partner, northOfHome(place * 50)));
+  }
+  visit.push(await flagged(partner), await flagged(partner));
+  others.push(await flagged(partner, { date: "2027-03-11" }));
+
+  const visits = await staff.all("/staff/flags/visits");
+  expect(visits.map(({ jobs }) => jobs.map((job) => job.assignmentId))).toEqual([
+    visit,
+    ...others.map((id) => [id]),
+  ]);
+  expect(visits[0]).toMatchObject({ partnerName: "Test Partner", place: "12 Test Street" });
+  await staff.ok("POST /staff/flags/clear", { assignmentIds: visit });
+  expect(await partner.all("/messages")).toMatchObject([
+    { title: "₹1,500.00 credited", body: expect.stringContaining("3 jobs"), urgent: false },
+  ]);
 });

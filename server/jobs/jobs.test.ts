@@ -157,6 +157,25 @@ test("the list holds unfinished, held and recent jobs, and with since only those
   ]);
 });
 
+test.each([
+  ["back an hour", -60 * MINUTE_MS, 0],
+  ["a day ahead for one change", DAY_MS, -DAY_MS],
+])("with the server's clock set %s, no change is hidden from the phone", async (_, step, back) => {
+  const { server, staff, partner, clock } = await company();
+  const jobs = await times(2, () => server.job(partner));
+  let { since } = await partner.ok("GET /jobs");
+  for (const [job, by] of [
+    [jobs[0], step],
+    [jobs[1], back],
+  ]) {
+    clock.advance(by);
+    await staff.ok(`POST /staff/bookings/${job.id}/cancel`, { reason: "Away" });
+    const page = await partner.ok(`GET /jobs?since=${since}`);
+    expect(page.items).toMatchObject([{ id: job.id, status: "cancelled" }]);
+    since = page.since;
+  }
+});
+
 test("each job in the list is as it is alone, whatever its partner wrote", async () => {
   const { server, partner } = await company();
   const texts = ['"outcomes":{}', '","outcomes":{"a":"$&"}', "}\\"];
