@@ -29,3 +29,5 @@ export const CANCELLATION_NOTICE = { count: 3, days: 7 } as const;
 export const RECENT_JOB_DAYS = 7;
 /** How long after a credit staff can still deduct from it. */
 export const DEDUCTION_DAYS = 7;
+/** Whole days after the one on which a job finished, in which a restored server can get it back. */
+export const SENT_WORK_DAYS = 3;
