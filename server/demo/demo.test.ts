@@ -1,4 +1,5 @@
 import { LOCALES } from "core/locales/index";
+import { distanceM } from "core/geo";
 import { startOf } from "core/time";
 import { expect, onTestFinished, test } from "vitest";
 import { harnessOf, manualClock } from "../testing/harness";
@@ -13,6 +14,9 @@ async function demoAt(time) {
   onTestFinished(() => server.close());
   return server;
 }
+
+const startedJobOf = async (visitor) =>
+  (await visitor.all("/jobs")).find(({ status }) => status === "in_progress");
 
 test("the sign-in page has four one-tap accounts, each in its own state", async () => {
   const server = await demoAt("10:00");
@@ -47,7 +51,7 @@ test.each(["00:05", "12:10", "23:58"])(
     await server.ping(visitor, { lat: 19.076, lng: 72.8777 });
     server.clock.advance(1000);
     await server.ping(visitor, DELHI);
-    const [running] = await visitor.all("/jobs");
+    const running = await startedJobOf(visitor);
     expect(running).toMatchObject({
       status: "in_progress",
       date: server.today(),
@@ -78,6 +82,29 @@ test.each(["00:05", "12:10", "23:58"])(
 test("the started job is completed without a flag even before any ping", async () => {
   const server = await demoAt("10:00");
   const visitor = await server.signIn(ONE_TAP_ACCOUNTS[0]);
-  const job = server.drive(visitor, (await visitor.all("/jobs"))[0]);
+  const job = server.drive(visitor, await startedJobOf(visitor));
   expect((await job.complete({ at: DELHI, afterMs: 0 })).pay).toBe("credited");
+});
+
+test("the visitor has a round of six in one basement nearby, and is asked to take regular cars", async () => {
+  const server = await demoAt("10:00");
+  const visitor = await server.signIn(ONE_TAP_ACCOUNTS[0]);
+  await visitor.ok("POST /duty", { onDuty: true });
+  await server.ping(visitor, DELHI);
+  const round = (await visitor.all("/jobs")).filter(({ siteName }) => siteName === "Sample Towers");
+  expect(round.map((job) => Math.round(distanceM(job, DELHI)))).toEqual(Array(6).fill(90));
+  expect((await visitor.all("/regular-cars")).map(({ status }) => status)).toEqual(
+    Array(4).fill("proposed"),
+  );
+});
+
+test("staff find a morning in progress, with nothing doubtful in its photos", async () => {
+  const server = await demoAt("10:00");
+  const staff = await server.signIn(ONE_TAP_ACCOUNTS[3]);
+  const today = await staff.all(`/staff/bookings?date=${server.today()}`);
+  const statuses = today
+    .filter(({ siteName }) => siteName === "Sample Gardens")
+    .map(({ status }) => status);
+  expect(statuses).toEqual([...Array(5).fill("completed"), ...Array(5).fill("accepted")]);
+  expect(await staff.all("/staff/notices")).toEqual([]);
 });
