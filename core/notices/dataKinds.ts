@@ -5,8 +5,11 @@ export const DATA_KINDS = [
   "sign_in",
   "location",
   "duty",
+  "regular",
   "work",
   "pay",
+  "bank",
+  "history",
   "messages",
 ] as const;
 

@@ -58,9 +58,20 @@ test("the notices say that a partner is no employee, and that data is never sold
   expect(dataUse.point).toContain("never sold and never used for advertising");
 });
 
+test("the statement says how long the server keeps photos, as the operator has set it", () => {
+  expect(wordsOf(noticesIn("en", OPERATOR))).toContain("with no end date");
+  const limited = wordsOf(noticesIn("en", { ...OPERATOR, photoRetentionDays: 120 }));
+  expect(limited).toContain("keeps them for 120 days");
+  expect(limited).not.toContain("with no end date");
+});
+
 test("the figures follow the rules' thresholds", async () => {
   vi.resetModules();
-  vi.doMock("../job/thresholds", () => ({
+  vi.doMock("../job/thresholds", async (original) => ({
+    ...(await original()),
+    GPS_GAP_MAX_MS: 3 * 3_600_000,
+    DEDUCTION_DAYS: 11,
+    SENT_WORK_DAYS: 6,
     MIN_PHOTOS: 4,
     ON_SITE_M: 333,
     ARRIVAL_ACCURACY_M: 44,
@@ -81,6 +92,9 @@ test("the figures follow the rules' thresholds", async () => {
     "5 times in 9 days",
     "45 seconds",
     "8 hours",
+    "within 3 hours",
+    "deduct for 11 days",
+    "6 days after its job",
   ];
   expect(figures.filter((figure) => !words.includes(figure))).toEqual([]);
 });
@@ -89,6 +103,7 @@ test("the figures follow the rules' thresholds", async () => {
 // and add a line. A line that has been released never changes.
 const WORDING_BY_VERSION = {
   1: "f5ae4c2996cdc437",
+  2: "fbb0469075cda25a",
 };
 
 test("a change of wording or of a figure comes with a new version", () => {

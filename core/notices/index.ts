@@ -3,6 +3,11 @@ import { DEFAULT_PING_RETENTION_DAYS, PING_INTERVAL_MS, TRACKING_MAX_MS } from "
 import {
   ARRIVAL_ACCURACY_M,
   CANCELLATION_NOTICE,
+  DEDUCTION_DAYS,
+  GPS_GAP_MAX_MS,
+  GPS_SILENCE_MAX_MS,
+  RECENT_JOB_DAYS,
+  SENT_WORK_DAYS,
   MIN_JOB_MS,
   MIN_PHOTOS,
   ON_SITE_M,
@@ -12,7 +17,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../time";
 import { DATA_KINDS, type DataKind } from "./dataKinds";
 
 /** Recorded with each application. Raise it whenever the wording or a figure in it changes. */
-export const NOTICE_VERSION = "1";
+export const NOTICE_VERSION = "2";
 
 const en = LOCALES.en.text.notices;
 
@@ -49,6 +54,11 @@ const FIGURES = {
   minPhotos: MIN_PHOTOS,
   cancellations: CANCELLATION_NOTICE.count,
   cancellationDays: CANCELLATION_NOTICE.days,
+  gapHours: GPS_GAP_MAX_MS / HOUR_MS,
+  silenceHours: GPS_SILENCE_MAX_MS / HOUR_MS,
+  deductionDays: DEDUCTION_DAYS,
+  questionDays: RECENT_JOB_DAYS,
+  phoneDays: SENT_WORK_DAYS,
   pingSeconds: PING_INTERVAL_MS / SECOND_MS,
   maxHours: TRACKING_MAX_MS / HOUR_MS,
 };
@@ -58,6 +68,9 @@ export function composeNotice(id: NoticeId, operator: Operator, translate: Trans
   const values = {
     ...FIGURES,
     retentionDays: operator.pingRetentionDays,
+    photosOnServer: operator.photoRetentionDays
+      ? translate("photosKept.days", { days: operator.photoRetentionDays })
+      : translate("photosKept.always", {}),
     operator: operator.name ?? translate("unnamedOperator", {}),
     contact: operator.contact ?? translate("noContact", {}),
   };
