@@ -1,5 +1,6 @@
 import { slotsOverlap } from "core/time";
 import { hasRepeats, hold } from "./invariants";
+import { creditsArePlaced, payIsRight } from "./pay";
 
 const TWELVE_HOURS_MS = 12 * 3_600_000;
 const pairsOf = (items) => items.flatMap((a, index) => items.slice(index + 1).map((b) => [a, b]));
@@ -22,7 +23,8 @@ function nothingIsLost({ server, witness, phone }) {
   const held = new Set(server.events.map(({ id }) => id));
   for (const disk of phone.disks.values()) {
     const photoIds = disk.photoIds();
-    for (const event of disk.waiting()) {
+    // Until the phone hears of a restore, it holds the lost events as sent.
+    for (const event of [...disk.waiting(), ...(witness.restores ? disk.sent() : [])]) {
       if (event.type !== "photo" || photoIds.includes(event.id)) held.add(event.id);
     }
   }
@@ -42,7 +44,11 @@ function outcomesAreRight({ server, witness }) {
     const { type } = recorded.event;
     hold(2, assignment.outcomes[id] === outcome, `The ${type} ${id} has two outcomes.`);
     const isAccepted = outcome === "applied" || outcome === "removed";
-    hold(3, isAccepted || witness.interfered, `The ${type} ${id} was refused: ${outcome}.`);
+    hold(
+      3,
+      isAccepted || witness.interfered || (witness.restores && assignment.endedReason),
+      `The ${type} ${id} was refused: ${outcome}.`,
+    );
     // These take a stuck photo's place, go past it, or land after their own removal.
     const mayJump = type === "report" || type === "remove_photo";
     if (mayJump || witness.retakes.has(id) || witness.removed.has(id)) continue;
@@ -76,20 +82,6 @@ function assignmentsAreApart({ server }) {
   }
 }
 
-function payIsRight({ server }) {
-  for (const { bookingId, partnerId, status, flagDetails, credited } of server.assignments) {
-    const isSame = (row) => row.bookingId === bookingId && row.partnerId === partnerId;
-    const credits = server.entries.filter((entry) => entry.type === "job_credit" && isSame(entry));
-    const paid = server.assignments.filter((row) => row.credited && isSame(row));
-    hold(7, credits.length === paid.length, `${credits.length} credits for ${paid.length} jobs.`);
-    const isFlagged = flagDetails.some(({ settled }) => !settled);
-    hold(7, !(credited && isFlagged), "A flagged job is credited.");
-    hold(7, credited || isFlagged || status !== "completed", "A clean job is not credited.");
-    const own = server.entries.filter((entry) => entry.partnerId === partnerId);
-    hold(7, own.reduce((sum, entry) => sum + entry.amountPaise, 0) >= 0, "A balance is negative.");
-  }
-}
-
 function pingsAreCovered({ server, witness }) {
   // A moved clock shifts the dates themselves. The witness still checks those seeds, on the phone.
   if (witness.clockChanged) return;
@@ -115,6 +107,7 @@ export async function audit(run) {
   await completedIsProved(facts);
   assignmentsAreApart(facts);
   payIsRight(facts);
+  creditsArePlaced(facts);
   pingsAreCovered(facts);
   return facts.server;
 }

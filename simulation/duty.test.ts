@@ -1,3 +1,4 @@
+import { withChanges } from "core/duty";
 import { HOUR_MS, MINUTE_MS, SECOND_MS, toInstant } from "core/time";
 import { describe, expect, test } from "vitest";
 import { ourError } from "../app/outbox/testing/network";
@@ -138,7 +139,49 @@ describe("duty", () => {
     await m.world.serve({ method: "POST", path: "/duty", body }, m.account.token);
     const absorbMe = await askMe(m);
     await absorbMe();
-    expect(m.phone.state()).toMatchObject({ tracking: null, timedOut: null });
+    expect(m.phone.state()).toMatchObject({ tracking: null, dutyEndedBy: "partner" });
+    await m.phone.outbox.dismissTimedOut();
+    await absorbMe();
+    expect(m.phone.state()).toMatchObject({ timedOut: null, dutyEndedBy: null });
+  });
+
+  test.each([
+    ["hears of it", true, null],
+    ["never hears of it", false, "suspension"],
+  ])("a duty begun offline stays ended by a suspension if the phone %s", async (_, hears, why) => {
+    const m = await startMorning();
+    const setStatus = (body) =>
+      m.world.asStaff("POST", `/staff/partners/${m.account.id}/status`, body);
+    await m.loseSignal();
+    await m.phone.outbox.setDuty(true);
+    await m.standStill(2 * MINUTE_MS);
+    await setStatus({ status: "suspended", reason: "A complaint" });
+    if (hears) m.mendLink();
+    await m.standStill(3 * HOUR_MS, HOUR_MS);
+    await setStatus({ status: "approved" });
+    m.mendLink();
+    await m.standStill(3 * MINUTE_MS);
+    expect(m.phone.state()).toMatchObject({ tracking: null, dutyEndedBy: why, unsentOther: false });
+    expect(await m.server()).toMatchObject({ duties: [], pings: [] });
+  });
+
+  test("the phone keeps the duty record, with a change made offline on top", async () => {
+    const m = await startMorning();
+    const record = () => {
+      const { kept, dutyChanges } = m.phone.state();
+      return withChanges(kept.dutyRecord.value.items, dutyChanges, m.phone.outbox.now());
+    };
+    await m.phone.outbox.setDuty(true);
+    await m.timeline.advance(76 * MINUTE_MS);
+    await m.loseSignal();
+    await m.phone.outbox.setDuty(false);
+    const ended = [{ endAt: toInstant(m.phone.outbox.now()) }];
+    await m.phone.open();
+    await m.timeline.advance(HOUR_MS);
+    expect(record()).toMatchObject(ended);
+    m.mendLink();
+    await m.timeline.advance(MINUTE_MS);
+    expect([record(), m.phone.state().dutyChanges]).toMatchObject([ended, []]);
   });
 
   test("going off duty holds on a full disk, and after a restart", async () => {

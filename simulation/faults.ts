@@ -4,7 +4,6 @@ import { eventIdsOf, isPhotoCall } from "./calls";
 
 /** What goes wrong for the phone. Each seed draws its own mix, so that some meet few faults. */
 export function createFaults({ random, world, phone, witness, restart }) {
-  const { timeline } = world;
   const { network } = phone;
   const trouble = random.pick([0, 0.1, 0.3, 0.5]);
   const sometimes = (weight) => (random.chance(0.5) ? weight : 0);
@@ -21,7 +20,7 @@ export function createFaults({ random, world, phone, witness, restart }) {
     () => ({ replyLateMs: delay() }),
     () => ({ replyLateMs: random.between(2, 14) * SECOND_MS }),
     () => ({ repeatsMs: [delay(), random.between(0, 20 * MINUTE_MS)] }),
-    () => ({ reply: ourError(timeline, random.pick([429, 500, 503])) }),
+    () => ({ reply: ourError(world, random.pick([429, 500, 503])) }),
     () => ({ reply: random.pick([WIFI_LOGIN_PAGE, PROXY_ERROR]) }),
   ];
 
@@ -30,7 +29,7 @@ export function createFaults({ random, world, phone, witness, restart }) {
     if (!isPhotoCall(call)) return undefined;
     const [id] = eventIdsOf(call);
     if (!isDoomed.has(id)) isDoomed.set(id, random.chance(doomOdds));
-    return isDoomed.get(id) ? { reply: ourError(timeline, 500) } : undefined;
+    return isDoomed.get(id) ? { reply: ourError(world, 500) } : undefined;
   }
 
   network.fateOf = (call) => doom(call) ?? (random.chance(trouble) ? random.pick(fates)() : {});

@@ -9,6 +9,10 @@ const INVARIANTS = {
   8: "Being offline never counts as a failed try, and a stuck job blocks nothing else.",
   9: "No ping is stored outside duty or an active job.",
   10: "Once faults stop and Retry is tapped, the outbox empties and the view equals the server.",
+  11: "Late work completes a booking that nobody has reached, and is no second credit unasked.",
+  12: "No credit without a good fix within 200 m at the step or on both sides, unless staff gave it.",
+  13: "No job awaits GPS for ever.",
+  14: "Every job that a phone finished is credited once or in front of staff, also after a restore.",
 };
 
 export class BrokenInvariant extends Error {

@@ -39,6 +39,30 @@ export const MUTATIONS = {
       const job = await loadOwnAssignment(ctx, partnerId, booking?.assignmentId ?? assignmentId);`,
     breaks: [2],
   },
+  "late work closing its booking": {
+    file: "server/jobs/lateWork.ts",
+    find: "if (!job.progress.lateCompletedAt || job.closedBookingAt) return job;",
+    put: "return job;",
+    breaks: [11],
+  },
+  "the fix after a gap": {
+    file: "core/job/pay.ts",
+    find: " && !awaitsGps(job);",
+    put: ";",
+    breaks: [7, 12],
+  },
+  "a limit on awaiting GPS": {
+    file: "server/jobs/periodic.ts",
+    find: "withoutWaiting(job.progress)",
+    put: "job.progress",
+    breaks: [13],
+  },
+  "sending again after a restore": {
+    file: "app/outbox/restore.ts",
+    find: "[...lane.sent, ...lane.waiting]",
+    put: "lane.waiting",
+    breaks: [1, 3, 4, 14],
+  },
   tombstones: {
     file: "core/job/apply.ts",
     find: '[event.photoId]: "removed", ',

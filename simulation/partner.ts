@@ -1,15 +1,14 @@
 import { setImmediate } from "node:timers/promises";
-import { shifted } from "core/geo";
 import { isUnfinished, unticked } from "core/job/progress";
 import { currentPhase, photosMissing } from "core/job/transitions";
 import { NOT_A_PHOTO, SMALL_JPEG } from "./pictures";
-import { PIN } from "./world";
+import { createWhereabouts } from "./whereabouts";
 
 /** Whoever holds the phone. They mostly do the next right thing, and sometimes anything at all. */
-export function createPartner({ random, world, phone, witness, bookings }) {
+export function createPartner(run) {
+  const { random, world, phone, witness, bookings } = run;
   const damageOdds = random.pick([0, 0, 0.1]);
   const jobs = () => phone.state().jobs;
-  const fix = () => phone.fixAt(random.chance(0.1) ? shifted(PIN, 500, 0) : PIN);
   let notes = 0;
 
   /** A kill leaves the write unanswered, and a full disk refuses it. */
@@ -18,6 +17,9 @@ export function createPartner({ random, world, phone, witness, bookings }) {
       if (!error.message.includes("disk is full")) throw error;
       return "full";
     });
+
+  const whereabouts = createWhereabouts(run, attempt);
+  const { fix, offerFix, passGate } = whereabouts;
 
   async function record({ assignmentId }, step) {
     const taps = random.chance(0.15) ? [step, step, step] : [step];
@@ -119,8 +121,6 @@ export function createPartner({ random, world, phone, witness, bookings }) {
     inBackground({ method: "GET", path: "/me" }, (outbox, me) => outbox.absorbPartner(me));
   }
 
-  const offerFix = () => attempt(phone.outbox.offerFix(fix()));
-
   return {
     actions: [
       [32, onSomeJob(nextStep)],
@@ -130,13 +130,14 @@ export function createPartner({ random, world, phone, witness, bookings }) {
       [7, onSomeJob(anyStep)],
       [3, unstick],
       [7, accept],
-      [6, offerFix],
-      [3, () => setDuty(random.chance(0.65))],
+      ...whereabouts.actions,
+      [3, () => setDuty(random.chance(0.75))],
       [2, readMe],
       [2, () => void phone.outbox.refresh()],
     ],
     setDuty,
     offerFix,
+    passGate,
     async freeEveryJob() {
       for (const view of jobs().filter(({ stuck }) => stuck)) {
         await (view.stuck.permanent ? retake(view, 0) : phone.outbox.retry(view.job.assignmentId));

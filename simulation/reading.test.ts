@@ -71,6 +71,19 @@ describe("reading jobs", () => {
     expect(statements).toEqual([expect.stringContaining("INSERT INTO events")]);
   });
 
+  test("a tap behind 600 waiting events neither writes nor replays them again", async () => {
+    const m = await startMorning();
+    await m.loseSignal();
+    for (let n = 0; n < 600; n++) await m.take(m.job, { type: "note", text: `Note ${n}` });
+    const [firstNote] = m.phone.view(m.job).job.statusUpdates;
+    const { sqlite } = m.phone.diskOf(m.account);
+    const rowsWritten = () => sqlite.prepare("SELECT total_changes()").pluck().get();
+    const before = rowsWritten();
+    await m.take(m.job, { type: "arrive" });
+    expect(rowsWritten() - before).toBe(1);
+    expect(m.phone.view(m.job).job.statusUpdates[0]).toBe(firstNote);
+  });
+
   test("each waiting event says whether it is on its way", async () => {
     const m = await startMorning();
     await m.begin(m.job);

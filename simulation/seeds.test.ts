@@ -8,7 +8,7 @@ const last = first - 1 + Number(SIMULATION_SEEDS ?? (SIMULATION_SEED ? 1 : 200))
 
 for (let from = first; from <= last; from += SEEDS_PER_TEST) {
   const to = Math.min(last, from + SEEDS_PER_TEST - 1);
-  test(`all ten invariants hold for seeds ${from} to ${to}`, async () => {
+  test(`all invariants hold for seeds ${from} to ${to}`, async () => {
     for (let seed = from; seed <= to; seed++) await simulate(seed);
   });
 }

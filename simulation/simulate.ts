@@ -1,10 +1,12 @@
 import { setImmediate } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
-import { MINUTE_MS, SECOND_MS } from "core/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "core/time";
 import { audit } from "./audit";
 import { createFaults } from "./faults";
 import { hold } from "./invariants";
+import { createOperator } from "./operator";
 import { createPartner } from "./partner";
+import { finishedWorkIsPaidOrSeen, watchLateWork } from "./pay";
 import { createRandom } from "./random";
 import { createStaff } from "./staff";
 import { createWitness } from "./witness";
@@ -55,13 +57,16 @@ async function setUp(random, world) {
     await partner.offerFix();
     await world.timeline.advance(SECOND_MS);
   }
-  return { ...run, partner, staff: createStaff(run), faults: createFaults(run) };
+  watchLateWork(run);
+  const others = { staff: createStaff(run), operator: createOperator(run) };
+  return { ...run, ...others, partner, faults: createFaults(run) };
 }
 
 async function work(run) {
-  const { random, world, phone, accounts, partner, staff, faults, open } = run;
+  const { random, world, phone, accounts, partner, staff, operator, faults, open } = run;
   const handOver = () => open(random.weighted(accounts.map((account, i) => [2 - i, account])));
-  const actions = [...partner.actions, ...staff.actions, ...faults.actions, [1.5, handOver]];
+  const actions = [partner, staff, operator, faults].flatMap((actor) => actor.actions);
+  actions.push([1.5, handOver]);
   for (let count = 1; count <= ACTIONS; count++) {
     if (!phone.outbox) await open();
     await random.weighted(actions)();
@@ -82,6 +87,13 @@ async function drain(run, account) {
   const dutyLane = phone.diskOf(account).sqlite.prepare("SELECT id FROM duty_lane");
   const isSettled = () => phone.state().jobs.every(isIdle) && !dutyLane.get();
   await open(account);
+  // Only a reply tells the phone of a restore.
+  await world.timeline.finish(phone.outbox.refresh());
+  if (run.random.chance(0.5)) {
+    await partner.passGate(false);
+    const { awaitingGps } = phone.state();
+    hold(13, !awaitingGps || run.witness.clockChanged, `${awaitingGps} await GPS at the gate.`);
+  }
   hold(8, await world.timeline.advance(SETTLE_MS, isSettled), "Work waits that is not stuck.");
   run.faults.cure();
   for (let round = 0; phone.state().unsent.jobs; round++) {
@@ -103,13 +115,28 @@ async function compare({ world, phone, witness, open }, account, server) {
   }
 }
 
+/** The phone is never heard from again. */
+async function fallSilent(run) {
+  const { world, phone } = run;
+  phone.kill();
+  await world.timeline.advance(2 * DAY_MS + HOUR_MS);
+  await world.runPeriodicWork();
+  const server = await audit(run);
+  const waiting = server.assignments.filter((job) => job.awaitingGps.length && !job.credited);
+  hold(13, waiting.length === 0, `Still waiting: ${JSON.stringify(waiting)}`);
+  await finishedWorkIsPaidOrSeen(run, server);
+  return server;
+}
+
 /** One morning. Rejects if an invariant breaks, and resolves to the server's tables otherwise. */
 export async function simulate(seed) {
   const world = await createWorld();
   try {
     const run = await setUp(createRandom(seed), world);
     await work(run);
+    await run.operator.close();
     run.faults.stop();
+    await run.staff.reinstateAll();
     // Long enough for a suspension to be lifted.
     await world.timeline.advance(2 * MINUTE_MS);
     for (const account of run.accounts) await drain(run, account);
@@ -118,8 +145,7 @@ export async function simulate(seed) {
     await world.timeline.advance(SETTLE_MS);
     const server = await audit(run);
     for (const account of run.accounts) await compare(run, account, server);
-    run.witness.check();
-    return server;
+    return await fallSilent(run);
   } catch (error) {
     error.message = `Seed ${seed} (rerun with SIMULATION_SEED=${seed})\n${error.message}`;
     throw error;

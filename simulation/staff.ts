@@ -6,6 +6,7 @@ export function createStaff({ random, world, witness, bookings, accounts }) {
   async function post(path, body) {
     const reply = await world.asStaff("POST", path, body);
     if (reply.status >= 500) throw new Error(`POST ${path} gave ${reply.status}.`);
+    return reply.status === 200;
   }
 
   const interfere = (act) => () => {
@@ -29,8 +30,14 @@ export function createStaff({ random, world, witness, bookings, accounts }) {
     const assignmentId = random.pick([...witness.seen.keys()]);
     if (!assignmentId) return;
     const deduction = { amountPaise: random.between(1, 20_000), note: "Streaks on the glass" };
+    const { body: flags } = await world.asStaff("GET", "/staff/flags");
+    if (flags.items.some((item) => item.assignmentId === assignmentId)) {
+      witness.judged.add(assignmentId);
+    }
     if (random.chance(0.5)) await post(`/staff/flags/${assignmentId}/clear`);
-    else await post(`/staff/flags/${assignmentId}/deduct`, deduction);
+    else if (await post(`/staff/flags/${assignmentId}/deduct`, deduction)) {
+      witness.judged.add(assignmentId);
+    }
   }
 
   function payOut() {
@@ -46,6 +53,10 @@ export function createStaff({ random, world, witness, bookings, accounts }) {
     post(`${booking()}/reassign`, { partnerId: random.pick([{ id: null }, ...accounts]).id });
 
   return {
+    /** A restore may have brought back a suspension that was lifted. */
+    async reinstateAll() {
+      if (witness.restores) for (const account of accounts) await setStatus(account, "approved");
+    },
     actions: [
       [2, judge],
       [1, payOut],

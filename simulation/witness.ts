@@ -22,8 +22,25 @@ export function createWitness(phone) {
     seen: new Map(),
     mayBeOnDuty,
     interfered: false,
+    /** The assignments that staff have cleared or deducted from. */
+    judged: new Set(),
+    restores: 0,
     clockChanged: false,
+    serverClockChanged: false,
     hadFullDisk: false,
+
+    serverRestored() {
+      witness.restores += 1;
+    },
+
+    /** Keeps a failure for `check`. Thrown at once, it would surface inside the outbox. */
+    watching(look) {
+      try {
+        look();
+      } catch (error) {
+        failure ??= error;
+      }
+    },
 
     diskFilled() {
       witness.hadFullDisk = true;
@@ -47,17 +64,13 @@ export function createWitness(phone) {
         mayBeOnDuty.set(account.id, true);
       }
       let { lastPingAt } = outbox.getState();
-      const look = () => {
-        // Thrown here, it would surface inside the outbox.
-        try {
+      const look = () =>
+        witness.watching(() => {
           const state = outbox.getState();
           state.jobs.forEach((view) => lookAt(view, account.id));
           if (state.lastPingAt !== lastPingAt) checkPing(state, account.id);
           ({ lastPingAt } = state);
-        } catch (error) {
-          failure ??= error;
-        }
-      };
+        });
       outbox.subscribe(look);
       look();
     },
@@ -75,8 +88,14 @@ export function createWitness(phone) {
 
   function checkProgress(before, { job, waiting }) {
     const rank = ({ status }) => STATUS_ORDER.indexOf(status);
-    hold(4, job.rev >= before.rev, `rev went from ${before.rev} to ${job.rev}.`);
-    hold(4, rank(job) >= rank(before), `${before.status} became ${job.status}.`);
+    // A restore forgets revs, and brings back a job that staff had ended.
+    const isRestored = witness.restores > 0;
+    hold(4, isRestored || job.rev >= before.rev, `rev went from ${before.rev} to ${job.rev}.`);
+    hold(
+      4,
+      rank(job) >= rank(before) || (isRestored && before.endedReason),
+      `${before.status} became ${job.status}.`,
+    );
     for (const { id } of before.photos) {
       hold(4, witness.removed.has(id) || idsOf(job.photos).includes(id), `Photo ${id} vanished.`);
     }
