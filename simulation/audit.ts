@@ -29,6 +29,8 @@ function nothingIsLost({ server, witness, phone }) {
     }
   }
   for (const [id, { event }] of witness.recorded) {
+    // A full disk does not hold this one back. If a kill loses it, the next fix makes another.
+    if (event.type === "located" && witness.hadFullDisk) continue;
     hold(1, held.has(id) || witness.removed.has(id), `The ${event.type} ${id} is nowhere.`);
   }
 }

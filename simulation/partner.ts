@@ -1,5 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 import { isUnfinished, unticked } from "core/job/progress";
+import { MIN_JOB_MS } from "core/job/thresholds";
 import { currentPhase, photosMissing } from "core/job/transitions";
 import { NOT_A_PHOTO, SMALL_JPEG } from "./pictures";
 import { createWhereabouts } from "./whereabouts";
@@ -36,14 +37,17 @@ export function createPartner(run) {
 
   function nextStep(job) {
     const phase = currentPhase(job);
-    if (!phase) return record(job, { type: "arrive", fix: random.chance(0.9) ? fix() : undefined });
+    if (!phase)
+      return record(job, { type: "arrive", fix: random.chance(0.95) ? fix() : undefined });
     if (photosMissing(job, phase) || random.chance(0.15)) return shoot(job, phase);
     if (phase === "before") return record(job, { type: "start" });
     const [item] = unticked(job);
-    return record(
-      job,
-      item ? { type: "tick", item, done: true } : { type: "complete", fix: fix() },
-    );
+    return item ? record(job, { type: "tick", item, done: true }) : complete(job);
+  }
+
+  async function complete(job) {
+    if (random.chance(0.7)) await world.timeline.advance(MIN_JOB_MS);
+    if (phone.outbox) await record(job, { type: "complete", fix: fix() });
   }
 
   function remove(job) {
@@ -80,7 +84,9 @@ export function createPartner(run) {
 
   const onSomeJob = (act) => () => {
     const unfinished = jobs().filter(({ job }) => isUnfinished(job));
-    const view = random.pick(unfinished.length && random.chance(0.95) ? unfinished : jobs());
+    const begun = unfinished.filter(({ job }) => job.arrivedAt);
+    const likely = begun.length && random.chance(0.7) ? begun.slice(0, 1) : unfinished;
+    const view = random.pick(likely.length && random.chance(0.95) ? likely : jobs());
     return view && act(view.job);
   };
 

@@ -37,7 +37,7 @@ export function creditsArePlaced({ server, witness }) {
       const isAtTheStep = (type === "arrive" ? isGood : isNear)(step.fix) && isFresh(step);
       const next = events.slice(index + 1).filter((event) => event.type !== "photo");
       const isOnBothSides = isGood(step.lastFix) && next.some(({ fix }) => isGood(fix));
-      hold(12, isAtTheStep || isOnBothSides, `Nothing places ${JSON.stringify(step)}.`);
+      hold(12, isAtTheStep || isOnBothSides, `No ${type} fix: ${JSON.stringify(events)}`);
     }
   }
 }

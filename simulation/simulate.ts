@@ -39,6 +39,8 @@ async function setUp(random, world) {
   }
   const phone = world.addPhone(random.id);
   phone.skewMs = random.pick([0, 0, -5, 90]) * MINUTE_MS;
+  // Long waits would otherwise be mostly reads that find nothing.
+  phone.pollMs = 10 * MINUTE_MS;
   const witness = createWitness(phone);
 
   async function open(account = phone.account) {

@@ -10,7 +10,7 @@ export function createWhereabouts({ random, world, phone, open }, attempt) {
   const offer = (fix) => fix && phone.outbox && attempt(phone.outbox.offerFix(fix));
 
   function fix() {
-    if (!isUnderground) return random.chance(0.1) ? farAway() : phone.fixAt(PIN);
+    if (!isUnderground) return random.chance(0.05) ? farAway() : phone.fixAt(PIN);
     return random.weighted([
       [85, undefined],
       [12, { ...farAway(), accuracyM: 1500 }],

@@ -6,12 +6,12 @@ import { createDisk } from "./disk";
 import { createNetwork } from "./network";
 
 /** In place of the app's poll, as if it always said that some job had changed. */
-function keepRefreshing(outbox, link, clock) {
+function keepRefreshing({ outbox, link, pollMs }, clock) {
   const refresh = () => link.isOnline() && void outbox.refresh();
   link.subscribe(refresh);
   (function poll() {
     refresh();
-    clock.after(MINUTE_MS, poll);
+    clock.after(pollMs, poll);
   })();
 }
 
@@ -28,6 +28,7 @@ export function createPhone(timeline, serve, newId = randomUUID) {
     skewMs: 0,
     /** As on Android while another app is in front. */
     timersStopped: false,
+    pollMs: MINUTE_MS,
     account: null,
     outbox: null,
     link: null,
@@ -65,7 +66,7 @@ export function createPhone(timeline, serve, newId = randomUUID) {
       const database = phone.diskOf(account).connect();
       phone.outbox = await openOutbox({ database, link: phone.link, clock, newId, dutyFlag });
       phone.outbox.setAllowed(allowed);
-      if (polls) keepRefreshing(phone.outbox, phone.link, clock);
+      if (polls) keepRefreshing(phone, clock);
       return phone.outbox;
     },
 
