@@ -23,7 +23,8 @@ test.each(FORMATS)(
     onTestFinished(() => server.close());
 
     expect(reads.length).toBeGreaterThan(20);
-    for (const { line, token, body } of reads) {
+    // A route is worked out afresh, and is not stored.
+    for (const { line, token, body } of reads.filter((read) => read.line !== "GET /route")) {
       const reply = await server.client(token).ok(line);
       if (Buffer.isBuffer(reply)) expect(reply.toString("base64"), line).toBe(body);
       // `since` is only ever passed back, so its value may change.
