@@ -9,7 +9,7 @@ import { eraseSecret, readSecret, writeSecret } from "device/secrets";
 import { NewerFormatError } from "outbox";
 import pLimit from "p-limit";
 import { eraseAccountFile, openAccountFile } from "./accountFile";
-import { connect, withLink } from "./connect";
+import { connect, onReconnect, withLink } from "./connect";
 import { dismissPrompt } from "./prompt";
 import { revokeOldToken, revokeSoon } from "./revoke";
 import { type Account, isWorking, useSession } from "./session";
@@ -32,7 +32,8 @@ async function open(token: string, partner: Partner): Promise<void> {
   });
   link.subscribe(() => {
     useSession.setState({ online: link.isOnline(), otherServer: link.isOtherServer() });
-    if (!link.isOnline()) return;
+  });
+  onReconnect(link, () => {
     void queryClient.invalidateQueries();
     refreshUnlessPolled();
   });

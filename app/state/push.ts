@@ -7,6 +7,7 @@ import { vibrate } from "device/haptics";
 import { notify } from "device/notifications";
 import { i18n } from "i18n";
 import { updatePartner } from "./account";
+import { onReconnect } from "./connect";
 import { keptIn } from "./kept";
 import { poll } from "./poll";
 import { isWorking, useSession, type WorkingAccount } from "./session";
@@ -56,7 +57,7 @@ function listen(account: WorkingAccount): () => void {
   channel = own;
   const stops = [
     own.onMessage(alert),
-    account.link.subscribe(() => void pollNow()),
+    onReconnect(account.link, () => void pollNow()),
     pollAfterSending(account),
     own.unregister,
   ];
