@@ -3,11 +3,6 @@ import { Platform } from "react-native";
 import { withDeadline } from "./deadline";
 import { toJpeg } from "./jpeg";
 
-/** A picture that has been taken and not yet compressed. It can be compressed once. */
-export interface Shot {
-  toJpeg(): Promise<Uint8Array>;
-}
-
 function pickedJpeg(result: ImagePicker.ImagePickerResult) {
   const picked = result.assets?.[0];
   return picked ? toJpeg(picked) : null;

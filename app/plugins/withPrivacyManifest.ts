@@ -10,6 +10,9 @@ const COLLECTED: Record<DataKind, string[]> = {
   duty: ["ProductInteraction"],
   work: ["PhotosorVideos", "OtherUserContent"],
   pay: ["OtherFinancialInfo"],
+  bank: ["PaymentInfo"],
+  regular: ["ProductInteraction"],
+  history: ["OtherDataTypes"],
   messages: ["ProductInteraction"],
 };
 
