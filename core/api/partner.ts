@@ -99,6 +99,7 @@ export interface ResetCode {
 
 export interface StaffDeletionRequest extends DeletionRequest {
   partnerName: string;
+  partnerPhone: string;
 }
 
 export interface PartnerCalls extends MemberCalls {

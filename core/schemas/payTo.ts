@@ -1,4 +1,6 @@
+import * as yup from "yup";
 import { LIMITS } from "../limits";
+import type { PayTo } from "../payTo";
 import { problem, type ProblemCode } from "../problem";
 import { plainDigits } from "../typed/digits";
 import * as field from "./fields";
@@ -38,4 +40,19 @@ export const payToSchema = field.record({
   ifsc: unlessUpi(ifsc),
 });
 
-export const upiSchema = field.record({ upiId: upiId.required(problem("required")) });
+const needed = (part: typeof ifsc) => part.required(problem("required"));
+
+const FORMS = {
+  upi: field.looseRecord({ upiId: needed(upiId) }),
+  account: field.looseRecord({ accountNumber: needed(accountNumber), ifsc: needed(ifsc) }),
+  none: yup
+    .mixed<never>()
+    .nullable()
+    .defined()
+    .transform(() => null),
+};
+
+/** The form holds all three fields, and `way` says which of them count. */
+export const payToForm: yup.Lazy<PayTo | null> = yup.lazy(
+  ({ way }: { way: keyof typeof FORMS }) => FORMS[way],
+);

@@ -10,6 +10,7 @@ import { readProgress } from "../jobs/storedProgress";
 import { partnerAudience } from "../messages/audiences";
 import { idPhotoFolder } from "../partners/profile";
 import { updatePartner } from "../partners/rows";
+import { endRegularCars } from "../regularCars/end";
 import { COLUMNS } from "./columns";
 import type { ColumnClass } from "./columns/classes";
 
@@ -75,6 +76,7 @@ async function eraseStaffWords(tx: Context, partnerId: string) {
 /** Call it with the partner's lock held, once nothing of theirs is left to settle. */
 export async function erasePartner(tx: Context, partner: PartnerRow): Promise<void> {
   await endDuty(tx, partner.id, "suspension");
+  await endRegularCars(tx, partner.id);
   await keepTokensAsDeleted(tx, partner.id);
   if (partner.role === "staff") await voidCodesIssuedBy(tx, partner.id);
   await eraseWordsFromJobs(tx, partner.id);

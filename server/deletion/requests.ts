@@ -23,7 +23,7 @@ const selectRequests = (ctx: Context) =>
     .selectFrom("deletion_requests as request")
     .innerJoin("partners", "partners.id", "request.partnerId")
     .selectAll("request")
-    .select("partners.fullName as partnerName")
+    .select(["partners.fullName as partnerName", "partners.phone as partnerPhone"])
     .select((eb) => {
       const jobs = eb
         .selectFrom("assignments")
@@ -63,9 +63,9 @@ const selectRequests = (ctx: Context) =>
 function requestView(
   row: InferResult<ReturnType<typeof selectRequests>>[number],
 ): StaffDeletionRequest {
-  const { id, partnerId, partnerName, status, createdAt } = row;
+  const { id, partnerId, partnerName, partnerPhone, status, createdAt } = row;
   const waitingFor = status === "done" ? [] : BLOCKERS.filter((blocker) => row[blocker]);
-  return { id, partnerId, partnerName, status, waitingFor, createdAt };
+  return { id, partnerId, partnerName, partnerPhone, status, waitingFor, createdAt };
 }
 
 const readRequest = async (ctx: Context, by: "id" | "partnerId", id: string) =>

@@ -1,6 +1,6 @@
 import type { PartnerStatusInput } from "core/schemas/partner";
-import { voidCodesIssuedBy } from "../auth/resetCodes";
 import { credentialsOf } from "../auth/accounts";
+import { voidCodesIssuedBy } from "../auth/resetCodes";
 import { type Context, instantNow, inTransaction } from "../context";
 import { lockPartners } from "../db/locks";
 import type { PartnerRow } from "../db/tables";
@@ -9,6 +9,7 @@ import { isActiveStaff } from "../http/access";
 import { endAssignments, unfinishedAssignments } from "../jobs/assignments";
 import { openInbox } from "../messages/delivery";
 import { againstRule, found, requireAsSeen } from "../refusal";
+import { endRegularCars } from "../regularCars/end";
 import { updatePartner } from "./rows";
 import { versionOf } from "./view";
 
@@ -63,6 +64,7 @@ async function block(tx: Context, account: PartnerRow) {
   await requireOtherStaff(tx, account);
   if (account.role === "staff") await voidCodesIssuedBy(tx, account.id);
   await endDuty(tx, account.id, "suspension");
+  await endRegularCars(tx, account.id);
   await endAssignments(tx, await unfinishedAssignments(tx, account.id), "suspended", null);
 }
 

@@ -9,12 +9,13 @@ import { NOTICE_IDS, type NoticeId } from "core/notices/index";
 import { useNotice } from "hooks/account/useNotice";
 import { useNav } from "hooks/useNav";
 import { View } from "react-native";
+import { usePartner } from "state/session";
 import type { Glyph } from "types";
 import { usePalette } from "utils/theme";
 
 export const NOTICE_ICONS: Record<NoticeId, Glyph> = { provider: IconProvider, dataUse: IconData };
 
-function StaffNoticeCard({ id }: { id: NoticeId }) {
+function NoticeCard({ id }: { id: NoticeId }) {
   const navigation = useNav();
   const { quiet } = usePalette();
   const { title, point } = useNotice(id);
@@ -34,7 +35,10 @@ function StaffNoticeCard({ id }: { id: NoticeId }) {
   );
 }
 
-/** Both notices. Each states its point outright, and opens to its page. */
+/** Each notice states its point outright, and opens to its page. Staff are not providers. */
 export default function NoticeCards() {
-  return NOTICE_IDS.map((id) => <StaffNoticeCard key={id} id={id} />);
+  const isStaff = usePartner()?.role === "staff";
+  return NOTICE_IDS.filter((id) => !(isStaff && id === "provider")).map((id) => (
+    <NoticeCard key={id} id={id} />
+  ));
 }

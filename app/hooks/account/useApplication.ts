@@ -1,31 +1,16 @@
 import type { Partner } from "core/api/partner";
-import { api } from "core/api/request";
 import { NOTICE_VERSION } from "core/notices/index";
 import { formatPhone } from "core/phone";
 import { applicationSchema } from "core/schemas/partner";
-import { pickIdPhoto, recoverIdPhoto } from "device/photos";
-import { useAction } from "hooks/useAction";
 import { useForm } from "hooks/useForm";
-import { currentLanguage, i18n } from "i18n";
+import { currentLanguage } from "i18n";
 import { useEffect, useState } from "react";
 import { updatePartner } from "state/account";
-import { call } from "state/session";
 import { saveSettings, useSettings } from "state/settings";
 import { write } from "state/write";
+import { useIdPhoto } from "./useIdPhoto";
 
-const UPLOAD_MS = 60_000;
-
-async function sendIdPhoto(source: "camera" | "library" | "recovered") {
-  const picking = source === "recovered" ? recoverIdPhoto() : pickIdPhoto(source);
-  const body = await picking.catch((error: { code?: string }) => {
-    const denied = error.code === "camera_denied";
-    throw new Error(i18n.t(denied ? "application.cameraDenied" : "application.notAnImage"));
-  });
-  if (!body) return;
-  updatePartner(await call(api("PUT /me/id-photo", { bytes: body, timeoutMs: UPLOAD_MS })));
-}
-
-export function useApplication(partner: Partner, onSent: () => void) {
+export function useApplication(partner: Partner, onEdited: () => void) {
   const [initial] = useState(
     () =>
       useSettings.getState().applicationDraft ?? {
@@ -35,7 +20,9 @@ export function useApplication(partner: Partner, onSent: () => void) {
         radiusKm: String(partner.radiusKm),
       },
   );
-  const idPhoto = useAction(sendIdPhoto);
+  const idPhoto = useIdPhoto();
+  const hasPhoto = Boolean(idPhoto.picked ?? partner.idPhotoUrl);
+  const editing = partner.appliedAt !== null;
   const form = useForm({
     schema: applicationSchema,
     initial,
@@ -45,12 +32,16 @@ export function useApplication(partner: Partner, onSent: () => void) {
       noticeLanguage: currentLanguage(),
     }),
     async submit(application) {
-      idPhoto.reset();
-      if (!partner.idPhotoUrl) return;
+      idPhoto.pick.reset();
+      if (!hasPhoto) return;
+      // A new application needs its photo first. An edit that is refused must leave the old one.
+      if (!editing) await idPhoto.send();
       const applied = await write("POST /application", { body: application });
       await saveSettings({ applicationDraft: null });
-      onSent();
       updatePartner(applied);
+      if (!editing) return;
+      await idPhoto.send();
+      onEdited();
     },
   });
 
@@ -59,13 +50,15 @@ export function useApplication(partner: Partner, onSent: () => void) {
     if (dirty) void saveSettings({ applicationDraft: values });
   }, [values, dirty]);
 
-  const { mutate } = idPhoto;
-  useEffect(() => mutate("recovered"), [mutate]);
-
   return {
-    // Leaving needs no question, because what was typed is kept as a draft.
-    form: { ...form, dirty: false, failure: idPhoto.error?.message ?? form.failure },
+    form: {
+      ...form,
+      // What was typed is kept as a draft, so only a new photo is lost by leaving.
+      dirty: editing && idPhoto.picked !== null,
+      failure: idPhoto.pick.error?.message ?? form.failure,
+    },
+    editing,
     idPhoto,
-    photoMissing: form.refusals > 0 && !partner.idPhotoUrl,
+    photoMissing: form.refusals > 0 && !hasPhoto,
   };
 }

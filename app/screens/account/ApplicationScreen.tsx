@@ -1,14 +1,12 @@
-import IconLibrary from "@material-symbols/svg-400/rounded/image.svg";
-import IconCamera from "@material-symbols/svg-400/rounded/photo_camera.svg";
+import CityField from "components/account/CityField";
+import IdPhotoField from "components/account/IdPhotoField";
 import NoticeCards from "components/account/NoticeCards";
 import RadiusField from "components/account/RadiusField";
-import Button from "components/Button";
-import Field, { FieldError } from "components/Field";
+import Banner from "components/Banner";
+import Field from "components/Field";
 import FormScreen from "components/FormScreen";
-import { Line, Section } from "components/Layout";
-import Photo from "components/Photo";
+import { Section } from "components/Layout";
 import ProfileButton from "components/ProfileButton";
-import Text from "components/Text";
 import type { Partner } from "core/api/partner";
 import { useApplication } from "hooks/account/useApplication";
 import { useNav } from "hooks/useNav";
@@ -18,23 +16,7 @@ import { usePartner } from "state/session";
 function Application({ partner }: { partner: Partner }) {
   const { t } = useTranslation();
   const navigation = useNav();
-  const editing = partner.appliedAt !== null;
-  const { form, idPhoto, photoMissing } = useApplication(
-    partner,
-    () => editing && navigation.goBack(),
-  );
-  const photoUrl = partner.idPhotoUrl;
-  const pickButton = (source: "camera" | "library") => (
-    <Button
-      small
-      kind="outline"
-      icon={source === "camera" ? IconCamera : IconLibrary}
-      label={t(`application.${source}`)}
-      busy={idPhoto.isPending && idPhoto.variables === source}
-      onPress={() => idPhoto.mutate(source)}
-      style={{ flexGrow: 1 }}
-    />
-  );
+  const { form, editing, idPhoto, photoMissing } = useApplication(partner, navigation.goBack);
   return (
     <FormScreen
       title={t("application.title")}
@@ -43,6 +25,9 @@ function Application({ partner }: { partner: Partner }) {
       form={form}
       submitLabel={t("application.send")}
     >
+      {partner.rejectReason ? (
+        <Banner title={t("application.sentBack")} lines={[partner.rejectReason]} />
+      ) : null}
       <Field
         label={t("application.fullName")}
         autoComplete="name"
@@ -51,31 +36,17 @@ function Application({ partner }: { partner: Partner }) {
       />
       <Field
         label={t("application.phone")}
+        hint={t("application.phoneHint")}
         inputMode="tel"
         autoComplete="tel"
         {...form.field("phone")}
       />
-      <Field label={t("application.city")} autoCapitalize="words" {...form.field("city")} />
+      <CityField {...form.field("city")} />
       <RadiusField {...form.field("radiusKm")} />
       <Section title={t("application.readFirst")}>
         <NoticeCards />
       </Section>
-      <Section title={t("application.idPhoto")}>
-        <Text quiet>{t("application.idPhotoText")}</Text>
-        {photoUrl && (
-          <Photo
-            full
-            photo={{ id: photoUrl, fileUrl: photoUrl }}
-            label={t("application.idPhoto")}
-            style={{ height: 180 }}
-          />
-        )}
-        <Line>
-          {pickButton("camera")}
-          {pickButton("library")}
-        </Line>
-        {photoMissing && <FieldError error={t("application.photoNeeded")} />}
-      </Section>
+      <IdPhotoField idPhoto={idPhoto} sentUrl={partner.idPhotoUrl} missing={photoMissing} />
     </FormScreen>
   );
 }

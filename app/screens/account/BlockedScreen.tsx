@@ -5,6 +5,7 @@ import LanguageChoice from "components/account/LanguageChoice";
 import NoticeCards from "components/account/NoticeCards";
 import SignOutButton from "components/account/SignOutButton";
 import Banner from "components/Banner";
+import WalletSummary from "components/earnings/WalletSummary";
 import Hero from "components/Hero";
 import Screen from "components/Screen";
 import Text from "components/Text";
@@ -23,6 +24,7 @@ export default function BlockedScreen() {
   const unsent = useOutbox((state) => state.unsent);
   useDecisionWatch();
   const status = partner?.status === "rejected" ? "rejected" : "suspended";
+  const hasWallet = status === "suspended" && partner?.role === "partner";
   const reason = partner?.rejectReason;
   return (
     <Screen exit="none" action={<LanguageChoice />} footer={<SignOutButton kind="main" />}>
@@ -32,7 +34,7 @@ export default function BlockedScreen() {
             {t("ended.reason", { reason })}
           </Text>
         )}
-        {status === "suspended" && <Text centred>{t("blocked.moneyStays")}</Text>}
+        {hasWallet && <Text centred>{t("blocked.moneyStays")}</Text>}
         <Text centred selectable>
           {t("blocked.contact", { contact })}
         </Text>
@@ -40,6 +42,7 @@ export default function BlockedScreen() {
       {unsent.jobs > 0 && (
         <Banner icon={IconUnsent} title={describeUnsent(unsent)} lines={[t("blocked.unsent")]} />
       )}
+      {hasWallet && <WalletSummary />}
       <NoticeCards />
       <DeletionRow />
     </Screen>

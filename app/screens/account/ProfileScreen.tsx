@@ -1,3 +1,5 @@
+import IconBank from "@material-symbols/svg-400/rounded/account_balance.svg";
+import IconRegular from "@material-symbols/svg-400/rounded/event_repeat.svg";
 import IconRecord from "@material-symbols/svg-400/rounded/history.svg";
 import IconRadius from "@material-symbols/svg-400/rounded/radar.svg";
 import DeletionRow from "components/account/DeletionRow";
@@ -9,6 +11,7 @@ import { Section } from "components/Layout";
 import Row from "components/Row";
 import Screen from "components/Screen";
 import Text from "components/Text";
+import { formatPayTo } from "core/payTo";
 import { formatPhone } from "core/phone";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -25,6 +28,9 @@ export default function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
       <View>
         {partner.fullName ? <Text kind="title">{partner.fullName}</Text> : null}
         <Text quiet>{[formatPhone(partner.phone), partner.city].filter(Boolean).join(" · ")}</Text>
+        {partner.signInPhone && (
+          <Text quiet>{t("profile.signsInWith", { phone: formatPhone(partner.signInPhone) })}</Text>
+        )}
       </View>
       <NoticeCards />
       {working && (
@@ -41,6 +47,19 @@ export default function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
             title={t("dutyRecord.title")}
             onPress={() => navigation.navigate("DutyRecord")}
           />
+          <Row
+            icon={IconRegular}
+            title={t("profile.regularCars")}
+            onPress={() => navigation.navigate("RegularCars")}
+          />
+          <Row
+            icon={IconBank}
+            tone={partner.payTo ? "good" : "warn"}
+            title={t("profile.payTo")}
+            detail={partner.payTo && formatPayTo(partner.payTo)}
+          >
+            <Text quiet>{t(partner.payTo ? "profile.payToChange" : "profile.payToNone")}</Text>
+          </Row>
         </>
       )}
       <DeletionRow />

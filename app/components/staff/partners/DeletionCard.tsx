@@ -8,13 +8,14 @@ import Chip, { type ChipLook } from "components/Chip";
 import { Card, Line } from "components/Layout";
 import Text from "components/Text";
 import type { StaffDeletionRequest } from "core/api/partner";
+import { formatPhone } from "core/phone";
 import { useAction } from "hooks/useAction";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
 import { confirmWarily } from "state/confirm";
 import { write } from "state/write";
 import { formatInstant } from "utils/format";
-import { nameOf } from "utils/staffWords";
+import { joined, nameOf } from "utils/staffWords";
 
 type Status = StaffDeletionRequest["status"];
 
@@ -44,7 +45,7 @@ export default function DeletionCard({ request }: { request: StaffDeletionReques
     if (to === "done" && !(await confirmErasing())) return;
     await write("POST /staff/deletion-requests/{id}/status", {
       params: { id },
-      body: { status: to },
+      body: { status: to, seenStatus: status },
     });
   });
   const step = (to: "in_progress" | "done") => ({
@@ -59,7 +60,10 @@ export default function DeletionCard({ request }: { request: StaffDeletionReques
         <Text kind="heading">{name}</Text>
         <Chip {...LOOKS[status]} label={t(`deletions.status.${status}`)} />
       </Line>
-      <Text quiet>{formatInstant(request.createdAt)}</Text>
+      <Text quiet>
+        {joined(formatPhone(request.partnerPhone), formatInstant(request.createdAt))}
+      </Text>
+      <Failure message={move.error?.message} />
       {status !== "done" && (
         <>
           {waitingFor.length > 0 && (
@@ -68,7 +72,6 @@ export default function DeletionCard({ request }: { request: StaffDeletionReques
               lines={waitingFor.map((blocker) => t(`deletions.blocker.${blocker}`))}
             />
           )}
-          <Failure message={move.error?.message} />
           <Line>
             <Button
               small

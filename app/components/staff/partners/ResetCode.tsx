@@ -1,15 +1,15 @@
 import IconKey from "@material-symbols/svg-400/rounded/key.svg";
 import { Failure } from "components/Banner";
 import Button from "components/Button";
+import type { Partner } from "core/api/partner";
 import { useAction } from "hooks/useAction";
 import { useTranslation } from "react-i18next";
 import { confirm } from "state/confirm";
-import { ask } from "state/prompt";
 import { write } from "state/write";
-import { formatInstant } from "utils/format";
+import { showCode } from "./showCode";
 
-export default function ResetCode({ partnerId }: { partnerId: string }) {
-  const { t } = useTranslation(["staff", "app"]);
+export default function ResetCode({ partner }: { partner: Partner }) {
+  const { t } = useTranslation("staff");
   const issue = useAction(async () => {
     const confirmed = await confirm({
       icon: IconKey,
@@ -19,11 +19,11 @@ export default function ResetCode({ partnerId }: { partnerId: string }) {
       main: t("partner.resetIssue"),
     });
     if (!confirmed) return;
-    const { code, expiresAt } = await write("POST /staff/partners/{id}/reset-code", {
-      params: { id: partnerId },
+    const code = await write("POST /staff/partners/{id}/reset-code", {
+      params: { id: partner.id },
+      rereads: ["GET /staff/history"],
     });
-    const lines = [t("partner.resetCodeText", { until: formatInstant(expiresAt) })];
-    void ask({ icon: IconKey, title: code, lines, main: t("app:common.close") });
+    void showCode(code, partner.signInPhone ?? partner.phone);
   });
   return (
     <>

@@ -8,25 +8,37 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { nameOf } from "utils/staffWords";
 
-export default function BalanceCard({ partner, title }: { partner: StaffPartner; title: string }) {
+interface Props {
+  partner: StaffPartner;
+  title: string;
+  detail?: string;
+}
+
+export function CreatePayoutButton({ partner }: Pick<Props, "partner">) {
   const { t } = useTranslation("staff");
   const navigation = useNav();
+  if (partner.balancePaise === 0) return null;
+  return (
+    <Button
+      small
+      kind="outline"
+      label={t("payouts.create")}
+      spoken={`${t("payouts.create")}: ${nameOf(partner.fullName)}`}
+      onPress={() => navigation.navigate("NewPayout", { partnerId: partner.id })}
+    />
+  );
+}
+
+export default function BalanceCard({ partner, title, detail }: Props) {
   return (
     <Card>
       <Line spread>
         <View style={{ flexShrink: 1 }}>
           <Text>{title}</Text>
+          {detail ? <Text quiet>{detail}</Text> : null}
           <Text kind="heading">{formatRupees(partner.balancePaise)}</Text>
         </View>
-        {partner.balancePaise > 0 && (
-          <Button
-            small
-            kind="outline"
-            label={t("payouts.create")}
-            spoken={`${t("payouts.create")}: ${nameOf(partner.fullName)}`}
-            onPress={() => navigation.navigate("NewPayout", { partnerId: partner.id })}
-          />
-        )}
+        <CreatePayoutButton partner={partner} />
       </Line>
     </Card>
   );

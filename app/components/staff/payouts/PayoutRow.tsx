@@ -3,9 +3,10 @@ import Row from "components/Row";
 import Text from "components/Text";
 import type { StaffPayout } from "core/api/wallet";
 import { formatRupees } from "core/money";
+import { formatPhone } from "core/phone";
 import { useTranslation } from "react-i18next";
 import { formatInstant } from "utils/format";
-import { nameOf } from "utils/staffWords";
+import { joined, nameOf } from "utils/staffWords";
 
 export default function PayoutRow({ payout, onPress }: { payout: StaffPayout; onPress?(): void }) {
   const { t } = useTranslation("staff");
@@ -14,7 +15,7 @@ export default function PayoutRow({ payout, onPress }: { payout: StaffPayout; on
     <Row
       title={nameOf(payout.partnerName)}
       value={formatRupees(payout.amountPaise)}
-      detail={formatInstant(payout.createdAt)}
+      detail={joined(formatPhone(payout.partnerPhone), formatInstant(payout.createdAt))}
       onPress={onPress}
     >
       <PayoutChip status={payout.status} />

@@ -8,29 +8,26 @@ import FormScreen from "components/FormScreen";
 import { Section } from "components/Layout";
 import { LIMITS } from "core/limits";
 import { broadcastSchema } from "core/schemas/broadcast";
-import { city } from "core/schemas/partner";
 import { newId } from "device/ids";
-import { useSendAndClose } from "hooks/staff/useSendAndClose";
+import { showToast } from "device/toast";
 import { useForm } from "hooks/useForm";
 import { useRead } from "hooks/useRead";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { confirm } from "state/confirm";
+import { createOnce } from "state/createOnce";
 import { write } from "state/write";
+import type { ScreenProps } from "types";
 
-// A blank city would otherwise mean everyone.
-const toCitySchema = broadcastSchema.shape({ audienceCity: city });
-
-export default function BroadcastScreen() {
+export default function BroadcastScreen({ navigation }: ScreenProps<"Broadcast">) {
   const { t } = useTranslation("staff");
-  const send = useSendAndClose();
   const [id] = useState(newId);
-  const [toCity, setToCity] = useState(false);
+  const cities = useRead("GET /staff/cities").data?.items ?? [];
 
   const form = useForm({
-    schema: toCity ? toCitySchema : broadcastSchema,
+    schema: broadcastSchema,
     initial: { title: "", body: "", urgent: false, audienceCity: "" },
-    toInput: (typed) => ({ ...typed, id, audienceCity: toCity ? typed.audienceCity : "" }),
+    toInput: (typed) => ({ ...typed, id }),
     async submit(message): Promise<void> {
       const count = (await audience.refetch({ throwOnError: true })).data?.recipients;
       if (!count) throw new Error(t("broadcast.nobody"));
@@ -40,27 +37,16 @@ export default function BroadcastScreen() {
         lines: [message.title, t("broadcast.final")],
         main: t("broadcast.send"),
       });
-      if (confirmed)
-        await send(
-          write("POST /staff/messages", { body: message }),
-          t("broadcast.sent", { count }),
-        );
+      if (!confirmed) return;
+      const sent = await createOnce(write("POST /staff/messages", { body: message }));
+      if (sent) showToast(t("broadcast.sent", { count }));
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
 
-  const { body, urgent } = form.values;
-  const audienceCity = toCity ? form.values.audienceCity.trim() : "";
-  const named = !toCity || audienceCity !== "";
-  const audience = useRead("GET /staff/messages/audience", {
-    query: { audienceCity },
-    enabled: named,
-  });
+  const { body, urgent, audienceCity } = form.values;
+  const audience = useRead("GET /staff/messages/audience", { query: { audienceCity } });
   const count = audience.data?.recipients;
-
-  function chooseAudience(oneCity: boolean) {
-    setToCity(oneCity);
-    form.set("audienceCity", "");
-  }
 
   return (
     <FormScreen form={form} title={t("broadcast.title")} submitLabel={t("broadcast.send")}>
@@ -68,17 +54,17 @@ export default function BroadcastScreen() {
         <Choices
           label={t("broadcast.audience")}
           options={[
-            { value: false, label: t("broadcast.everyone") },
-            { value: true, label: t("broadcast.oneCity") },
+            { value: "", label: t("broadcast.everyone") },
+            ...cities.map(({ name, partners }) => ({
+              value: name,
+              label: `${name} · ${partners}`,
+            })),
           ]}
-          chosen={toCity}
-          onChoose={(oneCity) => oneCity !== toCity && chooseAudience(oneCity)}
+          chosen={audienceCity}
+          onChoose={(city) => form.set("audienceCity", city)}
         />
-        {toCity && (
-          <Field label={t("partner.city")} autoCapitalize="words" {...form.field("audienceCity")} />
-        )}
-        {named && audience.error && <Failure message={audience.error.message} />}
-        {named && !audience.error && (
+        {audience.error && <Failure message={audience.error.message} />}
+        {!audience.error && (
           <Banner
             icon={IconPartners}
             tone={count === 0 ? "warn" : "plain"}

@@ -2,57 +2,59 @@ import Banner, { Failure } from "components/Banner";
 import Button from "components/Button";
 import { Line, Section } from "components/Layout";
 import Screen from "components/Screen";
-import CallButton from "components/staff/CallButton";
-import LoadingScreen from "components/staff/LoadingScreen";
+import History from "components/staff/history/History";
 import Application from "components/staff/partners/Application";
 import LastLocation from "components/staff/partners/LastLocation";
+import NewCityWarning from "components/staff/partners/NewCityWarning";
+import PartnerActions from "components/staff/partners/PartnerActions";
 import PartnerChip from "components/staff/partners/PartnerChip";
+import PartnerRecords from "components/staff/partners/PartnerRecords";
 import RecordDeletion from "components/staff/partners/RecordDeletion";
 import ResetCode from "components/staff/partners/ResetCode";
+import WithPartner from "components/staff/partners/WithPartner";
 import BalanceCard from "components/staff/payouts/BalanceCard";
 import Text from "components/Text";
+import type { StaffPartner } from "core/api/partner";
+import { formatPhone } from "core/phone";
 import { showToast } from "device/toast";
-import { useStaffPartner } from "hooks/staff/partners/useStaffPartner";
 import { useAction } from "hooks/useAction";
 import { useTranslation } from "react-i18next";
 import { write } from "state/write";
 import type { ScreenProps } from "types";
 import { nameOf } from "utils/staffWords";
 
-export default function PartnerScreen({ route, navigation }: ScreenProps<"Partner">) {
+function PartnerPage({ partner }: { partner: StaffPartner }) {
   const { t } = useTranslation("staff");
-  const read = useStaffPartner(route.params.partnerId);
-  const partner = read.data;
-  const approve = useAction(async (id: string) => {
+  const { id, status, role, rejectReason, signInPhone } = partner;
+  const approve = useAction(async () => {
     await write("POST /staff/partners/{id}/status", {
       params: { id },
-      body: { status: "approved" },
+      body: { status: "approved", seenVersion: partner.version },
+      rereads: ["GET /staff/history"],
     });
-    showToast(t("partner.approved", { name: partner?.fullName }));
+    showToast(t("partner.approved", { name: partner.fullName }));
   });
-  if (!partner) return <LoadingScreen title={t("partner.title")} read={read} />;
 
-  const { id: partnerId, status, role, rejectReason } = partner;
   const alive = !partner.deletedAt;
-  const works = role === "partner" && (status === "approved" || status === "suspended");
-  const decidable = alive && (role === "staff" || partner.appliedAt !== null);
-  const turnAway =
-    status === "pending" ? "RejectPartner" : status === "approved" && "SuspendPartner";
+  const isPartner = role === "partner";
+  const works = isPartner && (status === "approved" || status === "suspended");
+  const approvable = alive && status !== "approved" && (!isPartner || partner.appliedAt !== null);
   const duty = t(partner.onDuty ? "partners.onDuty" : "partners.offDuty");
 
   return (
     <Screen
-      title={t("partner.title")}
+      title={t(isPartner ? "partner.title" : "members.one")}
       footer={
-        decidable &&
-        status !== "approved" && (
+        (approvable || approve.error) && (
           <>
             <Failure message={approve.error?.message} />
-            <Button
-              label={t(status === "suspended" ? "partner.reinstate" : "partner.approve")}
-              busy={approve.isPending}
-              onPress={() => approve.mutate(partnerId)}
-            />
+            {approvable && (
+              <Button
+                label={t(status === "suspended" ? "partner.reinstate" : "partner.approve")}
+                busy={approve.isPending}
+                onPress={() => approve.mutate()}
+              />
+            )}
           </>
         )
       }
@@ -62,34 +64,44 @@ export default function PartnerScreen({ route, navigation }: ScreenProps<"Partne
       </Text>
       <Line>
         <PartnerChip partner={partner} />
-        {role === "staff" && <Text quiet>{t("partners.staff")}</Text>}
         {works && alive && <Text quiet>{duty}</Text>}
       </Line>
       {rejectReason ? (
-        <Banner tone="bad" title={t("shared.reason")} lines={[rejectReason]} />
+        <Banner
+          tone={status === "pending" ? "warn" : "bad"}
+          title={t(status === "pending" ? "sendBack.state" : "shared.reason")}
+          lines={[rejectReason]}
+        />
       ) : null}
-      <Line>
-        {partner.phone ? <CallButton phone={partner.phone} /> : null}
-        {decidable && turnAway && (
-          <Button
-            small
-            kind="danger"
-            label={t(`${turnAway === "RejectPartner" ? "reject" : "suspend"}.action`)}
-            onPress={() => navigation.navigate(turnAway, { partnerId })}
-          />
-        )}
-      </Line>
-      {(works || partner.balancePaise > 0) && (
-        <BalanceCard partner={partner} title={t("payouts.balance")} />
+      {signInPhone && (
+        <Banner title={t("partner.signsInWith", { phone: formatPhone(signInPhone) })} />
       )}
-      {alive && role === "partner" && <Application partner={partner} />}
+      {approvable && isPartner && !works && <NewCityWarning city={partner.city} />}
+      {alive && <PartnerActions partner={partner} />}
+      {(works || partner.balancePaise > 0) && (
+        <>
+          <BalanceCard partner={partner} title={t("payouts.balance")} />
+          <PartnerRecords partner={partner} />
+        </>
+      )}
+      {alive && isPartner && <Application partner={partner} />}
       {alive && works && <LastLocation partner={partner} />}
       {alive && (
         <Section title={t("partner.password")}>
-          <ResetCode partnerId={partnerId} />
+          {isPartner ? <ResetCode partner={partner} /> : <Text>{t("members.password")}</Text>}
         </Section>
       )}
-      {alive && <RecordDeletion partnerId={partnerId} />}
+      {alive && <RecordDeletion partnerId={id} />}
+      <History partnerId={id} />
     </Screen>
+  );
+}
+
+export default function PartnerScreen({ route }: ScreenProps<"Partner">) {
+  const { t } = useTranslation("staff");
+  return (
+    <WithPartner {...route.params} title={t("partner.title")}>
+      {(partner) => <PartnerPage partner={partner} />}
+    </WithPartner>
   );
 }

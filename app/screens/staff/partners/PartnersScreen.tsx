@@ -1,23 +1,20 @@
 import IconPartners from "@material-symbols/svg-400/rounded/group.svg";
 import { LIVE } from "api/queryClient";
 import Hero from "components/Hero";
-import { Line } from "components/Layout";
 import PagedList from "components/PagedList";
 import ProfileButton from "components/ProfileButton";
-import Row from "components/Row";
 import Screen from "components/Screen";
 import Filter from "components/staff/Filter";
 import NoMatch from "components/staff/NoMatch";
 import PartnerChip from "components/staff/partners/PartnerChip";
+import PartnerRow, { numbersOf, titleOf } from "components/staff/partners/PartnerRow";
 import SearchField from "components/staff/SearchField";
-import Text from "components/Text";
-import { PARTNER_STATUSES, type PartnerStatus } from "core/api/partner";
-import { formatPhone } from "core/phone";
+import { PARTNER_STATUSES, type PartnerStatus, type StaffPartner } from "core/api/partner";
+import { formatRupees } from "core/money";
 import { useNav } from "hooks/useNav";
 import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { joined, nameOf } from "utils/staffWords";
 
 export default function PartnersScreen() {
   const { t } = useTranslation("staff");
@@ -26,10 +23,11 @@ export default function PartnersScreen() {
   const [status, setStatus] = useState<PartnerStatus | null>(null);
   const query = { search, status };
   const pages = usePages("GET /staff/partners", { ...LIVE, query, keepLast: true });
+  const open = ({ id }: StaffPartner) => navigation.navigate("Partner", { partnerId: id });
 
   return (
-    <Screen fixed exit="none" title={t("partners.title")} action={<ProfileButton />}>
-      <PagedList
+    <Screen fixed wide exit="none" title={t("partners.title")} action={<ProfileButton />}>
+      <PagedList<StaffPartner>
         pages={pages}
         keyOf={(partner) => partner.id}
         header={
@@ -45,22 +43,19 @@ export default function PartnersScreen() {
             />
           </>
         }
-        render={(partner) => (
-          <Row
-            title={
-              partner.appliedAt || partner.deletedAt
-                ? nameOf(partner.fullName)
-                : t("partners.notApplied")
-            }
-            detail={joined(formatPhone(partner.phone), partner.city)}
-            onPress={() => navigation.navigate("Partner", { partnerId: partner.id })}
-          >
-            <Line>
-              <PartnerChip partner={partner} />
-              {partner.onDuty && <Text quiet>{t("partners.onDuty")}</Text>}
-            </Line>
-          </Row>
-        )}
+        onOpen={open}
+        columns={[
+          { title: t("members.name"), cell: titleOf, flex: 2 },
+          { title: t("partner.phone"), cell: numbersOf, flex: 1.3 },
+          { title: t("partner.city"), cell: (partner) => partner.city },
+          { title: t("shared.status"), cell: (partner) => <PartnerChip partner={partner} /> },
+          {
+            title: t("partner.columns.duty"),
+            cell: ({ onDuty }) => onDuty && t("partners.onDuty"),
+          },
+          { title: t("payouts.balance"), cell: (partner) => formatRupees(partner.balancePaise) },
+        ]}
+        render={(partner) => <PartnerRow partner={partner} onPress={() => open(partner)} />}
         empty={
           search || status ? (
             <NoMatch />

@@ -12,7 +12,7 @@ export default function PayoutsScreen() {
   const { t } = useTranslation("staff");
   const [view, setView] = useState<"balances" | "history">("balances");
   return (
-    <Screen fixed title={t("payouts.title")}>
+    <Screen fixed wide title={t("payouts.title")}>
       <Cramped>
         <View style={{ paddingHorizontal: SIZE.gutter, paddingBottom: 12 }}>
           <Choices
