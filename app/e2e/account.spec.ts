@@ -61,6 +61,7 @@ test("a suspended partner sees why, keeps unsent work, and sends it once reinsta
   await desk.tab("Partners");
   await desk.tap(/Test Partner/);
   await desk.tap("Suspend");
+  await desk.sees("Last heard from");
   await desk.fill({ Reason: "Two complaints" });
   await desk.tap("Suspend");
   await desk.sees("is suspended");
@@ -68,6 +69,7 @@ test("a suspended partner sees why, keeps unsent work, and sends it once reinsta
   await phone.regainSignal();
   await phone.sees("Reason: Two complaints");
   await phone.sees("contact help@example.com");
+  await phone.sees("₹0.00");
   await phone.sees("Not sent yet: 2 photos, 2 steps");
 
   await desk.tap("Reinstate");

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { DATA_KINDS } from "core/notices/dataKinds";
-import { DAY_MS } from "core/time";
+import { DAY_MS, MINUTE_MS, toInstant } from "core/time";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { runPeriodicWork } from "../periodic";
@@ -9,11 +9,13 @@ import {
   company,
   dump,
   filesIn,
+  HOME,
   makeJpeg,
   northOfHome,
   onPostgres,
   times,
 } from "../testing/fixtures";
+import { regularCar } from "../testing/subscriptions";
 import { COLUMNS } from "./columns";
 
 const markDone = ({ id }) => [`POST /staff/deletion-requests/${id}/status`, { status: "done" }];
@@ -182,3 +184,31 @@ test.skipIf(onPostgres)(
     expect(tracesIn(dataDir, traces)).toEqual([]);
   },
 );
+
+test("a finished job that awaits GPS holds up a deletion", async () => {
+  const { server, staff, partner, clock } = await company();
+  const job = await server.job(partner);
+  const lastFix = { ...HOME, accuracyM: 10, at: toInstant(clock.now()) };
+  await job.send({ type: "arrive", lastFix });
+  await times(2, () => job.photo("before"));
+  await job.send({ type: "start" });
+  clock.advance(15 * MINUTE_MS);
+  await times(2, () => job.photo("after"));
+  const ticks = job.accepted.checklist.map((item) => ({ type: "tick", item, done: true }));
+  await job.send(...ticks, { type: "complete", lastFix });
+  const request = await partner.ok("POST /deletion-requests");
+  expect(request.waitingFor).toEqual(["gps"]);
+  expect(await staff.outcome(...markDone(request))).toBe("422 deletion_waits");
+});
+
+test("a deletion ends the partner's regular cars, and is not done from a stale screen", async () => {
+  const { server, staff, partner } = await company();
+  const { id } = await regularCar(server, partner, { startDate: "2027-04-01" });
+  const request = await partner.ok("POST /deletion-requests");
+  const [call] = markDone(request);
+  await staff.ok(call, { status: "in_progress" });
+  const stale = { status: "done", seenStatus: "received" };
+  expect(await staff.outcome(call, stale)).toBe("409 changed_meanwhile");
+  await staff.ok(call, { ...stale, seenStatus: "in_progress" });
+  expect(await staff.ok(`GET /staff/subscriptions/${id}`)).toMatchObject({ partnerId: null });
+});
