@@ -1,6 +1,10 @@
 import IconPay from "@material-symbols/svg-400/rounded/currency_rupee.svg";
 import IconDelete from "@material-symbols/svg-400/rounded/delete.svg";
 import IconCancel from "@material-symbols/svg-400/rounded/event_busy.svg";
+import IconRegular from "@material-symbols/svg-400/rounded/event_repeat.svg";
+import IconBasement from "@material-symbols/svg-400/rounded/garage.svg";
+import IconPhotos from "@material-symbols/svg-400/rounded/photo_camera.svg";
+import IconDeduction from "@material-symbols/svg-400/rounded/remove.svg";
 import IconKept from "@material-symbols/svg-400/rounded/folder.svg";
 import IconQuestion from "@material-symbols/svg-400/rounded/help.svg";
 import IconDuty from "@material-symbols/svg-400/rounded/history.svg";
@@ -26,6 +30,10 @@ const SECTION_ICONS: Record<SectionId, Glyph> = {
   choice: IconChoice,
   work: IconClean,
   pay: IconPay,
+  regular: IconRegular,
+  basement: IconBasement,
+  photos: IconPhotos,
+  deductions: IconDeduction,
   cancelling: IconCancel,
   duty: IconDuty,
   question: IconQuestion,

@@ -8,7 +8,7 @@ export const accounts: Classed<AccountTables> = {
     ...each(blanked("details", ""), "fullName", "phone", "searchText", "city", "cityKey"),
     ...each(blanked("details"), "signInPhone", "rejectReason", "noticeLanguage"),
     ...each(blanked("location"), "lastLat", "lastLng", "lastLocAt"),
-    payTo: blanked("details"),
+    payTo: blanked("bank"),
     noticeVersion: PLAIN,
     radiusKm: blanked("details", 0),
     authUserId: blanked("sign_in", ""),
