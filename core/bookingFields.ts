@@ -71,3 +71,9 @@ export const changesTo = (
 /** Until its partner arrives, a booking can be edited, moved or paused. */
 export const isNotBegun = ({ status }: { status: BookingStatus }): boolean =>
   status === "open" || status === "accepted";
+
+/** What a write says that staff saw of a booking. */
+export const seenOf = (booking: { status: BookingStatus; assignmentId: string | null }) => ({
+  seenStatus: booking.status,
+  seenAssignmentId: booking.assignmentId,
+});

@@ -2,7 +2,10 @@ import type { CarCounts } from "./api/day";
 import { type Instant, MINUTE_MS } from "./time";
 
 /** A phone on duty calls every 30 s, so after this long it has no signal. */
-export const SILENCE_MS = 5 * MINUTE_MS;
+const SILENCE_MS = 5 * MINUTE_MS;
+
+export const isSilent = (lastHeardAt: Instant | null, nowMs: number): boolean =>
+  !lastHeardAt || nowMs - Date.parse(lastHeardAt) >= SILENCE_MS;
 
 /** What the server can tell of a partner who has cars on a day. */
 export type Contact =
@@ -33,7 +36,7 @@ export function contactOf(signs: Signs, nowMs: number): Contact {
     if (!signs.isDue) return "not_due";
     return signs.cameOnDuty ? "went_off_duty" : "never_on_duty";
   }
-  if (signs.lastHeardAt && nowMs - Date.parse(signs.lastHeardAt) < SILENCE_MS) return "in_touch";
+  if (!isSilent(signs.lastHeardAt, nowMs)) return "in_touch";
   return signs.lastSeenAtOwnPlace ? "no_signal_since_gate" : "no_signal";
 }
 

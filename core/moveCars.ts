@@ -1,4 +1,5 @@
 import type { Move } from "./api/booking";
+import { seenOf } from "./bookingFields";
 import { type Problem, problem } from "./problem";
 import { bySlot, hasEnded, MINUTE_MS, type Slot, slotsOverlap, startOf, timeOf } from "./time";
 
@@ -51,6 +52,5 @@ export function fitCars(cars: Slot[], busy: Slot[], nowMs: number): Slot[] | Pro
 export const seenMove = ({ bookingId, slotStart, before }: Move) => ({
   bookingId,
   slotStart,
-  seenStatus: before.status,
-  seenAssignmentId: before.assignmentId,
+  ...seenOf(before),
 });

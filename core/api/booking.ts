@@ -65,8 +65,6 @@ export interface BookingDetail extends Booking {
 /** One car of a move, with the slot that it gets. */
 export interface Move extends Slot {
   bookingId: string;
-  plate: string;
-  bay: string | null;
   before: Pick<StoredBooking, "status" | "assignmentId" | "slotStart" | "slotEnd">;
 }
 

@@ -141,12 +141,20 @@ export type MoveInput = InferType<typeof moveSchema>;
 
 export type BookingInput = yup.InferType<typeof bookingSchema>;
 
+const ID_AND_COMMA_CHARS = 37;
+
 export const bookingsQuery = field.record({
   cursor,
   search,
   status: oneOf(BOOKING_STATUSES),
   date: field.omittable(field.date()),
   partnerId: field.omittable(field.id()),
+  /** Only these bookings, with commas between their ids. */
+  ids: field.omittable(
+    field
+      .line(CARS_AT_ONCE * ID_AND_COMMA_CHARS)
+      .matches(/^([0-9a-f-]{36},?)*$/, { message: problem("not_an_id") }),
+  ),
 });
 
 export type BookingsQuery = InferType<typeof bookingsQuery>;

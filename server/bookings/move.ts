@@ -24,11 +24,9 @@ async function planMove(tx: Context, cars: BookingRow[], input: MoveInput): Prom
   const atMs = planningTime(tx.now(), input);
   const slots = fitCars(cars, await unfinishedAssignments(tx, input.partnerId), atMs);
   if (isProblem(slots)) throw new Refusal(422, slots);
-  const moves = cars.map(({ id, plate, bay, status, assignmentId, slotStart, slotEnd }, at) => ({
+  const moves = cars.map(({ id, status, assignmentId, slotStart, slotEnd }, at) => ({
     bookingId: id,
     ...slots[at]!,
-    plate,
-    bay,
     before: { status, assignmentId, slotStart, slotEnd },
   }));
   return { at: toInstant(atMs), moves };

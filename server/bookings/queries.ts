@@ -64,7 +64,7 @@ export function bookingView(row: Selected): Booking {
 
 export async function listBookings(
   ctx: Context,
-  { status, date, partnerId, search, cursor }: BookingsQuery,
+  { status, date, partnerId, ids, search, cursor }: BookingsQuery,
 ): Promise<Page<Booking>> {
   let query = selectBookings(ctx);
   const customers = search && !date ? await fewCustomers(ctx, search) : null;
@@ -72,6 +72,7 @@ export async function listBookings(
   if (customers) query = query.where("bookings.searchText", "in", customers);
   else if (search) query = query.where(matchesSearch("bookings.searchText", search));
   if (date) query = query.where("date", "=", date);
+  if (ids) query = query.where("bookings.id", "in", ids.split(","));
   if (partnerId) query = query.where("bookings.partnerId", "=", partnerId);
   if (status && (date || customers || partnerId)) {
     // A day, a customer or a partner has few bookings and a status has years of them, so its index is hidden.

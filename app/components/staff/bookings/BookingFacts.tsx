@@ -7,22 +7,28 @@ import { formatRupees } from "core/money";
 import { starterText } from "core/starterPackages";
 import { useLanguage } from "hooks/useLanguage";
 import { useTranslation } from "react-i18next";
+import { bayWords } from "utils/bookingWords";
 import { formatCar } from "utils/format";
+import { joined } from "utils/staffWords";
 
 export default function BookingFacts({ booking }: { booking: Booking }) {
   const { t } = useTranslation("staff");
   const language = useLanguage();
+  const { siteName, address, bay, carColour, customerPhone, lat, lng } = booking;
+  // An erased customer's fields are empty, and their pin is 0, 0.
+  const fact = (label: string, value: string) =>
+    value.trim() ? <Fact label={label} value={value} /> : null;
   return (
     <Card>
-      <Fact label={t("bookingForm.customer")} value={booking.customerName} />
-      <Fact label={t("bookingForm.address")} value={booking.address} />
-      <Fact label={t("bookingForm.car")} value={formatCar(booking)} />
-      <Fact label={t("bookingForm.packageId")} value={starterText(booking.packageName, language)} />
-      <Fact label={t("booking.payout")} value={formatRupees(booking.payoutAmountPaise)} />
+      {fact(t("bookingForm.customer"), booking.customerName)}
+      {fact(t("bookingForm.address"), joined(siteName, address, bayWords(bay)))}
+      {fact(t("bookingForm.car"), joined(formatCar(booking), carColour))}
+      {fact(t("bookingForm.packageId"), starterText(booking.packageName, language))}
+      {fact(t("booking.payout"), formatRupees(booking.payoutAmountPaise))}
       {booking.notes ? <Text selectable>{booking.notes}</Text> : null}
       <Line>
-        <CallButton phone={booking.customerPhone} />
-        <MapsButton point={booking} />
+        {customerPhone !== "" && <CallButton phone={customerPhone} />}
+        {(lat !== 0 || lng !== 0) && <MapsButton point={booking} />}
       </Line>
     </Card>
   );

@@ -1,18 +1,14 @@
-import IconFlag from "@material-symbols/svg-400/rounded/flag.svg";
-import Chip from "components/Chip";
-import { Line } from "components/Layout";
 import Row from "components/Row";
-import StatusChip from "components/StatusChip";
 import Text from "components/Text";
 import type { Booking } from "core/api/booking";
 import { formatRupees } from "core/money";
 import { formatPlate } from "core/plate";
-import { useTranslation } from "react-i18next";
+import { bayWords } from "utils/bookingWords";
 import { formatCar } from "utils/format";
 import { joined, nameOf, whenOf } from "utils/staffWords";
+import BookingStatus from "./BookingStatus";
 
 export default function BookingRow({ booking, onPress }: { booking: Booking; onPress?(): void }) {
-  const { t } = useTranslation("staff");
   return (
     <Row
       title={formatPlate(booking.plate)}
@@ -20,14 +16,10 @@ export default function BookingRow({ booking, onPress }: { booking: Booking; onP
       onPress={onPress}
     >
       <Text>{whenOf(booking)}</Text>
-      <Text quiet>{joined(booking.customerName, formatCar(booking))}</Text>
-      <Line>
-        <StatusChip status={booking.status} />
-        {booking.flags.length > 0 && (
-          <Chip icon={IconFlag} tone="warn" label={t("flags.flagged")} />
-        )}
+      <Text quiet>{joined(booking.customerName, formatCar(booking), bayWords(booking.bay))}</Text>
+      <BookingStatus booking={booking}>
         {booking.partnerId && <Text quiet>{nameOf(booking.partnerName)}</Text>}
-      </Line>
+      </BookingStatus>
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import Filter from "components/staff/Filter";
 import { addDays, type LocalDate } from "core/time";
 import { readDate } from "core/typed/date";
 import { useTranslation } from "react-i18next";
-import { echoDate, readable } from "utils/typed";
+import { echoDate, readable, withYear } from "utils/typed";
 
 const DAYS = ["today", "tomorrow", "other"] as const;
 
@@ -12,8 +12,9 @@ export interface DateChoice {
   typed: string;
 }
 
-export function chosenDate({ day, typed }: DateChoice, today: LocalDate): LocalDate | undefined {
-  if (day === "other") return readable(readDate(typed));
+/** Undefined for every date, and null while what was typed is no date. */
+export function chosenDate({ day, typed }: DateChoice, today: LocalDate) {
+  if (day === "other") return readable(readDate(typed, today)) ?? null;
   return day ? addDays(today, day === "today" ? 0 : 1) : undefined;
 }
 
@@ -41,7 +42,7 @@ export default function DateFilter({ choice, onChange }: Props) {
           label={t("bookings.onDate")}
           value={choice.typed}
           onChangeText={(typed) => onChange({ ...choice, typed })}
-          hint={echoDate(choice.typed) ?? t("bookingForm.dateHint")}
+          hint={echoDate(withYear(choice.typed)) ?? t("bookingForm.dateHint")}
         />
       )}
     </>

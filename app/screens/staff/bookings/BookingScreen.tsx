@@ -4,12 +4,13 @@ import Button from "components/Button";
 import { Line } from "components/Layout";
 import Plate from "components/Plate";
 import Screen from "components/Screen";
+import BookingActions from "components/staff/bookings/BookingActions";
 import BookingFacts from "components/staff/bookings/BookingFacts";
+import BookingStatus from "components/staff/bookings/BookingStatus";
 import Proof from "components/staff/flags/Proof";
+import History from "components/staff/history/History";
 import LoadingScreen from "components/staff/LoadingScreen";
-import StatusChip from "components/StatusChip";
 import Text from "components/Text";
-import { isUnfinished } from "core/job/progress";
 import { useBooking } from "hooks/staff/bookings/useBooking";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
@@ -22,14 +23,12 @@ export default function BookingScreen({ route, navigation }: ScreenProps<"Bookin
   const booking = read.data;
   if (!booking) return <LoadingScreen title={t("booking.title")} read={read} />;
   const { status } = booking;
-  const open = (screen: "Reassign" | "CancelBooking" | "NewBooking") => () =>
-    navigation.navigate(screen, { bookingId });
 
   return (
     <Screen title={t("booking.title")}>
       <Line spread>
         <Plate small plate={booking.plate} />
-        <StatusChip status={status} />
+        <BookingStatus booking={booking} />
       </Line>
       <Text kind="heading">{whenOf(booking)}</Text>
       {status === "cancelled" && booking.cancelReason ? (
@@ -40,25 +39,23 @@ export default function BookingScreen({ route, navigation }: ScreenProps<"Bookin
           lines={[booking.cancelReason]}
         />
       ) : null}
-      <Line>
-        {(status === "open" || isUnfinished(booking)) && (
-          <>
-            <Button
-              small
-              kind="outline"
-              label={t(status === "open" ? "reassign.assign" : "reassign.title")}
-              onPress={open("Reassign")}
-            />
-            <Button small kind="danger" label={t("cancel.title")} onPress={open("CancelBooking")} />
-          </>
-        )}
-        <Button small kind="outline" label={t("booking.again")} onPress={open("NewBooking")} />
-      </Line>
+      <BookingActions booking={booking} />
       <BookingFacts booking={booking} />
       {status === "open" && <Text quiet>{t("booking.waiting")}</Text>}
       {booking.assignments.map((job) => (
         <Proof key={job.assignmentId} job={job} booking={booking} />
       ))}
+      <History bookingId={bookingId} />
+      {booking.customerPhone !== "" && (
+        <Line>
+          <Button
+            small
+            kind="bare"
+            label={t("booking.erase")}
+            onPress={() => navigation.navigate("EraseCustomer", { bookingId })}
+          />
+        </Line>
+      )}
     </Screen>
   );
 }

@@ -3,10 +3,9 @@ import IconBookings from "@material-symbols/svg-400/rounded/calendar_month.svg";
 import { LIVE } from "api/queryClient";
 import Button from "components/Button";
 import Hero from "components/Hero";
-import PagedList from "components/PagedList";
 import ProfileButton from "components/ProfileButton";
 import Screen from "components/Screen";
-import BookingRow from "components/staff/bookings/BookingRow";
+import BookingList from "components/staff/bookings/BookingList";
 import DateFilter, { chosenDate, type DateChoice } from "components/staff/bookings/DateFilter";
 import Filter from "components/staff/Filter";
 import NoMatch from "components/staff/NoMatch";
@@ -19,27 +18,37 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 export default function BookingsScreen() {
-  const { t } = useTranslation(["staff", "app"]);
+  const { t } = useTranslation(["staff", "app", "problems"]);
   const navigation = useNav();
   const [search, setSearch] = useState("");
   const [status, setStatus] = useState<BookingStatus | null>(null);
   const [dateChoice, setDateChoice] = useState<DateChoice>({ day: null, typed: "" });
   const date = chosenDate(dateChoice, useToday());
+  const enabled = date !== null;
   const query = { search, status, date };
-  const pages = usePages("GET /staff/bookings", { ...LIVE, query, keepLast: true });
+  const pages = usePages("GET /staff/bookings", { ...LIVE, query, enabled, keepLast: true });
   const create = () => navigation.navigate("NewBooking");
+
+  function empty() {
+    if (date === null) {
+      const text = dateChoice.typed.trim() && t("problems:not_a_typed_date");
+      return <Hero icon={IconBookings} tone="plain" title={t("bookings.noDate")} text={text} />;
+    }
+    if (search || status || date) return <NoMatch />;
+    return <Hero icon={IconBookings} title={t("bookings.empty")} text={t("bookings.emptyText")} />;
+  }
 
   return (
     <Screen
       fixed
+      wide
       exit="none"
       title={t("bookings.title")}
       action={<ProfileButton />}
       footer={<Button icon={IconAdd} label={t("bookingForm.title")} onPress={create} />}
     >
-      <PagedList
-        pages={pages}
-        keyOf={(booking) => booking.id}
+      <BookingList
+        pages={enabled ? pages : { ...pages, items: [] }}
         header={
           <>
             <SearchField label={t("bookings.search")} onSearch={setSearch} />
@@ -55,19 +64,7 @@ export default function BookingsScreen() {
             />
           </>
         }
-        render={(booking) => (
-          <BookingRow
-            booking={booking}
-            onPress={() => navigation.navigate("Booking", { bookingId: booking.id })}
-          />
-        )}
-        empty={
-          search || status || date ? (
-            <NoMatch />
-          ) : (
-            <Hero icon={IconBookings} title={t("bookings.empty")} text={t("bookings.emptyText")} />
-          )
-        }
+        empty={empty()}
       />
     </Screen>
   );

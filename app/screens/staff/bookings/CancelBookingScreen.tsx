@@ -1,52 +1,45 @@
-import CheckRow from "components/CheckRow";
+import Banner from "components/Banner";
 import BookingRow from "components/staff/bookings/BookingRow";
 import LoadingScreen from "components/staff/LoadingScreen";
 import ReasonForm from "components/staff/ReasonForm";
 import type { Booking } from "core/api/booking";
+import { seenOf } from "core/bookingFields";
 import { useBooking } from "hooks/staff/bookings/useBooking";
-import { useLaterDates } from "hooks/staff/bookings/useLaterDates";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { write } from "state/write";
 import type { ScreenProps } from "types";
-import { formatDate } from "utils/format";
+import { holderWords } from "utils/bookingWords";
 
-const cancel = ({ id }: Booking, reason: string) =>
-  write("POST /staff/bookings/{id}/cancel", { params: { id }, body: { reason } });
-
-function Form({ booking }: { booking: Booking }) {
+function Form({ latest }: { latest: Booking }) {
   const { t } = useTranslation("staff");
   const send = useSendAndClose();
-  const found = useLaterDates(booking);
-  // Fixed at the tick, so that only the dates that were named are cancelled.
-  const [chosen, setChosen] = useState<Booking[]>([]);
-  const later = chosen.length ? chosen : found;
-  const last = later.at(-1);
-  const count = chosen.length + 1;
-  const partnerIsTold = [booking, ...chosen].some(({ partnerId }) => partnerId);
+  // It follows the server only after a refusal, so that it cannot change while staff type.
+  const [opened] = useState(latest);
+  const [wasRefused, setRefused] = useState(false);
+  const booking = wasRefused ? latest : opened;
+  const [loses, ...lines] = holderWords(booking);
 
-  // This booking goes last, so after a failure it can still be cancelled along with what is left.
   async function submit(reason: string) {
-    await Promise.all(chosen.map((other) => cancel(other, reason)));
-    await send(cancel(booking, reason), t("cancel.done", { count }));
+    const request = { params: { id: booking.id }, body: { reason, ...seenOf(booking) } };
+    try {
+      await send(write("POST /staff/bookings/{id}/cancel", request), t("cancel.done"));
+    } catch (error) {
+      setRefused(true);
+      throw error;
+    }
   }
 
   return (
     <ReasonForm
       title={t("cancel.title")}
-      effect={t(partnerIsTold ? "cancel.effectOnPartner" : "cancel.effect")}
-      submitLabel={t("cancel.submit", { count })}
+      effect={t(booking.partnerId ? "cancel.effectOnPartner" : "cancel.effect")}
+      submitLabel={t("cancel.title")}
       submit={submit}
     >
       <BookingRow booking={booking} />
-      {last && (
-        <CheckRow
-          label={t("cancel.later", { count: later.length, until: formatDate(last.date) })}
-          checked={chosen.length > 0}
-          onChange={(on) => setChosen(on ? found : [])}
-        />
-      )}
+      {loses && <Banner title={loses} lines={lines} />}
     </ReasonForm>
   );
 }
@@ -55,5 +48,5 @@ export default function CancelBookingScreen({ route }: ScreenProps<"CancelBookin
   const { t } = useTranslation("staff");
   const read = useBooking(route.params.bookingId);
   if (!read.data) return <LoadingScreen title={t("cancel.title")} read={read} />;
-  return <Form booking={read.data} />;
+  return <Form latest={read.data} />;
 }

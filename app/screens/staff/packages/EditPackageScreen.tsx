@@ -1,9 +1,10 @@
+import CheckRow from "components/CheckRow";
 import Field from "components/Field";
 import FormScreen from "components/FormScreen";
 import LoadingScreen from "components/staff/LoadingScreen";
 import Text from "components/Text";
 import type { Package } from "core/api/booking";
-import { packageSchema } from "core/schemas/package";
+import { packageSchema, USUAL_PACKAGE_MINUTES } from "core/schemas/package";
 import { starterText } from "core/starterPackages";
 import { newId } from "device/ids";
 import { usePackages } from "hooks/staff/packages/usePackages";
@@ -15,8 +16,16 @@ import { useTranslation } from "react-i18next";
 import { write } from "state/write";
 import type { ScreenProps } from "types";
 
-function Form({ stored }: { stored?: Package }) {
+const contentOf = ({ name, checklist, minutes, retired }: Package) => ({
+  name,
+  checklist,
+  minutes,
+  retired,
+});
+
+function Form({ latest }: { latest?: Package }) {
   const { t } = useTranslation("staff");
+  const [stored] = useState(latest);
   const send = useSendAndClose();
   const [id] = useState(() => stored?.id ?? newId());
   const language = useLanguage();
@@ -30,9 +39,13 @@ function Form({ stored }: { stored?: Package }) {
     initial: {
       name: shown(stored?.name ?? ""),
       checklist: stored?.checklist.map(shown).join("\n") ?? "",
+      minutes: String(stored?.minutes ?? USUAL_PACKAGE_MINUTES),
+      retired: stored?.retired ?? false,
     },
-    toInput: ({ name, checklist }) => ({
+    toInput: ({ name, checklist, ...rest }) => ({
       id,
+      ...rest,
+      seenPackage: stored && contentOf(stored),
       name: toStore(name),
       checklist: checklist
         .split("\n")
@@ -55,6 +68,19 @@ function Form({ stored }: { stored?: Package }) {
         hint={t("packages.checklistHint")}
         {...form.field("checklist")}
       />
+      <Field
+        inputMode="numeric"
+        label={t("packages.minutes")}
+        hint={t("packages.minutesHint")}
+        {...form.field("minutes")}
+      />
+      {stored && (
+        <CheckRow
+          label={t("packages.retire")}
+          checked={form.values.retired}
+          onChange={(on) => form.set("retired", on)}
+        />
+      )}
       {stored && <Text>{t("packages.effect")}</Text>}
     </FormScreen>
   );
@@ -65,6 +91,6 @@ export default function EditPackageScreen({ route }: ScreenProps<"EditPackage">)
   const { read, items } = usePackages();
   const id = route.params?.packageId;
   const stored = items?.find((one) => one.id === id);
-  if (!id || stored) return <Form stored={stored} />;
+  if (!id || stored) return <Form latest={stored} />;
   return <LoadingScreen title={t("packages.editOne")} read={read} missing={Boolean(items)} />;
 }

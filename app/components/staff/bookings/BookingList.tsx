@@ -1,0 +1,43 @@
+import PagedList from "components/PagedList";
+import type { Column } from "components/Table";
+import type { Booking } from "core/api/booking";
+import { formatPlate } from "core/plate";
+import { useNav } from "hooks/useNav";
+import type { Pages } from "hooks/usePages";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { placeWords } from "utils/bookingWords";
+import { formatCar } from "utils/format";
+import { nameOf, whenOf } from "utils/staffWords";
+import BookingRow from "./BookingRow";
+import BookingStatus from "./BookingStatus";
+
+interface Props {
+  pages: Pages<Booking>;
+  header: ReactNode;
+  empty: ReactElement;
+}
+
+export default function BookingList(list: Props) {
+  const { t } = useTranslation("staff");
+  const navigation = useNav();
+  const open = ({ id }: Booking) => navigation.navigate("Booking", { bookingId: id });
+  const columns: Column<Booking>[] = [
+    { title: t("bookingForm.plate"), cell: ({ plate }) => formatPlate(plate), flex: 3 },
+    { title: t("bookingForm.when"), cell: whenOf, flex: 5 },
+    { title: t("bookingForm.customer"), cell: ({ customerName }) => customerName, flex: 3 },
+    { title: t("bookingForm.car"), cell: formatCar, flex: 3 },
+    { title: t("day.place"), cell: placeWords, flex: 5 },
+    { title: t("day.partner"), cell: (one) => one.partnerId && nameOf(one.partnerName), flex: 3 },
+    { title: t("shared.status"), cell: (one) => <BookingStatus booking={one} />, flex: 4 },
+  ];
+  return (
+    <PagedList
+      {...list}
+      keyOf={({ id }) => id}
+      columns={columns}
+      onOpen={open}
+      render={(booking) => <BookingRow booking={booking} onPress={() => open(booking)} />}
+    />
+  );
+}
