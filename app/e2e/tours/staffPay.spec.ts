@@ -1,5 +1,6 @@
+import { fixNow, flaggedVisit, performUnderground } from "../testing/basement";
 import { HOME } from "../testing/company";
-import { confirm, finishedJob } from "../testing/desk";
+import { confirm } from "../testing/desk";
 import { LONG } from "../testing/looks";
 import { FAR, inEachLanguage, like, NAME } from "../testing/staffTours";
 
@@ -11,18 +12,30 @@ inEachLanguage((tour, { app, staff }) => {
     "pay",
     async (company) => {
       const partner = await company.partner({ fullName: NAME, at: HOME });
-      await finishedJob(company, partner, { ...LONG, at: FAR, payoutAmountPaise: 12_500_50 });
-      const late = await company.job(partner);
-      const reopen = { partnerId: null };
-      await (await company.staff()).ok(`POST /staff/bookings/${late.id}/reassign`, reopen);
-      await late.perform();
-      const hurried = await company.job(partner);
-      await hurried.start(FAR);
-      return { hurried };
+      const colleague = await company.staff();
+      const far = await company.job(partner, { ...LONG, payoutAmountPaise: 12_500_50 });
+      const gate = fixNow(company);
+      await far.send({ type: "arrive", lastFix: gate });
+      const { photos } = await far.photo("before");
+      await far.send({ type: "mark_damage", photoId: photos[0].id, damaged: true });
+      await performUnderground(company, far, gate);
+      await far.send({ type: "located", fix: fixNow(company, FAR) });
+      await flaggedVisit(company, partner, 3, { address: LONG.address });
+
+      const late = await company.job(partner, { date: "2027-03-11" });
+      await colleague.ok(`POST /staff/bookings/${late.id}/reassign`, { partnerId: null });
+      await late.start();
+      company.clock.skip(12 * 60_000);
+      await late.complete();
+      const missing = await company.job(partner);
+      await missing.photo("report");
+      await missing.send({ type: "report", preset: "car_missing", reason: "B2", cannotDo: true });
+      return { late };
     },
-    async (desk, { hurried }) => {
+    async (desk, { late }) => {
       await desk.tab(flags.title);
-      await desk.opens(staff.points.title, staff.points.key, "flags");
+      await desk.shows(like(staff.visit.clear), "flags");
+      await desk.opens(staff.points.title, staff.points.key, "flag-points");
       await desk.opens(shared.openJob, staff.timeline.title, "job");
       await desk.tap(staff.deduct.title);
       await desk.opens(staff.deduct.title, form.checkFields, "deduct-refused");
@@ -30,16 +43,19 @@ inEachLanguage((tour, { app, staff }) => {
       await desk.tap(staff.deduct.title);
       await desk.sees(staff.job.pay.credited);
       await desk.tap(common.back);
-
-      await desk.role("checkbox", flags.selectAll.replace("{{number}}", "2")).click();
-      await desk.opens(like(flags.clearSelected), like(flags.clearPays), "clear-asked");
-      await hurried.complete();
+      await desk.opens(like(staff.visit.clear), like(flags.clearPays), "clear-asked");
       await confirm(desk, flags.clear);
-      await desk.shows(like(flags.stillHeldText), "still-held");
-      await confirm(desk, flags.lookAgain);
 
+      await desk.visit(`booking?bookingId=${late.id}`);
+      await desk.opens(staff.reopen.do, staff.reopen.title, "reopen-asked");
+      await confirm(desk, staff.reopen.do);
+      await desk.shows(staff.standing.open, "late-work");
+      await desk.visit("");
       await desk.tab(staff.more.title);
-      await desk.opens(like(payouts.title), "₹12,950.50", "balances");
+      await desk.opens(like(staff.notices.title), app.preset.car_missing, "proof-notices");
+      await desk.tap(common.back);
+
+      await desk.opens(like(payouts.title), "₹12,504.50", "balances");
       await desk.tap(like(payouts.create));
       await desk.opens(payouts.whole, payouts.effect, "new-payout");
       await desk.tap(payouts.create);
