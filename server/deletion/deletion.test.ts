@@ -82,7 +82,7 @@ test("the last staff account cannot be deleted", async () => {
 // The rows go at once. SQLite's files lose their last copy at the next VACUUM: in the small hours,
 // or when the server stops. PostgreSQL's own files, and backups, are not looked at.
 test("a finished deletion leaves no trace of the partner, and the ledger's sums stay", async () => {
-  const { server, staff, clock, dataDir } = await company();
+  const { server, staff, partner: next, clock, dataDir } = await company();
   const partner = await server.signIn({ phone: "7012345678", intent: "create" });
   await partner.ok("PUT /me/id-photo", await makeJpeg({ colour: "red" }));
   const application = {
@@ -100,6 +100,7 @@ test("a finished deletion leaves no trace of the partner, and the ledger's sums 
   await server.ping(partner, at);
   const dropped = await server.job(partner);
   await dropped.send({ type: "cancel", reason: "Zorawar is ill" });
+  await next.ok(`POST /bookings/${dropped.id}/accept`);
   await staff.ok(`POST /staff/bookings/${dropped.id}/cancel`, { reason: "ज़ोरावर नहीं आया" });
   await staff.ok(`PATCH /staff/partners/${id}`, { payTo: { upiId: "zq.1985@okaxis" } });
   const job = await server.job(partner);

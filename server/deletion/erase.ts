@@ -1,4 +1,3 @@
-import { withoutWords } from "core/job/progress";
 import { type Kysely, type RawBuilder, sql } from "kysely";
 import { voidCodesIssuedBy } from "../auth/resetCodes";
 import { digestOf } from "../auth/secrets";
@@ -6,13 +5,13 @@ import { keepTokensAsDeleted } from "../auth/tokens";
 import { type Context, instantNow } from "../context";
 import type { PartnerRow, Tables } from "../db/tables";
 import { endDuty } from "../duty/sessions";
-import { readProgress } from "../jobs/storedProgress";
 import { partnerAudience } from "../messages/audiences";
 import { idPhotoFolder } from "../partners/profile";
 import { updatePartner } from "../partners/rows";
 import { endRegularCars } from "../regularCars/end";
 import { COLUMNS } from "./columns";
 import type { ColumnClass } from "./columns/classes";
+import { eraseWords } from "./eraseWords";
 
 type AnyTables = Record<string, Record<string, string | number | null>>;
 
@@ -37,50 +36,13 @@ async function eraseAsClassed(tx: Context, id: string, signInPhone: string) {
   }
 }
 
-async function eraseWordsFromJobs(tx: Context, partnerId: string) {
-  const jobs = await tx.db
-    .selectFrom("assignments")
-    .select(["id", "progress"])
-    .where("partnerId", "=", partnerId)
-    .execute();
-  for (const { id, progress } of jobs) {
-    const wordless = JSON.stringify(withoutWords(readProgress(progress)));
-    if (wordless === progress) continue;
-    await tx.db
-      .updateTable("assignments")
-      .set({ progress: wordless })
-      .where("id", "=", id)
-      .execute();
-  }
-}
-
-/** What staff wrote about the partner goes whole, since a name has many spellings. */
-async function eraseStaffWords(tx: Context, partnerId: string) {
-  await tx.db
-    .updateTable("payouts")
-    .set((eb) => ({ providerRef: eb.ref("bankRef") }))
-    .where("partnerId", "=", partnerId)
-    .execute();
-  const held = tx.db
-    .selectFrom("assignments")
-    .select("bookingId")
-    .where("partnerId", "=", partnerId);
-  await tx.db
-    .updateTable("bookings")
-    .set({ cancelReason: null })
-    .where("id", "in", held)
-    .where("cancelReason", "is not", null)
-    .execute();
-}
-
 /** Call it with the partner's lock held, once nothing of theirs is left to settle. */
 export async function erasePartner(tx: Context, partner: PartnerRow): Promise<void> {
   await endDuty(tx, partner.id, "suspension");
   await endRegularCars(tx, partner.id);
   await keepTokensAsDeleted(tx, partner.id);
   if (partner.role === "staff") await voidCodesIssuedBy(tx, partner.id);
-  await eraseWordsFromJobs(tx, partner.id);
-  await eraseStaffWords(tx, partner.id);
+  await eraseWords(tx, partner.id);
   await eraseAsClassed(tx, partner.id, partner.signInPhone ?? partner.phone);
   await updatePartner(tx, partner.id, { status: "suspended", deletedAt: instantNow(tx) });
   // Before the commit, so that a crash cannot leave a finished deletion with its photo.
