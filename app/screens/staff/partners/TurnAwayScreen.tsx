@@ -1,3 +1,4 @@
+import Banner from "components/Banner";
 import PartnerRow from "components/staff/partners/PartnerRow";
 import WithPartner from "components/staff/partners/WithPartner";
 import ReasonForm from "components/staff/ReasonForm";
@@ -7,6 +8,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { write } from "state/write";
 import type { ScreenProps } from "types";
+import { lastHeardWords } from "utils/lastHeard";
 import { nameOf } from "utils/staffWords";
 
 const DECISIONS = {
@@ -40,6 +42,9 @@ function DecisionForm({ partner, name }: { partner: StaffPartner; name: Name }) 
       }
     >
       <PartnerRow partner={partner} />
+      {status === "suspended" && partner.role === "partner" && (
+        <Banner title={lastHeardWords(partner.lastHeardAt)} />
+      )}
     </ReasonForm>
   );
 }
