@@ -7,6 +7,10 @@ const isNear = (fix) => fix && !fix.mocked && distanceM(fix, PIN) <= 200;
 const isGood = (fix) => isNear(fix) && fix.accuracyM <= 100;
 const isFresh = ({ fix, at }) => Math.abs(Date.parse(at) - Date.parse(fix.at)) <= FRESH_MS;
 
+const isProved = ({ photos, checklist, ticked }) =>
+  ticked.length === checklist.length &&
+  ["before", "after"].every((kind) => photos.filter(({ phase }) => phase === kind).length >= 2);
+
 export function payIsRight({ server }) {
   for (const job of server.assignments) {
     const { bookingId, partnerId, status, flagDetails, awaitingGps, credited } = job;
@@ -16,8 +20,7 @@ export function payIsRight({ server }) {
     hold(7, credits.length === paid.length, `${credits.length} credits for ${paid.length} jobs.`);
     const isFlagged = flagDetails.some(({ settled }) => !settled);
     hold(7, !(credited && isFlagged), "A flagged job is credited.");
-    const isShared = server.assignments.some((row) => row.bookingId === bookingId && row.credited);
-    const isHeld = isFlagged || awaitingGps.length > 0 || job.restored || isShared;
+    const isHeld = isFlagged || awaitingGps.length > 0 || job.restored;
     hold(7, credited || isHeld || status !== "completed", "A clean job is not credited.");
     const own = server.entries.filter((entry) => entry.partnerId === partnerId);
     hold(7, own.reduce((sum, entry) => sum + entry.amountPaise, 0) >= 0, "A balance is negative.");
@@ -48,15 +51,16 @@ export function watchLateWork({ world, witness }) {
   const rowsOf = (table, column, id) =>
     world.db.selectFrom(table).selectAll().where(column, "=", id).execute();
 
-  world.onReply = async ({ method, path }, { status, headers, body: job }) => {
+  world.onReply = async ({ method, path }, { status, body: job }) => {
+    // After a restore, a repeat may tell of work that was finished before the backup.
+    if (witness.restores > 0) return;
     if (method !== "POST" || status !== 200 || !job.lateCompletedAt) return;
     const isSettled = path.startsWith("/staff/flags/") && job.pay === "credited";
-    const isClean = !job.flagDetails.length && !job.awaitingGps.length && !job.restored;
-    const key = [headers["server-generation"], job.assignmentId, isSettled].join();
+    const isClean = isProved(job) && !job.flagDetails.length && !job.awaitingGps.length;
+    const key = `${job.assignmentId} ${isSettled}`;
     const isJustNow = isSettled || path.endsWith("/status");
     if (!(isSettled || isClean) || !isJustNow || checked.has(key)) return;
     checked.add(key);
-    if (witness.restores > 0) return;
 
     const [{ bookingId }] = await rowsOf("assignments", "id", job.assignmentId);
     const [booking] = await rowsOf("bookings", "id", bookingId);

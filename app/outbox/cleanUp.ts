@@ -1,10 +1,7 @@
 import { isUnfinished } from "core/job/progress";
-import { RECENT_JOB_DAYS } from "core/job/thresholds";
+import { RECENT_JOB_DAYS, SENT_WORK_DAYS } from "core/job/thresholds";
 import { addDays, dateOf, type LocalDate } from "core/time";
 import { type Contents, type Lane, lanesOf, withLane } from "./contents";
-
-/** Whole days after the one on which a job finished, in which a restored server can get it back. */
-const SENT_WORK_DAYS = 3;
 
 const isBefore = (at: string | null, date: LocalDate) =>
   at !== null && dateOf(Date.parse(at)) < date;
