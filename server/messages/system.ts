@@ -1,3 +1,4 @@
+import { groupBy } from "core/groupBy";
 import { isUnfinished, type JobProgress } from "core/job/progress";
 import { formatPlate } from "core/plate";
 import { addDays, bySlot, dateOf, type Slot, startOf, toInstant } from "core/time";
@@ -56,11 +57,7 @@ function describe(jobs: ToldJob[], kind: Kind, values: Values): Template {
   };
 }
 
-function byPartner<Job extends ToldJob>(jobs: Job[]): Map<string, Job[]> {
-  const groups = new Map(jobs.map(({ partnerId }) => [partnerId, [] as Job[]]));
-  for (const job of jobs) groups.get(job.partnerId)?.push(job);
-  return groups;
-}
+const byPartner = <Job extends ToldJob>(jobs: Job[]) => groupBy(jobs, (job) => job.partnerId);
 
 /** Tells each partner once of a change to their jobs, which are given as they are after it. */
 export async function tellAboutJobs(tx: Context, jobs: ToldJob[], kind: Kind, values: Values = {}) {
@@ -83,8 +80,3 @@ export async function tellAboutPay<Job extends ToldJob>(
     await send(tx, partnerId, describe(own, kind, valuesOf(own)), false);
   }
 }
-
-export const tellAboutJob = (tx: Context, job: ToldJob, kind: Kind, values: Values = {}) =>
-  kind === "cleared" || kind === "deduction"
-    ? tellAboutPay(tx, [job], kind, () => values)
-    : tellAboutJobs(tx, [job], kind, values);
