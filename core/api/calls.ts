@@ -9,6 +9,7 @@ import type { ExportCalls } from "./exports";
 import type { FlagCalls } from "./flag";
 import type { HistoryCalls } from "./history";
 import type { JobCalls } from "./job";
+import type { MemberCalls } from "./member";
 import type { MessageCalls } from "./message";
 import type { OfferCalls } from "./offer";
 import type { PartnerCalls } from "./partner";
@@ -39,6 +40,7 @@ export interface Api
     FlagCalls,
     StaffNoticeCalls,
     CountCalls,
+    MemberCalls,
     ExportCalls,
     SubscriptionCalls,
     DayCalls,

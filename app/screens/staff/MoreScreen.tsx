@@ -1,3 +1,5 @@
+import IconPayRun from "@material-symbols/svg-400/rounded/account_balance.svg";
+import IconMembers from "@material-symbols/svg-400/rounded/badge.svg";
 import IconBroadcast from "@material-symbols/svg-400/rounded/campaign.svg";
 import IconPackages from "@material-symbols/svg-400/rounded/checklist.svg";
 import IconDeletion from "@material-symbols/svg-400/rounded/delete.svg";
@@ -12,12 +14,15 @@ import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
 
 const PLACES = [
+  { screen: "StaffNotices", words: "notices", icon: IconNotices },
+  { screen: "NewPayRun", words: "payRun", icon: IconPayRun },
   { screen: "Payouts", words: "payouts", icon: IconPayouts },
   { screen: "Exports", words: "exports", icon: IconExports },
   { screen: "Broadcast", words: "broadcast", icon: IconBroadcast },
-  { screen: "StaffNotices", words: "notices", icon: IconNotices },
-  { screen: "DeletionRequests", words: "deletions", icon: IconDeletion },
+
   { screen: "Packages", words: "packages", icon: IconPackages },
+  { screen: "Members", words: "members", icon: IconMembers },
+  { screen: "DeletionRequests", words: "deletions", icon: IconDeletion },
 ] as const;
 
 export default function MoreScreen() {

@@ -2,6 +2,7 @@ import IconBookings from "@material-symbols/svg-400/rounded/calendar_month.svg";
 import IconFlags from "@material-symbols/svg-400/rounded/flag.svg";
 import IconPartners from "@material-symbols/svg-400/rounded/group.svg";
 import IconMore from "@material-symbols/svg-400/rounded/menu.svg";
+import IconDay from "@material-symbols/svg-400/rounded/today.svg";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import TabBar from "components/TabBar";
 import { useCounts } from "hooks/staff/useCounts";
@@ -10,11 +11,13 @@ import { useTranslation } from "react-i18next";
 import BookingsScreen from "screens/staff/bookings/BookingsScreen";
 import FlagsScreen from "screens/staff/flags/FlagsScreen";
 import PartnersScreen from "screens/staff/partners/PartnersScreen";
+import DayScreen from "./day/DayScreen";
 import MoreScreen from "./MoreScreen";
 
 const Tabs = createBottomTabNavigator();
 
 export const STAFF_TABS = {
+  Day: DayScreen,
   Bookings: BookingsScreen,
   Partners: PartnersScreen,
   Flags: FlagsScreen,
@@ -25,6 +28,7 @@ export default function StaffTabs() {
   const { t } = useTranslation("staff");
   const counts = useCounts();
   const tabs = {
+    Day: { label: t("day.tab"), icon: IconDay },
     Bookings: { label: t("bookings.title"), icon: IconBookings },
     Partners: { label: t("partners.title"), icon: IconPartners, badge: counts?.applicants },
     Flags: { label: t("flags.title"), icon: IconFlags, badge: counts?.flags },

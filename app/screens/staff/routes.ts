@@ -1,12 +1,10 @@
-import type { BookingStatus } from "core/job/progress";
-
 type OfPartner = { partnerId: string };
 type OfBooking = { bookingId: string };
 type OfAssignment = OfBooking & { assignmentId: string };
 
 export type StaffTabRoutes = {
   Day: undefined;
-  Bookings: { date?: string; status?: BookingStatus } | undefined;
+  Bookings: undefined;
   Partners: undefined;
   Flags: undefined;
   More: undefined;
