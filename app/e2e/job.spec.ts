@@ -209,7 +209,7 @@ test("an edit reaches the open page, and so does another partner's late work", a
   await staff.ok(`PATCH /staff/bookings/${job.id}`, { plate: "KA05ZZ9876", bay: "B2-14" });
   await phone.pass(11);
   await phone.sees("KA 05 ZZ 9876");
-  await phone.sees("Bay B2-14");
+  await phone.sees(/^B2-14$/);
 
   await job.complete();
   await phone.pass(1);

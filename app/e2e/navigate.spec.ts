@@ -26,7 +26,7 @@ test("Navigate has one stop a place, led by Today's next job, and drops a missin
   await phone.tap("Back");
   await phone.tap("Car not there");
   await phone.tap("Report: car not there");
-  await phone.sees("Bay B2-1");
+  await phone.sees(/^B2-1$/);
   await phone.tap("Navigate");
   await phone.sees("1. 4 cars");
   await phone.sees("About 6 min (estimate)");

@@ -28,7 +28,7 @@ test("twenty cars in a basement, with a restart and a missing car, are paid at t
 
   const taps = [];
   for (let car = 1; car <= 20; car++) {
-    await phone.sees(new RegExp(`^Bay B2-${car}$`));
+    await phone.sees(new RegExp(`^B2-${car}$`));
     // The tap that opened this car's page counts too.
     phone.taps = 1;
     if (car === 12) {
@@ -36,7 +36,7 @@ test("twenty cars in a basement, with a restart and a missing car, are paid at t
       await phone.tap("Car not there");
       await phone.tap("Take photo");
       await phone.tap("Report: car not there");
-      await phone.sees("Bay B2-13");
+      await phone.sees(/^B2-13$/);
       expect(phone.taps).toBe(3);
       continue;
     }

@@ -10,7 +10,7 @@ import {
   warnOfHold,
 } from "./placeQuestions";
 import { ageMs, awaitFix, usePosition } from "./position";
-import { recordStep } from "./record";
+import { dismissConfirmed, recordStep } from "./record";
 import { outbox, serverNow } from "./session";
 
 /** A fix this new shows where the partner stands. An older one may be from down the road. */
@@ -54,6 +54,8 @@ export async function takePlaceStep(job: Job, type: PlaceStep): Promise<boolean>
     await locate();
   }
 
+  // The last gate's news has been on this page, and the next gate counts afresh.
+  if (type === "arrive" && outbox().getState().confirmed) await dismissConfirmed();
   const done = await recordStep(job.assignmentId, step());
   if (done) vibrate("success");
   return done;

@@ -1,7 +1,15 @@
 import type { Job } from "core/api/job";
+import { formatPlate } from "core/plate";
 import { i18n } from "i18n";
 
 const joined = (parts: (string | null)[], between: string) => parts.filter(Boolean).join(between);
+
+/** A painted plate's last four digits, with what stands before and after them. */
+export function plateParts(plate: string): [string, string, string] {
+  const painted = formatPlate(plate);
+  const [, before = "", digits = painted, after = ""] = painted.match(/^(.*)(\d{4})(.*)$/) ?? [];
+  return [before, digits, after];
+}
 
 /** "White Maruti Suzuki Swift". */
 export const describeCar = (job: Job): string =>

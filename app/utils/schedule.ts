@@ -1,4 +1,5 @@
 import type { Job } from "core/api/job";
+import { groupBy } from "core/groupBy";
 import { awaitsGps } from "core/job/gps";
 import { isUnfinished } from "core/job/progress";
 import { isToDo, underWay } from "core/route/visits";
@@ -30,18 +31,12 @@ function partOf({ job, waiting }: JobView, nowMs: number): Part | null {
 export function schedule(views: JobView[], nowMs: number, next?: Job): Record<Part, Round[]> {
   const rank = ({ job }: JobView) =>
     job.assignmentId === next?.assignmentId ? 0 : isToDo(job) ? 1 : 2;
-  const parts = Object.fromEntries(PARTS.map((part) => [part, [] as Round[]]));
-  const rounds = new Map<string, Round>();
-  for (const view of [...views].sort((a, b) => rank(a) - rank(b) || bySlot(a.job, b.job))) {
-    const part = partOf(view, nowMs);
-    if (!part) continue;
-    const key = `${part} ${view.job.date} ${view.job.placeKey}`;
-    const round = rounds.get(key) ?? [];
-    if (round.length === 0) parts[part]!.push(round);
-    round.push(view);
-    rounds.set(key, round);
-  }
-  return parts as Record<Part, Round[]>;
+  const sorted = [...views].sort((a, b) => rank(a) - rank(b) || bySlot(a.job, b.job));
+  const parts = groupBy(sorted, (view) => partOf(view, nowMs));
+  const roundsIn = (part: Part) => [
+    ...groupBy(parts.get(part) ?? [], ({ job }) => job.date + job.placeKey).values(),
+  ];
+  return Object.fromEntries(PARTS.map((part) => [part, roundsIn(part)])) as Record<Part, Round[]>;
 }
 
 /** How far a round has come, and what its finished cars pay. Cars that were taken away do not count. */

@@ -11,7 +11,9 @@ export default function Bay({ job: { bay } }: { job: Job }) {
   return (
     <View style={styles.bay}>
       <IconDisc of={IconBay} size={32} tone="plain" />
-      <Text kind="title">{t("job.bay", { bay })}</Text>
+      <Text kind="title" aria-label={t("job.bay", { bay })}>
+        {bay}
+      </Text>
     </View>
   );
 }

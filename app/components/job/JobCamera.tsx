@@ -57,7 +57,7 @@ export default function JobCamera({ view, phase, replaces, footer, message, busy
       fixed
       noKeyboard
       exit="close"
-      title={t(`photo.${phase}`)}
+      title={t(phase === "report" ? "capture.noCar" : `photo.${phase}`)}
       action={<Plate small plate={job.plate} />}
       footer={footer}
     >

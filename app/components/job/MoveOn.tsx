@@ -1,11 +1,16 @@
 import Button from "components/Button";
-import Text from "components/Text";
 import type { Job } from "core/api/job";
 import { formatPlate } from "core/plate";
 import { useOpenJob } from "hooks/job/useOpenJob";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
-import { describeBay } from "utils/jobWords";
+import { plateParts } from "utils/jobWords";
+
+/** The next site, or at this one the bay and the last digits, or else the plate. */
+function wayTo(next: Job, from: Job): string {
+  if (next.placeKey !== from.placeKey) return next.siteName ?? formatPlate(next.plate);
+  return next.bay ? `${next.bay} · ${plateParts(next.plate)[1]}` : formatPlate(next.plate);
+}
 
 /** The main button once there is nothing more to do at a car: the next one, or else Today. */
 export default function MoveOn({ from, next }: { from: Job; next: Job | undefined }) {
@@ -16,16 +21,7 @@ export default function MoveOn({ from, next }: { from: Job; next: Job | undefine
     const leave = () => navigation.popTo("Home", { screen: "Today" });
     return <Button label={t("job.backToToday")} onPress={leave} />;
   }
-  const elsewhere = next.placeKey !== from.placeKey && (next.siteName ?? next.address);
   return (
-    <>
-      <Text kind="strong" centred numberOfLines={1}>
-        {elsewhere || describeBay(next)}
-      </Text>
-      <Button
-        label={t("job.nextCar", { plate: formatPlate(next.plate) })}
-        onPress={() => openJob(next)}
-      />
-    </>
+    <Button label={t("job.nextCar", { car: wayTo(next, from) })} onPress={() => openJob(next)} />
   );
 }

@@ -1,5 +1,6 @@
 import IconNext from "@material-symbols/svg-400/rounded/arrow_forward.svg";
 import Icon from "components/Icon";
+import { PlateInRow } from "components/Plate";
 import Tappable from "components/Tappable";
 import Text from "components/Text";
 import { formatPlate } from "core/plate";
@@ -20,22 +21,22 @@ interface Props {
   next: boolean;
 }
 
-/** One car of a round. The plate's last four digits are what a partner looks for. */
+/** One car of a round. */
 export default memo(function CarRow({ view, late, next }: Props) {
   const { t } = useTranslation();
   const navigation = useNav();
   const palette = usePalette();
   const { job } = view;
   const { assignmentId } = job;
-  const plate = formatPlate(job.plate);
-  const [, before = "", digits = plate, after = ""] = plate.match(/^(.*)(\d{4})(.*)$/) ?? [];
   const begun = job.status !== "accepted";
   const standing = briefStanding(view, late);
   const mark = next && !begun && !late ? { icon: IconNext, label: t("today.nextCar") } : standing;
   const ink = next ? palette.onAction : palette.text;
   const plainMark = standing.tone === "plain" ? palette.quiet : palette[standing.tone].ink;
   const markInk = next ? ink : plainMark;
-  const spoken = [describeBay(job), plate, formatSlot(job), standing.label].join(", ");
+  const spoken = [describeBay(job), formatPlate(job.plate), formatSlot(job), standing.label].join(
+    ", ",
+  );
   return (
     <Tappable
       aria-label={next ? `${t(begun ? "today.current" : "today.next")}: ${spoken}` : spoken}
@@ -43,16 +44,10 @@ export default memo(function CarRow({ view, late, next }: Props) {
       style={[styles.row, { backgroundColor: next ? palette.action : palette.card }]}
     >
       <View style={styles.line}>
-        <Text color={ink}>
-          {before}
-          <Text kind="title" color={ink} style={styles.digits}>
-            {digits}
-          </Text>
-          {after}
-        </Text>
+        <PlateInRow plate={job.plate} color={ink} />
         <View style={styles.mark}>
           <Icon of={mark.icon} size={18} color={markInk} />
-          <Text kind="strong" color={markInk}>
+          <Text kind={next || standing.tone !== "plain" ? "strong" : "body"} color={markInk}>
             {mark.label}
           </Text>
         </View>
@@ -68,7 +63,7 @@ export default memo(function CarRow({ view, late, next }: Props) {
 });
 
 const styles = StyleSheet.create({
-  row: { justifyContent: "center", paddingHorizontal: 12, paddingBottom: 2, borderRadius: 12 },
+  row: { justifyContent: "center", paddingHorizontal: 12, paddingVertical: 3, borderRadius: 12 },
   line: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -76,7 +71,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: 8,
   },
-  digits: { fontFamily: "Montserrat-Bold", fontWeight: "normal" },
   mark: { flexDirection: "row", alignItems: "center", gap: 4, maxWidth: "100%" },
   bay: { flexGrow: 1, flexBasis: "60%" },
 });

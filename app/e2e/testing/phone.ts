@@ -55,7 +55,7 @@ export function phoneOf(page) {
     async addIdPhoto({ library, idPhoto } = { library: "Choose photo", idPhoto: "ID photo" }) {
       const [chooser] = await Promise.all([page.waitForEvent("filechooser"), phone.tap(library)]);
       await chooser.setFiles({ name: "id.jpg", mimeType: "image/jpeg", buffer: await makeJpeg() });
-      await expect(phone.button(idPhoto)).toBeVisible();
+      await expect(page.getByLabel(idPhoto, { exact: true })).toBeVisible();
     },
 
     async apply(fullName) {

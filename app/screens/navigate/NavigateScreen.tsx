@@ -24,6 +24,9 @@ import type { ScreenProps } from "types";
 import { formatDistance, formatDuration } from "utils/format";
 import { usePalette } from "utils/theme";
 
+/** So near that an estimate, which allows for setting off and parking, would be silly. */
+const THERE_M = 50;
+
 function Navigate({ job }: { job: Job }) {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -53,6 +56,12 @@ function Navigate({ job }: { job: Job }) {
     .filter((_, index) => places.indexOf(places[index]!) === index);
   const alone = pin ? [{ point: pin, label: "", color: palette.action }] : [];
   const ahead = ordered ? route.line.slice(route.from ? 1 : 0) : pin ? [pin] : [];
+  const metres = position && pin ? distanceM(position, pin) : null;
+  const headline = !direct
+    ? t(tracking ? "navigate.locating" : "navigate.offDuty")
+    : metres !== null && metres <= THERE_M
+      ? t("navigate.there")
+      : t("navigate.eta", { time: formatDuration(direct.travelMinutes * MINUTE_MS) });
 
   return (
     <Screen
@@ -76,15 +85,9 @@ function Navigate({ job }: { job: Job }) {
         position={position}
         line={position ? [position, ...ahead] : ahead}
       />
-      <Text kind="heading">
-        {direct
-          ? t("navigate.eta", { time: formatDuration(direct.travelMinutes * MINUTE_MS) })
-          : t(tracking ? "navigate.locating" : "navigate.offDuty")}
-      </Text>
-      {position && pin && (
-        <Text quiet>
-          {t("navigate.straight", { distance: formatDistance(distanceM(position, pin)) })}
-        </Text>
+      <Text kind="heading">{headline}</Text>
+      {metres !== null && (
+        <Text quiet>{t("navigate.straight", { distance: formatDistance(metres) })}</Text>
       )}
       {job.siteName ? <Text kind="strong">{job.siteName}</Text> : <Plate small plate={job.plate} />}
       <Text selectable>{job.address}</Text>
