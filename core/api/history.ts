@@ -3,8 +3,15 @@ import type { historyQuery } from "../schemas/history";
 import type { Instant } from "../time";
 import type { Page } from "./common";
 
-/** What a write was done to, and its figures. It never holds text that a person typed. */
-export interface HistoryDetails {
+/** One write by a staff member. What is stored holds no text that a person typed. */
+export interface HistoryEntry {
+  id: string;
+  at: Instant;
+  staffId: string;
+  /** The `operationId` of the call. */
+  action: string;
+  /** The id in the call's path, or that of the record which it made. */
+  recordId: string | null;
   /** Each of these is null unless the write was about exactly one. */
   partnerId: string | null;
   bookingId: string | null;
@@ -12,16 +19,12 @@ export interface HistoryDetails {
   /** The status that was set. */
   status: string | null;
   amountPaise: number | null;
-}
-
-export interface HistoryEntry extends HistoryDetails {
-  id: string;
-  at: Instant;
-  staffId: string;
-  /** Blank once that account's data has been deleted. */
+  /** For an edit, the names of the fields that were sent. */
+  fields: string[];
+  /** These three are as they stand now, and so are blank after a deletion. */
   staffName: string;
-  /** The `operationId` of the call. */
-  action: string;
+  partnerName: string | null;
+  plate: string | null;
 }
 
 export interface HistoryCalls {

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { LOCALES } from "core/locales/index";
 import { toInstant } from "core/time";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
@@ -68,6 +69,28 @@ test("clearing several jobs shows on each booking and on their partner", async (
       [{ partnerId: partner.id, bookingId: null }],
     );
   }
+});
+
+test("an edit names its fields and not their values, and a pay run shows on each payout", async () => {
+  const { server, staff, partner } = await company();
+  await (await server.job(partner)).perform();
+  await staff.ok(`PATCH /staff/partners/${partner.id}`, { payTo: { upiId: "ramesh@okaxis" } });
+  const run = await staff.ok("POST /staff/pay-runs", { id: randomUUID() });
+  const [payout] = await staff.all("/staff/payouts");
+  const started = { action: "startPayRun", recordId: run.id };
+  expect(await staff.all(`/staff/history?payoutId=${payout.id}`)).toMatchObject([started]);
+  expect(await staff.all(`/staff/history?partnerId=${partner.id}`)).toMatchObject([
+    started,
+    { action: "editPartner", fields: ["payTo"], partnerName: "Test Partner" },
+  ]);
+  expect(JSON.stringify((await dump(server)).staff_history)).not.toMatch(/ramesh|Test Partner/);
+});
+
+test("each staff write has words to be shown in", async () => {
+  const { server } = await company();
+  const worded = Object.keys(LOCALES.en.text.staff.history.actions);
+  const writes = server.routes.filter(isStaffWrite).map(({ operationId }) => operationId);
+  expect(writes.filter((action) => !worded.includes(action))).toEqual([]);
 });
 
 test("a write that cannot be recorded is not made", async () => {

@@ -1,6 +1,7 @@
 import type { Page } from "core/api/common";
-import type { HistoryDetails, HistoryEntry } from "core/api/history";
+import type { HistoryEntry } from "core/api/history";
 import type { historyQuery } from "core/schemas/history";
+import type { InferResult } from "kysely";
 import type { InferType } from "yup";
 import type { Context } from "../context";
 import { mapPage, pageOf } from "../db/paging";
@@ -12,12 +13,14 @@ export async function listHistory(
 ): Promise<Page<HistoryEntry>> {
   const entries = ctx.db
     .selectFrom("staff_history as entry")
-    .innerJoin("partners", "partners.id", "entry.staffId")
-    .select(["entry.id", "entry.at", "entry.staffId", "entry.action", "entry.details"])
-    .select("partners.fullName as staffName");
-  const view = ({ details, ...entry }: Awaited<ReturnType<typeof entries.execute>>[number]) => ({
-    ...entry,
-    ...(JSON.parse(details) as HistoryDetails),
+    .innerJoin("partners as staff", "staff.id", "entry.staffId")
+    .leftJoin("partners", "partners.id", "entry.partnerId")
+    .leftJoin("bookings", "bookings.id", "entry.bookingId")
+    .selectAll("entry")
+    .select(["staff.fullName as staffName", "partners.fullName as partnerName", "bookings.plate"]);
+  const view = (row: InferResult<typeof entries>[number]): HistoryEntry => ({
+    ...row,
+    fields: JSON.parse(row.fields) as string[],
   });
 
   const [subjectId, ...others] = [payoutId, bookingId, partnerId].flatMap((id) => id || []);

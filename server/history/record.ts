@@ -1,9 +1,8 @@
 import type { KyselyPlugin, QueryId } from "kysely";
-import { v7 as newId } from "uuid";
-import { type Context, instantNow } from "../context";
+import type { Context } from "../context";
 import type { Db, PartnerRow } from "../db/tables";
 import { partsOf, type Route } from "../http/route";
-import { subjectsOf, type Written } from "./subjects";
+import { addEntry, type StaffWrite } from "./entry";
 
 const WRITES = ["InsertQueryNode", "UpdateQueryNode", "DeleteQueryNode"];
 
@@ -23,24 +22,14 @@ function watchingChanges(onChange: () => void): KyselyPlugin {
   };
 }
 
-interface StaffWrite extends Written {
-  staffId: string;
-  action: string;
-}
-
-async function addEntry(tx: Context, { staffId, action, ...written }: StaffWrite) {
-  const { details, subjectIds } = await subjectsOf(tx.db, written);
-  const [id, at] = [newId(), instantNow(tx)];
-  await tx.db
-    .insertInto("staff_history")
-    .values({ id, at, staffId, action, details: JSON.stringify(details) })
-    .execute();
-  if (subjectIds.length === 0) return;
-  await tx.db
-    .insertInto("staff_history_subjects")
-    .values(subjectIds.map((subjectId) => ({ subjectId, at, entryId: id })))
-    .execute();
-}
+/** A write that no transaction holds could not be recorded with it. */
+const ONLY_READS: KyselyPlugin = {
+  transformQuery({ node }) {
+    if (WRITES.includes(node.kind)) throw new Error("A staff write belongs in inTransaction().");
+    return node;
+  },
+  transformResult: async ({ result }) => result,
+};
 
 /** A context whose first transaction that changes a row also records the write. */
 function recording(ctx: Context, write: StaffWrite): Context {
@@ -58,6 +47,7 @@ function recording(ctx: Context, write: StaffWrite): Context {
     };
   return {
     ...ctx,
+    db: ctx.db.withPlugin(ONLY_READS),
     transaction: (work) => ctx.transaction(thenRecord(work)),
     wipeRemnants: (erase) => ctx.wipeRemnants(thenRecord(erase)),
   };
@@ -75,8 +65,9 @@ export function recorded(route: Route): Route {
       const write = {
         staffId: (call.me as PartnerRow).id,
         action: route.operationId,
-        params: call.params as Written["params"],
-        body: (call.body || {}) as Written["body"],
+        params: call.params as StaffWrite["params"],
+        body: (call.body || {}) as StaffWrite["body"],
+        isEdit: partsOf(route).method === "PATCH",
       };
       return route.handle(recording(ctx, write), call);
     },

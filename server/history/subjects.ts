@@ -1,5 +1,6 @@
-import type { HistoryDetails } from "core/api/history";
-import { BATCH_ROWS } from "../db/database";
+import { dateOf } from "core/time";
+import { inChunks } from "../chunks";
+import type { Context } from "../context";
 import type { Db } from "../db/tables";
 
 /** The inputs of a write, already checked against its schemas. */
@@ -8,11 +9,11 @@ export interface Written {
   body: Record<string, unknown>;
 }
 
-/** Each id in the request: in its path, and in fields such as `id`, `partnerId` and `bookingIds`. */
-function idsIn({ params, body }: Written): string[] {
-  const named = Object.entries(body).filter(([name]) => /^id$|Ids?$/.test(name));
-  const ids = [...Object.values(params), ...named.flatMap(([, value]) => value)];
-  return ids.filter((id) => typeof id === "string");
+/** The ids in a body, at any depth: in fields such as `id`, `partnerId` and `bookingIds`. */
+function idsIn(value: unknown, name = ""): string[] {
+  if (typeof value === "string") return /^id$|Ids?$/.test(name) ? [value] : [];
+  if (Array.isArray(value)) return value.flatMap((item) => idsIn(item, name));
+  return Object.entries(value ?? {}).flatMap(([key, inner]) => idsIn(inner, key));
 }
 
 interface Link {
@@ -21,37 +22,55 @@ interface Link {
   payoutId?: string;
 }
 
-/** The partners, bookings and payouts that these ids are, or belong to. */
-async function linksOf(db: Db, ids: string[]): Promise<Link[]> {
-  const queries = [
-    db.selectFrom("partners").select("id as partnerId").where("id", "in", ids),
-    db.selectFrom("bookings").select(["partnerId", "id as bookingId"]).where("id", "in", ids),
-    db.selectFrom("payouts").select(["partnerId", "id as payoutId"]).where("id", "in", ids),
-    db.selectFrom("assignments").select(["partnerId", "bookingId"]).where("id", "in", ids),
-    db.selectFrom("staff_notices").select(["partnerId", "bookingId"]).where("id", "in", ids),
-    db.selectFrom("deletion_requests").select("partnerId").where("id", "in", ids),
-  ];
+const bookings = (db: Db) => db.selectFrom("bookings").select(["partnerId", "id as bookingId"]);
+const payouts = (db: Db) => db.selectFrom("payouts").select(["partnerId", "id as payoutId"]);
+
+async function rowsOf(queries: { execute(): Promise<Link[]> }[]): Promise<Link[]> {
   const links: Link[][] = [];
   for (const query of queries) links.push(await query.execute());
   return links.flat();
 }
 
+/** The partners, bookings and payouts that these ids are, or belong to. */
+const named = (db: Db, ids: string[]) =>
+  rowsOf([
+    db.selectFrom("partners").select("id as partnerId").where("id", "in", ids),
+    bookings(db).where("id", "in", ids),
+    payouts(db).where("id", "in", ids),
+    db.selectFrom("assignments").select(["partnerId", "bookingId"]).where("id", "in", ids),
+    db.selectFrom("staff_notices").select(["partnerId", "bookingId"]).where("id", "in", ids),
+    db.selectFrom("deletion_requests").select("partnerId").where("id", "in", ids),
+  ]);
+
+/** A pay run's payouts, and a subscription's bookings that are not yet begun. */
+const contained = ({ db, now }: Context, ids: string[]) =>
+  rowsOf([
+    payouts(db).where("payRunId", "in", ids).where("status", "!=", "failed"),
+    bookings(db)
+      .where("subscriptionId", "in", ids)
+      .where("date", ">=", dateOf(now()))
+      .where("status", "in", ["open", "accepted", "cancelled"]),
+  ]);
+
+const distinct = (ids: (string | null | undefined)[]) => [
+  ...new Set(ids.flatMap((id) => id ?? [])),
+];
+
 /** What a write was done to. It is read from the request, so that no route has to say. */
-export async function subjectsOf(db: Db, written: Written) {
-  const ids = idsIn(written);
-  const links: Link[] = [];
-  for (let from = 0; from < ids.length; from += BATCH_ROWS) {
-    links.push(...(await linksOf(db, ids.slice(from, from + BATCH_ROWS))));
+export async function subjectsOf(tx: Context, written: Written) {
+  const ids = [...Object.values(written.params), ...idsIn(written.body)];
+  const links = await inChunks(ids, (some) => named(tx.db, some));
+  // A request that names some of a pay run's payouts is about those alone.
+  const parts = written.body.payoutIds ? [] : await inChunks(ids, (some) => contained(tx, some));
+  function only(kind: keyof Link) {
+    const [first = null, ...others] = distinct(links.map((link) => link[kind]));
+    const given = written.body[kind];
+    return typeof given === "string" ? given : others.length > 0 ? null : first;
   }
-  const all = (kind: keyof Link) => [...new Set(links.flatMap((link) => link[kind] ?? []))];
-  const only = (kind: keyof Link) => (all(kind).length === 1 ? all(kind)[0]! : null);
-  const { status, amountPaise = written.body.payoutAmountPaise } = written.body;
-  const details: HistoryDetails = {
+  return {
     partnerId: only("partnerId"),
     bookingId: only("bookingId"),
     payoutId: only("payoutId"),
-    status: typeof status === "string" ? status : null,
-    amountPaise: typeof amountPaise === "number" ? amountPaise : null,
+    subjectIds: distinct([...links, ...parts].flatMap(Object.values)),
   };
-  return { details, subjectIds: [...all("partnerId"), ...all("bookingId"), ...all("payoutId")] };
 }

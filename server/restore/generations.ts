@@ -30,7 +30,10 @@ async function recordRestore(db: Db, backupAt: Instant, restoredAt: Instant) {
   const staff = db.selectFrom("partners").select("id").where("role", "=", "staff");
   await db.deleteFrom("tokens").where("partnerId", "in", staff).execute();
   await db.deleteFrom("auth_codes").execute();
-  await db.updateTable("credentials").set({ resetCodeHash: null, resetExpiresAt: null }).execute();
+  await db
+    .updateTable("credentials")
+    .set({ resetCodeHash: null, resetExpiresAt: null, resetIssuedBy: null })
+    .execute();
 }
 
 /** Reads which company's data this is. If it is a backup, a new generation starts. */

@@ -39,7 +39,8 @@ export const operations: Migration = (text) => [
   `create table staff_history (
     id ${text} primary key, at ${text} not null,
     "staffId" ${text} not null references partners (id), action ${text} not null,
-    details ${text} not null)`,
+    "recordId" ${text}, "partnerId" ${text}, "bookingId" ${text}, "payoutId" ${text},
+    status ${text}, "amountPaise" bigint, fields ${text} not null)`,
   `create index staff_history_newest on staff_history (at, id)`,
   `create table staff_history_subjects (
     "subjectId" ${text} not null, at ${text} not null,

@@ -1,3 +1,4 @@
+import type { HistoryEntry } from "core/api/history";
 import type { Instant } from "core/time";
 import type { Json } from "./values";
 
@@ -16,13 +17,8 @@ export interface OperationTables {
     straysRemovedUntil: Instant;
   };
   restores: { id: string; backupAt: Instant; restoredAt: Instant; checkedAt: Instant | null };
-  staff_history: {
-    id: string;
-    at: Instant;
-    staffId: string;
-    action: string;
-    /** A `HistoryDetails`, which holds no text that a person typed. */
-    details: Json;
+  staff_history: Omit<HistoryEntry, "fields" | "staffName" | "partnerName" | "plate"> & {
+    fields: Json;
   };
   /** The records that an entry of the history is shown on. */
   staff_history_subjects: { subjectId: string; at: Instant; entryId: string };

@@ -13,6 +13,9 @@ export const operations: Classed<OperationTables> = {
     "straysRemovedUntil",
   ),
   restores: each(PLAIN, "id", "backupAt", "restoredAt", "checkedAt"),
-  staff_history: each(kept("work"), "id", "at", "staffId", "action", "details"),
-  staff_history_subjects: each(kept("work"), "subjectId", "at", "entryId"),
+  staff_history: {
+    ...each(kept("history"), "id", "at", "staffId", "action", "status", "amountPaise", "fields"),
+    ...each(kept("history"), "recordId", "partnerId", "bookingId", "payoutId"),
+  },
+  staff_history_subjects: each(kept("history"), "subjectId", "at", "entryId"),
 };

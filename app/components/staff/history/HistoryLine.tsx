@@ -6,20 +6,28 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatInstant } from "utils/format";
 
-export default function HistoryLine({ entry }: { entry: HistoryEntry }) {
+interface Props {
+  entry: HistoryEntry;
+  /** Names the car or the partner, where the page does not. */
+  about?: string | null;
+}
+
+export default function HistoryLine({ entry, about }: Props) {
   const { t } = useTranslation("staff");
-  const { action, status, amountPaise, staffName, at } = entry;
+  const { action, status, fields, amountPaise, staffName, at } = entry;
   const what = t(`history.actions.${action}`, {
-    context: status ?? undefined,
+    // Of an edit's fields, the one that decides where money goes has words of its own.
+    context: fields.includes("payTo") ? "payTo" : (status ?? undefined),
     defaultValue: t("history.otherAction"),
   });
+  const by = t("history.by", { name: staffName || t("history.deletedStaff") });
   return (
     <View role="listitem">
       <Line spread style={{ rowGap: 0 }}>
-        <Text kind="strong">{what}</Text>
+        <Text kind="strong">{about ? `${what}: ${about}` : what}</Text>
         {amountPaise !== null && <Text kind="strong">{formatRupees(amountPaise)}</Text>}
       </Line>
-      <Text quiet>{`${staffName || t("history.deletedStaff")} · ${formatInstant(at)}`}</Text>
+      <Text quiet>{`${formatInstant(at)} · ${by}`}</Text>
     </View>
   );
 }
