@@ -2,14 +2,14 @@ import { setImmediate } from "node:timers/promises";
 import { expect, test } from "vitest";
 import { inTurn } from "./queue";
 
-const LARGE = 50_000_000;
+const LARGE = { pixels: 50_000_000, isLarge: true };
 const callerOf = (id, hangUp = new AbortController()) => ({ id, signal: hangUp.signal });
 
 /** Keeps the lane of large images busy until the returned function is called. */
 function occupied() {
   let finish;
   const done = new Promise((resolve) => (finish = resolve));
-  void inTurn({ pixels: LARGE, isUrgent: false }, () => done);
+  void inTurn({ ...LARGE, isUrgent: false }, () => done);
   return finish;
 }
 
@@ -17,12 +17,12 @@ test("job photos go before ID photos, small ones wait for no large one, and aban
   const finish = occupied();
   const [order, hangUp] = [[], new AbortController()];
   const add = (name, turn) =>
-    inTurn({ pixels: LARGE, caller: callerOf(name), ...turn }, async () => order.push(name));
+    inTurn({ ...LARGE, caller: callerOf(name), ...turn }, async () => order.push(name));
   const all = Promise.allSettled([
     add("id", { isUrgent: false }),
     add("abandoned", { isUrgent: true, caller: callerOf("gone", hangUp) }),
     add("job", { isUrgent: true }),
-    add("small", { isUrgent: false, pixels: 1000 }),
+    add("small", { isUrgent: false, isLarge: false }),
   ]);
   await setImmediate();
   expect(order).toEqual(["small"]);
@@ -35,7 +35,7 @@ test("job photos go before ID photos, small ones wait for no large one, and aban
 test("an account with too many pixels in line is told to wait, and others are not", async () => {
   const finish = occupied();
   const add = (id) =>
-    inTurn({ pixels: LARGE, isUrgent: true, caller: callerOf(id) }, async () => "done").catch(
+    inTurn({ ...LARGE, isUrgent: true, caller: callerOf(id) }, async () => "done").catch(
       ({ problem }) => problem.code,
     );
   const outcomes = Promise.all([..."aaaaab"].map(add));

@@ -7,14 +7,14 @@ export interface Caller {
   signal: AbortSignal;
 }
 
-/** Above what the app sends. A larger image can take over 100 MB to decode. */
-const SMALL_PIXELS = 4_200_000;
 /** Waiting or being decoded. */
 const PIXELS_AN_ACCOUNT = 200_000_000;
 
 interface Turn {
   caller?: Caller;
   pixels: number;
+  /** It can take over 100 MB to decode, so one is done at a time. */
+  isLarge: boolean;
   /** Goes before all that are not. */
   isUrgent: boolean;
 }
@@ -77,7 +77,7 @@ export async function inTurn<Result>(turn: Turn, work: () => Promise<Result>): P
   }
   hold(caller?.id, pixels);
   try {
-    return await (pixels > SMALL_PIXELS ? largeImages : smallImages)(turn, work);
+    return await (turn.isLarge ? largeImages : smallImages)(turn, work);
   } finally {
     hold(caller?.id, -pixels);
   }

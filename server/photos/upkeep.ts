@@ -1,8 +1,9 @@
 import { addDays, dateOf, HOUR_MS, toInstant } from "core/time";
 import { sql } from "kysely";
+import { inChunks } from "../chunks";
 import type { Context } from "../context";
 import { BATCH_ROWS } from "../db/database";
-import type { Db } from "../db/tables";
+import { type Db, NEVER } from "../db/tables";
 import { ID_PHOTOS, JOB_PHOTOS } from "./store";
 
 /** Far longer than an upload takes from its file to its commit. */
@@ -20,15 +21,12 @@ export const namedPhotos = (db: Db) =>
 
 /** Those of the files that the database does not name. */
 export async function unnamedAmong(db: Db, files: string[]): Promise<string[]> {
-  const unnamed = new Set(files);
-  for (let from = 0; from < files.length; from += BATCH_ROWS) {
-    const some = files.slice(from, from + BATCH_ROWS);
+  return inChunks(files, async (some) => {
     const owners = some.flatMap((file) => (file.startsWith(ID_PHOTOS) ? file.split("/")[1]! : []));
     const named = await jobPhotos(db).where("photoFile", "in", some).execute();
     if (owners.length > 0) named.push(...(await idPhotos(db).where("id", "in", owners).execute()));
-    for (const { file } of named) unnamed.delete(file!);
-  }
-  return [...unnamed];
+    return some.filter((file) => !named.some((row) => row.file === file));
+  });
 }
 
 /**
@@ -54,7 +52,7 @@ export async function removeStrayPhotos({ db, photos, now }: Context): Promise<v
     .execute();
 }
 
-/** A job keeps its photos past their time until its pay is decided and can no longer be questioned. */
+/** A job keeps its photos past their time until its pay is decided. */
 export async function removeExpiredPhotos({ db, photos, now, operator }: Context): Promise<void> {
   if (!operator.photoRetentionDays) return;
   // A photo's folder is named after the date that it arrived.
@@ -62,7 +60,8 @@ export async function removeExpiredPhotos({ db, photos, now, operator }: Context
   const expired = jobPhotos(db)
     .innerJoin("assignments", "assignments.id", "job_events.assignmentId")
     .where("photoFile", "<", firstKept)
-    .where("listedUntil", "<", toInstant(now()))
+    .where("listedUntil", "!=", NEVER)
+    .where("gpsDueAt", "is", null)
     .where("reviewSince", "is", null)
     .orderBy("photoFile")
     .limit(sql.lit(BATCH_ROWS));

@@ -1,0 +1,44 @@
+import { createHash } from "node:crypto";
+import { greyOf, JUDGED_EDGE_PX, judgePhoto, type PhotoFault } from "core/photo/judge";
+import sharp from "sharp";
+
+export const STORED_QUALITY = 72;
+
+// Each upload is seen once, and photos already run side by side on the thread pool.
+sharp.cache(false);
+sharp.concurrency(1);
+
+export interface CleanPhoto {
+  /** Upright, with no metadata. */
+  jpeg: Buffer;
+  doubt: PhotoFault | null;
+  /** Equal for uploads that decode to the same pixels, whatever their metadata. */
+  pixelHash: string;
+}
+
+export const within = (edgePx: number) =>
+  ({ width: edgePx, height: edgePx, fit: "inside", withoutEnlargement: true }) as const;
+
+/** Gives null for an image that is cut off or damaged. */
+export async function decode(bytes: Buffer, edgePx: number): Promise<CleanPhoto | null> {
+  const decoded = await sharp(bytes)
+    .rotate()
+    .resize(within(edgePx))
+    .flatten({ background: "white" })
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(() => null);
+  if (!decoded) return null;
+  const { data, info } = decoded;
+  const raw = { width: info.width, height: info.height, channels: info.channels };
+  const small = await sharp(data, { raw })
+    .resize({ ...within(JUDGED_EDGE_PX), kernel: "cubic" })
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return {
+    jpeg: await sharp(data, { raw }).jpeg({ quality: STORED_QUALITY }).toBuffer(),
+    doubt: judgePhoto(greyOf({ ...small.info, data: small.data })),
+    pixelHash: createHash("sha256").update(`${info.width} `).update(data).digest("base64url"),
+  };
+}
