@@ -27,8 +27,16 @@ test.runIf(onPostgres)("servers that start together migrate once", async () => {
   await times(4, (n) => servers[n].close());
 });
 
-/** Tables that are small, or grow only with the size of the company. */
-const BOUNDED = ["auth_codes", "customers", "installation", "packages", "restores", "sites"];
+/** Tables and partial indexes that are small, or grow only with the size of the company. */
+const BOUNDED = [
+  "assignments_cannot_do",
+  "auth_codes",
+  "customers",
+  "installation",
+  "packages",
+  "restores",
+  "sites",
+];
 
 test.skipIf(onPostgres)("no route reads a whole table that grows with history", async () => {
   const storage = storedIn((await scratchStorage()).dataDir);
@@ -71,5 +79,10 @@ test.skipIf(onPostgres)("no route reads a whole table that grows with history", 
     }
   }
   expect(ran.length).toBeGreaterThan(200);
-  expect([...scans].filter((scan) => !BOUNDED.includes(scan.split(/[ :]/)[1]))).toEqual([]);
+  const isBounded = (scan) =>
+    scan
+      .split(":")[0]
+      .split(" ")
+      .some((name) => BOUNDED.includes(name));
+  expect([...scans].filter((scan) => !isBounded(scan))).toEqual([]);
 });
