@@ -1,5 +1,6 @@
 import type { Page } from "core/api/common";
 import type { FlaggedJob, Visit } from "core/api/flag";
+import { groupBy } from "core/groupBy";
 import { bySlot } from "core/time";
 import { sql } from "kysely";
 import type { Context } from "../context";
@@ -71,12 +72,13 @@ export async function listVisits(ctx: Context, cursor?: string): Promise<Page<Vi
     .execute();
   const jobs = rows.filter((row) => wanted.has(visitOf(row))).map((row) => readAssignedJob(row));
   const view = await flaggedViewer(ctx, jobs.sort(bySlot));
+  const byVisit = groupBy(jobs, visitOf);
   const visits = firsts.items.map((first) => ({
     id: first.id,
     partnerName: first.partnerName,
     place: first.siteName ?? first.address,
     date: first.date,
-    jobs: jobs.filter((job) => visitOf(job) === visitOf(first)).map(view),
+    jobs: (byVisit.get(visitOf(first)) ?? []).map(view),
   }));
   // A colleague may have cleared a visit between the two reads.
   return { items: visits.filter((visit) => visit.jobs.length > 0), next: firsts.next };

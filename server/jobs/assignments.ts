@@ -2,7 +2,6 @@ import { BOOKING_FIELDS, type BookingFields } from "core/bookingFields";
 import { earnsCredit } from "core/job/pay";
 import {
   acceptedProgress,
-  type BookingStatus,
   type EndedReason,
   endProgress,
   type JobProgress,
@@ -16,7 +15,7 @@ import { type AssignmentRow, type BookingRow, NEVER } from "../db/tables";
 import { againstRule, found, refusal } from "../refusal";
 import { creditJob } from "../wallet/ledger";
 import { nextJobChanges } from "./changes";
-import { derivedColumns, newAssignment } from "./derivedColumns";
+import { bookingStatusOf, derivedColumns, newAssignment } from "./derivedColumns";
 import { readProgress } from "./storedProgress";
 
 // Every write here needs the lock of the assignment's partner.
@@ -140,15 +139,8 @@ export async function assignAll(tx: Context, bookings: BookingRow[], partnerId: 
 export const assign = async (tx: Context, booking: BookingRow, partnerId: string) =>
   (await assignAll(tx, [booking], partnerId))[0]!;
 
-/** A restored job does not close its booking until staff have paid it. */
-function bookingStatusOf({ progress, credited }: AssignedJob): BookingStatus {
-  if (progress.endedReason) return "open";
-  const waitsForStaff = progress.status === "completed" && progress.restored && !credited;
-  return waitsForStaff ? "in_progress" : progress.status;
-}
-
-/** Late work is judged at the pin that the job had when it ended, wherever staff move it later. */
-function tidied(job: AssignedJob, progress: JobProgress, credited: boolean): JobProgress {
+/** An ended job keeps its pin for late work, wherever staff move it. A paid one needs no place. */
+function withPinsKept(job: AssignedJob, progress: JobProgress, credited: boolean): JobProgress {
   if (credited) return { ...progress, awaitingGps: [], earlierPins: [] };
   if (!progress.endedReason || job.endedReason) return progress;
   return { ...progress, earlierPins: [...progress.earlierPins, { lat: job.lat, lng: job.lng }] };
@@ -164,7 +156,7 @@ export async function saveProgress(
   const isDue = !(also.credited ?? job.credited) && earnsCredit(changed);
   if (isDue) await creditJob(tx, job);
   const decided = { ...also, ...(isDue && { credited: 1 as const, payDecidedAt: instantNow(tx) }) };
-  const progress = tidied(job, changed, Boolean(decided.credited ?? job.credited));
+  const progress = withPinsKept(job, changed, Boolean(decided.credited ?? job.credited));
   const columns = {
     ...decided,
     ...derivedColumns(job, { ...job, ...decided, progress }, tx.now()),

@@ -1,7 +1,7 @@
 import { jobWindow } from "core/duty";
 import { awaitsGps } from "core/job/gps";
 import { needsReview, payOf } from "core/job/pay";
-import { isUnfinished, type JobProgress } from "core/job/progress";
+import { type BookingStatus, isUnfinished, type JobProgress } from "core/job/progress";
 import { GPS_SILENCE_MAX_MS, RECENT_JOB_DAYS } from "core/job/thresholds";
 import { DAY_MS, type Instant, toInstant } from "core/time";
 import { type AssignmentRow, NEVER } from "../db/tables";
@@ -43,6 +43,13 @@ export function derivedColumns(before: Job, after: Job, nowMs: number) {
     trackedTo: tracked && toInstant(tracked.to),
     gpsDueAt: gpsDueAt(before, after, nowMs),
   };
+}
+
+/** A restored job does not close its booking until staff have paid it. */
+export function bookingStatusOf({ progress, credited }: Job): BookingStatus {
+  if (progress.endedReason) return "open";
+  const waitsForStaff = progress.status === "completed" && progress.restored && !credited;
+  return waitsForStaff ? "in_progress" : progress.status;
 }
 
 type Given = "id" | "bookingId" | "partnerId" | "progress" | "payPaise" | "changedAt";

@@ -93,13 +93,16 @@ test.each([true, false])(
   },
 );
 
-test("the phone's word is not taken for another time, another's job, or a booking's pay", async () => {
-  const { partner, rival, clock, line, snapshot } = await restored();
+test("the phone's word is not taken for another time, a new booking, another's job, or a booking's pay", async () => {
+  const { server, partner, rival, clock, line, snapshot } = await restored();
   const copy = restoreInputOf(snapshot);
   for (const days of [-3, 3]) {
     const acceptedAt = toInstant(clock.now() + days * DAY_MS);
     expect(await partner.outcome(line, { ...copy, acceptedAt })).toBe("404 not_found");
   }
+  clock.advance(8 * DAY_MS);
+  const bookingId = (await server.booking()).id;
+  expect(await partner.outcome(line, { ...copy, bookingId })).toBe("404 not_found");
   const back = await partner.ok(line, { ...copy, payoutAmountPaise: 9000_00 });
   expect(back.payoutAmountPaise).toBe(500_00);
   expect(await rival.outcome(line, copy)).toBe("404 not_found");

@@ -1,12 +1,10 @@
-import { acceptedProgress, endProgress, pinOf } from "core/job/progress";
+import { acceptedProgress, endProgress } from "core/job/progress";
 import type { RestoreInput } from "core/schemas/job";
-import { toInstant } from "core/time";
-import { insertBookings } from "../bookings/store";
+import { DAY_MS, toInstant } from "core/time";
 import { type Context, instantNow, withPartner } from "../context";
-import { ONE } from "../db/paging";
 import type { BookingRow } from "../db/tables";
 import { requireAccess } from "../http/access";
-import { found } from "../refusal";
+import { refusal } from "../refusal";
 import { wasLostInRestore } from "../restore/generations";
 import {
   type AssignedJob,
@@ -18,49 +16,10 @@ import {
 } from "./assignments";
 import { nextJobChanges } from "./changes";
 import { newAssignment, recentUntil } from "./derivedColumns";
+import { remakeBooking } from "./lostBooking";
 
-/** A booking that was lost too is made again from the little that the phone knows of it. */
-async function remakeBooking(tx: Context, partnerId: string, copy: RestoreInput) {
-  const { bookingId: id, packageName, date, slotStart, slotEnd, payoutAmountPaise } = copy;
-  // The package may be gone as well. The booking keeps its name and checklist in any case.
-  const similar = await tx.db
-    .selectFrom("packages")
-    .select("id")
-    .orderBy((eb) => eb("name", "=", packageName), "desc")
-    .limit(ONE)
-    .executeTakeFirst();
-  const pin = pinOf({ lat: copy.lat ?? null, lng: copy.lng ?? null });
-  await insertBookings(tx, [
-    {
-      ...{ id, date, slotStart, slotEnd, payoutAmountPaise, createdBy: partnerId },
-      ...{
-        customerName: "",
-        customerPhone: "",
-        address: copy.address ?? "",
-        lat: 0,
-        lng: 0,
-        ...pin,
-      },
-      ...{ plate: copy.plate ?? "", carMake: copy.carMake ?? "", carModel: copy.carModel ?? "" },
-      ...{ siteId: null, siteName: null, bay: null, carColour: null, notes: null },
-      ...{ packageId: found(similar).id, subscriptionId: null },
-    },
-  ]);
-  return tx.db
-    .updateTable("bookings")
-    .set({
-      packageName,
-      checklist: JSON.stringify(copy.checklist),
-      // Only a phone that is still at work on it knows where it is. Nobody else is offered it.
-      status:
-        pin && !copy.ended && !(await wouldOverlap(tx, partnerId, [{ ...copy, id }]))
-          ? "open"
-          : "cancelled",
-    })
-    .where("id", "=", id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
+/** A subscription makes a lost booking again within days. One made later than this is another. */
+const REMADE_WITHIN_MS = 7 * DAY_MS;
 
 async function giveBack(tx: Context, booking: BookingRow, partnerId: string, id: string) {
   const [job] = await assignEach(tx, [{ booking, partnerId, id }]);
@@ -92,16 +51,29 @@ export const restoreJob = (ctx: Context, partnerId: string, id: string, copy: Re
     requireAccess(partner, "partner");
     const known = tx.db.selectFrom("assignments").select("id").where("id", "=", id);
     if (await known.executeTakeFirst()) return loadOwnAssignment(tx, partnerId, id);
-    const acceptedAt = toInstant(Math.min(Date.parse(copy.acceptedAt), tx.now()));
-    found((await wasLostInRestore(tx, toInstant(Date.parse(copy.acceptedAt)))) || null);
+    const acceptedMs = Date.parse(copy.acceptedAt);
+    if (!(await wasLostInRestore(tx, toInstant(acceptedMs)))) throw refusal(404, "not_found");
 
-    const stored = tx.db.selectFrom("bookings").selectAll().where("id", "=", copy.bookingId);
+    const stored = await tx.db
+      .selectFrom("bookings")
+      .selectAll()
+      .where("id", "=", copy.bookingId)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (stored && Date.parse(stored.createdAt) > acceptedMs + REMADE_WITHIN_MS) {
+      throw refusal(404, "not_found");
+    }
+    // A phone has the address only while it is still at work on the job.
+    const isOpen = stored ? stored.status === "open" : copy.address !== undefined;
+    const slot = stored ?? { ...copy, id: copy.bookingId };
+    const isFree = isOpen && !copy.ended && !(await wouldOverlap(tx, partnerId, [slot]));
     const booking =
-      (await stored.forNoKeyUpdate().executeTakeFirst()) ??
-      (await remakeBooking(tx, partnerId, copy));
-    const isFree =
-      booking.status === "open" && !copy.ended && !(await wouldOverlap(tx, partnerId, [booking]));
+      stored ?? (await remakeBooking(tx, partnerId, copy, isFree ? "open" : "cancelled"));
     const job = await (isFree ? giveBack : keepAsEnded)(tx, booking, partnerId, id);
-    const { checklist } = copy;
-    return saveProgress(tx, job, { ...job.progress, acceptedAt, checklist, restored: true });
+    return saveProgress(tx, job, {
+      ...job.progress,
+      acceptedAt: toInstant(Math.min(acceptedMs, tx.now())),
+      checklist: copy.checklist,
+      restored: true,
+    });
   });

@@ -1,6 +1,7 @@
+import { groupBy } from "core/groupBy";
 import { doubtsOf, isRushed, workRateOf } from "core/job/doubts";
 import { dateOf, DAY_MS, type Instant, startOf, toInstant } from "core/time";
-import type { Context } from "../context";
+import { type Context, instantNow } from "../context";
 import { doubtKey, raiseOnce, withdrawNotice } from "../staffNotices/notices";
 import { type AssignedJob, selectAssignedJobs } from "./assignments";
 import { readProgress } from "./storedProgress";
@@ -11,7 +12,7 @@ async function noticeDoubts(tx: Context, before: AssignedJob, after: AssignedJob
   if (doubtsOf(after.progress, after.date).every((doubt) => known.includes(doubt))) return;
   const { id, partnerId, bookingId } = after;
   const notice = { kind: "doubtful_proof", partnerId, bookingId, assignmentId: id } as const;
-  await raiseOnce(tx, doubtKey(id), notice, { handledAt: null });
+  await raiseOnce(tx, doubtKey(id), notice, { handledAt: null, createdAt: instantNow(tx) });
 }
 
 /** One notice for the partner's day, with the figures of its worst place so far. */
@@ -19,23 +20,22 @@ async function noticeOverlap(tx: Context, partnerId: string, completedAt: Instan
   const date = dateOf(Date.parse(completedAt));
   const rows = await selectAssignedJobs(tx)
     .clearSelect()
-    .select(["bookingId", "lat", "lng", "progress"])
+    .select(["lat", "lng", "progress"])
     .where("assignments.partnerId", "=", partnerId)
     .where("trackedTo", ">=", toInstant(startOf(date)))
     .where("trackedTo", "<", toInstant(startOf(date) + DAY_MS))
     .execute();
-  const places = [...new Set(rows.map(({ lat, lng }) => `${lat} ${lng}`))].flatMap((place) => {
-    const jobs = rows.filter(({ lat, lng }) => `${lat} ${lng}` === place);
+  const places = [...groupBy(rows, ({ lat, lng }) => `${lat} ${lng}`).values()].flatMap((jobs) => {
     const rate = jobs.length > 1 && workRateOf(jobs.map((job) => readProgress(job.progress)));
-    return rate && rate.overlaps ? [{ bookingId: jobs[0]!.bookingId, ...rate }] : [];
+    return rate && rate.overlaps ? [rate] : [];
   });
   const [worst] = places.sort((a, b) => a.secondsPerCar - b.secondsPerCar);
   if (!worst) return;
   const onceKey = `overlap ${partnerId} ${date}`;
   // Later cars may bring the figure back up.
   if (!isRushed(worst)) return withdrawNotice(tx, onceKey);
-  const { bookingId, cars, secondsPerCar } = worst;
-  const latest = { bookingId, figures: JSON.stringify({ date, cars, secondsPerCar }) };
+  const { cars, secondsPerCar } = worst;
+  const latest = { figures: JSON.stringify({ date, cars, secondsPerCar }) };
   await raiseOnce(tx, onceKey, { kind: "overlap", partnerId, ...latest }, latest);
 }
 

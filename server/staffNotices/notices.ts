@@ -1,4 +1,5 @@
 import { v7 as newId } from "uuid";
+import { inChunks } from "../chunks";
 import { type Context, instantNow } from "../context";
 import type { StaffNoticeRow } from "../db/tables";
 
@@ -55,3 +56,9 @@ export const handleDoubtNotice = (tx: Context, assignmentId: string) =>
   handleWaiting(tx).where("onceKey", "=", doubtKey(assignmentId)).execute();
 
 export const doubtKey = (assignmentId: string) => `doubts ${assignmentId}`;
+
+/** Staff who close a booking for the reason that was reported have dealt with the report. */
+export const handleReportsOn = (tx: Context, bookingIds: string[]) =>
+  inChunks(bookingIds, (ids) =>
+    handleWaiting(tx).where("kind", "=", "report").where("bookingId", "in", ids).execute(),
+  );

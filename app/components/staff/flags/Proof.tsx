@@ -35,10 +35,10 @@ export default function Proof({ job, booking }: { job: Assignment; booking: Book
   const took = startedAt && finished && Date.parse(finished) - Date.parse(startedAt);
   const endedWhy = reasonWords(job.cancelPreset, job.cancelReason);
 
-  function caption({ id, takenAt }: JobPhoto) {
+  function captionOf({ id, takenAt }: JobPhoto) {
     const event = job.timeline.find((entry) => entry.event.id === id)?.event;
     const fix = event?.type === "photo" && event.fix;
-    return <Text quiet>{joined(formatClock(takenAt), fix && fromPin(fix, booking))}</Text>;
+    return joined(formatClock(takenAt), fix && fromPin(fix, booking));
   }
 
   return (
@@ -68,7 +68,7 @@ export default function Proof({ job, booking }: { job: Assignment; booking: Book
       ))}
       <PayState job={job} />
       {job.photos.length === 0 && <Text quiet>{t("job.noPhotos")}</Text>}
-      <DayPhotos full photos={job.photos} caption={caption} />
+      <DayPhotos full photos={job.photos} captionOf={captionOf} />
       {job.statusUpdates.map(({ id, text, createdAt }) => (
         <Row
           key={id}

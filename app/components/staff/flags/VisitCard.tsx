@@ -1,7 +1,7 @@
 import { Failure } from "components/Banner";
 import Button from "components/Button";
 import { Card, Line, Section } from "components/Layout";
-import Text from "components/Text";
+import Text, { Cramped } from "components/Text";
 import type { FlaggedJob, Visit } from "core/api/flag";
 import { isFinishedWork } from "core/job/pay";
 import { standsApart } from "core/job/review";
@@ -24,7 +24,9 @@ function ClearedTogether({ jobs }: { jobs: FlaggedJob[] }) {
       <Text kind="strong">
         {joined(visitWords(jobs), unfinished > 0 && t("visit.unfinished", { number: unfinished }))}
       </Text>
-      <VisitGrid jobs={jobs} />
+      <Cramped>
+        <VisitGrid jobs={jobs} />
+      </Cramped>
       <Failure message={clear.error?.message} />
       <Line spread>
         <Text quiet>{t("visit.deductHint")}</Text>

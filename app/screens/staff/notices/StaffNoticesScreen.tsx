@@ -4,20 +4,41 @@ import Choices from "components/Choices";
 import Hero from "components/Hero";
 import PagedList from "components/PagedList";
 import Screen from "components/Screen";
+import NoticeButtons from "components/staff/notices/NoticeButtons";
+import NoticeWords, { noticeTitle } from "components/staff/notices/NoticeWords";
 import StaffNoticeCard from "components/staff/notices/StaffNoticeCard";
+import { formatPlate } from "core/plate";
 import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { formatInstant } from "utils/format";
+import { joined, nameOf } from "utils/staffWords";
 
 export default function StaffNoticesScreen() {
   const { t } = useTranslation("staff");
   const [handled, setHandled] = useState(false);
   const pages = usePages("GET /staff/notices", { ...LIVE, query: { handled: `${handled}` } });
   return (
-    <Screen fixed title={t("notices.title")}>
+    <Screen fixed wide title={t("notices.title")}>
       <PagedList
         pages={pages}
         keyOf={(notice) => notice.id}
+        columns={[
+          { title: t("notices.column.notice"), cell: noticeTitle },
+          {
+            title: t("notices.column.who"),
+            cell: ({ partnerName, plate }) =>
+              joined(nameOf(partnerName), plate && formatPlate(plate)),
+            flex: 1.3,
+          },
+          { title: t("notices.column.when"), cell: ({ createdAt }) => formatInstant(createdAt) },
+          {
+            title: t("notices.column.what"),
+            cell: (notice) => <NoticeWords notice={notice} />,
+            flex: 2.5,
+          },
+          { title: "", cell: (notice) => <NoticeButtons notice={notice} />, flex: 2 },
+        ]}
         header={
           <Choices
             label={t("shared.status")}
