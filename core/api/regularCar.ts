@@ -1,6 +1,7 @@
 import type { InferType } from "yup";
 import type { pageQuery } from "../schemas/queries";
 import type { Answer, DayOffInput } from "../schemas/regularCar";
+import type { Stretch } from "../subscription/slots";
 import type { Pause, Schedule, TimeWindow } from "../subscription/terms";
 import type { LocalDate } from "../time";
 import type { Page } from "./common";
@@ -16,8 +17,8 @@ export interface RegularCar extends Schedule, TimeWindow {
   distanceKm: number | null;
   packageName: string;
   payoutAmountPaise: number;
-  /** False if on some day it would not fit beside the partner's other regular cars. */
-  fits: boolean;
+  /** Its usual time. Null if on some day it would not fit beside the partner's other regular cars. */
+  slot: Stretch | null;
   /** Those that have not ended. */
   pauses: Pause[];
   siteName: string | null;

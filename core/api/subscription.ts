@@ -14,6 +14,7 @@ import type { SubscriptionStatus } from "../subscription/dates";
 import type { PartnerAnswer, Pause, Terms } from "../subscription/terms";
 import type { LocalDate, LocalTime } from "../time";
 import type { Page } from "./common";
+import type { CustomerCalls } from "./customer";
 import type { JobPhoto } from "./job";
 import type { RegularCarCalls } from "./regularCar";
 import type { SiteCalls } from "./site";
@@ -54,6 +55,8 @@ export interface SubscriptionDetail extends Subscription {
   comingDates: ComingDate[];
   /** False if on some day it would not fit beside its regular partner's other cars. */
   fits: boolean;
+  /** The plate's other subscriptions that have not ended. `wholeCar` takes these in. */
+  sameCar: { id: string; packageName: string }[];
 }
 
 export interface PastDay {
@@ -69,7 +72,7 @@ export interface ProposalResult {
   doNotFit: number;
 }
 
-export interface SubscriptionCalls extends SiteCalls, RegularCarCalls, ImportCalls {
+export interface SubscriptionCalls extends SiteCalls, RegularCarCalls, ImportCalls, CustomerCalls {
   "GET /staff/subscriptions": { query: SubscriptionsQuery; reply: Page<Subscription> };
   "GET /staff/subscriptions/{id}": { reply: SubscriptionDetail };
   "GET /staff/subscriptions/{id}/days": {

@@ -3,8 +3,10 @@ import type { InferType } from "yup";
 import type { Point } from "../geo";
 import { LIMITS } from "../limits";
 import { problem } from "../problem";
-import { SUBSCRIPTION_LIMITS, type TimeWindow } from "../subscription/terms";
+import { type Pause, SUBSCRIPTION_LIMITS, type TimeWindow } from "../subscription/terms";
+import type { LocalDate } from "../time";
 import { readDate } from "../typed/date";
+import { readDateRange } from "../typed/range";
 import { readPin } from "../typed/pin";
 import { readWindow } from "../typed/window";
 import { typedRupees } from "./amounts";
@@ -20,7 +22,9 @@ export const revision = field.wholeNumber(1, Number.MAX_SAFE_INTEGER);
 /** In the order of `subscriptionIds`. */
 export const seenRevs = field.list(revision, 1, SUBSCRIPTION_LIMITS.carsAtOnce).optional();
 const weekdays = field.list(field.wholeNumber(1, 7), 1, 7);
-const seenRev = revision.optional();
+
+/** With `wholeCar`, the change also holds for the plate's other subscriptions that have not ended. */
+const scope = { seenRev: revision.optional(), wholeCar: field.yesOrNo().optional() };
 
 const terms = {
   ...carFields,
@@ -69,18 +73,18 @@ export const subscriptionEditSchema = field.record({
   startDate: terms.startDate.optional(),
   endDate: clearable(terms.endDate),
   partnerId: clearable(terms.partnerId),
-  seenRev,
+  ...scope,
 });
 export type SubscriptionEdit = InferType<typeof subscriptionEditSchema>;
 
-export const pauseSchema = field.record({ from: field.date(), to: field.date(), seenRev });
+export const pauseSchema = field.record({ from: field.date(), to: field.date(), ...scope });
 export type PauseInput = InferType<typeof pauseSchema>;
 
 /** With `from`, only the pause that begins on that date ends. */
-export const resumeSchema = field.record({ from: field.omittable(field.date()), seenRev });
+export const resumeSchema = field.record({ from: field.omittable(field.date()), ...scope });
 export type ResumeInput = InferType<typeof resumeSchema>;
 
-export const stopSchema = field.record({ lastDate: field.date(), seenRev });
+export const stopSchema = field.record({ lastDate: field.date(), ...scope });
 export type StopInput = InferType<typeof stopSchema>;
 
 /** A null partner leaves the cars with none. */
@@ -120,13 +124,23 @@ export const typedTerms = {
   endDate: field.typed(terms.endDate, readDate),
 };
 
+const isGivenOrAtSite = (value: unknown, { parent }: yup.TestContext) =>
+  Boolean(value ?? parent.siteId);
+
 export const subscriptionForm = field.record({
   ...typedTerms,
   id: field.id(),
   siteId: optionalId,
+  address: typedTerms.address.test("place", problem("required"), isGivenOrAtSite),
+  pin: field.typed(yup.mixed<Point>().test("place", problem("required"), isGivenOrAtSite), readPin),
   weekdays,
   partnerId: optionalId,
 });
 
-export const pauseForm = field.record({ from: typedDate, to: typedDate });
+export const pauseForm = (today: LocalDate) =>
+  field.record({
+    dates: field.typed(yup.mixed<Pause>().required(problem("required")), (text) =>
+      readDateRange(text, today),
+    ),
+  });
 export const stopForm = field.record({ lastDate: typedDate });

@@ -27,6 +27,10 @@ export const isPaused = ({ pauses }: { pauses: Pause[] }, date: LocalDate): bool
 export const runsOn = (schedule: Pausable, date: LocalDate): boolean =>
   covers(schedule, date) && !isPaused(schedule, date);
 
+/** Its first date from `today` on, paused or not. */
+export const nextDate = (schedule: Schedule, today: LocalDate): LocalDate | undefined =>
+  firstSharedDate(schedule, schedule, today);
+
 /** The first date, from `today` on, that both cover. */
 export function firstSharedDate(a: Schedule, b: Schedule, today: LocalDate): LocalDate | undefined {
   const from = [a.startDate, b.startDate, today].sort().at(-1)!;

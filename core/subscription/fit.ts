@@ -1,6 +1,6 @@
 import type { LocalDate } from "../time";
 import { covers, datesFrom } from "./dates";
-import { type CarToPlace, cutSlots, START_OF_DAY } from "./slots";
+import { type CarToPlace, cutSlots, START_OF_DAY, type Stretch } from "./slots";
 import type { Schedule } from "./terms";
 
 /** `isNew` marks a car that the partner has yet to accept. */
@@ -21,12 +21,23 @@ function misfitsOn(due: RegularCar[]): RegularCar[] {
 }
 
 /**
- * The ids of a partner's regular cars that on some day would not fit beside the others. A day can
- * only get fuller when a car begins, so the week after each first date is enough to look at.
+ * The slot that each of a partner's regular cars has on the first of its days, by id. A car that on
+ * some day would not fit beside the others has none. A day can only get fuller when a car begins, so
+ * the week after each first date is enough to look at.
  */
-export function carsThatDoNotFit(cars: RegularCar[], today: LocalDate): Set<string> {
+export function usualSlots(cars: RegularCar[], today: LocalDate): Map<string, Stretch> {
   const firstDates = new Set(cars.map(({ startDate }) => (startDate > today ? startDate : today)));
-  const dates = new Set([...firstDates].flatMap((first) => datesFrom(first, 7)));
-  const misfits = [...dates].flatMap((date) => misfitsOn(cars.filter((car) => covers(car, date))));
-  return new Set(misfits.map(({ id }) => id));
+  const dates = [...new Set([...firstDates].flatMap((first) => datesFrom(first, 7)))].sort();
+  const days = dates.map((date) => cars.filter((car) => covers(car, date)));
+  const misfits = new Set(days.flatMap(misfitsOn));
+  const slots = new Map<string, Stretch>();
+  for (const due of days) {
+    const fitting = due.filter((car) => !misfits.has(car));
+    const cut = cutSlots(fitting, [], START_OF_DAY);
+    for (const { id, windowStart, windowEnd } of fitting) {
+      if (!slots.has(id))
+        slots.set(id, cut.get(id) ?? { slotStart: windowStart, slotEnd: windowEnd });
+    }
+  }
+  return slots;
 }

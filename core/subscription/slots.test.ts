@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { holds } from "../testing/property";
-import { carsThatDoNotFit } from "./fit";
+import { usualSlots } from "./fit";
 import { cutRuns, cutSlots } from "./slots";
 
 const clock = (minutes) => new Date(minutes * 60_000).toISOString().slice(11, 16);
@@ -101,7 +101,10 @@ test("the cars that do not fit are counted among the new ones", () => {
   const daily = { weekdays: [1, 2, 3, 4, 5, 6], startDate: "2027-03-01", endDate: null };
   const own = many(19, { ...daily, isNew: false });
   const added = (id, details) => car(id, { ...daily, isNew: true, windowEnd: "06:00", ...details });
-  const misfits = (...more) => [...carsThatDoNotFit([...own, ...more], "2027-03-10")];
+  function misfits(...more) {
+    const slots = usualSlots([...own, ...more], "2027-03-10");
+    return [...own, ...more].map(({ id }) => id).filter((id) => !slots.has(id));
+  }
   expect(misfits(added("a"))).toEqual([]);
   expect(misfits(added("a"), added("b", { weekdays: [7] }))).toEqual([]);
   expect(misfits(added("a"), added("b", { startDate: "2027-06-01" }))).toEqual(["a"]);

@@ -68,3 +68,14 @@ export function needsAskingAgain(before: Terms, after: Terms): boolean {
     after.payoutAmountPaise < before.payoutAmountPaise || agreed.some((name) => name in changes)
   );
 }
+
+const CAR = ["customerName", "customerPhone", "carMake", "carModel", "carColour", "plate", "bay"];
+const PLACE = ["siteId", "siteName", "address", "lat", "lng"];
+
+/** The part of a change that is as true of the car's other subscriptions. A place goes whole. */
+export function ofTheCar(after: Terms, changes: Partial<Terms>): Partial<Terms> {
+  const hasMoved = PLACE.some((name) => name in changes);
+  const isShared = (name: string) =>
+    CAR.includes(name) ? name in changes : hasMoved && PLACE.includes(name);
+  return Object.fromEntries(Object.entries(after).filter(([name]) => isShared(name)));
+}

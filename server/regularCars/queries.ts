@@ -30,7 +30,7 @@ export async function listRegularCars(ctx: Context, me: PartnerRow): Promise<Reg
       startDate: car.startDate,
       endDate: car.endDate,
       payoutAmountPaise: car.payoutAmountPaise,
-      fits: car.fits,
+      slot: car.slot,
       pauses: isAccepted ? car.pauses.filter(({ to }) => to >= dateOf(ctx.now())) : [],
       siteName: onceAccepted(car.siteName),
       bay: onceAccepted(car.bay),

@@ -26,7 +26,7 @@ test("a partner is asked once, sees no more than an offer shows, and is told wha
   expect(replies).toEqual([{ doNotFit: 2 }, { doNotFit: 2 }]);
   const asked = await partner.all("/regular-cars");
   expect(
-    tally(asked.map(({ status, fits, distanceKm }) => `${status} ${fits} ${distanceKm}`)),
+    tally(asked.map(({ status, slot, distanceKm }) => `${status} ${slot !== null} ${distanceKm}`)),
   ).toEqual({
     "proposed true 1.2": 20,
     "proposed false 1.2": 2,

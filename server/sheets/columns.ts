@@ -18,16 +18,16 @@ const NAMES = {
   time: "Time, Window, Time window, Time slot, Timing, Timings, Times, Preferred time, Slot, Hours, समय",
   pay: "Pay, Partner pay, Payout, Payout amount, Partner payout, Pay per clean, Pay per day, Pay per car, Rate, Amount, भुगतान",
   start:
-    "Start, Start date, First date, From date, Date from, Starts, Starts on, Starting date, Joining date, From, शुरू, शुरुआत",
-  end: "End, End date, Last date, To date, Date to, Ends, Ends on, Valid till, Valid until, Expiry, Expiry date, Until, Till, To, अंत",
+    "Start, Start date, First date, From date, Date from, Starts, Starts on, Starting date, Joining date, शुरू, शुरुआत",
+  end: "End, End date, Last date, To date, Date to, Ends, Ends on, Valid till, Valid until, Expiry, Expiry date, Until, Till, अंत",
   partner:
     "Partner phone, Partner mobile, Partner contact, Regular partner, Partner, Cleaner phone, Cleaner mobile, Cleaner, पार्टनर फ़ोन, पार्टनर",
   notes: "Notes, Note, Remarks, Remark, Comments, Comment, Instructions, नोट",
   // A pin or a time may come as two columns instead.
   lat: "Latitude, Lat",
   lng: "Longitude, Lng, Long, Lon",
-  timeFrom: "Start time, From time, Time from, Window start, Slot start, From",
-  timeTo: "End time, To time, Time to, Window end, Slot end, To",
+  timeFrom: "Start time, From time, Time from, Window start, Slot start",
+  timeTo: "End time, To time, Time to, Window end, Slot end",
 };
 
 export type Column = keyof typeof NAMES;
@@ -63,6 +63,11 @@ export function positionsIn(headings: string[]): Positions {
     positions[column] = position;
     unclaimed[position] = "";
   }
+  // Beside a column of times, a bare From and To are dates.
+  const [from, to]: [Column, Column] =
+    "time" in positions || "timeFrom" in positions ? ["start", "end"] : ["timeFrom", "timeTo"];
+  if (unclaimed.includes("from")) positions[from] ??= unclaimed.indexOf("from");
+  if (unclaimed.includes("to")) positions[to] ??= unclaimed.indexOf("to");
   return positions;
 }
 

@@ -3,7 +3,7 @@ import { v7 as newId } from "uuid";
 import { type Context, inTransaction } from "../context";
 import { saveSite } from "../sites/save";
 import { inBatches } from "../subscriptions/batches";
-import { saveChanges } from "../subscriptions/change";
+import { saveChanges } from "../subscriptions/save";
 import { makeDueBookings } from "../subscriptions/due";
 import { inTurn, withSubscriptions } from "../subscriptions/lock";
 import { aboutCar, type News, tellPartners } from "../subscriptions/news";

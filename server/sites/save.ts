@@ -4,7 +4,7 @@ import { changesOf } from "core/subscription/terms";
 import { type Context, instantNow } from "../context";
 import { searchTextOf } from "../db/search";
 import { badInput, fieldAgainstRule, requireAsSeen } from "../refusal";
-import { saveChanges } from "../subscriptions/change";
+import { saveChanges } from "../subscriptions/save";
 import { inTurn, withSubscriptions } from "../subscriptions/lock";
 import type { News } from "../subscriptions/news";
 import { withTerms } from "../subscriptions/terms";

@@ -1,78 +1,52 @@
-import { isDeepStrictEqual } from "node:util";
 import { problem } from "core/problem";
 import type {
   PauseInput,
-  Proposal,
   ResumeInput,
   StopInput,
   SubscriptionEdit,
 } from "core/schemas/subscription";
 import { endedPauses, endsBefore, withPause } from "core/subscription/dates";
-import { changesOf, SUBSCRIPTION_LIMITS, type Terms } from "core/subscription/terms";
+import { changesOf, ofTheCar, SUBSCRIPTION_LIMITS, type Terms } from "core/subscription/terms";
 import { dateOf } from "core/time";
 import type { Context } from "../context";
-import type { BookingRow, PartnerRow } from "../db/tables";
+import type { PartnerRow } from "../db/tables";
 import { againstRule, badInput, fieldAgainstRule, found, requireAsSeen } from "../refusal";
-import { applyChanges, type Change } from "./carry";
-import { withSubscriptions } from "./lock";
-import { aboutCar, type News, tellPartners } from "./news";
-import { isErased, isWithPartner, regularPartnerOf, type StoredSubscription } from "./store";
-import { canWork, inWeekOrder, placeFor, requireSound, withTerms } from "./terms";
+import type { Change } from "./carry";
+import { inTurn, withSubscriptions } from "./lock";
+import { tellPartners } from "./news";
+import { isReal, saveChanges } from "./save";
+import { isErased, type StoredSubscription, subscriptionsWith } from "./store";
+import { inWeekOrder, placeFor, requireSound, withTerms } from "./terms";
 
-const isReal = ({ before, after }: Change) => !isDeepStrictEqual(before, after);
-
-/** What the regular partners should hear of a change, if it reaches none of their jobs. */
-function newsOfCar(tx: Context, { before, after }: Change): News[] {
-  const today = dateOf(tx.now());
-  const asked = after.partnerAnswer === "proposed" && !endsBefore(after, today);
-  const wasAsked = before.partnerAnswer === "proposed" && before.partnerId === after.partnerId;
-  const isWithdrawn = isWithPartner(before) && before.partnerId !== after.partnerId;
-  if (isWithdrawn || (asked && !wasAsked)) {
-    return [
-      ...(isWithdrawn ? aboutCar(tx, "cars_withdrawn", before) : []),
-      ...(asked ? aboutCar(tx, "cars_proposed", after) : []),
-    ];
-  }
-  if (!regularPartnerOf(after)) return [];
-  if (after.stopped && after.endDate !== before.endDate) {
-    return aboutCar(tx, "car_stopped", after, [after.endDate!, after.endDate!]);
-  }
-  if (isDeepStrictEqual(before.pauses, after.pauses)) return aboutCar(tx, "cars_edited", after);
-  const added = after.pauses.find(
-    (pause) => pause.to >= today && !before.pauses.some((old) => isDeepStrictEqual(old, pause)),
-  );
-  return added
-    ? aboutCar(tx, "car_paused", after, [added.from, added.to])
-    : aboutCar(tx, "car_resumed", after);
-}
-
-/** Saves the changes that change anything, and gives what partners should be told. */
-export async function saveChanges(tx: Context, changes: Change[], bookings: BookingRow[]) {
-  const real = changes.filter(isReal);
-  const news = await applyChanges(tx, real, bookings);
-  return [...news, ...real.flatMap((change) => newsOfCar(tx, change))];
-}
-
+/** `others` are the car's other subscriptions, where the change is for the whole car. */
 type Revise = (
   tx: Context,
-  before: StoredSubscription,
-  partners: PartnerRow[],
-) => StoredSubscription | Promise<StoredSubscription>;
+  subject: { named: StoredSubscription; others: StoredSubscription[]; partners: PartnerRow[] },
+) => Change[] | Promise<Change[]>;
+
+type Scope = Pick<SubscriptionEdit, "seenRev" | "wholeCar" | "partnerId">;
 
 /** A write that is sent again changes nothing, and so succeeds whatever its sender had seen. */
-const changeOne = (
-  ctx: Context,
-  id: string,
-  { seenRev, partnerId }: Pick<SubscriptionEdit, "seenRev" | "partnerId">,
-  revise: Revise,
-) =>
-  withSubscriptions(ctx, [id], [partnerId], async (tx, { subscriptions, bookings, partners }) => {
-    const before = found(subscriptions[0]);
-    if (isErased(before)) throw againstRule("customer_erased");
-    const change = { before, after: await revise(tx, before, partners) };
-    if (isReal(change)) requireAsSeen(seenRev, before.rev);
-    await tellPartners(tx, await saveChanges(tx, [change], bookings));
+const change = (ctx: Context, id: string, scope: Scope, revise: Revise) =>
+  inTurn(ctx, async (tx) => {
+    const stored = found((await subscriptionsWith(tx, "id", [id]))[0]);
+    if (isErased(stored)) throw againstRule("customer_erased");
+    const sameCar = scope.wholeCar ? await subscriptionsWith(tx, "plate", [stored.plate]) : [];
+    const live = sameCar.filter((each) => each.id !== id && !endsBefore(each, dateOf(tx.now())));
+    const ids = [id, ...live.map((each) => each.id)];
+    await withSubscriptions(tx, ids, [scope.partnerId], async (_, locked) => {
+      const named = found(locked.subscriptions.find((each) => each.id === id));
+      const others = locked.subscriptions.filter((each) => each !== named);
+      const changes = await revise(tx, { named, others, partners: locked.partners });
+      if (changes.some(isReal)) requireAsSeen(scope.seenRev, named.rev);
+      await tellPartners(tx, await saveChanges(tx, changes, locked.bookings));
+    });
   });
+
+const setting = (
+  subscriptions: StoredSubscription[],
+  fieldsOf: (before: StoredSubscription) => Partial<StoredSubscription>,
+) => subscriptions.map((before) => ({ before, after: { ...before, ...fieldsOf(before) } }));
 
 /** An address or a pin of its own takes a car off its site. */
 function placeAfter(tx: Context, before: Terms, edit: SubscriptionEdit) {
@@ -83,60 +57,55 @@ function placeAfter(tx: Context, before: Terms, edit: SubscriptionEdit) {
 }
 
 export const editSubscription = (ctx: Context, id: string, edit: SubscriptionEdit) =>
-  changeOne(ctx, id, edit, async (tx, before, partners) => {
-    const { id: sentId = id, seenRev, weekdays, ...given } = edit;
+  change(ctx, id, edit, async (tx, { named, others, partners }) => {
+    const { id: sentId = id, seenRev, wholeCar, weekdays, ...given } = edit;
     if (sentId !== id) throw badInput({ id: problem("id_differs") });
-    const terms = {
+    const terms = changesOf<Terms>(named, {
       ...given,
-      ...(await placeAfter(tx, before, edit)),
+      ...(await placeAfter(tx, named, edit)),
       weekdays: weekdays && inWeekOrder(weekdays),
-    };
-    const after = withTerms(before, terms);
-    const named = edit.partnerId && { partnerId: edit.partnerId };
-    await requireSound(tx, after, { ...changesOf<Terms>(before, terms), ...named }, partners);
-    return after;
+    });
+    // The same partner, named again, is asked again if they had said no.
+    if (edit.partnerId) terms.partnerId = edit.partnerId;
+    const changes: Change[] = [];
+    for (const before of [named, ...others]) {
+      const own = before === named ? terms : ofTheCar({ ...named, ...terms }, terms);
+      const after = withTerms(before, own);
+      await requireSound(tx, after, own, partners);
+      changes.push({ before, after });
+    }
+    return changes;
   });
 
-export const pauseSubscription = (ctx: Context, id: string, { from, to, seenRev }: PauseInput) =>
-  changeOne(ctx, id, { seenRev }, (tx, before) => {
+export const pauseSubscription = (ctx: Context, id: string, { from, to, ...scope }: PauseInput) =>
+  change(ctx, id, scope, (tx, { named, others }) => {
     const today = dateOf(tx.now());
+    const max = SUBSCRIPTION_LIMITS.pauses;
     if (to < from) throw badInput({ to: problem("dates_reversed") });
     if (to < today) throw badInput({ to: problem("date_in_past") });
-    if (endsBefore(before, from > today ? from : today)) {
+    if (endsBefore(named, from > today ? from : today)) {
       throw fieldAgainstRule("from", "subscription_ended");
     }
-    const pauses = withPause(before.pauses, { from, to });
-    const max = SUBSCRIPTION_LIMITS.pauses;
-    if (pauses.length > max) throw againstRule("too_many_pauses", { max });
-    return { ...before, pauses };
+    return setting([named, ...others.filter((each) => !endsBefore(each, from))], (before) => {
+      const pauses = withPause(before.pauses, { from, to });
+      if (pauses.length > max) throw againstRule("too_many_pauses", { max });
+      return { pauses };
+    });
   });
 
-export const resumeSubscription = (ctx: Context, id: string, input: ResumeInput) =>
-  changeOne(ctx, id, input, (tx, before) => ({
-    ...before,
-    pauses: before.pauses.flatMap((pause) =>
-      input.from && pause.from !== input.from ? [pause] : endedPauses([pause], dateOf(tx.now())),
-    ),
-  }));
+export const resumeSubscription = (ctx: Context, id: string, { from, ...scope }: ResumeInput) =>
+  change(ctx, id, scope, (tx, { named, others }) =>
+    setting([named, ...others], ({ pauses }) => ({
+      pauses: pauses.flatMap((pause) =>
+        from && pause.from !== from ? [pause] : endedPauses([pause], dateOf(tx.now())),
+      ),
+    })),
+  );
 
 /** A stop never lengthens a subscription. */
-export const stopSubscription = (ctx: Context, id: string, { lastDate, seenRev }: StopInput) =>
-  changeOne(ctx, id, { seenRev }, (_tx, before) => {
-    if (endsBefore(before, lastDate)) throw fieldAgainstRule("lastDate", "subscription_ended");
-    return { ...before, endDate: lastDate, stopped: true };
-  });
-
-export const proposeCars = (ctx: Context, { subscriptionIds, partnerId, seenRevs }: Proposal) =>
-  withSubscriptions(ctx, subscriptionIds, [partnerId], async (tx, locked) => {
-    if (partnerId && !canWork(locked.partners.find(({ id }) => id === partnerId))) {
-      throw fieldAgainstRule("partnerId", "not_approved");
-    }
-    const changes = locked.subscriptions.map((before) => {
-      if (endsBefore(before, dateOf(tx.now()))) throw againstRule("subscription_ended");
-      const change = { before, after: withTerms(before, { partnerId }) };
-      if (isReal(change)) requireAsSeen(seenRevs?.[subscriptionIds.indexOf(before.id)], before.rev);
-      return change;
-    });
-    found(changes.length === new Set(subscriptionIds).size);
-    await tellPartners(tx, await saveChanges(tx, changes, locked.bookings));
+export const stopSubscription = (ctx: Context, id: string, { lastDate, ...scope }: StopInput) =>
+  change(ctx, id, scope, (_tx, { named, others }) => {
+    if (endsBefore(named, lastDate)) throw fieldAgainstRule("lastDate", "subscription_ended");
+    const running = others.filter((each) => !endsBefore(each, lastDate));
+    return setting([named, ...running], () => ({ endDate: lastDate, stopped: true }));
   });

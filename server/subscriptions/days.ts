@@ -1,11 +1,9 @@
 import type { Page } from "core/api/common";
 import type { DayBooking, PastDay } from "core/api/subscription";
-import { groupBy } from "core/groupBy";
 import { covers, datesFrom, isPaused } from "core/subscription/dates";
 import { addDays, dateOf, type LocalDate } from "core/time";
 import type { Context } from "../context";
-import { readProgress } from "../jobs/storedProgress";
-import { photosView } from "../jobs/views";
+import { photosOfBookings } from "../jobs/proof";
 import { found } from "../refusal";
 import { type StoredSubscription, subscriptionsWith } from "./store";
 
@@ -22,21 +20,6 @@ export async function dayBookings(ctx: Context, subscriptionId: string, dates: L
     .where("date", "in", dates)
     .execute();
   return new Map<LocalDate, DayBooking>(rows.map(({ date, ...booking }) => [date, booking]));
-}
-
-async function photosByBooking(ctx: Context, bookingIds: string[]) {
-  if (bookingIds.length === 0) return () => [];
-  const jobs = await ctx.db
-    .selectFrom("assignments")
-    .select(["id", "bookingId", "progress"])
-    .where("bookingId", "in", bookingIds)
-    .orderBy("id")
-    .execute();
-  const jobsOf = groupBy(jobs, ({ bookingId }) => bookingId);
-  return (bookingId: string) =>
-    (jobsOf.get(bookingId) ?? []).flatMap(({ id, progress }) =>
-      photosView({ id, progress: readProgress(progress) }),
-    );
 }
 
 function outcomeOf(subscription: StoredSubscription, date: LocalDate, booking?: DayBooking) {
@@ -66,7 +49,7 @@ export async function pastDays(
   const dates = datesFrom(first, DAYS_A_PAGE).reverse();
 
   const bookings = await dayBookings(ctx, id, dates);
-  const photosOf = await photosByBooking(
+  const photos = await photosOfBookings(
     ctx,
     [...bookings.values()].map((booking) => booking.id),
   );
@@ -79,7 +62,7 @@ export async function pastDays(
         date,
         outcome,
         booking: booking ?? null,
-        photos: booking ? photosOf(booking.id) : [],
+        photos: (booking && photos.get(booking.id)) ?? [],
       };
     })
     .filter(({ date, outcome }) => date < today || outcome === "done");

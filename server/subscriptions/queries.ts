@@ -80,9 +80,16 @@ export async function subscriptionDetail(ctx: Context, id: string): Promise<Subs
   const bookings = await dayBookings(ctx, id, dates);
   const daysOff = partnerId && partnerAnswer === "accepted" ? await daysOffOf(ctx, partnerId) : [];
   const cars = partnerId ? await regularCarsOf(ctx, partnerId) : [];
+  const sameCar = selectSubscriptions(ctx)
+    .where("plate", "=", subscription.plate)
+    .where("subscriptions.id", "!=", id);
   return {
     ...subscription,
-    fits: cars.find((car) => car.id === id)?.fits ?? true,
+    fits: !cars.some((car) => car.id === id && !car.slot),
+    sameCar: (await sameCar.where(hasNotEnded(today)).execute()).map((other) => ({
+      id: other.id,
+      packageName: other.packageName,
+    })),
     comingDates: dates
       .filter((date) => covers(subscription, date) || bookings.has(date))
       .map((date) => ({

@@ -14,13 +14,13 @@ import { siteRoutes } from "../sites/routes";
 import {
   editSubscription,
   pauseSubscription,
-  proposeCars,
   resumeSubscription,
   stopSubscription,
 } from "./change";
 import { createSubscription } from "./create";
 import { pastDays } from "./days";
 import { regularCarsOf } from "./fit";
+import { proposeCars } from "./propose";
 import { listSubscriptions, subscriptionDetail } from "./queries";
 
 export const subscriptionRoutes = [
@@ -113,7 +113,7 @@ export const subscriptionRoutes = [
     async handle(ctx, { body }) {
       await proposeCars(ctx, body);
       const cars = body.partnerId ? await regularCarsOf(ctx, body.partnerId) : [];
-      const misfits = cars.filter(({ id, fits }) => !fits && body.subscriptionIds.includes(id));
+      const misfits = cars.filter(({ id, slot }) => !slot && body.subscriptionIds.includes(id));
       return { doNotFit: misfits.length };
     },
   }),

@@ -247,3 +247,31 @@ test("with nothing due, the periodic work writes nothing", async () => {
   await makeDueBookings(server.ctx);
   expect(await dump(server)).toEqual(before);
 });
+
+test("a holiday, a corrected plate and a stop can take in the whole car, in one message each", async () => {
+  const { server, staff, partner } = await company();
+  const daily = await regularCar(server, partner);
+  const { plate, id } = daily;
+  const weekly = await regularCar(server, partner, {
+    plate,
+    packageId: STARTER_PACKAGES[1].id,
+    weekdays: [5],
+  });
+  expect(weekly.sameCar).toMatchObject([{ id }]);
+  const path = `/staff/subscriptions/${id}`;
+  for (const [call, body, result] of [
+    [`PATCH ${path}`, { plate: "KA01X1", notes: "Outside only" }, { plate: "KA01X1", notes: null }],
+    [
+      `POST ${path}/pause`,
+      { from: day(1), to: day(2) },
+      { pauses: [{ from: day(1), to: day(2) }] },
+    ],
+    [`POST ${path}/resume`, { from: day(1) }, { pauses: [] }],
+    [`POST ${path}/stop`, { lastDate: day(1) }, { status: "stopped" }],
+  ]) {
+    expect(
+      await messagesFrom(partner, () => staff.ok(call, { ...body, wholeCar: true })),
+    ).toHaveLength(1);
+    expect(await staff.ok(`GET /staff/subscriptions/${weekly.id}`)).toMatchObject(result);
+  }
+});

@@ -1,6 +1,6 @@
 import { type Problem, problem } from "core/problem";
 import type { SubscriptionEdit } from "core/schemas/subscription";
-import { covers, datesFrom, firstSharedDate } from "core/subscription/dates";
+import { firstSharedDate, nextDate } from "core/subscription/dates";
 import { changesOf, needsAskingAgain, type Terms } from "core/subscription/terms";
 import { dateOf, type LocalDate } from "core/time";
 import type { Context } from "../context";
@@ -38,8 +38,7 @@ export function scheduleProblem(terms: Terms): [keyof Terms, Problem] | null {
   if (windowEnd <= windowStart) return ["windowEnd", problem("window_ends_first")];
   if (endDate === null) return null;
   if (endDate < startDate) return ["endDate", problem("dates_reversed")];
-  const hasDate = datesFrom(startDate, 7).some((date) => covers(terms, date));
-  return hasDate ? null : ["endDate", problem("no_dates")];
+  return nextDate(terms, startDate) ? null : ["endDate", problem("no_dates")];
 }
 
 export const canWork = (partner?: Pick<PartnerRow, "role" | "status">): boolean =>

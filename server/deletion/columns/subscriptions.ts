@@ -10,9 +10,9 @@ export const subscriptions: Classed<SubscriptionTables> = {
     ...each(CUSTOMER, "customerName", "customerPhone", "searchText", "notes"),
     ...each(CUSTOMER, "siteId", "siteName", "address", "lat", "lng", "bay"),
     ...each(CUSTOMER, "carMake", "carModel", "carColour", "plate"),
-    ...each(blanked("work"), "partnerId", "partnerAnswer"),
+    ...each(blanked("regular"), "partnerId", "partnerAnswer"),
     createdBy: kept("work"),
   },
-  days_off: each(removed("work"), "partnerId", "date"),
+  days_off: each(removed("regular"), "partnerId", "date"),
   subscriptions_lock: each(PLAIN, "id"),
 };

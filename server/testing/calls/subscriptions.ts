@@ -12,7 +12,7 @@ export async function subscriptions({ server, staff, partner }) {
   });
   const { id } = await staff.ok("POST /staff/subscriptions", input);
   return {
-    ids: { sites: site.id, subscriptions: id },
+    ids: { sites: site.id, subscriptions: id, customers: id },
     inputs: {
       "POST /staff/sites": [siteInput({ id: site.id })],
       "POST /staff/subscriptions": [subscriptionInput(server, { startDate: later })],
