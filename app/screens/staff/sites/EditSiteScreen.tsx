@@ -1,0 +1,63 @@
+import Field from "components/Field";
+import FormScreen from "components/FormScreen";
+import LoadingScreen from "components/staff/LoadingScreen";
+import PinField from "components/staff/PinField";
+import Text from "components/Text";
+import type { Site } from "core/api/site";
+import { siteForm } from "core/schemas/site";
+import { newId } from "device/ids";
+import { useSendAndClose } from "hooks/staff/useSendAndClose";
+import { useForm } from "hooks/useForm";
+import { useRead } from "hooks/useRead";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { write } from "state/write";
+import type { ScreenProps } from "types";
+import { typePin } from "utils/typed";
+
+function Form({ site }: { site?: Site }) {
+  const { t } = useTranslation("staff");
+  const send = useSendAndClose();
+  const [{ id, seen }] = useState(() => ({ id: site?.id ?? newId(), seen: site }));
+  const form = useForm({
+    schema: siteForm,
+    initial: {
+      id,
+      name: seen?.name ?? "",
+      address: seen?.address ?? "",
+      pin: seen ? typePin(seen) : "",
+    },
+    submit: ({ pin, ...details }) =>
+      send(
+        write("POST /staff/sites", { body: { ...details, ...pin, seenRev: seen?.rev } }),
+        t("sites.saved"),
+      ),
+  });
+  return (
+    <FormScreen
+      form={form}
+      title={t(seen ? "sites.edit" : "sites.new")}
+      submitLabel={t("shared.save")}
+    >
+      <Field autoCapitalize="words" label={t("sites.name")} {...form.field("name")} />
+      <Field multiline label={t("bookingForm.address")} {...form.field("address")} />
+      <Text quiet>{t("sites.pinHint")}</Text>
+      <PinField {...form.field("pin")} />
+    </FormScreen>
+  );
+}
+
+function StoredSite({ id }: { id: string }) {
+  const { t } = useTranslation("staff");
+  const read = useRead("GET /staff/sites/{id}", { params: { id } });
+  return read.data ? (
+    <Form site={read.data} />
+  ) : (
+    <LoadingScreen title={t("sites.edit")} read={read} />
+  );
+}
+
+export default function EditSiteScreen({ route }: ScreenProps<"EditSite">) {
+  const id = route.params?.id;
+  return id ? <StoredSite id={id} /> : <Form />;
+}

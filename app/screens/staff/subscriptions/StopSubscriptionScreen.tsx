@@ -1,0 +1,59 @@
+import FormScreen from "components/FormScreen";
+import Plate from "components/Plate";
+import DateField from "components/staff/DateField";
+import WholeCarField from "components/staff/subscriptions/WholeCarField";
+import WithSubscription from "components/staff/subscriptions/WithSubscription";
+import Text from "components/Text";
+import type { SubscriptionDetail } from "core/api/subscription";
+import { stopForm } from "core/schemas/subscription";
+import { addDays, monthStart } from "core/time";
+import { useSendAndClose } from "hooks/staff/useSendAndClose";
+import { useForm } from "hooks/useForm";
+import { useToday } from "hooks/useNow";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { write } from "state/write";
+import type { ScreenProps } from "types";
+import { formatDate } from "utils/format";
+import { typeDate, withYear } from "utils/typed";
+
+function Form({ seen }: { seen: SubscriptionDetail }) {
+  const { t } = useTranslation(["staff", "app"]);
+  const send = useSendAndClose();
+  const today = useToday();
+  const [wholeCar, setWholeCar] = useState(true);
+  const form = useForm({
+    schema: stopForm,
+    initial: { lastDate: typeDate(today) },
+    toInput: ({ lastDate }) => ({ lastDate: withYear(lastDate) }),
+    submit({ lastDate }) {
+      const body = { lastDate, wholeCar, seenRev: seen.rev };
+      const stopping = write("POST /staff/subscriptions/{id}/stop", {
+        params: { id: seen.id },
+        body,
+      });
+      return send(stopping, t("stop.done", { date: formatDate(lastDate) }));
+    },
+  });
+  const monthEnd = addDays(monthStart(addDays(monthStart(today), 31)), -1);
+  return (
+    <FormScreen form={form} title={t("stop.title")} submitLabel={t("stop.title")}>
+      <Plate small plate={seen.plate} />
+      <DateField
+        label={t("subscription.lastDate")}
+        shortcuts={[
+          { value: addDays(today, -1), label: t("stop.yesterday") },
+          { value: today, label: t("app:time.today") },
+          { value: monthEnd, label: t("stop.monthEnd") },
+        ]}
+        {...form.field("lastDate")}
+      />
+      <WholeCarField action="stop" subscription={seen} checked={wholeCar} onChange={setWholeCar} />
+      <Text quiet>{t("stop.effect")}</Text>
+    </FormScreen>
+  );
+}
+
+export default function StopSubscriptionScreen({ route }: ScreenProps<"StopSubscription">) {
+  return <WithSubscription id={route.params.id} Form={Form} />;
+}
