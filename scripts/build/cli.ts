@@ -6,6 +6,9 @@ import { build, type Metafile } from "esbuild";
 import { readManifest, ROOT } from "../tools";
 import { filesIn, fingerprint } from "./files";
 
+/** The command starts these, from beside itself, for work that may take a lot of memory. */
+const CHILD_PROGRAMS = ["server/sheets/readerProcess.ts", "server/photos/decoderProcess.ts"];
+
 /** A checkout has every workspace's packages, and an operator's install has only the root's. */
 function checkDependencies({ outputs }: Metafile) {
   const declared = Object.keys(readManifest(join(ROOT, "package.json")).dependencies);
@@ -35,14 +38,18 @@ async function replaceFile(path: string, content: string, mode?: number) {
   await rename(draft, path);
 }
 
-/** The command, and beside it the program that it starts to read a sheet. Quick, so done every time. */
+/** Quick, so it is simply done every time. */
 export async function buildCli(outfile: string) {
-  const reader = "server/sheets/readerProcess.ts";
   const { outputFiles, metafile } = await build({
     absWorkingDir: ROOT,
     entryPoints: {
       [parse(outfile).name]: "server/cli/main.ts",
-      ...(existsSync(join(ROOT, reader)) && { readerProcess: reader }),
+      ...Object.fromEntries(
+        CHILD_PROGRAMS.filter((path) => existsSync(join(ROOT, path))).map((path) => [
+          parse(path).name,
+          path,
+        ]),
+      ),
     },
     outdir: dirname(outfile),
     bundle: true,
