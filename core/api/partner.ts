@@ -16,7 +16,6 @@ import type { pageQuery, photoQuery } from "../schemas/queries";
 import type { Instant, Slot } from "../time";
 import type { Page } from "./common";
 import type { DutyState } from "./duty";
-import type { MemberCalls } from "./member";
 
 export const PARTNER_STATUSES = ["pending", "approved", "rejected", "suspended"] as const;
 export type PartnerStatus = (typeof PARTNER_STATUSES)[number];
@@ -102,7 +101,7 @@ export interface StaffDeletionRequest extends DeletionRequest {
   partnerPhone: string;
 }
 
-export interface PartnerCalls extends MemberCalls {
+export interface PartnerCalls {
   "GET /me": { reply: Partner };
   "PATCH /me": { body: InferType<typeof profileSchema>; reply: Partner };
   "PUT /me/id-photo": { bytes: Uint8Array; reply: Partner };

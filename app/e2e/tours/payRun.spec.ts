@@ -19,7 +19,7 @@ inEachLanguage((tour, { app: { common }, staff }) => {
     },
     async (desk, { id }) => {
       await desk.tab(staff.more.title);
-      await desk.opens(like(payRun.about), payRun.effect, "next-pay-run");
+      await desk.opens(like(payRun.title), payRun.effect, "next-pay-run");
       await desk.opens(like(payRun.start_other), payRun.howTo, "pay-run");
       await desk.fill({ [payouts.reference]: "N069270123456 by Meera" });
       await desk.opens(like(payRun.markPaid_one), like(payouts.referenceIs), "pay-run-marked");
