@@ -1,25 +1,27 @@
-import type { AccountState } from "state/session";
 import type { ComponentType } from "react";
-import type { Routes, ScreenProps } from "types";
 import ApplicationScreen from "screens/account/ApplicationScreen";
 import AwaitingScreen from "screens/account/AwaitingScreen";
 import BlockedScreen from "screens/account/BlockedScreen";
-import CaptureScreen from "screens/job/CaptureScreen";
 import DeletionScreen from "screens/account/DeletionScreen";
-import DutyRecordScreen from "screens/duty/DutyRecordScreen";
-import JobScreen from "screens/job/JobScreen";
-import MessageScreen from "screens/inbox/MessageScreen";
-import NavigateScreen from "screens/navigate/NavigateScreen";
-import NoteScreen from "screens/job/NoteScreen";
 import NoticeScreen from "screens/account/NoticeScreen";
-import PartnerTabs from "./PartnerTabs";
-import PhotoScreen from "screens/job/PhotoScreen";
 import ProfileScreen from "screens/account/ProfileScreen";
 import RadiusScreen from "screens/account/RadiusScreen";
-import ReportScreen from "screens/job/ReportScreen";
 import SignInScreen from "screens/account/SignInScreen";
+import DutyRecordScreen from "screens/duty/DutyRecordScreen";
+import MessageScreen from "screens/inbox/MessageScreen";
+import CaptureScreen from "screens/job/CaptureScreen";
+import JobScreen from "screens/job/JobScreen";
+import NoteScreen from "screens/job/NoteScreen";
+import PhotoScreen from "screens/job/PhotoScreen";
+import ReportScreen from "screens/job/ReportScreen";
+import NavigateScreen from "screens/navigate/NavigateScreen";
 import { staffScreens } from "screens/staff";
 import StaffTabs, { STAFF_TABS } from "screens/staff/StaffTabs";
+import type { AccountState } from "state/session";
+import type { Routes, ScreenProps } from "types";
+import PartnerTabs from "./PartnerTabs";
+import DaysOffScreen from "./regularCars/DaysOffScreen";
+import RegularCarsScreen from "./regularCars/RegularCarsScreen";
 
 export type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
 
@@ -46,6 +48,8 @@ export const SCREENS: Record<AccountState, Screens> = {
     Report: ReportScreen,
     Message: MessageScreen,
     DutyRecord: DutyRecordScreen,
+    DaysOff: DaysOffScreen,
+    RegularCars: RegularCarsScreen,
     Radius: RadiusScreen,
     ...ANY_ACCOUNT,
   },

@@ -4,6 +4,7 @@ import IconBroadcast from "@material-symbols/svg-400/rounded/campaign.svg";
 import IconPackages from "@material-symbols/svg-400/rounded/checklist.svg";
 import IconDeletion from "@material-symbols/svg-400/rounded/delete.svg";
 import IconExports from "@material-symbols/svg-400/rounded/download.svg";
+import IconSubscriptions from "@material-symbols/svg-400/rounded/event_repeat.svg";
 import IconNotices from "@material-symbols/svg-400/rounded/notifications.svg";
 import IconPayouts from "@material-symbols/svg-400/rounded/payments.svg";
 import ProfileButton from "components/ProfileButton";
@@ -14,6 +15,7 @@ import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
 
 const PLACES = [
+  { screen: "Subscriptions", words: "subscriptions", icon: IconSubscriptions },
   { screen: "StaffNotices", words: "notices", icon: IconNotices },
   { screen: "NewPayRun", words: "payRun", icon: IconPayRun },
   { screen: "Payouts", words: "payouts", icon: IconPayouts },

@@ -20,6 +20,7 @@ import MoveCarsScreen from "./day/MoveCarsScreen";
 import PartnerDayScreen from "./day/PartnerDayScreen";
 import UnassignedScreen from "./day/UnassignedScreen";
 import ExportsScreen from "./exports/ExportsScreen";
+import ImportSubscriptionsScreen from "./import/ImportSubscriptionsScreen";
 import AddMemberScreen from "./members/AddMemberScreen";
 import MembersScreen from "./members/MembersScreen";
 import EditPartnerScreen from "./partners/EditPartnerScreen";
@@ -32,6 +33,15 @@ import NewPayRunScreen from "./payouts/NewPayRunScreen";
 import PayRunScreen from "./payouts/PayRunScreen";
 import RestoreCheckScreen from "./restore/RestoreCheckScreen";
 import type { StaffRoutes } from "./routes";
+import EditSiteScreen from "./sites/EditSiteScreen";
+import SiteScreen from "./sites/SiteScreen";
+import SitesScreen from "./sites/SitesScreen";
+import EditSubscriptionScreen from "./subscriptions/EditSubscriptionScreen";
+import EraseCustomerScreen from "./subscriptions/EraseCustomerScreen";
+import PauseSubscriptionScreen from "./subscriptions/PauseSubscriptionScreen";
+import StopSubscriptionScreen from "./subscriptions/StopSubscriptionScreen";
+import SubscriptionScreen from "./subscriptions/SubscriptionScreen";
+import SubscriptionsScreen from "./subscriptions/SubscriptionsScreen";
 
 export const staffScreens = {
   Partner: PartnerScreen,
@@ -69,4 +79,14 @@ export const staffScreens = {
   CorrectReference: CorrectReferenceScreen,
   NewPayRun: NewPayRunScreen,
   PayRun: PayRunScreen,
-} satisfies Partial<Record<keyof StaffRoutes, unknown>>;
+  ImportSubscriptions: ImportSubscriptionsScreen,
+  EditSite: EditSiteScreen,
+  Site: SiteScreen,
+  Sites: SitesScreen,
+  EditSubscription: EditSubscriptionScreen,
+  EraseCustomer: EraseCustomerScreen,
+  PauseSubscription: PauseSubscriptionScreen,
+  StopSubscription: StopSubscriptionScreen,
+  Subscription: SubscriptionScreen,
+  Subscriptions: SubscriptionsScreen,
+} satisfies Record<keyof StaffRoutes, unknown>;
