@@ -28,7 +28,7 @@ export interface PartnerDay extends CarCounts {
   lastHeardAt: Instant | null;
 }
 
-/** `GET /staff/day`: partners by name. The rest describes the whole day, whatever is filtered. */
+/** `GET /staff/day`: partners by name. `need` narrows the list, and `partnerId` the counts too. */
 export interface Day extends Page<PartnerDay> {
   date: LocalDate;
   /** Bookings that no partner has. */

@@ -39,11 +39,11 @@ export async function readDay(
   { date = dateOf(ctx.now()), need, partnerId, cursor }: PartOf<"GET /staff/day", "query">,
 ): Promise<Day> {
   const after = cursor && (await partnerAt(ctx, cursor));
-  const rows = await partnerDays(ctx, date);
+  const rows = await partnerDays(ctx, date, partnerId);
   const { open, ended } = await countOpen(ctx, date);
   const counts = sumCounts(rows);
   const listed = rows
-    .filter((row) => (!need || hasNeed(row, need)) && (!partnerId || row.partnerId === partnerId))
+    .filter((row) => !need || hasNeed(row, need))
     .filter((row) => !after || byName(row, after) > 0)
     .sort(byName);
   const items = listed.slice(0, LIMITS.pageItems);

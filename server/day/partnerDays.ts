@@ -12,8 +12,8 @@ import { isOnDuty } from "../duty/windows";
 
 export const PLACE_NAME = sql<string>`coalesce("siteName", address)`;
 
-export const IS_REPORTED = sql<boolean>`(bookings."assignmentId" in (
-  select id from assignments where "cannotDoAt" is not null))`;
+export const IS_REPORTED = sql<boolean>`exists (
+  select 1 from assignments where "bookingId" = bookings.id and "cannotDoAt" is not null)`;
 
 /** A slot on `date` that ends by this time has ended. */
 export function endedBy(date: LocalDate, nowMs: number): string {
@@ -111,9 +111,15 @@ function partnerDayOf(
   };
 }
 
-/** A row for each partner who has work on the date, in no order. */
-export async function partnerDays(ctx: Context, date: LocalDate): Promise<PartnerDay[]> {
-  const visitsOf = groupBy(await selectVisits(ctx, date).execute(), (visit) => visit.partnerId);
+/** A row for each partner who has work on the date, or for just the one named, in no order. */
+export async function partnerDays(
+  ctx: Context,
+  date: LocalDate,
+  partnerId?: string,
+): Promise<PartnerDay[]> {
+  const all = selectVisits(ctx, date);
+  const visits = await (partnerId ? all.where("partnerId", "=", partnerId) : all).execute();
+  const visitsOf = groupBy(visits, (visit) => visit.partnerId);
   const partners = await inChunks([...visitsOf.keys()], (ids) =>
     selectPartners(ctx, date).where("id", "in", ids).execute(),
   );
