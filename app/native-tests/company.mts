@@ -1,18 +1,42 @@
-// The real server with one partner and one booking, in a process of its own. Its parent moves its clock.
-import { HOME, startServer } from "../../server/testing/harness";
+// The real server, in a process of its own. Each request sets its clock, and its parent makes records.
+import { manualClock, startServer } from "../../server/testing/harness";
 
-let aheadMs = 0;
-const startedMs = Date.now();
-const morningMs = Number(process.argv[2]);
-const clock = { now: () => morningMs + (Date.now() - startedMs) + aheadMs };
+const clock = manualClock();
+let server;
 
-const server = await startServer({ clock, listen: true });
-const { phone, password, token } = await server.partner();
-const booking = await server.booking({ plate: "KA01AB1234", payoutAmountPaise: 250_00 });
+async function start(port) {
+  server = await startServer({ clock, listen: port });
+  server.app.server.prependListener("request", ({ headers: { now } }) => {
+    if (now) clock.set(Number(now));
+  });
+  return server.url;
+}
 
-process.on("message", (ms) => {
-  aheadMs += Number(ms);
-  process.send(clock.now());
+const commands = {
+  async partner() {
+    const { id, phone, password, token } = await server.partner();
+    return { id, phone, password, token };
+  },
+  booking: (details) => server.booking(details),
+  staff: async (...call) => (await server.staff()).ok(...call),
+  list: async (path) => (await server.staff()).all(path),
+  as: (token, ...call) => server.client(token).ok(...call),
+  /** An empty company takes its address. */
+  async replace() {
+    const { port } = new URL(server.url);
+    server.app.server.closeAllConnections();
+    await server.close();
+    return start(Number(port));
+  },
+};
+
+process.on("message", async ({ nowMs, name, details }) => {
+  clock.set(nowMs);
+  try {
+    process.send({ value: await commands[name](...details) });
+  } catch (error) {
+    process.send({ error: String(error) });
+  }
 });
 process.on("disconnect", () => process.exit());
-process.send({ url: server.url, now: clock.now(), phone, password, token, booking, car: HOME });
+process.send({ value: await start(true) });

@@ -47,6 +47,14 @@ describe("the map", () => {
     expect(screen.UNSAFE_getByType(Polyline).props.lineDashPattern).toHaveLength(2);
   });
 
+  test("never puts a child in before another, which Android could then not remove", () => {
+    show();
+    const pin = screen.UNSAFE_getByType(Marker).instance;
+    const line = [{ lat: 12.93, lng: 77.61 }, CAR];
+    screen.rerender(<TileMap pins={pins} line={line} lineColor="green" onLoaded={jest.fn()} />);
+    expect(screen.UNSAFE_getByType(Marker).instance).not.toBe(pin);
+  });
+
   test("picks the point under a tap, unless the tap was on a pin", () => {
     const onPick = jest.fn();
     const { onPress } = show({ onPick });

@@ -55,11 +55,11 @@ test("the next shot can be taken before the last is compressed, also after the c
 test("the camera is asked for once, and a change in the settings is seen on return", async () => {
   camera.permission.answer = "denied";
   const { result } = renderHook(useCameraPermission);
-  expect(result.current.access).toBe("checking");
-  await waitFor(() => expect(result.current.access).toBe("denied"));
+  expect(result.current.permission).toBe("checking");
+  await waitFor(() => expect(result.current.permission).toBe("denied"));
   camera.permission.status = "granted";
   await act(async () => setAppState("active"));
-  await waitFor(() => expect(result.current.access).toBe("granted"));
+  await waitFor(() => expect(result.current.permission).toBe("granted"));
   expect(camera.permission.prompts).toBe(1);
 });
 

@@ -4,12 +4,18 @@ import { createHash, randomFillSync, randomUUID } from "node:crypto";
 import "react-native-gesture-handler/jestSetup";
 import { NativeModules, UIManager } from "react-native";
 import { ExpoWebBrowser } from "./browser";
-import { ExpoLocation, ExpoTaskManager } from "./location";
+import { ExpoLocation } from "./location";
+import { Networking } from "./network";
+import { notificationModules } from "./notifications";
 import { CameraView, ExpoCamera, ExpoImageManipulator, ExponentImagePicker } from "./pictures";
+import { native } from "./process";
 import { ExpoSQLite } from "./sqlite";
-import { ExpoHaptics, ExpoSecureStore, SimpleToast } from "./system";
+import { ExpoHaptics, ExpoLinking, ExpoSecureStore, SimpleToast } from "./system";
+import { ExpoBackgroundTask, ExpoTaskManager } from "./tasks";
 
 const modules = {
+  ...notificationModules,
+  ExpoBackgroundTask,
   ExpoCamera,
   ExpoCrypto: {
     randomUUID,
@@ -20,6 +26,7 @@ const modules = {
   ExpoGo: null,
   ExpoHaptics,
   ExpoImageManipulator,
+  ExpoLinking,
   ExpoLocation,
   ExpoSecureStore,
   ExpoSQLite,
@@ -40,6 +47,7 @@ Object.assign(core, {
 });
 
 const turboModules = {
+  Networking: { ...Networking, addListener() {}, removeListeners() {} },
   RNSimpleToast: SimpleToast,
   RNMapsAirModule: {},
   RNCNetInfo: {
@@ -50,6 +58,12 @@ const turboModules = {
   },
 };
 Object.defineProperties(NativeModules, Object.getOwnPropertyDescriptors(turboModules));
+
+// axios goes through this, as on a phone. Sign-in uses Expo's native fetch, for which Node's stands in.
+globalThis.XMLHttpRequest = jest.requireActual(
+  "react-native/Libraries/Network/XMLHttpRequest",
+).default;
+globalThis.fetch = native(fetch);
 
 // An iOS build with a Maps key has Google's views.
 UIManager.hasViewManagerConfig = (name) => name === "AIRGoogleMap";
@@ -80,7 +94,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
-// Hermes has neither.
+// Hermes has none of these.
+delete Array.prototype.toSorted;
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
 

@@ -1,5 +1,7 @@
 import { AppState } from "react-native";
+import { atDeath, nativeModule } from "./process";
 import { isAndroid, permission } from "./system";
+import { runTask } from "./tasks";
 
 const fresh = () => ({
   permission: permission(),
@@ -7,6 +9,8 @@ const fresh = () => ({
   switchedOn: true,
   watches: new Map(),
   tasks: new Map(),
+  /** The phone's battery saver has stopped the service, until the app starts it again. */
+  halted: false,
 });
 
 export const gps = fresh();
@@ -23,9 +27,6 @@ async function report() {
   return { ...answer, ...denied, ios: { accuracy: gps.precise ? "full" : "reduced" } };
 }
 
-const nativeModule = (name, members) =>
-  Object.assign(new globalThis.expo.NativeModule(), { __expo_module_name__: name }, members);
-
 export const ExpoLocation = nativeModule("ExpoLocation", {
   hasServicesEnabledAsync: async () => gps.switchedOn,
   getForegroundPermissionsAsync: report,
@@ -33,6 +34,7 @@ export const ExpoLocation = nativeModule("ExpoLocation", {
   async watchPositionImplAsync(id, options) {
     requireAccess();
     gps.watches.set(id, options);
+    atDeath(() => gps.watches.delete(id));
   },
   removeWatchAsync: async (id) => void gps.watches.delete(id),
   async startLocationUpdatesAsync(name, options) {
@@ -40,6 +42,7 @@ export const ExpoLocation = nativeModule("ExpoLocation", {
     if (isAndroid && !options.foregroundService) throw new Error("No background permission");
     if (isAndroid && AppState.currentState !== "active") throw new Error("App is in background");
     gps.tasks.set(name, options);
+    gps.halted = false;
   },
   hasStartedLocationUpdatesAsync: async (name) => gps.tasks.has(name),
   async stopLocationUpdatesAsync(name) {
@@ -47,25 +50,9 @@ export const ExpoLocation = nativeModule("ExpoLocation", {
   },
 });
 
-const running = new Map();
-
-export const ExpoTaskManager = nativeModule("ExpoTaskManager", {
-  EVENT_NAME: "TaskManager.executeTask",
-  notifyTaskFinishedAsync: async (_name, { eventId }) => running.get(eventId)(),
-});
-
 /** Resolves once every location task has finished with the news. */
 export const runTasks = (news) =>
-  Promise.all(
-    [...gps.tasks.keys()].map(
-      (taskName) =>
-        new Promise((finished) => {
-          const executionInfo = { taskName, eventId: running.size };
-          running.set(executionInfo.eventId, finished);
-          ExpoTaskManager.emit(ExpoTaskManager.EVENT_NAME, { ...news, executionInfo });
-        }),
-    ),
-  );
+  Promise.all(gps.halted ? [] : [...gps.tasks.keys()].map((name) => runTask(name, news)));
 
 /** The phone finds its position, and tells every watch and task. */
 export function moveTo({ lat, lng, accuracy = 8, timestamp = Date.now(), ...rest }) {

@@ -1,6 +1,8 @@
+import { randomBytes } from "node:crypto";
 import { Component } from "react";
 import { View } from "react-native";
 import sharp from "sharp";
+import { DROPPED, native, withNativeCalls } from "./process";
 import { isAndroid, permission } from "./system";
 
 const IOS_SIZES = ["3840x2160", "1920x1080", "1280x720", "640x480", "352x288"];
@@ -18,15 +20,26 @@ export function cacheFile(bytes) {
 
 export const cachedFiles = () => fileSystem().Paths.cache.list();
 
+/** Sharp, bright, and never the same twice. */
+const scene = (width, height) =>
+  sharp(randomBytes(32 * 24), { raw: { width: 32, height: 24, channels: 1 } }).resize(
+    width,
+    height,
+    {
+      kernel: "nearest",
+    },
+  );
+
 /** As a sensor writes it with the phone held upright: on its side, with EXIF data to say so. */
 export const sensorPicture = (width, height) =>
-  sharp({ create: { width, height, channels: 3, background: "teal" } })
+  scene(width, height)
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD0: { Make: "Sample" } })
     .jpeg()
     .toBuffer();
 
-export const camera = { permission: permission() };
+/** `drops` says whether a shot is never answered, as when the camera closes during it. */
+export const camera = { permission: permission(), drops: () => false };
 
 export const ExpoCamera = {
   getCameraPermissionsAsync: () => camera.permission.get(),
@@ -38,10 +51,11 @@ export class CameraView extends Component {
     if (!isAndroid && !IOS_SIZES.includes(this.props.pictureSize)) throw new Error("No such size");
     void Promise.resolve().then(this.props.onCameraReady);
   }
-  async takePicture() {
+  takePicture = native(async () => {
+    if (camera.drops()) return DROPPED;
     const [width, height] = this.props.pictureSize.split("x").map(Number);
     return { uri: cacheFile(await sensorPicture(width, height)), width, height };
-  }
+  });
   render() {
     return <View testID="camera" enableTorch={this.props.enableTorch} />;
   }
@@ -71,7 +85,7 @@ export const ExponentImagePicker = {
 export const inMemory = new Set();
 
 function held(members) {
-  const object = { ...members, release: () => inMemory.delete(object) };
+  const object = { ...withNativeCalls(members), release: () => inMemory.delete(object) };
   inMemory.add(object);
   return object;
 }

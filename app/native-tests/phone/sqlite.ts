@@ -2,6 +2,7 @@ import { existsSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
+import { atDeath, withNativeCalls } from "./process";
 
 const open = new Set<NativeDatabase>();
 let folder;
@@ -13,6 +14,7 @@ class NativeDatabase {
   async initAsync() {
     this.sqlite = new Sqlite(this.path);
     open.add(this);
+    atDeath(() => open.delete(this) && this.sqlite.close());
   }
   async execAsync(sql) {
     this.sqlite.exec(sql);
@@ -21,7 +23,7 @@ class NativeDatabase {
     native.statement = this.sqlite.prepare(sql);
   }
   async closeAsync() {
-    if (!open.delete(this)) throw new Error("AccountState to closed resource");
+    if (!open.delete(this)) throw new Error("Access to closed resource");
     this.sqlite.close();
   }
 }
@@ -46,7 +48,10 @@ class NativeStatement {
   async finalizeAsync() {}
 }
 
-export const ExpoSQLite = {
+withNativeCalls(NativeDatabase.prototype);
+withNativeCalls(NativeStatement.prototype);
+
+export const ExpoSQLite = withNativeCalls({
   NativeDatabase,
   NativeStatement,
   get defaultDatabaseDirectory() {
@@ -58,6 +63,6 @@ export const ExpoSQLite = {
     if (!existsSync(path)) throw new Error("Database not found");
     rmSync(path);
   },
-};
+});
 
 export const removeDatabases = () => folder && rmSync(folder, { recursive: true, force: true });

@@ -1,12 +1,15 @@
 import { EventEmitter } from "node:events";
-import { AppState, Linking, PermissionsAndroid, Platform, ToastAndroid } from "react-native";
+import { AppState, Linking, Platform, ToastAndroid } from "react-native";
+import { atDeath, nativeModule } from "./process";
 
 export const isAndroid = Platform.OS === "android";
 
 const events = new EventEmitter().setMaxListeners(0);
 const listen = (name, listener) => {
+  const remove = () => events.off(name, listener);
   events.on(name, listener);
-  return { remove: () => events.off(name, listener) };
+  atDeath(remove);
+  return { remove };
 };
 Object.assign(AppState, { currentState: "active", addEventListener: listen });
 Object.assign(Linking, { addEventListener: listen });
@@ -16,7 +19,18 @@ export function setAppState(state) {
   events.emit("change", state);
 }
 
-export const openLink = (url) => events.emit("url", { url });
+/** Android's shade is pulled down and closed again. */
+export const closeShade = () => events.emit("focus");
+
+let lastLink = null;
+export const ExpoLinking = nativeModule("ExpoLinking", { getLinkingURL: () => lastLink });
+
+export function openLink(url) {
+  lastLink = url;
+  if (!url) return;
+  ExpoLinking.emit("onURLReceived", { url });
+  events.emit("url", { url });
+}
 
 export function setAndroidVersion(level) {
   if (isAndroid) Object.defineProperty(Platform, "Version", { value: level, configurable: true });
@@ -40,8 +54,6 @@ export const permission = () => ({
   },
 });
 
-PermissionsAndroid.request = jest.fn(async () => "granted");
-
 export const toasts = [];
 const show = (text) => void toasts.push(text);
 export const SimpleToast = { show, getConstants: () => ({ SHORT: 2, LONG: 3.5 }) };
@@ -54,9 +66,25 @@ export const ExpoHaptics = {
 };
 
 export const keychain = new Map();
-export const ExpoSecureStore = {
+
+/** The next `failures` reads and writes throw. Removing an entry needs no key. */
+export const keystore = { failures: 0 };
+
+function unlock() {
+  if (keystore.failures <= 0) return;
+  keystore.failures -= 1;
+  throw new Error("Could not decrypt the value: Keystore operation failed");
+}
+
+export const ExpoSecureStore = nativeModule("ExpoSecureStore", {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "after first unlock, this device only",
-  getValueWithKeyAsync: async (key) => keychain.get(key)?.value ?? null,
-  setValueWithKeyAsync: async (value, key, options) => void keychain.set(key, { value, options }),
-  deleteValueWithKeyAsync: async (key) => void keychain.delete(key),
-};
+  getValueWithKeyAsync(key) {
+    if (keychain.has(key)) unlock();
+    return keychain.get(key)?.value ?? null;
+  },
+  setValueWithKeyAsync(value, key, options) {
+    unlock();
+    keychain.set(key, { value, options });
+  },
+  deleteValueWithKeyAsync: (key) => void keychain.delete(key),
+});
