@@ -1,22 +1,12 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { createRequire } from "node:module";
-import { extname } from "node:path";
 import { text } from "node:stream/consumers";
-import { fileURLToPath, pathToFileURL } from "node:url";
 import { isProblem, type Problem } from "core/problem";
 import { SHEET_LIMITS } from "core/sheet";
 import { SECOND_MS } from "core/time";
+import { programArguments } from "../program";
 import { againstRule, Refusal } from "../refusal";
 import type { Table } from "./table";
-
-/** The reader lies beside this code, as source or built. Source needs the loader that runs it here. */
-function readerArguments(): string[] {
-  const ending = extname(import.meta.url) === ".ts" ? "ts" : "js";
-  const reader = fileURLToPath(new URL(`readerProcess.${ending}`, import.meta.url));
-  if (ending === "js") return [reader];
-  return ["--import", pathToFileURL(createRequire(import.meta.url).resolve("tsx")).href, reader];
-}
 
 /**
  * Reads in a process with limits on its memory and time. A workbook of 5 KB with one far-off cell
@@ -24,7 +14,8 @@ function readerArguments(): string[] {
  */
 export async function readTable(bytes: Buffer): Promise<Table> {
   const heap = `--max-old-space-size=${SHEET_LIMITS.readerMegabytes}`;
-  const reader = spawn(process.execPath, [heap, ...readerArguments()], {
+  const program = programArguments(import.meta.url, "readerProcess");
+  const reader = spawn(process.execPath, [heap, ...program], {
     env: {},
     timeout: SHEET_LIMITS.readerSeconds * SECOND_MS,
     killSignal: "SIGKILL",
