@@ -6,6 +6,9 @@ import type { Settings } from "./settings";
 /** How long requests in hand get to finish at a stop. A phone sends a cut-off one again. */
 const GRACE_MS = 10_000;
 
+/** Every phone of a large company may connect in the same second. Beyond this, one waits to try again. */
+const WAITING_CONNECTIONS = 4096;
+
 const LISTEN_FAILURES: Record<string, string> = {
   EADDRINUSE: "it is already in use. Set PORT to another",
   EACCES: "this user may not use that port. Set PORT to another",
@@ -19,7 +22,7 @@ export async function listen({ app, ctx, origin }: Server, { host, port }: Setti
     // Fastify would log the address too, in the midst of the lines meant for a person.
     const { level } = app.log;
     app.log.level = "warn";
-    await app.listen({ host, port });
+    await app.listen({ host, port, backlog: WAITING_CONNECTIONS });
     app.log.level = level;
   } catch (error) {
     await app.close();
