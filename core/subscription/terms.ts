@@ -12,6 +12,8 @@ export const SUBSCRIPTION_LIMITS = {
 /** Bookings are made for today and so many days more, so that Saturday's phone has Monday's cars. */
 export const DAYS_BOOKED_AHEAD = 2;
 export const ENDING_SOON_DAYS = 7;
+/** A subscription that is started again more than so many days after its end asks its partner again. */
+export const RENEWAL_DAYS = 7;
 
 export interface TimeWindow {
   windowStart: LocalTime;

@@ -1,4 +1,5 @@
 import { problem } from "core/problem";
+import { dateOf } from "core/time";
 import { v7 as newId } from "uuid";
 import { type Context, inTransaction } from "../context";
 import { saveSite } from "../sites/save";
@@ -31,7 +32,7 @@ const storeBatch = (ctx: Context, entries: Entry[], createdBy: string): Promise<
         .map(({ entry }) => newSubscription(tx, newId(), entry.terms, createdBy));
       const changes = sound.flatMap(({ stored, changes }) => {
         const before = locked.subscriptions.find(({ id }) => id === stored?.id);
-        return before ? [{ before, after: withTerms(before, changes) }] : [];
+        return before ? [{ before, after: withTerms(before, changes, dateOf(tx.now())) }] : [];
       });
       await insertSubscriptions(tx, added);
       return [

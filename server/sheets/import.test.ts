@@ -57,6 +57,13 @@ test("a preview stores nothing, a second run changes nothing, and a corrected sh
   corrected[0].Pin = "12.97, 77.6";
   expect(await importSheet(staff, csvOf(corrected))).toMatchObject({ updated: 3 });
   expect(await partner.all("/jobs")).toMatchObject(Array(15).fill({ lat: 12.97 }));
+
+  // Each car moves onto the slot that its neighbour had.
+  await importSheet(staff, csvOf(rows.map((row) => ({ ...row, Time: "5:12-9 am" }))));
+  const tomorrows = (await partner.all("/jobs")).filter(({ date }) => date === "2027-03-11");
+  expect(tomorrows.map(({ slotStart, status }) => `${slotStart} ${status}`).sort()).toEqual(
+    ["05:12", "05:24", "05:36", "05:48", "06:00"].map((time) => `${time} accepted`),
+  );
 });
 
 test("each problem is named by row and column, and stops the import unless it is skipped", async () => {

@@ -6,7 +6,7 @@ import { dateOf, type LocalDate } from "core/time";
 import type { Context } from "../context";
 import { searchTextOf } from "../db/search";
 import { type StoredSubscription, subscriptionsWith } from "../subscriptions/store";
-import { clashOf, withTerms } from "../subscriptions/terms";
+import { clashOf } from "../subscriptions/terms";
 import { type Entry, hasProblems } from "./entries";
 import { CAR_COLUMNS } from "./rows";
 
@@ -37,7 +37,7 @@ function matchOne(entry: Entry, samePlate: StoredSubscription[], today: LocalDat
   if (stored) {
     const changes = changesFrom(entry, stored);
     const isRedated = "weekdays" in changes || "startDate" in changes || "endDate" in changes;
-    const clash = isRedated && clashOf(withTerms(stored, changes), known, today);
+    const clash = isRedated && clashOf({ ...stored, ...changes }, known, today);
     if (clash) source.problems.plate = clash;
     return { entry, stored, changes };
   }

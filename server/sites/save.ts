@@ -7,7 +7,6 @@ import { badInput, fieldAgainstRule, requireAsSeen } from "../refusal";
 import { saveChanges } from "../subscriptions/save";
 import { inTurn, withSubscriptions } from "../subscriptions/lock";
 import type { News } from "../subscriptions/news";
-import { withTerms } from "../subscriptions/terms";
 
 async function carryToCars(tx: Context, { id, name, address, lat, lng }: SiteInput) {
   const cars = await tx.db
@@ -18,7 +17,7 @@ async function carryToCars(tx: Context, { id, name, address, lat, lng }: SiteInp
   const ids = cars.map((car) => car.id);
   return withSubscriptions(tx, ids, [], (_, { subscriptions, bookings }) => {
     const place = { siteName: name, address, lat, lng };
-    const changes = subscriptions.map((before) => ({ before, after: withTerms(before, place) }));
+    const changes = subscriptions.map((before) => ({ before, after: { ...before, ...place } }));
     return saveChanges(tx, changes, bookings);
   });
 }

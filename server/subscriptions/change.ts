@@ -11,7 +11,7 @@ import { dateOf } from "core/time";
 import type { Context } from "../context";
 import type { PartnerRow } from "../db/tables";
 import { againstRule, badInput, fieldAgainstRule, found, requireAsSeen } from "../refusal";
-import type { Change } from "./carry";
+import type { Change } from "./effects";
 import { inTurn, withSubscriptions } from "./lock";
 import { tellPartners } from "./news";
 import { isReal, saveChanges } from "./save";
@@ -70,7 +70,7 @@ export const editSubscription = (ctx: Context, id: string, edit: SubscriptionEdi
     const changes: Change[] = [];
     for (const before of [named, ...others]) {
       const own = before === named ? terms : ofTheCar({ ...named, ...terms }, terms);
-      const after = withTerms(before, own);
+      const after = withTerms(before, own, dateOf(tx.now()));
       await requireSound(tx, after, own, partners);
       changes.push({ before, after });
     }

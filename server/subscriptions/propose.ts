@@ -15,7 +15,7 @@ export const proposeCars = (ctx: Context, { subscriptionIds, partnerId, seenRevs
     }
     const changes = locked.subscriptions.map((before) => {
       if (endsBefore(before, dateOf(tx.now()))) throw againstRule("subscription_ended");
-      const change = { before, after: withTerms(before, { partnerId }) };
+      const change = { before, after: withTerms(before, { partnerId }, dateOf(tx.now())) };
       if (isReal(change)) requireAsSeen(seenRevs?.[subscriptionIds.indexOf(before.id)], before.rev);
       return change;
     });

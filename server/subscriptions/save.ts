@@ -3,7 +3,8 @@ import { endsBefore } from "core/subscription/dates";
 import { dateOf } from "core/time";
 import type { Context } from "../context";
 import type { BookingRow } from "../db/tables";
-import { applyChanges, type Change } from "./carry";
+import { applyChanges } from "./carry";
+import type { Change } from "./effects";
 import { aboutCar, type News } from "./news";
 import { isWithPartner, regularPartnerOf } from "./store";
 
@@ -12,6 +13,7 @@ export const isReal = ({ before, after }: Change) => !isDeepStrictEqual(before, 
 /** What the regular partners should hear of a change, if it reaches none of their jobs. */
 function newsOfCar(tx: Context, { before, after }: Change): News[] {
   const today = dateOf(tx.now());
+  if (endsBefore(before, today) && endsBefore(after, today)) return [];
   const asked = after.partnerAnswer === "proposed" && !endsBefore(after, today);
   const wasAsked = before.partnerAnswer === "proposed" && before.partnerId === after.partnerId;
   const isWithdrawn = isWithPartner(before) && before.partnerId !== after.partnerId;

@@ -172,8 +172,13 @@ test("a stop leaves what has begun, and a later last date starts it again", asyn
 
   await nextDay(server);
   const again = await staff.ok(`PATCH /staff/subscriptions/${car.id}`, { endDate: null });
-  expect(again).toMatchObject({ status: "running", partnerAnswer: "proposed" });
-  expect(await statuses(server, car)).toEqual(["in_progress", "open", "open", "open"]);
+  expect(again).toMatchObject({ status: "running", partnerAnswer: "accepted" });
+  expect(await statuses(server, car)).toEqual(["in_progress", ...Array(3).fill("accepted")]);
+
+  await stop({ lastDate: day(1) });
+  server.clock.set(startOf(day(9)));
+  const muchLater = await staff.ok(`PATCH /staff/subscriptions/${car.id}`, { endDate: day(30) });
+  expect(muchLater).toMatchObject({ status: "running", partnerAnswer: "proposed" });
 });
 
 test("a site's cars follow its pin and name, without their partner being asked again", async () => {

@@ -1,8 +1,8 @@
 import { type Problem, problem } from "core/problem";
 import type { SubscriptionEdit } from "core/schemas/subscription";
-import { firstSharedDate, nextDate } from "core/subscription/dates";
-import { changesOf, needsAskingAgain, type Terms } from "core/subscription/terms";
-import { dateOf, type LocalDate } from "core/time";
+import { endsBefore, firstSharedDate, nextDate } from "core/subscription/dates";
+import { changesOf, needsAskingAgain, RENEWAL_DAYS, type Terms } from "core/subscription/terms";
+import { addDays, dateOf, type LocalDate } from "core/time";
 import type { Context } from "../context";
 import type { PartnerRow } from "../db/tables";
 import { choosablePackage } from "../packages/packages";
@@ -81,12 +81,16 @@ export async function requireSound(
 }
 
 /** The subscription with these terms. Naming a partner who has said no asks them again. */
-export function withTerms(before: StoredSubscription, terms: Partial<Terms>): StoredSubscription {
+export function withTerms(
+  before: StoredSubscription,
+  terms: Partial<Terms>,
+  today: LocalDate,
+): StoredSubscription {
   const changes = changesOf<Terms>(before, terms);
   const after = { ...before, ...changes };
   if ("endDate" in changes) after.stopped = false;
   if ("windowStart" in changes || "windowEnd" in changes) after.keepsSlot = false;
-  const isRestarted = before.stopped && !after.stopped;
+  const isRestarted = "endDate" in changes && endsBefore(before, addDays(today, -RENEWAL_DAYS));
   const isAsked = isWithPartner(before)
     ? "partnerId" in changes || isRestarted || needsAskingAgain(before, after)
     : Boolean(terms.partnerId);
