@@ -12,11 +12,11 @@ test("staff add a package, whose checklist holds no item twice", async ({ compan
   await desk.fill({ Name: "Quick wipe", Checklist: "Wipe\n\nWipe" });
   await desk.tap("Save");
   await desk.sees("in the checklist twice");
-  await desk.fill({ Checklist: "Wipe\nDry" });
+  await desk.fill({ Checklist: "Wipe\nDry", "Minutes for one car": "8" });
   await desk.tap("Save");
   await desk.sees("Wipe · Dry");
   expect(await (await company.staff()).all("/staff/packages")).toContainEqual(
-    expect.objectContaining({ name: "Quick wipe", checklist: ["Wipe", "Dry"] }),
+    expect.objectContaining({ name: "Quick wipe", checklist: ["Wipe", "Dry"], minutes: 8 }),
   );
 });
 
@@ -28,7 +28,7 @@ test("a starter package is edited in Hindi, and its other lines stay in both lan
   const [starter] = await staff.all("/staff/packages");
   const desk = await openInLanguage("hi", company, openPhone);
   await desk.signIn(staff);
-  await desk.sees(hi.bookings.empty);
+  await desk.sees(hi.day.empty);
   await desk.page.goto(`${company.url}/app/edit-package?packageId=${starter.id}`);
   const checklist = desk.role("textbox", hi.packages.checklist);
   await expect(checklist).toHaveValue(/^[^a-z]+$/);

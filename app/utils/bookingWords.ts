@@ -1,8 +1,13 @@
 import type { Booking } from "core/api/booking";
 import type { BookingFields } from "core/bookingFields";
+import { formatPlate } from "core/plate";
 import { i18n } from "i18n";
 import { lastHeardWords } from "./lastHeard";
 import { joined, nameOf } from "./staffWords";
+
+/** An erased customer's booking has no plate. */
+export const plateWords = ({ plate }: BookingFields): string =>
+  formatPlate(plate) || i18n.t("staff:eraseCustomer.done");
 
 export const bayWords = (bay: string | null) => bay && i18n.t("staff:booking.bay", { bay });
 

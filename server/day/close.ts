@@ -13,6 +13,7 @@ import type { Context } from "../context";
 import type { AssignedJob } from "../jobs/assignments";
 import { tellAboutJobs } from "../messages/system";
 import { found } from "../refusal";
+import { handleReportsOn } from "../staffNotices/notices";
 import { endedBy, IS_REPORTED, partnerDays } from "./partnerDays";
 
 /** Cars that were reported, or are unfinished after their slot. Those that may be done come last. */
@@ -60,6 +61,7 @@ export const closeCars = (ctx: Context, { cars }: PartOf<"POST /staff/day/close"
         if (!needsCancelling(booking, reason, seen)) continue;
         jobs.push(...(await cancelBookings(tx, [booking], reason)));
       }
+      await handleReportsOn(tx, [...asked.keys()]);
       await tellAboutJobs(tx, jobs, "day_closed");
       return { closed: asked.size };
     },

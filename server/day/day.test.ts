@@ -119,6 +119,8 @@ test("closing the day keeps each car's reason, and tells a partner once", async 
     "2 jobs cancelled, Wed, 10 Mar",
   ]);
   expect(await staff.ok("GET /staff/day")).toMatchObject({ undone: 3, needs: { reported: 0 } });
+  const reports = (await staff.all("/staff/notices")).filter(({ kind }) => kind === "report");
+  expect(reports).toMatchObject([{ handledAt: expect.any(String) }]);
 });
 
 test("nothing is closed if one of the cars was begun after the list was read", async () => {

@@ -10,16 +10,16 @@ inEachLanguage((tour, { app, staff }) => {
     "booking",
     async (company) => {
       await company.partner({ fullName: NAME, at: FAR });
-      const week = { repeatWeekdays: [3, 4, 5], repeatUntil: "2027-03-12" };
-      await company.booking({ ...LONG, ...week, payoutAmountPaise: 1250_50 });
+      await company.booking({ ...LONG, bay: "B2-114", payoutAmountPaise: 1250_50 });
     },
     async (desk) => {
+      await desk.tab(staff.bookings.title);
       await desk.shows(LONG.customerName, "bookings");
       await desk.choose(staff.bookings.otherDate);
       await desk.fill({ [staff.bookings.onDate]: "1/1/27" });
       await desk.shows(shared.noMatch, "no-match");
       await desk.tap(bookingForm.title);
-      await desk.opens(bookingForm.create_one, form.checkFields, "form-refused");
+      await desk.opens(bookingForm.create, form.checkFields, "form-refused");
       await desk.tap(common.close);
       await desk.choose(time.today);
       await desk.opens(like(LONG.customerName), staff.booking.waiting, "booking");
@@ -37,11 +37,12 @@ inEachLanguage((tour, { app, staff }) => {
       await confirm(desk, reassign.assign);
       await desk.opens(reassign.title, reassign.empty, "reassign");
       await desk.tap(common.close);
+      await desk.opens(staff.booking.edit, like(staff.editBooking.partnerTold), "edit-booking");
+      await desk.tap(common.close);
       await desk.tap(cancel.title);
-      await desk.role("checkbox", like(cancel.later_other)).click();
       await desk.fill({ [shared.reason]: LONG.notes });
       await desk.shows(cancel.effectOnPartner, "cancel");
-      await desk.opens(like(cancel.submit_other), staff.job.earlier, "cancelled");
+      await desk.opens(cancel.title, staff.job.earlier, "cancelled");
       await desk.opens(staff.payByHand.title, like(staff.payByHand.effect), "pay-by-hand");
     },
   );

@@ -1,12 +1,11 @@
 import PagedList from "components/PagedList";
 import type { Column } from "components/Table";
 import type { Booking } from "core/api/booking";
-import { formatPlate } from "core/plate";
 import { useNav } from "hooks/useNav";
 import type { Pages } from "hooks/usePages";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { placeWords } from "utils/bookingWords";
+import { placeWords, plateWords } from "utils/bookingWords";
 import { formatCar } from "utils/format";
 import { nameOf, whenOf } from "utils/staffWords";
 import BookingRow from "./BookingRow";
@@ -23,7 +22,7 @@ export default function BookingList(list: Props) {
   const navigation = useNav();
   const open = ({ id }: Booking) => navigation.navigate("Booking", { bookingId: id });
   const columns: Column<Booking>[] = [
-    { title: t("bookingForm.plate"), cell: ({ plate }) => formatPlate(plate), flex: 3 },
+    { title: t("bookingForm.plate"), cell: plateWords, flex: 3 },
     { title: t("bookingForm.when"), cell: whenOf, flex: 5 },
     { title: t("bookingForm.customer"), cell: ({ customerName }) => customerName, flex: 3 },
     { title: t("bookingForm.car"), cell: formatCar, flex: 3 },

@@ -2,8 +2,7 @@ import Row from "components/Row";
 import Text from "components/Text";
 import type { Booking } from "core/api/booking";
 import { formatRupees } from "core/money";
-import { formatPlate } from "core/plate";
-import { bayWords } from "utils/bookingWords";
+import { bayWords, plateWords } from "utils/bookingWords";
 import { formatCar } from "utils/format";
 import { joined, nameOf, whenOf } from "utils/staffWords";
 import BookingStatus from "./BookingStatus";
@@ -11,7 +10,7 @@ import BookingStatus from "./BookingStatus";
 export default function BookingRow({ booking, onPress }: { booking: Booking; onPress?(): void }) {
   return (
     <Row
-      title={formatPlate(booking.plate)}
+      title={plateWords(booking)}
       value={formatRupees(booking.payoutAmountPaise)}
       onPress={onPress}
     >

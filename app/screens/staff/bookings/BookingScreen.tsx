@@ -23,11 +23,16 @@ export default function BookingScreen({ route, navigation }: ScreenProps<"Bookin
   const booking = read.data;
   if (!booking) return <LoadingScreen title={t("booking.title")} read={read} />;
   const { status } = booking;
+  const isErased = booking.customerPhone === "";
 
   return (
     <Screen title={t("booking.title")}>
       <Line spread>
-        <Plate small plate={booking.plate} />
+        {isErased ? (
+          <Text kind="strong">{t("eraseCustomer.done")}</Text>
+        ) : (
+          <Plate small plate={booking.plate} />
+        )}
         <BookingStatus booking={booking} />
       </Line>
       <Text kind="heading">{whenOf(booking)}</Text>
@@ -46,12 +51,12 @@ export default function BookingScreen({ route, navigation }: ScreenProps<"Bookin
         <Proof key={job.assignmentId} job={job} booking={booking} />
       ))}
       <History bookingId={bookingId} />
-      {booking.customerPhone !== "" && (
+      {!isErased && (
         <Line>
           <Button
             small
             kind="bare"
-            label={t("booking.erase")}
+            label={t("eraseCustomer.title")}
             onPress={() => navigation.navigate("EraseCustomer", { bookingId })}
           />
         </Line>
