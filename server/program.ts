@@ -7,7 +7,7 @@ import { fileURLToPath, pathToFileURL } from "node:url";
  * built. Source needs the loader that runs it here.
  */
 export function programArguments(moduleUrl: string, name: string): string[] {
-  const ending = extname(moduleUrl) === ".ts" ? "ts" : "js";
+  const ending = extname(new URL(moduleUrl).pathname) === ".ts" ? "ts" : "js";
   const program = fileURLToPath(new URL(`${name}.${ending}`, moduleUrl));
   if (ending === "js") return [program];
   return ["--import", pathToFileURL(createRequire(moduleUrl).resolve("tsx")).href, program];
