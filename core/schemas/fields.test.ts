@@ -1,5 +1,7 @@
+import fc from "fast-check";
 import { expect, test, vi } from "vitest";
 import { codesOf, ID } from "../testing/inputs";
+import { holds } from "../testing/property";
 import { check } from "./check";
 import * as field from "./fields";
 
@@ -98,4 +100,25 @@ test("a great pile of marks is refused without being normalised", () => {
   expect(codesOf(field.typed(line, normalised), pile)).toEqual({ "": "too_long" });
   expect(normalize.mock.contexts.filter((text) => text.length > 100)).toEqual([]);
   normalize.mockRestore();
+});
+
+test("unseen characters count for nothing, wherever in a field they are", () => {
+  const clean = {
+    line: "Asha Rao",
+    id: ID,
+    phone: "+91 98765 43210",
+    plate: "KA 01 AB 1234",
+    date: "2027-01-06",
+    time: "06:30",
+    numeric: "12",
+  };
+  const unseen = fc.constantFrom(..."\u00ad\u200b\u200d\u200e\u202a\u2060\u3164\ufe0f\ufeff");
+  const insertions = fc.array(fc.tuple(fc.nat(40), unseen));
+  holds(
+    fc.property(fc.constantFrom(...Object.keys(clean)), insertions, (name, inserted) => {
+      const insert = (text, [at, char]) => text.slice(0, at) + char + text.slice(at);
+      const { value } = check(FIELDS[name], clean[name]);
+      expect(check(FIELDS[name], inserted.reduce(insert, clean[name]))).toEqual({ value });
+    }),
+  );
 });

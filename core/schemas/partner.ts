@@ -5,7 +5,7 @@ import { LANGUAGES } from "../language";
 import { LIMITS } from "../limits";
 import * as field from "./fields";
 import { payToSchema } from "./payTo";
-import { cursor, oneOf, search } from "./queries";
+import { cursor, oneOf, search, trueOrFalse } from "./queries";
 import { neededFor, note } from "./reason";
 
 export const city = field.line(LIMITS.cityChars).transform(field.tidied(cityName));
@@ -54,6 +54,11 @@ export type PartnerEdit = InferType<typeof partnerEditSchema>;
 export type DeletionStatusInput = InferType<typeof deletionStatusSchema>;
 export type PartnerStatusInput = InferType<typeof partnerStatusSchema>;
 
-export const partnersQuery = field.record({ cursor, search, status: oneOf(PARTNER_STATUSES) });
+export const partnersQuery = field.record({
+  cursor,
+  search,
+  status: oneOf(PARTNER_STATUSES),
+  applied: trueOrFalse,
+});
 
 export type PartnersQuery = InferType<typeof partnersQuery>;

@@ -9,6 +9,7 @@ import { signOutEverywhere } from "../auth/tokens";
 import { type Context, inTransaction, withPartner } from "../context";
 import { mapPage, newestFirst, pageOf } from "../db/paging";
 import type { PartnerRow } from "../db/tables";
+import { saveDetails } from "../partners/details";
 import { updatePartner } from "../partners/rows";
 import { requireOtherStaff, withAccount } from "../partners/status";
 import { againstRule, checked, fieldAgainstRule, refusal } from "../refusal";
@@ -41,7 +42,8 @@ export const addMember = (ctx: Context, input: MemberInput, staffId: string) =>
     if ((await credentialsOf(tx, input.phone))?.passwordHash !== NO_PASSWORD) {
       throw fieldAgainstRule("phone", "phone_taken");
     }
-    return { ...memberView(member), ...(await storeCode(tx, id, staffId)) };
+    const named = await saveDetails(tx, member, { fullName: input.name });
+    return { ...memberView(named), ...(await storeCode(tx, id, staffId)) };
   });
 
 /** Ends their sign-ins and the codes that they issued. Their name stays, for the history. */

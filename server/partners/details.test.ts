@@ -147,6 +147,14 @@ test("bank details that cannot be paid to are refused, each at its field", async
   }
 });
 
+test("an applicant is not buried by sign-ups that never apply", async () => {
+  const { server, staff } = await company();
+  const { id } = await applicantAt(server);
+  await times(100, () => server.account());
+  expect(await staff.all("/staff/partners?status=pending&applied=true")).toMatchObject([{ id }]);
+  expect(await staff.ok("GET /staff/counts")).toMatchObject({ applicants: 1 });
+});
+
 test("staff see a partner's jobs, unfinished ones first, and their wallet entries", async () => {
   const { server, staff, partner } = await company();
   const [done, next] = [

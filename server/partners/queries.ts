@@ -18,9 +18,11 @@ function partnersMatching(ctx: Context, search?: string) {
   return search ? partners.where(matchesSearch("searchText", search)) : partners;
 }
 
-export async function listPartners(ctx: Context, { status, search, cursor }: PartnersQuery) {
+export async function listPartners(ctx: Context, filter: PartnersQuery) {
+  const { status, applied, search, cursor } = filter;
   let query = partnersMatching(ctx, search);
   if (status) query = query.where("status", "=", status).where("deletedAt", "is", null);
+  if (applied) query = query.where("appliedAt", applied === "true" ? "is not" : "is", null);
   const page = await pageOf(query, newestFirst("partners"), cursor);
   return mapPage(page, (row) => staffView(row, ctx.now()));
 }

@@ -28,7 +28,7 @@ export default function PayoutCheck({ payout, onOpen, ...tick }: Props) {
     !payout.payTo && formatPhone(payout.partnerPhone),
   );
   return (
-    <View style={{ flexDirection: "row", alignItems: "center" }}>
+    <View style={{ flexDirection: "row", alignItems: "center", gap: 8 }}>
       <View style={{ flex: 1 }}>
         <CheckRow label={label} {...tick} />
       </View>

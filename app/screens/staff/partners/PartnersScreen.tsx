@@ -21,7 +21,8 @@ export default function PartnersScreen() {
   const navigation = useNav();
   const [search, setSearch] = useState("");
   const [status, setStatus] = useState<PartnerStatus | null>(null);
-  const query = { search, status };
+  // Sign-ups that never applied would bury those who wait for a decision.
+  const query = { search, status, applied: status === "pending" ? ("true" as const) : null };
   const pages = usePages("GET /staff/partners", { ...LIVE, query, keepLast: true });
   const open = ({ id }: StaffPartner) => navigation.navigate("Partner", { partnerId: id });
 

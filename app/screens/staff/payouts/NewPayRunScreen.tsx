@@ -38,12 +38,23 @@ export default function NewPayRunScreen({ navigation }: ScreenProps<"NewPayRun">
   if (!next) return <LoadingScreen title={title} read={read} />;
   const { count, totalPaise } = next;
 
-  const progressOf = ({ unpaidCount }: PayRun) =>
-    unpaidCount ? t("payRun.unpaid", { count: unpaidCount }) : t("payRun.settled");
+  const rowOf = (run: PayRun) => (
+    <Row
+      key={run.id}
+      title={formatInstant(run.createdAt)}
+      value={formatRupees(run.totalPaise)}
+      detail={
+        run.unpaidCount ? t("payRun.unpaid", { count: run.unpaidCount }) : t("payRun.settled")
+      }
+      onPress={() => navigation.navigate("PayRun", { payRunId: run.id })}
+    />
+  );
+  const isOpen = (run: PayRun) => run.unpaidCount > 0;
 
   const header = (
     <>
       <RestoreBanner />
+      {runs.items?.filter(isOpen).map(rowOf)}
       <Card>
         <Text kind="title">{formatRupees(totalPaise)}</Text>
         <Text>{count ? t("payRun.owed", { count }) : t("payRun.nothingOwed")}</Text>
@@ -77,17 +88,10 @@ export default function NewPayRunScreen({ navigation }: ScreenProps<"NewPayRun">
   return (
     <Screen fixed noKeyboard title={title} footer={footer}>
       <PagedList
-        pages={runs}
+        pages={{ ...runs, items: runs.items?.filter((run) => !isOpen(run)) }}
         keyOf={(run) => run.id}
         header={header}
-        render={(run) => (
-          <Row
-            title={formatInstant(run.createdAt)}
-            value={formatRupees(run.totalPaise)}
-            detail={progressOf(run)}
-            onPress={() => navigation.navigate("PayRun", { payRunId: run.id })}
-          />
-        )}
+        render={rowOf}
         empty={<Text quiet>{t("payRun.noneYet")}</Text>}
       />
     </Screen>

@@ -42,7 +42,6 @@ function PayRunPage({ run }: { run: PayRunWithPayouts }) {
     schema: payRunPaidSchema,
     initial: { providerRef: "" },
     async submit({ providerRef }) {
-      if (count === 0) throw new Error(t("payRun.noneTicked"));
       const params = { id: run.id };
       await write("POST /staff/pay-runs/{id}/paid", { params, body: { providerRef, payoutIds } });
       showToast(t("payRun.marked", { count }));
@@ -98,7 +97,7 @@ function PayRunPage({ run }: { run: PayRunWithPayouts }) {
   const footer = (
     <>
       <Failure message={form.failure} />
-      {unpaid.length > 0 && (
+      {count > 0 && (
         <>
           <ReferenceField {...form.field("providerRef")} />
           <Button label={t("payRun.markPaid", { count })} busy={form.busy} onPress={form.submit} />
