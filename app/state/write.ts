@@ -8,6 +8,9 @@ export interface WriteOptions extends Delivery {
   rereads?: ReadName[];
 }
 
+/** Any staff write may change these. */
+const ALWAYS: ReadName[] = ["GET /staff/history", "GET /staff/counts"];
+
 /** "/staff/bookings" for any call that begins with it. */
 const subjectOf = (name: string) => /\/(staff\/)?[\w-]+/.exec(name)?.[0];
 
@@ -21,7 +24,7 @@ export async function write<Name extends WriteName>(
 ) {
   const { rereads = [], ...given } = (input ?? {}) as AnyInput & WriteOptions;
   const isChanged = (read: ReadName) =>
-    subjectOf(read) === subjectOf(name) || rereads.includes(read);
+    subjectOf(read) === subjectOf(name) || rereads.includes(read) || ALWAYS.includes(read);
   try {
     return await call(toRequest(name, given));
   } finally {
