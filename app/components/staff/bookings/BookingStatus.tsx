@@ -6,6 +6,7 @@ import StatusChip from "components/StatusChip";
 import type { Booking } from "core/api/booking";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { presetWords } from "utils/flagWords";
 
 interface Props {
@@ -16,7 +17,7 @@ interface Props {
 export default function BookingStatus({ booking: { status, flags, cannotDo }, children }: Props) {
   const { t } = useTranslation("staff");
   return (
-    <Line>
+    <Line style={styles.chips}>
       {cannotDo ? (
         <Chip
           icon={IconReport}
@@ -31,3 +32,5 @@ export default function BookingStatus({ booking: { status, flags, cannotDo }, ch
     </Line>
   );
 }
+
+const styles = StyleSheet.create({ chips: { maxWidth: "100%" } });
