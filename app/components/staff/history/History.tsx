@@ -1,4 +1,3 @@
-import Button from "components/Button";
 import { Card, Section } from "components/Layout";
 import { Loading } from "components/ReadState";
 import Text from "components/Text";
@@ -6,6 +5,7 @@ import type { HistoryEntry } from "core/api/history";
 import { usePages } from "hooks/usePages";
 import { useTranslation } from "react-i18next";
 import HistoryLine from "./HistoryLine";
+import ShowEarlier from "./ShowEarlier";
 
 type Props = { partnerId: string } | { bookingId: string } | { payoutId: string };
 
@@ -28,15 +28,7 @@ export default function History(record: Props) {
           ))}
         </Card>
       )}
-      {read.hasNextPage && (
-        <Button
-          small
-          kind="outline"
-          label={t("history.earlier")}
-          busy={read.isFetchingNextPage}
-          onPress={() => read.fetchNextPage()}
-        />
-      )}
+      <ShowEarlier read={read} />
     </Section>
   );
 }
