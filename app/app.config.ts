@@ -32,7 +32,7 @@ export default {
   name: "Service Partner",
   slug: "service-partner",
   scheme: "partnerworkforce",
-  version: "0.1.0",
+  version: "0.2.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",

@@ -1,4 +1,5 @@
-import { MINUTE_MS, SECOND_MS } from "core/time";
+import { readdirSync } from "node:fs";
+import { MINUTE_MS, SECOND_MS, toInstant } from "core/time";
 import { killApp, openApp, pocketPhone } from "./appProcess";
 import {
   ask,
@@ -14,7 +15,8 @@ import {
 } from "./partner";
 import { browser } from "./phone/browser";
 import { gps } from "./phone/location";
-import { kill } from "./phone/process";
+import { kill, system } from "./phone/process";
+import { ExpoSQLite } from "./phone/sqlite";
 import { keystore, openLink } from "./phone/system";
 import { onAndroid } from "./platforms";
 import { company, fillInSignIn } from "./server";
@@ -30,10 +32,13 @@ async function withUnsentWork() {
   await tap("Mark arrived");
 }
 
+/** Gives the time of the last tap. */
 async function signOut() {
   await tap("Profile");
   await tap("Sign out");
+  const atMs = Date.now();
   await tap("Sign out anyway");
+  return toInstant(atMs);
 }
 
 describe("signing in", () => {
@@ -119,8 +124,7 @@ describe("on a link that hangs", () => {
     await goOnDuty();
     await pass(MINUTE_MS);
     await setLink("hanging", { unnoticed: true });
-    await signOut();
-    const signedOutAt = new Date(Date.now()).toISOString();
+    const signedOutAt = await signOut();
     expect(look()("Sign in")).toBeTruthy();
     expect(gps.tasks.size).toBe(0);
 
@@ -154,6 +158,22 @@ test("a sign-out on a second phone stops this one within a minute, in the pocket
   expect(words()).toContain("Off duty");
   expect(words()).toMatch(/another phone/);
 });
+
+test.each([3, 6, 10])(
+  "a kill %i native calls into sign-out leaves no file behind",
+  async (calls) => {
+    await signIn();
+    await tap("Profile");
+    system.callsToLive = calls;
+    await tap("Sign out");
+    system.callsToLive = Infinity;
+    await openApp();
+    const hasFile = readdirSync(ExpoSQLite.defaultDatabaseDirectory)
+      .join()
+      .includes(partner.account.id);
+    expect([hasFile, Boolean(look()("Sign in"))]).toEqual([false, true]);
+  },
+);
 
 test("a different server at the address signs nobody out", async () => {
   await withUnsentWork();

@@ -57,6 +57,13 @@ async function open(token: string, partner: Partner): Promise<void> {
   }
 }
 
+/** The app may be closed before it is done, so each start takes it up again. */
+async function finishErasing(): Promise<void> {
+  const { toErase } = useSettings.getState();
+  if (!toErase) return;
+  await eraseAccountFile(toErase).then(() => saveSettings({ toErase: null }), reportCrash);
+}
+
 /**
  * A keystore can fail for a moment or for good. The first failure offers Try again, and the next
  * leads to Sign in. Nothing is erased, so the account opens as soon as its token can be read.
@@ -73,6 +80,7 @@ function onUnreadableToken(error: unknown): void {
 export const restoreAccount = (): Promise<void> =>
   inTurn(async () => {
     if (useSession.getState().account) return;
+    await finishErasing();
     const { partner } = useSettings.getState();
     const token = partner && (await readSecret(TOKEN));
     if (token) await open(token, partner);
@@ -87,7 +95,7 @@ export async function beginAccount(token: string): Promise<void> {
     await useSession.getState().account?.close();
     // First, so that a token which could not be read is never taken for this account's.
     await eraseSecret(TOKEN);
-    await saveSettings({ partner, serverId: link.serverId() });
+    await saveSettings({ partner, serverId: link.serverId(), toErase: null });
     // With a broken keystore the sign-in lasts until the app closes.
     await writeSecret(TOKEN, token).catch(reportCrash);
     await open(token, partner);
@@ -136,14 +144,17 @@ async function shutOut(token: string, status: 401 | 403, { code }: ErrorBody): P
 function end(account: Account, signedOutBecause: "expired" | "deleted" | null, erase: boolean) {
   const { id } = account.partner;
   const unsent = erase ? 0 : (account.outbox?.getState().unsent.jobs ?? 0);
-  useSession.setState({ account: null, signedOutBecause, online: true, otherServer: false });
+  // Sign-in may say that the file is erased, so it waits until that is so.
+  useSession.setState({ account: null, online: true, otherServer: false, obstacle: "starting" });
   queryClient.clear();
   dismissPrompt();
   const waitingJobs = { ...useSettings.getState().waitingJobs, [id]: unsent };
-  const saved = saveSettings({ partner: null, applicationDraft: null, waitingJobs });
+  const toErase = erase && account.outbox ? id : null;
+  const saved = saveSettings({ partner: null, applicationDraft: null, waitingJobs, toErase });
   return inTurn(async () => {
-    await Promise.all([saved, eraseSecret(TOKEN).catch(reportCrash), account.close()]);
-    if (erase && account.outbox) await eraseAccountFile(id);
+    await Promise.allSettled([saved, eraseSecret(TOKEN), account.close()]);
+    await finishErasing();
+    useSession.setState({ obstacle: null, signedOutBecause });
   });
 }
 

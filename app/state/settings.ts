@@ -28,6 +28,8 @@ interface Settings {
   /** The server of the last sign-in. */
   serverId: string | null;
   signedOutAt: SignOutTime | null;
+  /** A signed-out account whose file has yet to be erased. */
+  toErase: string | null;
   /** Android may kill the app while the ID photo is being picked. */
   applicationDraft: ApplicationDraft | null;
   /** By account, how many jobs were unsent when it was signed out. */
@@ -44,6 +46,7 @@ export const useSettings = create<Settings>()(
       partner: null,
       serverId: null,
       signedOutAt: null,
+      toErase: null,
       applicationDraft: null,
       waitingJobs: {},
     }),

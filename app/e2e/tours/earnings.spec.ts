@@ -27,6 +27,7 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
     await phone.sees(words.earnings.paidAtGate);
     await phone.loseSignal();
     await phone.page.reload();
+    await phone.tab(words.earnings.title);
     await phone.sees(words.kept.age.split("{{")[0]);
     await phone.inspect("offline");
 

@@ -55,7 +55,7 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
 
     await phone.loseSignal();
     await phone.tap(today.open);
-    await step(words.job.navigate, words.navigate.noEta, "navigate-offline");
+    await step(words.job.navigate, words.navigate.external, "navigate-offline");
   });
 
   test(`a rejection is legible and accessible: ${language}`, async ({ company, openPhone }) => {
