@@ -3,7 +3,6 @@ import type { Point } from "core/geo";
 import type { Context } from "../context";
 import { againstRule } from "../refusal";
 import { type AssignedJob, saveProgress, wouldOverlap } from "./assignments";
-import { readProgress } from "./storedProgress";
 
 const isSame = (a: Point, b: Point) => a.lat === b.lat && a.lng === b.lng;
 
@@ -24,23 +23,4 @@ export async function carryEdit(
   const pins = [...job.progress.earlierPins, { lat: job.lat, lng: job.lng }];
   const earlierPins = pins.filter((pin) => !isSame(pin, edited));
   return saveProgress(tx, after, { ...job.progress, earlierPins }, { payPaise });
-}
-
-/** For the erasure of a customer: removes the copies of their bookings' pins. */
-export async function forgetPins(tx: Context, bookingIds: string[]): Promise<void> {
-  if (bookingIds.length === 0) return;
-  const rows = await tx.db
-    .selectFrom("assignments")
-    .select(["id", "progress"])
-    .where("bookingId", "in", bookingIds)
-    .where("credited", "=", 0)
-    .forNoKeyUpdate()
-    .execute();
-  for (const { id, progress } of rows) {
-    await tx.db
-      .updateTable("assignments")
-      .set({ progress: JSON.stringify({ ...readProgress(progress), earlierPins: [] }) })
-      .where("id", "=", id)
-      .execute();
-  }
 }

@@ -69,7 +69,7 @@ export const useClearFlags = () =>
         assignmentIds: jobs.map((job) => job.assignmentId),
         seen: jobs.map((job) => ({ assignmentId: job.assignmentId, ...seenOf(job) })),
       },
-      rereads: ["GET /staff/counts", "GET /staff/bookings/{id}"],
+      rereads: ["GET /staff/bookings/{id}"],
     });
     await sayWhatHappened(jobs, reply);
   });
