@@ -171,6 +171,7 @@ describe("duty", () => {
       const { kept, dutyChanges } = m.phone.state();
       return withChanges(kept.dutyRecord.value.items, dutyChanges, m.phone.outbox.now());
     };
+    m.network.fateOf = ({ path }) => path === "/duty-sessions" && { lose: "reply" };
     await m.phone.outbox.setDuty(true);
     await m.timeline.advance(76 * MINUTE_MS);
     await m.loseSignal();

@@ -1,4 +1,4 @@
-/** Each rule of the protocol, an edit that breaks it, and the invariants that may then give way. */
+/** Each rule, an edit that breaks it, the invariants that may then give way, and a seed that shows it. */
 export const MUTATIONS = {
   "outcomes in the snapshot": {
     file: "app/outbox/refresher.ts",

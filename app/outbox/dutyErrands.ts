@@ -12,7 +12,7 @@ import {
   withMeta,
 } from "./contents";
 import type { Duty } from "./duty";
-import { DUTY_RECORD, withKept } from "./kept";
+import { nextRecordErrand, withRecordedChange } from "./dutyRecord";
 import type { Errand } from "./serialSender";
 import { serverMsOf, type Stamper } from "./stamps";
 
@@ -40,14 +40,15 @@ const without = (contents: Contents, items: DutyItem[]): Contents => ({
   dutyLane: contents.dutyLane.filter((item) => !items.includes(item)),
 });
 
-function changeErrand(change: DutyChange, duty: Duty): Errand<Partner> {
+function changeErrand(change: DutyChange, duty: Duty, stamper: Stamper): Errand<Partner> {
   const { onDuty, at, clockOffsetMs } = change;
   return {
     call: api("POST /duty", { body: { onDuty, at, clockOffsetMs } }),
     async done(contents, partner) {
       if (!partner) return without(contents, [change]);
       const adopted = await duty.adopt(contents, partner, change);
-      return withMeta(without(adopted, [change]), { lastSentDutyChange: change });
+      const sent = withMeta(without(adopted, [change]), { lastSentDutyChange: change });
+      return partner.onDuty === onDuty ? withRecordedChange(sent, change, stamper) : sent;
     },
   };
 }
@@ -63,18 +64,10 @@ const pingsErrand = (pings: Ping[], stamper: Stamper): Errand => ({
   },
 });
 
-const recordErrand = (dutyRecordRev: number, stamper: Stamper): Errand => ({
-  call: api("GET /duty-sessions"),
-  done: (contents, page) =>
-    withMeta(page ? withKept(contents, stamper, DUTY_RECORD, page) : contents, { dutyRecordRev }),
-});
-
 /** Duty changes go first, in order, since the server judges each ping by the duty that it knows. */
 export function nextDutyErrand(contents: Contents, duty: Duty, stamper: Stamper): Errand | null {
   const change = contents.dutyLane.find(isDutyChange);
-  if (change) return changeErrand(change, duty);
+  if (change) return changeErrand(change, duty, stamper);
   const pings = sendablePings(contents);
-  if (pings.length > 0) return pingsErrand(pings, stamper);
-  const { dutyRev, dutyRecordRev } = contents.meta;
-  return dutyRev === dutyRecordRev ? null : recordErrand(dutyRev, stamper);
+  return pings.length > 0 ? pingsErrand(pings, stamper) : nextRecordErrand(contents, stamper);
 }

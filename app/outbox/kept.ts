@@ -2,9 +2,6 @@ import { toInstant } from "core/time";
 import type { Contents } from "./contents";
 import type { Stamper } from "./stamps";
 
-/** The first page of `GET /duty-sessions`, which the outbox reads whenever duty has changed. */
-export const DUTY_RECORD = "dutyRecord";
-
 /** With a reply that was read at `readMs` on the server's clock, unless a later one is kept. */
 export function withKept(
   contents: Contents,
