@@ -9,7 +9,7 @@ const rule = inject("brokenRule");
 test(`the simulation fails without ${rule}`, async ({ annotate }) => {
   let failure;
   // A change to the calls that the phone makes gives each seed another morning.
-  const { caughtBy = 1 } = MUTATIONS[rule];
+  const { caughtBy } = MUTATIONS[rule];
   for (let seed = caughtBy; !failure && seed < caughtBy + MOST_SEEDS; seed++) {
     await simulate(seed).catch((error) => (failure = error));
   }

@@ -5,6 +5,7 @@ export const MUTATIONS = {
     find: "items.reduce(absorbJob, contents)",
     put: "items.map((job) => ({ ...job, outcomes: {} })).reduce(absorbJob, contents)",
     breaks: [4],
+    caughtBy: 3,
   },
   "one transaction to absorb": {
     file: "app/outbox/jobSender.ts",
@@ -12,24 +13,28 @@ export const MUTATIONS = {
     put: `await store.update((contents) => absorbJob(contents, { ...result.body, rev: 0 }));
       return store.update((contents) => absorbJob(contents, result.body));`,
     breaks: [4],
+    caughtBy: 1,
   },
-  "one transaction to record": {
+  "one transaction for each write": {
     file: "app/outbox/store.ts",
     find: "inTransaction(database, runAll)",
     put: "runAll()",
-    breaks: [1],
+    breaks: [1, 4],
+    caughtBy: 4,
   },
   "the rev check": {
     file: "app/outbox/absorb.ts",
     find: "job.rev > lane.snapshot.rev",
     put: "true",
     breaks: [4],
+    caughtBy: 7,
   },
   lanes: {
     file: "app/outbox/jobSender.ts",
     find: "bySlot(a.snapshot, b.snapshot))",
     put: "bySlot(a.snapshot, b.snapshot)).slice(0, 1)",
     breaks: [8],
+    caughtBy: 3,
   },
   "assignment ids": {
     file: "server/jobs/events.ts",
@@ -38,36 +43,42 @@ export const MUTATIONS = {
         .where("partnerId", "=", partnerId).executeTakeFirst();
       const job = await loadOwnAssignment(ctx, partnerId, booking?.assignmentId ?? assignmentId);`,
     breaks: [2],
+    caughtBy: 52,
   },
   "late work closing its booking": {
     file: "server/jobs/lateWork.ts",
     find: "if (!job.progress.lateCompletedAt || job.closedBookingAt) return job;",
     put: "return job;",
     breaks: [11],
+    caughtBy: 41,
   },
   "the fix after a gap": {
     file: "core/job/pay.ts",
     find: " && !awaitsGps(job);",
     put: ";",
     breaks: [7, 12],
+    caughtBy: 18,
   },
   "a limit on awaiting GPS": {
     file: "server/jobs/periodic.ts",
     find: "withoutWaiting(job.progress)",
     put: "job.progress",
     breaks: [13],
+    caughtBy: 22,
   },
   "sending again after a restore": {
     file: "app/outbox/restore.ts",
     find: "[...lane.sent, ...lane.waiting]",
     put: "lane.waiting",
     breaks: [1, 3, 4, 14],
+    caughtBy: 7,
   },
   tombstones: {
     file: "core/job/apply.ts",
     find: '[event.photoId]: "removed", ',
     put: "",
     breaks: [3, 4],
+    caughtBy: 25,
   },
 };
 

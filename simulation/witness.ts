@@ -52,6 +52,7 @@ export function createWitness(phone) {
     },
 
     expectRecorded(countBefore) {
+      witness.check();
       hold(1, witness.recorded.size > countBefore, "A photo was taken and is not in the queue.");
     },
 
