@@ -15,7 +15,7 @@ test("check 1: a new account applies and waits, with no way to Today", async ({
   await phone.sees("Awaiting approval");
   await expect(phone.page.getByRole("tab")).toHaveCount(0);
   const [applicant] = await (await company.staff()).all("/staff/partners?status=pending");
-  expect(applicant).toMatchObject({ city: "Bengaluru", noticeVersion: "1", noticeLanguage: "en" });
+  expect(applicant).toMatchObject({ city: "Bengaluru", noticeVersion: "2", noticeLanguage: "en" });
 });
 
 test("check 2: an approved partner lands on Today, with every tab empty", async ({
@@ -200,9 +200,8 @@ test("check 11: an urgent broadcast shows a banner, and is unread until opened",
   const desk = await signedIn(await company.staff());
   await desk.tab("More");
   await desk.tap(/^Broadcast/);
-  await desk.choose("One city");
+  await desk.choose("Bengaluru · 1");
   await desk.fill({
-    City: " bangalore",
     Title: "Water cut",
     Message: "Carry your own water <b>today</b>.",
   });

@@ -36,8 +36,8 @@ test("an empty database becomes a credited job, through the command and the scre
       Model: "Nexon",
       Plate: "ka-01 ab 1234",
       Date: new Date().toLocaleDateString("en-IN", { timeZone: "Asia/Kolkata" }),
-      "Slot start": "9",
-      "Slot end": "9:30 am",
+      "Slot start": "12 am",
+      "Slot end": "11:59 pm",
       "Payout in ₹": "₹ 1,250.5",
     });
     await desk.choose("Daily exterior clean");

@@ -17,8 +17,10 @@ import { isDoneUnsent } from "./sendState";
 type Standing = ChipLook & { label: string; brief?: string };
 
 function statusOf(view: JobView): Standing {
-  const { status, endedReason } = view.job;
+  const { status, endedReason, lateCompletedAt, pay } = view.job;
   const brief = i18n.t("job.doneBrief");
+  if (lateCompletedAt && pay === "credited")
+    return { ...STATUS_LOOKS.completed, label: i18n.t("status.completed") };
   if (endedReason === "already_done")
     return { icon: IconTaken, tone: "plain", label: i18n.t("job.alreadyDone") };
   if (endedReason === "reassigned" || endedReason === "suspended")

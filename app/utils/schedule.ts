@@ -1,7 +1,8 @@
 import type { Job } from "core/api/job";
 import { groupBy } from "core/groupBy";
 import { awaitsGps } from "core/job/gps";
-import { isUnfinished } from "core/job/progress";
+import { isFinishedWork } from "core/job/pay";
+import { finishedAt, isUnfinished } from "core/job/progress";
 import { isToDo, underWay } from "core/route/visits";
 import { addDays, bySlot, dateOf, type Instant } from "core/time";
 import type { JobView } from "outbox/types";
@@ -23,7 +24,7 @@ function partOf({ job, waiting }: JobView, nowMs: number): Part | null {
   if (job.date === today || underWay([job], nowMs).length > 0) return "today";
   if (job.date > today) return job.date === addDays(today, 1) ? "tomorrow" : "later";
   if (isUnfinished(job)) return "unfinished";
-  if (isToday(job.completedAt)) return "today";
+  if (isToday(finishedAt(job))) return "today";
   return waiting.length > 0 || awaitsGps(job) || isToday(job.endedAt) ? "earlier" : null;
 }
 
@@ -39,10 +40,10 @@ export function schedule(views: JobView[], nowMs: number, next?: Job): Record<Pa
   return Object.fromEntries(PARTS.map((part) => [part, roundsIn(part)])) as Record<Part, Round[]>;
 }
 
-/** How far a round has come, and what its finished cars pay. Cars that were taken away do not count. */
+/** How far a round has come, and what its finished cars pay. A car taken away undone does not count. */
 export function progressOf(round: Round) {
-  const jobs = round.map(({ job }) => job).filter((job) => !job.endedReason);
-  const done = jobs.filter(({ status }) => status === "completed");
+  const jobs = round.map(({ job }) => job).filter((job) => !job.endedReason || isFinishedWork(job));
+  const done = jobs.filter(isFinishedWork);
   const pay = (job: Job) => job.payoutAmountPaise - (job.deduction?.amountPaise ?? 0);
   return {
     done: done.length,

@@ -22,7 +22,8 @@ import StuckCard from "./StuckCard";
 export default function ClosedJob({ view }: { view: JobView }) {
   const { t } = useTranslation();
   const { job } = view;
-  const { endedReason } = job;
+  // Work that arrived after the job was taken away, and was paid, is a job done like any other.
+  const endedReason = job.lateCompletedAt && job.pay === "credited" ? null : job.endedReason;
   const next = useNextJob();
   const reason = endedReason && reasonWords(job.cancelPreset, job.cancelReason);
   const title = t(endedReason ? `ended.${endedReason}` : "job.done");

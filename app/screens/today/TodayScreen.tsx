@@ -6,6 +6,8 @@ import GateCard from "components/job/GateCard";
 import { Section } from "components/Layout";
 import List from "components/List";
 import PartnerTab from "components/PartnerTab";
+import ProposedCars from "components/regularCars/ProposedCars";
+import RegularCarsRow from "components/regularCars/RegularCarsRow";
 import Row from "components/Row";
 import CarRow from "components/today/CarRow";
 import { JobCard, NextJobCard } from "components/today/JobCard";
@@ -65,11 +67,16 @@ export default function TodayScreen() {
         );
       }
       case "news":
-        return <View style={styles.cards}>{!stuck && <UnsentCard />}</View>;
+        return (
+          <View style={styles.cards}>
+            {!stuck && <UnsentCard />}
+            <ProposedCars />
+          </View>
+        );
       case "empty":
         return <NoJobs />;
       case "regularCars":
-        return null;
+        return <RegularCarsRow />;
     }
   }
 
