@@ -65,7 +65,8 @@ export async function openDuty({ store, stamper, jobOf, newId, dutyFlag }: DutyP
         // The server ignores a change that is dated before the duty began.
         const item = { id: newId(), onDuty, ...stamper.stamp(duty?.from) };
         const queued = { ...contents, dutyLane: [...contents.dutyLane, item] };
-        return onDuty ? withMeta(queued, { nextPingMs: null, dutyEndedBy: null }) : queued;
+        if (!onDuty) return queued;
+        return withMeta(queued, { nextPingMs: null, dutyEndedBy: null, confirmed: null });
       }
       if (onDuty) return store.commit(change);
       // Not even a full disk may keep location running, now or after a restart.

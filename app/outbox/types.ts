@@ -127,7 +127,7 @@ export interface OutboxState {
   lastFix: Fix | null;
   /** How many jobs wait for this phone's next good fix. */
   awaitingGps: number;
-  /** The finished cars whose place a fix has confirmed, until the partner dismisses the news. */
+  /** The finished cars whose place a fix has confirmed, until dismissed or the next duty. */
   confirmed: { cars: number; paise: number } | null;
   /** The last reply of each read that screens show offline. `readAt` is on the server's clock. */
   kept: Record<string, { value: unknown; readAt: Instant } | undefined>;

@@ -75,7 +75,7 @@ test("a duty begun offline is recorded up to a sign-out that got there first", a
   goTo(3);
   await signOut(await server.signIn(partner));
   goTo(4);
-  for (const _ of ["once", "again"]) {
+  for (let tries = 0; tries < 2; tries++) {
     expect(await change(true, hour(2))).toMatchObject({ onDuty: false, dutyEndedBy: "sign_out" });
   }
   expect((await record()).slice(1)).toEqual([[hour(2), hour(3)]]);
