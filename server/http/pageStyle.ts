@@ -23,8 +23,11 @@ label { display: block; margin-bottom: 4px; font-weight: 700 }
 input, button { width: 100%; min-height: 56px; font: inherit; font-size: 1.125rem }
 input { padding: 0 16px; border: 1px solid var(--line); border-radius: 16px;
   background: var(--card); color: inherit }
-.show:not([hidden]) { display: flex; align-items: center; gap: 12px; min-height: 48px; margin: -8px 0 8px }
-.show input { width: 24px; min-height: 24px; margin: 0; accent-color: var(--green) }
+.show:not([hidden]) { display: flex; align-items: center; margin: -8px 0 8px -12px }
+.show input { flex: none; width: 48px; min-height: 48px; margin: 0; padding: 0; appearance: none;
+  border: 12px solid var(--ground); box-shadow: inset 0 0 0 2px var(--line) }
+.show input:checked { background: var(--green);
+  box-shadow: inset 0 0 0 2px var(--green), inset 0 0 0 5px var(--ground) }
 [aria-invalid] { border: 2px solid var(--red) }
 button { margin-bottom: 12px; padding: 0 20px; border: 2px solid var(--green); border-radius: 28px;
   background: var(--green); color: var(--on-green); font-weight: 700; cursor: pointer }
