@@ -21,7 +21,6 @@ export default function ResetCode({ partner }: { partner: Partner }) {
     if (!confirmed) return;
     const code = await write("POST /staff/partners/{id}/reset-code", {
       params: { id: partner.id },
-      rereads: ["GET /staff/history"],
     });
     void showCode(code, partner.signInPhone ?? partner.phone);
   });

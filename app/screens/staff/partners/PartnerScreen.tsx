@@ -30,7 +30,6 @@ function PartnerPage({ partner }: { partner: StaffPartner }) {
     await write("POST /staff/partners/{id}/status", {
       params: { id },
       body: { status: "approved", seenVersion: partner.version },
-      rereads: ["GET /staff/history"],
     });
     showToast(t("partner.approved", { name: partner.fullName }));
   });

@@ -53,7 +53,6 @@ function PayoutPage({ payout }: { payout: StaffPayout }) {
         write("POST /staff/payouts/{id}/status", {
           params: { id: payoutId },
           body: { ...change, seenStatus, toDeletedAccount },
-          rereads: ["GET /staff/history"],
         }),
       );
       await send(sending, t("payouts.saved"));
