@@ -24,6 +24,7 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
     const phone = await openInLanguage(language, company, openPhone, { at: null });
     await phone.signIn(partner);
     await phone.tab(words.earnings.title);
+    await phone.sees(words.earnings.balance);
     await phone.sees(words.earnings.paidAtGate);
     await phone.loseSignal();
     await phone.page.reload();
