@@ -40,8 +40,8 @@ export function contactOf(signs: Signs, nowMs: number): Contact {
   return signs.lastSeenAtOwnPlace ? "no_signal_since_gate" : "no_signal";
 }
 
-export const hasNoSignal = (contact: Contact): boolean =>
-  contact === "no_signal" || contact === "no_signal_since_gate";
+export const isAtWork = (contact: Contact): boolean =>
+  contact === "in_touch" || contact === "no_signal" || contact === "no_signal_since_gate";
 
 export const DAY_NEEDS = ["not_on_duty", "late", "reported", "underground"] as const;
 export type DayNeed = (typeof DAY_NEEDS)[number];

@@ -63,6 +63,9 @@ test("staff hand out an unassigned car, and close a missing and an undone one to
   await desk.sees("Every car has a partner");
   await desk.tap("Back");
   await desk.tap("Close the day");
+  // Its partner is still on duty, so the undone car is left for staff to tick.
+  await desk.sees("Close 1 car");
+  await desk.role("checkbox", /Accepted$/).click();
   await desk.tap("Close 2 cars");
   await desk.sees("0 of 1 car done");
   expect([await missing.read(), await undone.read()]).toMatchObject([

@@ -49,7 +49,7 @@ export interface OpenPlace extends Slot {
 }
 
 export interface UndoneCar extends Booking {
-  /** It was begun, or its partner is on duty with no signal, so the work may yet arrive. */
+  /** It was begun, or its partner is still on duty, so the work may yet arrive. */
   mayBeDone: boolean;
 }
 

@@ -1,7 +1,7 @@
 import type { PartOf } from "core/api/calls";
 import type { FirstOf, UndoneCar } from "core/api/day";
 import { isNotBegun } from "core/bookingFields";
-import { hasNoSignal } from "core/day";
+import { isAtWork } from "core/day";
 import { CARS_AT_ONCE } from "core/moveCars";
 import type { LocalDate } from "core/time";
 import { withBookings } from "../bookings/lock";
@@ -18,8 +18,8 @@ import { endedBy, IS_REPORTED, partnerDays } from "./partnerDays";
 
 /** Cars that were reported, or are unfinished after their slot. Those that may be done come last. */
 export async function undoneCars(ctx: Context, date: LocalDate): Promise<FirstOf<UndoneCar>> {
-  const silent = (await partnerDays(ctx, date)).filter(({ contact }) => hasNoSignal(contact));
-  const silentIds = new Set<string | null>(silent.map(({ partnerId }) => partnerId));
+  const atWork = (await partnerDays(ctx, date)).filter(({ contact }) => isAtWork(contact));
+  const atWorkIds = new Set<string | null>(atWork.map(({ partnerId }) => partnerId));
   const undone = await ctx.db
     .selectFrom("bookings")
     .select(["id", "status", "partnerId", IS_REPORTED.as("reported")])
@@ -32,7 +32,7 @@ export async function undoneCars(ctx: Context, date: LocalDate): Promise<FirstOf
   const first = undone
     .map(({ id, status, partnerId, reported }) => ({
       id,
-      mayBeDone: !reported && (!isNotBegun({ status }) || silentIds.has(partnerId)),
+      mayBeDone: !reported && (!isNotBegun({ status }) || atWorkIds.has(partnerId)),
     }))
     .sort((a, b) => Number(a.mayBeDone) - Number(b.mayBeDone))
     .slice(0, CARS_AT_ONCE);

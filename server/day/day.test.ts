@@ -106,10 +106,10 @@ const toClose = ({ id, status, assignmentId, cannotDo }) => ({
 test("closing the day keeps each car's reason, and tells a partner once", async () => {
   const { staff, people } = await morning();
   const { items } = await staff.ok("GET /staff/day/undone");
-  const unheard = items.filter(({ mayBeDone }) => mayBeDone).map((car) => car.partnerName);
-  expect(unheard.sort()).toEqual(["Basement", "Basement", "Lost"]);
+  const atWork = items.filter(({ mayBeDone }) => mayBeDone).map((car) => car.partnerName);
+  expect(atWork.sort()).toEqual(["Basement", "Basement", "Lost", "Working"]);
 
-  const cars = items.filter(({ mayBeDone }) => !mayBeDone).map(toClose);
+  const cars = items.filter((car) => !car.mayBeDone || car.partnerName === "Working").map(toClose);
   expect(await times(2, () => staff.ok(CLOSE, { cars }))).toEqual([{ closed: 5 }, { closed: 5 }]);
   expect(await staff.all(`/staff/bookings?status=cancelled`)).toHaveLength(6);
   const jobs = (await people.working.all("/jobs")).map((job) => job.cancelReason);

@@ -13,21 +13,24 @@ import BookingStatus from "./BookingStatus";
 
 interface Props {
   pages: Pages<Booking>;
+  /** Leaves out the partner's name. */
+  ofOnePartner?: boolean;
   header: ReactNode;
   empty: ReactElement;
 }
 
-export default function BookingList(list: Props) {
+export default function BookingList({ ofOnePartner, ...list }: Props) {
   const { t } = useTranslation("staff");
   const navigation = useNav();
   const open = ({ id }: Booking) => navigation.navigate("Booking", { bookingId: id });
+  const partnerOf = ({ partnerId, partnerName }: Booking) => partnerId && nameOf(partnerName);
   const columns: Column<Booking>[] = [
     { title: t("bookingForm.plate"), cell: plateWords, flex: 3 },
     { title: t("bookingForm.when"), cell: whenOf, flex: 5 },
     { title: t("bookingForm.customer"), cell: ({ customerName }) => customerName, flex: 3 },
     { title: t("bookingForm.car"), cell: formatCar, flex: 3 },
     { title: t("day.place"), cell: placeWords, flex: 5 },
-    { title: t("day.partner"), cell: (one) => one.partnerId && nameOf(one.partnerName), flex: 3 },
+    ...(ofOnePartner ? [] : [{ title: t("day.partner"), cell: partnerOf, flex: 3 }]),
     { title: t("shared.status"), cell: (one) => <BookingStatus booking={one} />, flex: 4 },
   ];
   return (
@@ -36,7 +39,9 @@ export default function BookingList(list: Props) {
       keyOf={({ id }) => id}
       columns={columns}
       onOpen={open}
-      render={(booking) => <BookingRow booking={booking} onPress={() => open(booking)} />}
+      render={(booking) => (
+        <BookingRow booking={booking} unnamed={ofOnePartner} onPress={() => open(booking)} />
+      )}
     />
   );
 }

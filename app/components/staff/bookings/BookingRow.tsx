@@ -7,7 +7,14 @@ import { formatCar } from "utils/format";
 import { joined, nameOf, whenOf } from "utils/staffWords";
 import BookingStatus from "./BookingStatus";
 
-export default function BookingRow({ booking, onPress }: { booking: Booking; onPress?(): void }) {
+interface Props {
+  booking: Booking;
+  /** Leaves out the partner's name. */
+  unnamed?: boolean;
+  onPress?(): void;
+}
+
+export default function BookingRow({ booking, unnamed, onPress }: Props) {
   return (
     <Row
       title={plateWords(booking)}
@@ -17,7 +24,7 @@ export default function BookingRow({ booking, onPress }: { booking: Booking; onP
       <Text>{whenOf(booking)}</Text>
       <Text quiet>{joined(booking.customerName, formatCar(booking), bayWords(booking.bay))}</Text>
       <BookingStatus booking={booking}>
-        {booking.partnerId && <Text quiet>{nameOf(booking.partnerName)}</Text>}
+        {!unnamed && booking.partnerId && <Text quiet>{nameOf(booking.partnerName)}</Text>}
       </BookingStatus>
     </Row>
   );

@@ -6,7 +6,7 @@ import NoMatch from "components/staff/NoMatch";
 import SearchField from "components/staff/SearchField";
 import type { Column } from "components/Table";
 import type { StaffPartner } from "core/api/partner";
-import type { Point } from "core/geo";
+import { distanceM, type Point } from "core/geo";
 import { pinOf } from "core/job/progress";
 import { formatPhone } from "core/phone";
 import { usePages } from "hooks/usePages";
@@ -23,16 +23,31 @@ interface Props {
   children?: ReactNode;
 }
 
-/** The approved partners, to give work to one. It goes in a `fixed` screen. */
+const positionOf = ({ onDuty, lastLat: lat, lastLng: lng }: StaffPartner) =>
+  onDuty ? pinOf({ lat, lng }) : null;
+
+function metresFrom(pin: Point, partner: StaffPartner): number {
+  const position = positionOf(partner);
+  return position ? distanceM(position, pin) : Number.MAX_SAFE_INTEGER;
+}
+
+/** The approved partners, nearest first, to give work to one. It goes in a `fixed` screen. */
 export default function PartnerChoice({ pin, exceptId, onChoose, children }: Props) {
   const { t } = useTranslation("staff");
   const [search, setSearch] = useState("");
   const query = { status: "approved", search } as const;
   const pages = usePages("GET /staff/partners", { query, keepLast: true });
 
-  function dutyWords({ onDuty, lastLat: lat, lastLng: lng }: StaffPartner) {
-    const last = onDuty && pinOf({ lat, lng });
-    return joined(t(onDuty ? "partners.onDuty" : "partners.offDuty"), last && fromPin(last, pin));
+  const others = pages.items?.filter(({ id }) => id !== exceptId);
+  // Only a list that came whole, or its rows would jump as more of it is read.
+  if (pages.read.data?.pages[0]?.next === null) {
+    others?.sort((a, b) => metresFrom(pin, a) - metresFrom(pin, b));
+  }
+
+  function dutyWords(partner: StaffPartner) {
+    const position = positionOf(partner);
+    const duty = t(partner.onDuty ? "partners.onDuty" : "partners.offDuty");
+    return joined(duty, position && fromPin(position, pin));
   }
 
   // The number tells namesakes apart.
@@ -45,7 +60,7 @@ export default function PartnerChoice({ pin, exceptId, onChoose, children }: Pro
 
   return (
     <PagedList
-      pages={{ ...pages, items: pages.items?.filter(({ id }) => id !== exceptId) }}
+      pages={{ ...pages, items: others }}
       keyOf={(partner) => partner.id}
       header={
         <>

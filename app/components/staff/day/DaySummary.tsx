@@ -9,6 +9,8 @@ import type { Day } from "core/api/day";
 import { DAY_NEEDS, type DayNeed } from "core/day";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { joined } from "utils/staffWords";
 
 export interface DayView {
   /** From today. */
@@ -32,6 +34,8 @@ export default function DaySummary({ day, view, onChange }: Props) {
     { value: 1, label: t("app:time.tomorrow") },
   ];
   const needs = DAY_NEEDS.filter((need) => day?.needs[need] || need === view.need);
+  const totalsOf = ({ done, total, late }: Day["totals"]) =>
+    joined(t("day.totals", { done, total, count: total }), late > 0 && t("day.overdue", { late }));
   return (
     <>
       <RestoreBanner />
@@ -43,11 +47,9 @@ export default function DaySummary({ day, view, onChange }: Props) {
           chosen={view.offset}
           onChoose={(offset) => onChange({ offset, need: null })}
         />
-        {day && day.totals.total > 0 && (
-          <Text kind="heading">{t("day.totals", { ...day.totals, count: day.totals.total })}</Text>
-        )}
+        {day && day.totals.total > 0 && <Text kind="heading">{totalsOf(day.totals)}</Text>}
         {day && (
-          <Line>
+          <Line style={styles.buttons}>
             {day.open > 0 && (
               <Button
                 small
@@ -70,7 +72,6 @@ export default function DaySummary({ day, view, onChange }: Props) {
       </Line>
       {day && needs.length > 0 && (
         <Filter
-          strip
           label={t("day.needs")}
           all={t("day.everyone", { count: day.totals.partners })}
           values={needs}
@@ -82,3 +83,5 @@ export default function DaySummary({ day, view, onChange }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { maxWidth: "100%" } });

@@ -86,7 +86,8 @@ export default function MovePreview({ cars, to, onChooseAnother }: Props) {
       }
     >
       <Line spread>
-        <Text kind="heading">{joined(t("moveCars.to", { name }), formatPhone(to.phone))}</Text>
+        <Text kind="heading">{t("moveCars.to", { name })}</Text>
+        <Text quiet>{formatPhone(to.phone)}</Text>
         <Button small kind="outline" label={t("moveCars.another")} onPress={onChooseAnother} />
       </Line>
       {[...holders].map(([partnerId, [car]]) => (

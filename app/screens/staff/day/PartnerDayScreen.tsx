@@ -41,9 +41,10 @@ export default function PartnerDayScreen({ route, navigation }: ScreenProps<"Par
       footer={movable.length > 0 && <Button label={t("moveCars.title")} onPress={move} />}
     >
       <BookingList
+        ofOnePartner
         pages={cars}
         header={
-          <Line spread>
+          <>
             <Line>
               <Text kind="heading">
                 {joined(formatDay(date, today), day && progressWords(day))}
@@ -60,7 +61,7 @@ export default function PartnerDayScreen({ route, navigation }: ScreenProps<"Par
                 onPress={() => navigation.navigate("Partner", { partnerId })}
               />
             </Line>
-          </Line>
+          </>
         }
         empty={<Hero icon={IconDay} tone="plain" title={t("day.noCars")} />}
       />
