@@ -86,6 +86,13 @@ test("in a CSV file, text that looks like a formula stays text, and a negative a
   expect((await read("ledger"))[2].Amount).toBe("-30.25");
 });
 
+test("a job's pay is what its partner accepted, whatever staff have since made the booking's", async () => {
+  const { server, staff, partner } = await company();
+  const { id } = await server.job(partner);
+  await staff.ok(`PATCH /staff/bookings/${id}`, { payoutAmountPaise: 100_00 });
+  expect(await sheet(staff, "jobs")).toMatchObject([{ Pay: 500 }]);
+});
+
 test("a sheet longer than a page has each row once", async () => {
   const { server, staff } = await company();
   const bookings = await times(120, () => server.booking());

@@ -15,8 +15,8 @@ export const JOB_COLUMNS = [
   "customerPhone",
   "address",
   "package",
-  "pay",
   "bookingStatus",
+  "pay",
   "partner",
   "partnerPhone",
   "ended",
@@ -36,7 +36,14 @@ const assignmentsOf = (ctx: Context, bookingIds: string[]) =>
     .leftJoin("wallet_entries as credit", (join) =>
       join.on("credit.onceKey", "=", sql<string>`'credit ' || assignments.id`),
     )
-    .select(["assignments.bookingId", "progress", "deductionPaise", "fullName", "phone"])
+    .select([
+      "assignments.bookingId",
+      "progress",
+      "payPaise",
+      "deductionPaise",
+      "fullName",
+      "phone",
+    ])
     .select("credit.amountPaise as creditPaise")
     .where("assignments.bookingId", "in", bookingIds)
     .orderBy("assignments.id")
@@ -79,12 +86,16 @@ export async function* jobRows(ctx: Context, { from, to }: Period): AsyncGenerat
         customerPhone,
         address,
         booking.packageName,
-        rupees(booking.payoutAmountPaise),
         booking.status,
       ];
       const jobs = assignments.filter(({ bookingId }) => bookingId === id);
       for (const job of jobs.length > 0 ? jobs : [undefined])
-        yield [...facts, ...partnerCells(job), id];
+        yield [
+          ...facts,
+          rupees(job?.payPaise ?? booking.payoutAmountPaise),
+          ...partnerCells(job),
+          id,
+        ];
     }
   }
 }
