@@ -34,7 +34,14 @@ async function findOut(bookingIds: string[]): Promise<Outcome> {
 /** It is sent now or never. */
 export async function acceptOffers(offers: Offer[]): Promise<Outcome> {
   const bookingIds = offers.map(({ id }) => id);
-  const accept = () => signedIn().link.call(api("POST /offers/accept", { body: { bookingIds } }));
+  const seen = offers.map(({ id, date, slotStart, payoutAmountPaise }) => ({
+    id,
+    date,
+    slotStart,
+    payoutAmountPaise,
+  }));
+  const accept = () =>
+    signedIn().link.call(api("POST /offers/accept", { body: { bookingIds, seen } }));
   let result = await accept();
   // The winner's repeat succeeds, so asking again is how to learn who won after a timeout.
   if (result.kind === "failed") result = await accept();

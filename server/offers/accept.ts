@@ -1,14 +1,20 @@
 import type { Refused } from "core/api/offer";
+import type { AcceptInput, SeenOffer } from "core/schemas/offer";
 import { bySlot } from "core/time";
 import { type Context, withPartner } from "../context";
-import type { PartnerRow } from "../db/tables";
+import type { BookingRow, PartnerRow } from "../db/tables";
 import { requireAccess } from "../http/access";
 import { assign, type AssignedJob, loadAssignment } from "../jobs/assignments";
-import { againstRule, found, Refusal, refusal } from "../refusal";
+import { againstRule, found, refusal, Refusal } from "../refusal";
 import { isOfferedTo } from "./search";
 
+const isAsGoodAs = (booking: BookingRow, seen: SeenOffer) =>
+  booking.date === seen.date &&
+  booking.slotStart === seen.slotStart &&
+  booking.payoutAmountPaise >= seen.payoutAmountPaise;
+
 /** A refusal comes before any write, so one car's leaves the others of a run as they are. */
-async function claim(tx: Context, partner: PartnerRow, bookingId: string) {
+async function claim(tx: Context, partner: PartnerRow, bookingId: string, seen?: SeenOffer) {
   // Locked, so that what is checked here is what is accepted, even if staff are editing it.
   const booking = found(
     await tx.db
@@ -23,6 +29,7 @@ async function claim(tx: Context, partner: PartnerRow, bookingId: string) {
     return loadAssignment(tx, booking.assignmentId);
   if (booking.status !== "open") throw refusal(409, "already_taken");
   if (!isOfferedTo(partner, booking, tx.now())) throw againstRule("not_offered");
+  if (seen && !isAsGoodAs(booking, seen)) throw refusal(409, "offer_changed");
   return assign(tx, booking, partner.id);
 }
 
@@ -32,7 +39,7 @@ export const acceptOffer = (ctx: Context, partnerId: string, bookingId: string) 
     return claim(tx, partner, bookingId);
   });
 
-export const acceptOffers = (ctx: Context, partnerId: string, bookingIds: string[]) =>
+export const acceptOffers = (ctx: Context, partnerId: string, { bookingIds, seen }: AcceptInput) =>
   withPartner(ctx, partnerId, async (tx, partner) => {
     requireAccess(partner, "partner");
     const ids = [...new Set(bookingIds)];
@@ -48,7 +55,14 @@ export const acceptOffers = (ctx: Context, partnerId: string, bookingIds: string
     const refused: Refused[] = [];
     for (const id of ids) {
       try {
-        jobs.push(await claim(tx, partner, id));
+        jobs.push(
+          await claim(
+            tx,
+            partner,
+            id,
+            seen?.find((offer) => offer.id === id),
+          ),
+        );
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         refused.push({ id, code: error.problem.code });

@@ -162,3 +162,27 @@ test("partners who accept one run at once, in any order, get each car once", asy
   );
   expect(replies.flatMap(({ jobs }) => jobs.map(({ id }) => id)).sort()).toEqual(ids.sort());
 });
+
+test("an offer whose pay fell or whose time moved since it was seen is refused, and one that pays more is not", async () => {
+  const { server, staff, partner } = await company();
+  const bookings = await times(3, () => server.booking());
+  const edits = [
+    { payoutAmountPaise: 10_00 },
+    { slotStart: "20:00", slotEnd: "20:15" },
+    { payoutAmountPaise: 600_00 },
+  ];
+  for (const [at, { id }] of bookings.entries())
+    await staff.ok(`PATCH /staff/bookings/${id}`, edits[at]);
+  const seen = bookings.map(({ id, date, slotStart, payoutAmountPaise }) => ({
+    id,
+    date,
+    slotStart,
+    payoutAmountPaise,
+  }));
+  const { jobs, refused } = await partner.ok("POST /offers/accept", {
+    bookingIds: seen.map(({ id }) => id),
+    seen,
+  });
+  expect(refused.map(({ code }) => code)).toEqual(["offer_changed", "offer_changed"]);
+  expect(jobs).toMatchObject([{ payoutAmountPaise: 600_00 }]);
+});

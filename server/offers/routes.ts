@@ -27,7 +27,7 @@ export const offerRoutes = [
     access: "partner",
     body: acceptSchema,
     async handle(ctx, { me, body }) {
-      const { jobs, refused } = await acceptOffers(ctx, me.id, body.bookingIds);
+      const { jobs, refused } = await acceptOffers(ctx, me.id, body);
       return { jobs: jobs.map(jobView), refused };
     },
   }),
