@@ -47,6 +47,8 @@ test("the list filters by status and date, and finds a plate, name or phone as t
   }
   expect(await ids({ date: "2027-03-11", status: "", search: "khan" })).toEqual([id]);
   expect(await ids({ search: "khan", status: "open" })).toEqual([]);
+  expect(await ids({ partnerId: partner.id })).toEqual([id]);
+  expect(await ids({ ids: `${randomUUID()},${id}` })).toEqual([id]);
   expect(await ids({ search: "_%" })).toEqual([]);
   for (const query of [{ search: "asha" }, { status: "open" }, { date: server.today() }]) {
     expect(new Set(await ids(query)).size).toBe(60);

@@ -21,7 +21,7 @@ export const reassignBooking = (
     if (!isAlreadySo) requireBookingAsSeen(seen, booking);
     requireNotClosed(booking);
     if (isAlreadySo) return;
-    if (partnerId) requireAssignable(tx, [booking], partner);
+    if (partnerId) await requireAssignable(tx, [booking], partner);
     await tellAboutJobs(tx, await takeBack(tx, [booking], "reassigned"), "reassigned");
     if (partnerId) await tellAboutJobs(tx, [await assign(tx, booking, partnerId)], "assigned");
   });

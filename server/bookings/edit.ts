@@ -8,7 +8,12 @@ import { tellAboutJobs } from "../messages/system";
 import { choosablePackage } from "../packages/packages";
 import { againstRule, fieldAgainstRule, refusal } from "../refusal";
 import { withBooking } from "./lock";
-import { requireNotBookedTwice, requireNotClosed, requireSlotToCome } from "./rules";
+import {
+  requireNotBookedTwice,
+  requireNotClosed,
+  requireNotDayOff,
+  requireSlotToCome,
+} from "./rules";
 import { editBookings } from "./store";
 
 const touches = (changes: Partial<BookingFields>, ...names: (keyof BookingFields)[]) =>
@@ -21,6 +26,7 @@ async function requireAllowed(tx: Context, booking: BookingRow, changes: Partial
   const edited = { ...booking, ...changes };
   const isMoved = touches(changes, "date", "slotStart", "slotEnd");
   if (isMoved) requireSlotToCome(tx, edited);
+  if (changes.date && booking.partnerId) await requireNotDayOff(tx, booking.partnerId, [edited]);
   if (changes.packageId) await choosablePackage(tx, changes.packageId);
   if (isMoved || touches(changes, "plate", "packageId")) await requireNotBookedTwice(tx, edited);
 }

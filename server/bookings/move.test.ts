@@ -84,6 +84,19 @@ test("a move that cannot be made says why, and changes nothing", async () => {
   expect(await slotsOf(sick)).toHaveLength(2);
 });
 
+test("no move, assignment or new date gives a partner work on their day off", async () => {
+  const { server, staff, cover } = await sickPartner();
+  const date = "2027-03-11";
+  const { id } = await server.booking({ date });
+  const theirs = await server.job(cover, { slotStart: "12:00", slotEnd: "12:15" });
+  await cover.ok("POST /days-off", { date, off: true });
+  expect([
+    await staff.outcome(MOVE, { bookingIds: [id], partnerId: cover.id }),
+    await staff.outcome(`POST /staff/bookings/${id}/reassign`, { partnerId: cover.id }),
+    await staff.outcome(`PATCH /staff/bookings/${theirs.id}`, { date }),
+  ]).toEqual(Array(3).fill("422 partner_day_off"));
+});
+
 test("moves that cross each other leave every car with one partner", async () => {
   const { server, staff, sick, cover, move } = await sickPartner();
   const partners = [sick, cover, await server.partner()];

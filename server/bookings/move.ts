@@ -38,7 +38,7 @@ export const moveBookings = (ctx: Context, input: MoveInput): Promise<MovePlan> 
     const { bookingIds, partnerId, preview, seenPlan } = input;
     if (bookings.length < new Set(bookingIds).size) throw refusal(404, "not_found");
     const cars = bookings.filter((booking) => booking.partnerId !== partnerId).sort(bySlot);
-    requireAssignable(
+    await requireAssignable(
       tx,
       cars,
       partners.find(({ id }) => id === partnerId),

@@ -6,6 +6,7 @@ import { dateOf, hasEnded, type Slot } from "core/time";
 import type { Context } from "../context";
 import type { BookingRow, PartnerRow } from "../db/tables";
 import { againstRule, badInput, fieldAgainstRule, found, requireAsSeen } from "../refusal";
+import { daysOffOf } from "../regularCars/daysOff";
 
 export function requireBookingAsSeen(seen: SeenBooking, booking: BookingRow): void {
   requireAsSeen(seen.seenStatus, booking.status);
@@ -24,11 +25,17 @@ export function needsCancelling(booking: BookingRow, reason: string, seen: SeenB
   return !isCancelled;
 }
 
+export async function requireNotDayOff(tx: Context, partnerId: string, slots: Slot[]) {
+  const daysOff = await daysOffOf(tx, partnerId);
+  if (slots.some(({ date }) => daysOff.includes(date))) throw againstRule("partner_day_off");
+}
+
 /** Whether staff may give these bookings to this partner. */
-export function requireAssignable(tx: Context, bookings: Slot[], partner?: PartnerRow): void {
-  const { role, status } = found(partner);
+export async function requireAssignable(tx: Context, bookings: Slot[], partner?: PartnerRow) {
+  const { id, role, status } = found(partner);
   if (role !== "partner" || status !== "approved") throw againstRule("not_approved");
   if (bookings.some(({ date }) => date < dateOf(tx.now()))) throw againstRule("date_in_past");
+  await requireNotDayOff(tx, id, bookings);
 }
 
 export function requireSlotToCome(tx: Context, slot: Slot): void {

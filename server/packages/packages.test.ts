@@ -13,9 +13,9 @@ test("a package takes 12 minutes unless told, and a rewrite that does not say ke
   expect(await staff.ok(SAVE, input)).toMatchObject({ minutes: 30, retired: true });
 });
 
-test("of packages with one name, in any case, only one is stored, also when they race", async () => {
+test("of packages with one name, however it is written, only one is stored, also when they race", async () => {
   const { staff } = await company();
-  const names = ["Quick wipe", "QUICK  wipe", "quick wipe ", "Quick Wipe"];
+  const names = ["Quick wipe", "QUICK  wipe", "quick wipe ", "Quick-wipe"];
   const outcomes = await times(4, (n) => staff.outcome(SAVE, quick({ name: names[n] })));
   expect(tally(outcomes)).toEqual({ 200: 1, "422 package_name_taken": 3 });
 });

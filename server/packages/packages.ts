@@ -3,6 +3,7 @@ import type { Package } from "core/api/booking";
 import { problem } from "core/problem";
 import type { PackageInput } from "core/schemas/package";
 import { type Context, instantNow, inTransaction } from "../context";
+import { searchTextOf } from "../db/search";
 import type { PackageRow } from "../db/tables/packages";
 import { badInput, fieldAgainstRule, requireAsSeen } from "../refusal";
 
@@ -36,7 +37,8 @@ export const savePackage = (ctx: Context, input: PackageInput): Promise<Package>
     if (current && !isDeepStrictEqual(current, { ...current, ...wanted })) {
       requireAsSeen(seenPackage && { ...current, ...seenPackage }, current);
     }
-    if (stored.some((each) => each !== current && each.name.toLowerCase() === name.toLowerCase())) {
+    // As an imported sheet names a package: whatever its case, spaces and punctuation.
+    if (stored.some((each) => each !== current && searchTextOf(each.name) === searchTextOf(name))) {
       throw fieldAgainstRule("name", "package_name_taken");
     }
     const content = {

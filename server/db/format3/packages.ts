@@ -1,4 +1,5 @@
 import type { MigratingDb, Migration } from "../migration";
+import { searchTextOf } from "../search";
 
 /** Of packages with one name, the oldest keeps it, and the others become "Name (2)" and so on. */
 async function numberNamesakes(db: MigratingDb) {
@@ -8,7 +9,7 @@ async function numberNamesakes(db: MigratingDb) {
     .orderBy("createdAt")
     .orderBy("id")
     .execute();
-  const keyOf = (name: unknown) => String(name).toLowerCase();
+  const keyOf = (name: unknown) => searchTextOf(String(name));
   const inUse = new Set(stored.map(({ name }) => keyOf(name)));
   const seen = new Set<string>();
   for (const { id, name } of stored) {
