@@ -21,24 +21,23 @@ export const within = (edgePx: number) =>
 
 /** Gives null for an image that is cut off or damaged. */
 export async function decode(bytes: Buffer, edgePx: number): Promise<CleanPhoto | null> {
-  const decoded = await sharp(bytes)
+  const jpeg = await sharp(bytes)
     .rotate()
     .resize(within(edgePx))
     .flatten({ background: "white" })
-    .raw()
-    .toBuffer({ resolveWithObject: true })
+    .jpeg({ quality: STORED_QUALITY })
+    .toBuffer()
     .catch(() => null);
-  if (!decoded) return null;
-  const { data, info } = decoded;
-  const raw = { width: info.width, height: info.height, channels: info.channels };
-  const small = await sharp(data, { raw })
+  if (!jpeg) return null;
+  const { data, info } = await sharp(jpeg)
     .resize({ ...within(JUDGED_EDGE_PX), kernel: "cubic" })
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
   return {
-    jpeg: await sharp(data, { raw }).jpeg({ quality: STORED_QUALITY }).toBuffer(),
-    doubt: judgePhoto(greyOf({ ...small.info, data: small.data })),
-    pixelHash: createHash("sha256").update(`${info.width} `).update(data).digest("base64url"),
+    jpeg,
+    doubt: judgePhoto(greyOf({ ...info, data })),
+    // The stored file follows from the pixels alone, and is a twentieth of their size.
+    pixelHash: createHash("sha256").update(jpeg).digest("base64url"),
   };
 }
