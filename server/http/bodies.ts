@@ -9,7 +9,7 @@ const TRIVIAL_BYTES = 16 * 1024;
 const USUAL_BYTES = MB;
 const BYTES_A_CALLER = 20 * MB;
 /** A body is let in while all that is held stays under its ceiling, so job photos go first. */
-const CEILINGS = { unapproved: 24 * MB, large: 48 * MB, usual: 72 * MB };
+const CEILINGS = { unapproved: 12 * MB, large: 22 * MB, usual: 24 * MB };
 /** A sender that is silent for this long has lost its signal, and gives up its room. */
 const SILENCE_MS = 60 * SECOND_MS;
 

@@ -1,3 +1,4 @@
+import { randomInt } from "node:crypto";
 import type { ErrorBody } from "core/api/common";
 import type { Language } from "core/language";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
@@ -8,6 +9,8 @@ import { sayProblem } from "./text";
 
 const FIELDS_NAMED = 20;
 const OUTAGE_RETRY_S = 5;
+/** Phones that were turned away together must not come back together. */
+const BUSY_SPREAD_S = 30;
 
 /** Any failure as the caller should hear of it. Those that are the server's own are logged. */
 export function asRefusal(error: Error & Partial<FastifyError>, request: FastifyRequest): Refusal {
@@ -40,7 +43,10 @@ export function errorBody({ problem, fields }: Refusal, language: Language): Err
 export function startRefusing(reply: FastifyReply, { status, problem }: Refusal): FastifyReply {
   if (status === 401) reply.header("www-authenticate", "Bearer");
   if (status === 429) reply.header("retry-after", problem.values?.seconds);
-  if (status === 503) reply.header("retry-after", OUTAGE_RETRY_S);
+  if (status === 503) {
+    const spread = problem.code === "server_busy" ? randomInt(BUSY_SPREAD_S) : 0;
+    reply.header("retry-after", OUTAGE_RETRY_S + spread);
+  }
   return reply.code(status).header("cache-control", "no-store");
 }
 
