@@ -18,7 +18,7 @@ export const seenOf = (job: JudgedJob) => ({
 });
 
 /** A flag that a basement or a brisk clean explains. */
-function isRoutine(flag: Flag): boolean {
+export function isRoutine(flag: Flag): boolean {
   if (flag.reason === "poor_accuracy") return flag.distanceM - flag.accuracyM <= ON_SITE_M;
   if (flag.reason === "short") return flag.durationS * SECOND_MS >= VERY_SHORT_JOB_MS;
   return flag.reason === "no_fix";

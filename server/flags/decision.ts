@@ -12,6 +12,7 @@ import { completeByLateWork, lockPartnersOfBookings } from "../jobs/lateWork";
 import { withProof } from "../jobs/proof";
 import { readStandings } from "../jobs/standing";
 import { againstRule, found, refusal } from "../refusal";
+import { handleDoubtNotice } from "../staffNotices/notices";
 
 // What Clear, Deduct and Pay by hand have in common.
 
@@ -70,6 +71,7 @@ export async function saveAsCredited(
   job: AssignedJob,
   also: Partial<Pick<AssignmentRow, "payNote" | "deductionPaise" | "deductionNote">> = {},
 ): Promise<AssignedJob> {
+  await handleDoubtNotice(tx, job.id);
   const columns = { ...also, credited: 1, payDecidedAt: instantNow(tx) } as const;
   return completeByLateWork(
     tx,

@@ -35,12 +35,12 @@ export const deduct = (ctx: Context, assignmentId: string, input: DeductInput) =
     if (job.credited) {
       await deductAfterCredit(tx, job, amountPaise, note);
       await saveProgress(tx, job, job.progress, { ...deduction, payDecidedAt: instantNow(tx) });
+      await handleDoubtNotice(tx, job.id);
     } else {
       await requireInformed(tx, job, input.seen);
       await creditJobLess(tx, job, amountPaise, note);
       await saveAsCredited(tx, job, deduction);
     }
-    await handleDoubtNotice(tx, job.id);
     const values = { amount: formatRupees(amountPaise), reason: note };
     await tellAboutPay(tx, [job], "deduction", () => values);
   });

@@ -99,8 +99,8 @@ async function followUp(tx: Context, before: AssignedJob, after: AssignedJob) {
   if (after.trackedTo && before.trackedTo && after.trackedTo < before.trackedTo) {
     await dropUntrackedPings(tx, after.partnerId, Date.parse(after.trackedTo));
   }
-  const provesItDone = isSoundLateWork(after.progress) && !isSoundLateWork(before.progress);
-  return provesItDone ? completeByLateWork(tx, after) : after;
+  const isSound = (job: AssignedJob) => isSoundLateWork(job.progress, job.credited === 1);
+  return isSound(after) && !isSound(before) ? completeByLateWork(tx, after) : after;
 }
 
 /** Events that may finish late work also concern whoever has the booking now. */

@@ -72,6 +72,19 @@ test("late work in a basement completes the booking once the phone is back at th
   expect((await booking()).status).toBe("completed");
 });
 
+test.each([
+  ["with no GPS", (job, clock) => performUnderground(job, clock), "completed"],
+  ["500 m away", (job) => job.perform({ at: northOfHome(500) }), "accepted"],
+])(
+  "after a payment by hand, late work %s leaves the booking as it should",
+  async (_, work, status) => {
+    const { staff, clock, late, booking } = await reassigned();
+    await staff.ok(`POST /staff/assignments/${late.assignmentId}/pay`, { note: "Travelled" });
+    await work(late, clock);
+    expect((await booking()).status).toBe(status);
+  },
+);
+
 test("staff reopen a booking that is not done, and settling the late work then leaves it open", async () => {
   const { staff, late, next, booking, clearBlind } = await reassigned();
   const reopen = (job) => staff.outcome(`POST /staff/assignments/${job.assignmentId}/reopen`);

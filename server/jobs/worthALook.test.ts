@@ -73,6 +73,14 @@ test("tomorrow's job done today is paid, and staff are told", async () => {
   expect(await staff.all("/staff/notices")).toMatchObject([{ doubts: ["early"] }]);
 });
 
+test("clearing a flagged job handles the notice about its proof", async () => {
+  const { server, staff, partner } = await company();
+  const job = await server.job(partner, { date: "2027-03-11" });
+  await job.perform({ afterMs: MINUTE_MS });
+  await staff.ok(`POST /staff/flags/${job.assignmentId}/clear`);
+  expect(await staff.all("/staff/notices?handled=true")).toMatchObject([{ doubts: ["early"] }]);
+});
+
 test("cars run side by side raise one notice for the day, with the figure so far", async () => {
   const { server, staff, partner, clock } = await company();
   const together = await times(4, () => server.job(partner));
