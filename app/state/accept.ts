@@ -45,7 +45,8 @@ export async function acceptOffers(offers: Offer[]): Promise<Outcome> {
   let result = await accept();
   // The winner's repeat succeeds, so asking again is how to learn who won after a timeout.
   if (result.kind === "failed") result = await accept();
-  if (result.kind === "offline" || result.kind === "failed") return findOut(bookingIds);
+  const isUnanswered = result.kind === "failed" || (result.kind === "busy" && !result.error);
+  if (result.kind === "offline" || isUnanswered) return findOut(bookingIds);
   if (result.kind !== "ok") {
     vibrate("warning");
     return { news: result.error?.message ?? i18n.t("error.noAnswer"), gone: [] };
