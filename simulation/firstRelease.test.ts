@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { toInstant } from "core/time";
+import { MINUTE_MS, toInstant } from "core/time";
 import { expect, test } from "vitest";
 import { createDisk } from "../app/outbox/testing/disk";
 import { startMorning } from "./morning";
@@ -37,4 +37,16 @@ test("a queue stored by the first release is sent in order, and its job complete
   await m.allSent();
   expect((await m.server()).events.slice(0, -1)).toMatchObject(waiting.map(({ id }) => ({ id })));
   expect(await m.onServer(m.job)).toMatchObject({ flagDetails: [], credited: 1 });
+});
+
+test("a job stored by the first release has every field, and the server's values once it is read", async () => {
+  const m = await startMorning();
+  await m.loseSignal();
+  m.phone.kill();
+  m.phone.disks.set(m.account.id, firstFormatFile(m.job, [], m.timeline.now()));
+  await m.phone.open();
+  expect(m.phone.view(m.job).job).toEqual({ ...m.job, rev: 0, placeKey: expect.any(String) });
+  m.mendLink();
+  await m.timeline.advance(MINUTE_MS);
+  expect(m.phone.view(m.job).job).toEqual(m.job);
 });

@@ -24,7 +24,16 @@ const UPGRADES = [
   INSERT INTO events (id, assignment_id, event)
     SELECT json_extract(value, '$.id'), assignment_id, value
     FROM jobs, json_each(lane, '$.waiting') ORDER BY assignment_id, key;
-  UPDATE jobs SET lane = json_set(json_remove(lane, '$.waiting'), '$.sent', json_array());
+  -- A snapshot gets stand-ins for its new fields, and gives way to the next whole list of jobs.
+  UPDATE jobs SET lane = json_set(
+    json_remove(lane, '$.waiting'), '$.sent', json_array(), '$.snapshot.rev', 0,
+    '$.snapshot.placeKey', coalesce(
+      json_extract(lane, '$.snapshot.lat') || ',' || json_extract(lane, '$.snapshot.lng'), assignment_id
+    ),
+    '$.snapshot.siteName', NULL, '$.snapshot.bay', NULL, '$.snapshot.carColour', NULL,
+    '$.snapshot.payDecidedAt', NULL
+  );
+  UPDATE memo SET memo = json_remove(memo, '$.since');
   CREATE TABLE kept_reads (key TEXT PRIMARY KEY, kept TEXT NOT NULL);
   ALTER TABLE memo RENAME TO meta;
   ALTER TABLE meta RENAME COLUMN memo TO meta;`,
