@@ -96,6 +96,18 @@ describe("a keystore that fails", () => {
     expect(Date.parse((await ask("GET /me")).lastLocAt)).toBeGreaterThan(Date.now() - MINUTE_MS);
   });
 
+  test("for a while lets the partner back in by itself, with no signal", async () => {
+    await withUnsentWork();
+    await killApp();
+    keystore.failures = 4;
+    await openApp();
+    await tap("Try again");
+    expect(look()("Sign in")).toBeTruthy();
+    await pass(20 * SECOND_MS);
+    expect(words()).toContain("KA 01 AB");
+    expect(gps.tasks.size).toBe(1);
+  });
+
   test("for good leads to Sign in, and the work is then sent", async () => {
     await withUnsentWork();
     await killApp();

@@ -3,6 +3,7 @@ import { request } from "api/request";
 import type { ErrorBody } from "core/api/common";
 import type { Partner } from "core/api/partner";
 import { api } from "core/api/request";
+import { SECOND_MS } from "core/time";
 import { reportCrash } from "device/crashReports";
 import { isInFront } from "device/foreground";
 import { eraseSecret, readSecret, writeSecret } from "device/secrets";
@@ -16,6 +17,7 @@ import { type Account, isWorking, useSession } from "./session";
 import { saveSettings, useSettings } from "./settings";
 
 const TOKEN = "token";
+const TOKEN_RETRY_MS = 5 * SECOND_MS;
 
 /** Opening and closing take turns, so that an account's file is never open twice. */
 const inTurn = pLimit(1);
@@ -64,16 +66,21 @@ async function finishErasing(): Promise<void> {
   await eraseAccountFile(toErase).then(() => saveSettings({ toErase: null }), reportCrash);
 }
 
+let tokenRetry: ReturnType<typeof setTimeout> | undefined;
+
 /**
  * A keystore can fail for a moment or for good. The first failure offers Try again, and the next
- * leads to Sign in. Nothing is erased, so the account opens as soon as its token can be read.
+ * leads to Sign in. Nothing is erased, and reading goes on, since nobody can sign in underground.
  */
 function onUnreadableToken(error: unknown): void {
-  reportCrash(error);
-  const isLasting = isInFront() && useSession.getState().obstacle !== "starting";
-  useSession.setState(
-    isLasting ? { obstacle: null, signedOutBecause: "expired" } : { obstacle: "storage" },
-  );
+  const { obstacle } = useSession.getState();
+  if (obstacle === "starting") reportCrash(error);
+  if (obstacle === "starting" || (obstacle && !isInFront())) {
+    return useSession.setState({ obstacle: "storage" });
+  }
+  useSession.setState({ obstacle: null, signedOutBecause: "expired" });
+  clearTimeout(tokenRetry);
+  tokenRetry = setTimeout(() => void restoreAccount(), TOKEN_RETRY_MS);
 }
 
 /** Opens the account that was signed in last, unless one is open. It needs no network. */
