@@ -1,6 +1,6 @@
 import { formatPlate } from "core/plate";
 import { textSize } from "device/textSize";
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { plateParts } from "utils/jobWords";
 import { FIXED } from "utils/theme";
 import { useMaxGrowth } from "./Text";
@@ -14,17 +14,22 @@ function usePlateType(size: number, largest: number, leading: number) {
 
 /** A plate in a row of many, where its last four digits are what the eye looks for. */
 export function PlateInRow({ plate, color }: { plate: string; color: string }) {
-  const rest = usePlateType(15, 24, 1.8);
+  const rest = usePlateType(15, 24, 1.4);
   const digits = usePlateType(24, 38, 1.125);
   const [before, number, after] = plateParts(plate);
+  const small = (text: string) => (
+    <Text maxFontSizeMultiplier={rest.growth} style={[styles.rest, rest.type, { color }]}>
+      {text}
+    </Text>
+  );
   return (
-    <Text maxFontSizeMultiplier={rest.growth} style={[styles.inRow, rest.type, { color }]}>
-      {before}
-      <Text maxFontSizeMultiplier={digits.growth} style={[styles.digits, digits.type]}>
+    <View style={styles.inRow}>
+      {small(before)}
+      <Text maxFontSizeMultiplier={digits.growth} style={[styles.digits, digits.type, { color }]}>
         {number}
       </Text>
-      {after}
-    </Text>
+      {small(after)}
+    </View>
   );
 }
 
@@ -52,7 +57,8 @@ const styles = StyleSheet.create({
     color: FIXED.ink,
     textAlign: "center",
   },
-  inRow: { maxWidth: "100%", fontFamily: "Montserrat-Medium" },
+  inRow: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", alignItems: "baseline" },
+  rest: { fontFamily: "Montserrat-Medium" },
   digits: { fontFamily: "Montserrat-Bold" },
   small: { alignSelf: "flex-start", paddingVertical: 0, borderRadius: 7, borderWidth: 1.5 },
 });

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
-import { fromByteArray } from "base64-js";
+import { queryClient } from "api/queryClient";
 import { MINUTE_MS } from "core/time";
+import { jpegUri, releaseJpegUri } from "device/jpegUri";
 import { call, signedIn } from "state/session";
 
 export interface PhotoSource {
@@ -8,16 +9,23 @@ export interface PhotoSource {
   fileUrl: string;
 }
 
+queryClient.getQueryCache().subscribe(({ type, query: { queryKey, state } }) => {
+  if (type === "removed" && queryKey[0] === "photo" && state.data) releaseJpegUri(state.data);
+});
+
 /** The phone's own copy if it has one, or else the server's, which needs the token. */
 export function usePhotoUri({ id, fileUrl }: PhotoSource, thumb: boolean) {
   return useQuery({
     queryKey: ["photo", id, thumb],
-    async queryFn() {
+    async queryFn({ queryKey }) {
+      // A photo never changes, so it is not read again when the signal returns.
+      const known = queryClient.getQueryData<string>(queryKey);
+      if (known) return known;
       const path = thumb ? `${fileUrl}${fileUrl.includes("?") ? "&" : "?"}size=thumb` : fileUrl;
       const bytes =
         (await signedIn().outbox?.photoBytes(id)) ??
         (await call<Uint8Array>({ method: "GET", path, wantsBytes: true, timeoutMs: MINUTE_MS }));
-      return `data:image/jpeg;base64,${fromByteArray(bytes)}`;
+      return jpegUri(bytes);
     },
     staleTime: Infinity,
     gcTime: MINUTE_MS,

@@ -49,9 +49,11 @@ export default function OpenJob({ view }: { view: JobView }) {
   const page = useRef<ScrollView>(null);
   useWarmFix();
 
+  // Start, and the way back from the camera, lead to the checklist at the top.
+  const toTop = () => page.current?.scrollTo({ y: 0, animated: false });
+
   function openCamera() {
-    // The way back from the camera leads to the checklist, which is at the top.
-    page.current?.scrollTo({ y: 0, animated: false });
+    toTop();
     navigation.navigate("Capture", { assignmentId });
   }
 
@@ -66,7 +68,7 @@ export default function OpenJob({ view }: { view: JobView }) {
       ) : (
         <>
           <WhatIsMissing step={step} />
-          <NextStepButton kind={kind} step={step} onDone={phase ? undefined : openCamera} />
+          <NextStepButton kind={kind} step={step} onDone={phase ? toTop : openCamera} />
         </>
       )}
       {job.cannotDoAt && <ToNextCar from={job} />}
@@ -106,8 +108,7 @@ export default function OpenJob({ view }: { view: JobView }) {
   );
 
   return (
-    // Start lays the page out anew, from its top.
-    <JobFrame key={startedAt ? "started" : "ahead"} job={job} footer={footer} scrollRef={page}>
+    <JobFrame job={job} footer={footer} scrollRef={page}>
       {startedAt ? (
         <>
           <Line style={{ rowGap: 2 }}>
