@@ -46,6 +46,10 @@ test("twenty cars in a basement, with a restart and a missing car, are paid at t
     await phone.finish();
     await phone.sees("₹18.00 is paid once the phone is back at the gate");
     taps.push(phone.taps);
+    if (car === 1) {
+      await phone.tap("Photos and steps");
+      await expect(phone.button(/photo \d$/)).toHaveCount(4);
+    }
     if (car < 20) await phone.tap(/^Next car/);
     if (car !== 7) continue;
 

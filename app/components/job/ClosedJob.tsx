@@ -1,12 +1,14 @@
 import IconEnded from "@material-symbols/svg-400/rounded/block.svg";
 import IconDone from "@material-symbols/svg-400/rounded/check.svg";
+import IconProof from "@material-symbols/svg-400/rounded/photo_library.svg";
 import { IconDisc } from "components/Icon";
 import Plate from "components/Plate";
+import Row from "components/Row";
 import Text from "components/Text";
 import { announce } from "device/announce";
 import { useNextJob } from "hooks/today/useNextJob";
 import type { JobView } from "outbox/types";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { reasonWords } from "utils/flagWords";
@@ -25,6 +27,10 @@ export default function ClosedJob({ view }: { view: JobView }) {
   // Work that arrived after the job was taken away, and was paid, is a job done like any other.
   const endedReason = job.lateCompletedAt && job.pay === "credited" ? null : job.endedReason;
   const next = useNextJob();
+  // In the middle of a round, the partner is on the way to the next car.
+  const [folded, setFolded] = useState(
+    job.status === "completed" && next?.placeKey === job.placeKey,
+  );
   const reason = endedReason && reasonWords(job.cancelPreset, job.cancelReason);
   const title = t(endedReason ? `ended.${endedReason}` : "job.done");
   // A job can be taken away while its page is open.
@@ -50,8 +56,19 @@ export default function ClosedJob({ view }: { view: JobView }) {
       <StuckCard view={view} />
       <GateCard />
       <PayCard view={view} />
-      <JobPhotos view={view} />
-      <JobSteps view={view} />
+      {folded ? (
+        <Row
+          icon={IconProof}
+          tone="plain"
+          title={t("job.proof")}
+          onPress={() => setFolded(false)}
+        />
+      ) : (
+        <>
+          <JobPhotos view={view} />
+          <JobSteps view={view} />
+        </>
+      )}
     </JobFrame>
   );
 }

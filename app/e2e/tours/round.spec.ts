@@ -34,6 +34,7 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
     const { step } = phone;
     await phone.signIn(partner);
 
+    await expect(phone.page.getByRole("switch")).toBeChecked();
     await phone.sees(today.nextCar);
     await phone.inspect("today");
     await phone.tap(opening(today.next));

@@ -1,7 +1,4 @@
 import { nextJob } from "core/route/plan";
 import { useDay } from "./useDay";
 
-export function useNextJob() {
-  const day = useDay();
-  return nextJob(day);
-}
+export const useNextJob = () => nextJob(useDay());
