@@ -92,7 +92,6 @@ export const restoreSchema = field.record({
 });
 
 export type RestoreInput = yup.InferType<typeof restoreSchema>;
-export type StatusInput = yup.InferType<typeof statusSchema>;
 export type PhotoHeader = yup.InferType<typeof photoHeaderSchema>;
 
 export const jobsQuery = field.record({ cursor, since: field.omittable(field.instant()) });
