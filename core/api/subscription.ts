@@ -12,7 +12,7 @@ import type {
 } from "../schemas/subscription";
 import type { SubscriptionStatus } from "../subscription/dates";
 import type { PartnerAnswer, Pause, Terms } from "../subscription/terms";
-import type { LocalDate, LocalTime } from "../time";
+import type { Instant, LocalDate, LocalTime } from "../time";
 import type { Page } from "./common";
 import type { CustomerCalls } from "./customer";
 import type { JobPhoto } from "./job";
@@ -39,6 +39,7 @@ export interface DayBooking {
   slotStart: LocalTime;
   slotEnd: LocalTime;
   partnerName: string | null;
+  partnerLastHeardAt: Instant | null;
 }
 
 export interface ComingDate {

@@ -67,6 +67,7 @@ test.each(
       ["Total", "", "", "", "", "", "", "1", "", "", "", "18.5"],
     ]),
     "semicolons after a sep line": `sep=;\r\n${text([HEADINGS, ROW], ";", "\r\n")}`,
+    "no-break spaces": CLEAN.replaceAll(" ", "\u00a0"),
     "a byte order mark": `\ufeff${CLEAN}`,
     "UTF-16 with tabs": iconv.encode(text([HEADINGS, ROW], "\t"), "utf16", { addBOM: true }),
     "Windows-1252": iconv.encode(CLEAN, "windows1252"),

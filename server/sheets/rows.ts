@@ -62,7 +62,7 @@ export function readRow({ row, cells: raw, spills }: TableRow, monthFirst: boole
   const problems: RowProblems = {};
   if (spills) return { row, cells, problems: { customer: problem("row_spills") } };
   for (const [column, text] of Object.entries(raw) as [Column, string][]) {
-    const read = asTyped(column, text, monthFirst);
+    const read = asTyped(column, text.replaceAll("\u00a0", " "), monthFirst);
     if (isProblem(read)) problems[column] = read;
     else cells[column] = read;
   }

@@ -1,7 +1,7 @@
 import { setImmediate as otherCalls } from "node:timers/promises";
 
 /** So many subscriptions hold the database for some tens of milliseconds. */
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
 /** Works through a long list, and lets other calls be answered between its batches. */
 export async function inBatches<Item>(items: Item[], work: (batch: Item[]) => unknown) {

@@ -27,11 +27,15 @@ export async function assignAsPlaced(
     const partnerId = placed.get(booking.id)?.partnerId;
     return partnerId ? [{ booking, partnerId }] : [];
   });
-  await assignEach(tx, pairs);
+  return assignEach(tx, pairs);
 }
 
-/** A date's booking for the car, whether this subscription made it or staff did by hand. */
-async function bookedChecker(tx: Context, subscriptions: StoredSubscription[], dates: LocalDate[]) {
+/** Gives functions that tell whether a date is booked, by the subscription itself or by hand. */
+export async function bookedDays(
+  tx: Context,
+  subscriptions: StoredSubscription[],
+  dates: LocalDate[],
+) {
   const plates = [...new Set(subscriptions.map(({ plate }) => plate))];
   const bookings = await inChunks(plates, (chunk) =>
     tx.db
@@ -42,24 +46,32 @@ async function bookedChecker(tx: Context, subscriptions: StoredSubscription[], d
       .execute(),
   );
   const byPlate = groupBy(bookings, ({ plate }) => plate);
-  return ({ id, plate, packageId, windowStart, windowEnd }: StoredSubscription, date: LocalDate) =>
-    (byPlate.get(plate) ?? []).some((booking) =>
-      booking.subscriptionId === id
-        ? booking.date === date
-        : booking.packageId === packageId &&
+  const on = ({ plate }: StoredSubscription, date: LocalDate) =>
+    (byPlate.get(plate) ?? []).filter((booking) => booking.date === date);
+  return {
+    byItself: (subscription: StoredSubscription, date: LocalDate) =>
+      on(subscription, date).some(({ subscriptionId }) => subscriptionId === subscription.id),
+    byHand(subscription: StoredSubscription, date: LocalDate) {
+      const window = { date, slotStart: subscription.windowStart, slotEnd: subscription.windowEnd };
+      return on(subscription, date).some(
+        (booking) =>
+          booking.packageId === subscription.packageId &&
           booking.status !== "cancelled" &&
-          slotsOverlap(booking, { date, slotStart: windowStart, slotEnd: windowEnd }),
-    );
+          slotsOverlap(booking, window),
+      );
+    },
+  };
 }
 
 /** The due dates that have no booking, as requests for a slot. */
 export async function missingDates(tx: Context, subscriptions: StoredSubscription[]) {
   const dates = dueDates(dateOf(tx.now()));
-  const isBooked = await bookedChecker(tx, subscriptions, dates);
+  const booked = await bookedDays(tx, subscriptions, dates);
   const carOf = await carReader(tx);
   return subscriptions.flatMap((subscription) =>
     dates
-      .filter((date) => runsOn(subscription, date) && !isBooked(subscription, date))
+      .filter((date) => runsOn(subscription, date))
+      .filter((date) => !booked.byItself(subscription, date) && !booked.byHand(subscription, date))
       .map((date) => ({
         ...carOf(subscription),
         id: bookingIdOf(subscription, date),
@@ -79,7 +91,7 @@ export async function insertAsPlaced(
     const slot = placed.get(id)?.slot;
     return slot ? [{ ...subscription, ...slot, id, date, subscriptionId: subscription.id }] : [];
   });
-  await assignAsPlaced(tx, await insertBookings(tx, bookings), placed);
+  return assignAsPlaced(tx, await insertBookings(tx, bookings), placed);
 }
 
 export async function bookDueDates(tx: Context, subscriptions: StoredSubscription[]) {

@@ -51,7 +51,7 @@ export async function applyChanges(
   changes: Change[],
   bookings: BookingRow[],
 ): Promise<News[]> {
-  const effects = effectsOf(changes, bookings, tx.now());
+  const effects = await effectsOf(tx, changes, bookings);
   const having = (status: Effect["status"]) => effects.filter((each) => each.status === status);
   await storeChanges(tx, changes, effects);
   const cancelled = await cancelBookings(tx, bookingsOf(having("cancelled")), null);
@@ -93,11 +93,12 @@ export async function applyChanges(
     edits.filter((edit) => Object.keys(edit.changes).length > 0),
   );
 
-  await assignAsPlaced(tx, await reopen(tx, bookingsOf(having("revived"))), placed);
-  await insertAsPlaced(tx, missing, placed);
+  const revived = await assignAsPlaced(tx, await reopen(tx, bookingsOf(having("revived"))), placed);
+  const added = await insertAsPlaced(tx, missing, placed);
   return [
     ...aboutJobs("dates_cancelled", cancelled),
     ...aboutJobs("dates_taken_back", takenBack),
     ...aboutJobs("dates_changed", edited),
+    ...aboutJobs("dates_added", [...revived, ...added]),
   ];
 }

@@ -15,7 +15,7 @@ export async function dayBookings(ctx: Context, subscriptionId: string, dates: L
     .selectFrom("bookings")
     .leftJoin("partners", "partners.id", "bookings.partnerId")
     .select(["bookings.id", "date", "bookings.status", "slotStart", "slotEnd"])
-    .select("partners.fullName as partnerName")
+    .select(["partners.fullName as partnerName", "lastHeardAt as partnerLastHeardAt"])
     .where("subscriptionId", "=", subscriptionId)
     .where("date", "in", dates)
     .execute();

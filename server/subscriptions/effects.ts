@@ -1,8 +1,13 @@
 import { type BookingFields, fieldsOf, isNotBegun } from "core/bookingFields";
 import { groupBy } from "core/groupBy";
+import { finishedAt } from "core/job/progress";
 import { endsBefore, isPaused, runsOn } from "core/subscription/dates";
 import { changesOf } from "core/subscription/terms";
+import { inChunks } from "../chunks";
+import type { Context } from "../context";
 import type { BookingRow } from "../db/tables";
+import { readProgress } from "../jobs/storedProgress";
+import { bookedDays } from "./book";
 import { earliestTime } from "./layout";
 import { bookingIdOf, regularPartnerOf, type StoredSubscription } from "./store";
 
@@ -56,10 +61,45 @@ function effectOn(booking: BookingRow, change: Change, nowMs: number): Effect | 
   return { ...effect, status: "kept", partnerId, needsSlot: isRetimed && hasTime };
 }
 
-/** A booking that has begun, or that staff cancelled, has none. */
-export function effectsOf(changes: Change[], bookings: BookingRow[], nowMs: number): Effect[] {
-  const own = groupBy(bookings, ({ subscriptionId }) => subscriptionId);
-  return changes.flatMap((change) =>
-    (own.get(change.after.id) ?? []).flatMap((booking) => effectOn(booking, change, nowMs) ?? []),
+/** A cancelled date stays so if a partner did the work regardless, or staff have booked it by hand. */
+async function withoutDoubles(tx: Context, effects: Effect[]): Promise<Effect[]> {
+  const revived = effects.filter(({ status }) => status === "revived");
+  if (revived.length === 0) return effects;
+  const dates = [...new Set(revived.map(({ booking }) => booking.date))];
+  const booked = await bookedDays(
+    tx,
+    revived.map(({ after }) => after),
+    dates,
   );
+  const jobs = await inChunks(revived, (chunk) =>
+    tx.db
+      .selectFrom("assignments")
+      .select(["bookingId", "progress", "credited"])
+      .where(
+        "bookingId",
+        "in",
+        chunk.map(({ booking }) => booking.id),
+      )
+      .execute(),
+  );
+  const done = jobs.filter(
+    ({ progress, credited }) => credited || finishedAt(readProgress(progress)),
+  );
+  const isDouble = ({ status, after, booking }: Effect) =>
+    status === "revived" &&
+    (booked.byHand(after, booking.date) || done.some(({ bookingId }) => bookingId === booking.id));
+  return effects.map((effect) =>
+    isDouble(effect) ? { ...effect, status: "kept", partnerId: null, needsSlot: false } : effect,
+  );
+}
+
+/** A booking that has begun, or that staff cancelled, has none. */
+export function effectsOf(tx: Context, changes: Change[], bookings: BookingRow[]) {
+  const own = groupBy(bookings, ({ subscriptionId }) => subscriptionId);
+  const effects = changes.flatMap((change) =>
+    (own.get(change.after.id) ?? []).flatMap(
+      (booking) => effectOn(booking, change, tx.now()) ?? [],
+    ),
+  );
+  return withoutDoubles(tx, effects);
 }

@@ -18,7 +18,7 @@ const CAR_KINDS = [
 ] as const;
 
 interface JobNews {
-  kind: "dates_cancelled" | "dates_taken_back" | "dates_changed";
+  kind: "dates_cancelled" | "dates_taken_back" | "dates_changed" | "dates_added";
   partnerId: string;
   job: AssignedJob;
 }
@@ -64,7 +64,11 @@ export async function tellPartners(tx: Context, news: News[]): Promise<void> {
   for (const [partnerId, own] of byPartner) {
     const changes = own.filter((each) => "job" in each);
     const [kind, another] = new Set(changes.map(({ kind }) => kind));
-    if (kind) {
+    // A question needs an answer, so it comes before a change to work that is not today's.
+    const isAsked =
+      own.some((each) => each.kind === "cars_proposed") &&
+      changes.every(({ kind, job }) => kind === "dates_changed" && job.date !== dateOf(tx.now()));
+    if (kind && !isAsked) {
       const jobs = changes.map(({ job }) => job);
       await tellAboutJobs(tx, jobs, another ? "dates_changed" : kind);
     } else {

@@ -92,6 +92,7 @@ export async function subscriptionDetail(ctx: Context, id: string): Promise<Subs
     })),
     comingDates: dates
       .filter((date) => covers(subscription, date) || bookings.has(date))
+      .filter((date) => bookings.get(date)?.status !== "completed")
       .map((date) => ({
         date,
         paused: isPaused(subscription, date),

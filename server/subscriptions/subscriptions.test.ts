@@ -280,3 +280,30 @@ test("a holiday, a corrected plate and a stop can take in the whole car, in one 
     expect(await staff.ok(`GET /staff/subscriptions/${weekly.id}`)).toMatchObject(result);
   }
 });
+
+test("Resume does not book a date that was cleaned regardless, or booked by hand", async () => {
+  const { server, staff, partner } = await company();
+  const car = await regularCar(server, partner);
+  const underground = server.drive(partner, (await jobsOf(partner))[0]);
+  await staff.ok(`POST /staff/subscriptions/${car.id}/pause`, { from: day(0), to: day(2) });
+  await underground.perform();
+  await server.booking({ plate: car.plate, date: day(1), slotStart: "05:00", slotEnd: "09:00" });
+  await staff.ok(`POST /staff/subscriptions/${car.id}/resume`, {});
+  expect(await statuses(server, car)).toEqual(["cancelled", "cancelled", "accepted"]);
+});
+
+test("a partner is told at once of today's date that comes back, and when they are asked again", async () => {
+  const { server, staff, partner } = await company();
+  const { id } = await regularCar(server, partner);
+  const path = `/staff/subscriptions/${id}`;
+  await staff.ok(`POST ${path}/pause`, { from: day(0), to: day(0) });
+  const resumed = await messagesFrom(partner, () => staff.ok(`POST ${path}/resume`, {}));
+  expect(resumed).toMatchObject([{ urgent: true, title: expect.stringContaining("10 Mar") }]);
+
+  const today = (await jobsOf(partner)).find(({ status }) => status === "accepted");
+  await server.drive(partner, today).perform();
+  const asked = await messagesFrom(partner, () =>
+    staff.ok(`PATCH ${path}`, { windowStart: "06:00" }),
+  );
+  expect(asked).toMatchObject([{ title: "Would you take a regular car?" }]);
+});
