@@ -9,6 +9,7 @@ import type { RegularCar } from "core/api/regularCar";
 import { summariesOf } from "core/subscription/summary";
 import { useAnswer } from "hooks/regularCars/useAnswer";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { confirm } from "state/confirm";
 import { useOnline } from "state/session";
 import ProposalTerms from "./ProposalTerms";
@@ -26,6 +27,8 @@ export default function ProposalCard({ cars, title, onPick }: Props) {
   const answer = useAnswer();
   const count = cars.length;
   const misfits = cars.filter(({ slot }) => !slot).length;
+  const note = [t("regularCars.freedom")];
+  if (cars[0]?.distanceKm === null) note.push(t("regularCars.noDistance"));
 
   async function decline() {
     const question = {
@@ -50,24 +53,27 @@ export default function ProposalCard({ cars, title, onPick }: Props) {
       {misfits > 0 && (
         <Chip icon={IconNoRoom} tone="warn" label={t("regularCars.doNotFit", { count: misfits })} />
       )}
-      <Text quiet>{t(online ? "regularCars.freedom" : "offers.needsSignal")}</Text>
+      <Text quiet>{online ? note.join(" ") : t("offers.needsSignal")}</Text>
       <Failure message={answer.error?.message} />
-      <Button
-        label={t("regularCars.accept", { count })}
-        busy={answer.isPending}
-        disabled={!online}
-        onPress={() => answer.mutate({ cars, accept: true })}
-      />
-      <Line spread>
+      <Line>
         <Button
-          small
-          kind="bare"
+          kind="outline"
           label={t("regularCars.decline")}
           disabled={!online}
           onPress={decline}
+          style={styles.half}
         />
-        {onPick && <Button small kind="bare" label={t("offers.pick")} onPress={onPick} />}
+        <Button
+          label={t("offers.accept")}
+          busy={answer.isPending}
+          disabled={!online}
+          onPress={() => answer.mutate({ cars, accept: true })}
+          style={styles.half}
+        />
       </Line>
+      {onPick && <Button small kind="bare" label={t("offers.pick")} onPress={onPick} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ half: { flexGrow: 1 } });

@@ -1,4 +1,3 @@
-import { Line } from "components/Layout";
 import Text from "components/Text";
 import { formatRupees } from "core/money";
 import { starterText } from "core/starterPackages";
@@ -24,25 +23,22 @@ export default function ProposalTerms({ summary }: { summary: CarsSummary }) {
   const away = places > 1 ? "regularCars.upTo" : "offers.away";
   const distance = distanceKm
     ? t(away, { distance: formatDistance(distanceKm * 1000) })
-    : t(distanceKm === null ? "regularCars.noDistance" : "offers.veryNear");
+    : distanceKm === 0 && t("offers.veryNear");
+  const where =
+    places > 1
+      ? t("regularCars.atPlaces", { count, places })
+      : t("regularCars.atOnePlace", { count });
   const days = formatWeekdays(weekdays);
   return (
     <View>
-      <Line spread style={{ rowGap: 0 }}>
-        <Text kind="heading">
-          {places > 1
-            ? t("regularCars.atPlaces", { count, places })
-            : t("regularCars.atOnePlace", { count })}
-        </Text>
-        <Text kind="heading">{t(`regularCars.per.${per}`, { pay: formatRupees(payPaise) })}</Text>
-      </Line>
-      <Text kind="strong">
+      <Text kind="heading">{t(`regularCars.per.${per}`, { pay: formatRupees(payPaise) })}</Text>
+      <Text>{joined(where, distance)}</Text>
+      <Text>
         {`${per === "day" ? days : t("regularCars.spreadOver", { days })}, ${formatSlot(hours)}`}
       </Text>
       <Text quiet>
         {joined(
           starterText(cars[0]!.packageName, language),
-          distance,
           first > today && t("regularCars.from", { date: formatDate(first) }),
           last && t("regularCars.until", { date: formatDate(last) }),
         )}

@@ -24,19 +24,23 @@ export default function RegularCarCard({ cars }: { cars: RegularCar[] }) {
   return (
     <Card style={{ gap: 4 }}>
       <Line spread>
-        <Plate small plate={plate ?? ""} />
+        <View>
+          <Plate small plate={plate ?? ""} />
+        </View>
         <GiveUpButton cars={cars} label={t("regularCars.giveUp")} name={formatPlate(plate ?? "")} />
       </Line>
       <Text kind="strong">{joined(bay, carColour, carModel)}</Text>
       {cars.map((car) => (
-        <View key={car.subscriptionId} style={{ gap: 4 }}>
+        <View key={car.subscriptionId}>
+          <Line spread>
+            <Text>{starterText(car.packageName, language)}</Text>
+            <Text>{formatRupees(car.payoutAmountPaise)}</Text>
+          </Line>
           <Text quiet>
             {joined(
-              starterText(car.packageName, language),
               car.slot
                 ? `${formatWeekdays(car.weekdays)}, ${formatSlot(car.slot)}`
                 : formatSchedule(car),
-              formatRupees(car.payoutAmountPaise),
               car.endDate && t("regularCars.until", { date: formatDate(car.endDate) }),
             )}
           </Text>

@@ -5,6 +5,7 @@ import Chip, { type ChipLook } from "components/Chip";
 import { Card, Line, Section } from "components/Layout";
 import ReadState from "components/ReadState";
 import DayPhotos from "components/staff/flags/DayPhotos";
+import ShowEarlier from "components/staff/history/ShowEarlier";
 import { STATUS_LOOKS } from "components/StatusChip";
 import Text from "components/Text";
 import type { PastDay } from "core/api/subscription";
@@ -57,15 +58,7 @@ export default function PastDays({ id }: { id: string }) {
       {items?.map((day) => (
         <Day key={day.date} {...day} />
       ))}
-      {read.hasNextPage && (
-        <Button
-          small
-          kind="outline"
-          label={t("history.earlier")}
-          busy={read.isFetchingNextPage}
-          onPress={() => read.fetchNextPage()}
-        />
-      )}
+      <ShowEarlier read={read} />
     </Section>
   );
 }

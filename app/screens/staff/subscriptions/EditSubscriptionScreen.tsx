@@ -1,6 +1,7 @@
 import FormScreen from "components/FormScreen";
 import LoadingScreen from "components/staff/LoadingScreen";
 import SubscriptionFields from "components/staff/subscriptions/SubscriptionFields";
+import TodaysJob from "components/staff/subscriptions/TodaysJob";
 import WholeCarField from "components/staff/subscriptions/WholeCarField";
 import WithSubscription from "components/staff/subscriptions/WithSubscription";
 import Text from "components/Text";
@@ -82,6 +83,7 @@ function EditForm({ seen }: { seen: SubscriptionDetail }) {
         onChange={(checked) => form.set("wholeCar", checked)}
       />
       <SubscriptionFields form={form} />
+      {form.values.partnerId?.id !== typed.partnerId?.id && <TodaysJob subscription={seen} />}
     </FormScreen>
   );
 }

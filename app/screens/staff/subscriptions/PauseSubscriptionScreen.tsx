@@ -1,6 +1,7 @@
 import Field from "components/Field";
 import FormScreen from "components/FormScreen";
 import Plate from "components/Plate";
+import TodaysJob from "components/staff/subscriptions/TodaysJob";
 import WholeCarField from "components/staff/subscriptions/WholeCarField";
 import WithSubscription from "components/staff/subscriptions/WithSubscription";
 import Text from "components/Text";
@@ -45,6 +46,7 @@ function Form({ seen }: { seen: SubscriptionDetail }) {
         hint={dates ? t("shared.readAs", { value: formatDates(dates) }) : t("pause.datesHint")}
         {...form.field("dates")}
       />
+      {dates && dates.from <= today && <TodaysJob subscription={seen} />}
       <WholeCarField action="pause" subscription={seen} checked={wholeCar} onChange={setWholeCar} />
       <Text quiet>{t("pause.effect")}</Text>
     </FormScreen>

@@ -1,6 +1,7 @@
 import FormScreen from "components/FormScreen";
 import Plate from "components/Plate";
 import DateField from "components/staff/DateField";
+import TodaysJob from "components/staff/subscriptions/TodaysJob";
 import WholeCarField from "components/staff/subscriptions/WholeCarField";
 import WithSubscription from "components/staff/subscriptions/WithSubscription";
 import Text from "components/Text";
@@ -48,6 +49,7 @@ function Form({ seen }: { seen: SubscriptionDetail }) {
         ]}
         {...form.field("lastDate")}
       />
+      {withYear(form.values.lastDate) < today && <TodaysJob subscription={seen} />}
       <WholeCarField action="stop" subscription={seen} checked={wholeCar} onChange={setWholeCar} />
       <Text quiet>{t("stop.effect")}</Text>
     </FormScreen>
