@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: SIZE.corner,
   },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });
