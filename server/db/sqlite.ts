@@ -18,7 +18,7 @@ import { emptyLog, oweVacuum, vacuumIfOwed } from "./vacuum";
 
 export const SQLITE_FILE = "partner-workforce.sqlite";
 
-const ROW_LOCKS = ["ForUpdate", "ForNoKeyUpdate", "ForKeyShare"];
+const ROW_LOCKS = ["ForUpdate", "ForNoKeyUpdate", "ForKeyShare", "SkipLocked"];
 
 /** Queries are written for PostgreSQL, and differ here in one thing. */
 class Compiler extends SqliteQueryCompiler {
