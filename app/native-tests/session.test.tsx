@@ -20,6 +20,7 @@ import { ExpoSQLite } from "./phone/sqlite";
 import { keystore, openLink } from "./phone/system";
 import { onAndroid } from "./platforms";
 import { company, fillInSignIn } from "./server";
+import { workUntilDone } from "./work";
 
 /** Signed in and on duty, with an arrival that has not been sent. */
 async function withUnsentWork() {
@@ -103,7 +104,7 @@ describe("a keystore that fails", () => {
     await openApp();
     await tap("Try again");
     expect(look()("Sign in")).toBeTruthy();
-    await pass(20 * SECOND_MS);
+    await pass(MINUTE_MS);
     expect(words()).toContain("KA 01 AB");
     expect(gps.tasks.size).toBe(1);
   });
@@ -186,6 +187,19 @@ test.each([3, 6, 10])(
     expect([hasFile, Boolean(look()("Sign in"))]).toEqual([false, true]);
   },
 );
+
+test("signing out underground warns of the cars that await GPS", async () => {
+  await giveJob();
+  await signIn();
+  await goOnDuty();
+  partner.place = null;
+  await pass(3 * MINUTE_MS);
+  await workUntilDone(1);
+  await tap("Back to Today");
+  await tap("Profile");
+  await tap("Sign out");
+  expect(words()).toMatch(/1 car .*(GPS|gate)/);
+});
 
 test("a different server at the address signs nobody out", async () => {
   await withUnsentWork();

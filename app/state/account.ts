@@ -175,5 +175,5 @@ export async function endAccount(account: Account): Promise<void> {
   await outbox?.setDuty(false).catch(() => undefined);
   outbox?.setAllowed(false);
   await revokeSoon(token, outbox?.stamp() ?? null);
-  await end(account, null, !state?.unsent.jobs && !state?.unsentOther);
+  await end(account, null, !(state?.unsent.jobs || state?.unsentOther || state?.awaitingGps));
 }

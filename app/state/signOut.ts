@@ -5,13 +5,16 @@ import { endAccount } from "./account";
 import { ask } from "./prompt";
 import { signedIn } from "./session";
 
-/** Asks first if work is unsent, or if it would end duty. */
+/** Asks first if work is unsent or awaits GPS, or if it would end duty. */
 export async function signOut(): Promise<void> {
   const account = signedIn();
   const state = account.outbox?.getState();
   const lines = [
     ...(state?.unsent.jobs ? [describeUnsent(state.unsent), i18n.t("signOut.kept")] : []),
     ...(state?.tracking ? [i18n.t("signOut.endsDuty")] : []),
+    ...(state?.awaitingGps
+      ? [i18n.t("duty.awaitingTitle", { count: state.awaitingGps }), i18n.t("duty.awaitingText")]
+      : []),
   ];
   if (lines.length > 0) {
     const answer = await ask({
