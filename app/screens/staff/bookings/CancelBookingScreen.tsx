@@ -5,38 +5,33 @@ import ReasonForm from "components/staff/ReasonForm";
 import type { Booking } from "core/api/booking";
 import { seenOf } from "core/bookingFields";
 import { useBooking } from "hooks/staff/bookings/useBooking";
+import { useSeen } from "hooks/staff/useSeen";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { write } from "state/write";
 import type { ScreenProps } from "types";
 import { holderWords } from "utils/bookingWords";
 
-function Form({ latest }: { latest: Booking }) {
+function Form({ booking }: { booking: Booking }) {
   const { t } = useTranslation("staff");
   const send = useSendAndClose();
-  // It follows the server only after a refusal, so that it cannot change while staff type.
-  const [opened] = useState(latest);
-  const [wasRefused, setRefused] = useState(false);
-  const booking = wasRefused ? latest : opened;
+  const asSeen = useSeen(booking);
   const [loses, ...lines] = holderWords(booking);
 
-  async function submit(reason: string) {
-    const request = { params: { id: booking.id }, body: { reason, ...seenOf(booking) } };
-    try {
-      await send(write("POST /staff/bookings/{id}/cancel", request), t("cancel.done"));
-    } catch (error) {
-      setRefused(true);
-      throw error;
-    }
-  }
+  const cancel = (reason: string) =>
+    asSeen((seen) =>
+      write("POST /staff/bookings/{id}/cancel", {
+        params: { id: seen.id },
+        body: { reason, ...seenOf(seen) },
+      }),
+    );
 
   return (
     <ReasonForm
       title={t("cancel.title")}
       effect={t(booking.partnerId ? "cancel.effectOnPartner" : "cancel.effect")}
       submitLabel={t("cancel.title")}
-      submit={submit}
+      submit={(reason) => send(cancel(reason), t("cancel.done"))}
     >
       <BookingRow booking={booking} />
       {loses && <Banner title={loses} lines={lines} />}
@@ -48,5 +43,5 @@ export default function CancelBookingScreen({ route }: ScreenProps<"CancelBookin
   const { t } = useTranslation("staff");
   const read = useBooking(route.params.bookingId);
   if (!read.data) return <LoadingScreen title={t("cancel.title")} read={read} />;
-  return <Form latest={read.data} />;
+  return <Form booking={read.data} />;
 }
