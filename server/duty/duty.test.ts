@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from "core/time";
 import { expect, test } from "vitest";
+import { withPartner } from "../context";
 import { runPeriodicWork } from "../periodic";
-import { company, HOME, northOfHome, times } from "../testing/fixtures";
+import { company, HOME, northOfHome, onPostgres, times } from "../testing/fixtures";
 
 const pingsOf = (staff, { id }) => staff.all(`/staff/partners/${id}/pings`);
 const ping = (ms, place = HOME) => ({
@@ -92,6 +93,19 @@ test("full batches from many partners at once each land with their own partner",
   });
   expect(await pingsOf(staff, partners[7])).toHaveLength(501);
   expect((await partners[7].ok("GET /me")).lastLat).toBe(northOfHome(7).lat);
+});
+
+test.runIf(onPostgres)("a partner who is locked holds up nobody else's pings", async () => {
+  const { server, partner, clock } = await company();
+  const other = await server.partner({ at: HOME });
+  clock.advance(5 * MINUTE_MS);
+  const { waiting } = await withPartner(server.ctx, partner.id, async () => {
+    const waiting = server.ping(partner, HOME);
+    expect(await server.ping(other, HOME)).toEqual({ kept: 1 });
+    expect(await partner.outcome("GET /me")).toBe("200");
+    return { waiting };
+  });
+  expect(await waiting).toEqual({ kept: 1 });
 });
 
 test("duty ends by itself after 12 hours, with or without the periodic work", async () => {

@@ -1,8 +1,8 @@
 import { SECOND_MS } from "core/time";
 import { type Context, inTransaction, instantNow } from "../context";
 import { batched } from "../db/batch";
-import { lockPartners } from "../db/locks";
 import type { PartnerRow } from "../db/tables";
+import { lockFreePartners } from "./freePartners";
 
 /** Longer than the gap between pings, which set the time themselves, so duty costs no more writes. */
 const PRECISION_MS = 90 * SECOND_MS;
@@ -12,11 +12,10 @@ const PARTNERS_PER_COMMIT = 500;
 export function heardRecorder(ctx: Context) {
   const store = batched(PARTNERS_PER_COMMIT, (ids: string[]) =>
     inTransaction(ctx, async (tx) => {
-      await lockPartners(tx.db, ids);
       await tx.db
         .updateTable("partners")
         .set({ lastHeardAt: instantNow(tx) })
-        .where("id", "in", ids)
+        .where("id", "in", lockFreePartners(tx.db, ids).select("id"))
         .where("deletedAt", "is", null)
         .execute();
       return ids;

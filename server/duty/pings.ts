@@ -8,6 +8,8 @@ import { type Context, inTransaction, instantNow } from "../context";
 import { batched } from "../db/batch";
 import { lockPartners } from "../db/locks";
 import { pageOf } from "../db/paging";
+import type { Db, PartnerRow } from "../db/tables";
+import { lockFreePartners } from "./freePartners";
 import { whileTracked } from "./windows";
 
 const REQUESTS_PER_COMMIT = 64;
@@ -32,10 +34,15 @@ interface Delivery {
   pings: LocationPing[];
 }
 
-const storeTogether = (ctx: Context, deliveries: Delivery[]) =>
+type Lock = (db: Db, ids: string[]) => Promise<PartnerRow[]>;
+
+/** Gives how many pings of each delivery were kept, or null where its partner was not locked. */
+const storeTogether = (ctx: Context, deliveries: Delivery[], lock: Lock) =>
   inTransaction(ctx, async (tx) => {
-    const ids = deliveries.map(({ partnerId }) => partnerId);
-    const partners = await lockPartners(tx.db, ids);
+    const partners = await lock(
+      tx.db,
+      deliveries.map(({ partnerId }) => partnerId),
+    );
     const kept: LocationPing[][] = [];
     for (const { partnerId, pings } of deliveries) {
       const partner = partners.find(({ id, deletedAt }) => id === partnerId && !deletedAt);
@@ -50,20 +57,26 @@ const storeTogether = (ctx: Context, deliveries: Delivery[]) =>
     }
     const living = partners.filter(({ deletedAt }) => !deletedAt).map(({ id }) => id);
     if (living.length) await refreshLastLocations(tx, living, instantNow(tx));
-    return kept.map((pings) => pings.length);
+    const locked = new Set(partners.map(({ id }) => id));
+    return deliveries.map(({ partnerId }, n) => (locked.has(partnerId) ? kept[n]!.length : null));
   });
 
 /** Pings are most of all writes, so those that arrive together share one transaction. */
 export function pingRecorder(ctx: Context) {
-  const store = batched(REQUESTS_PER_COMMIT, (all: Delivery[]) => storeTogether(ctx, all));
-  return (partnerId: string, sent: PingInput[]): Promise<number> => {
+  const lockFree: Lock = (db, ids) => lockFreePartners(db, ids).selectAll().execute();
+  const store = batched(REQUESTS_PER_COMMIT, (all: Delivery[]) =>
+    storeTogether(ctx, all, lockFree),
+  );
+  return async (partnerId: string, sent: PingInput[]): Promise<number> => {
     const delivery = { receivedMs: ctx.now() };
     const pings = sent.map((ping) => {
       const { id, lat, lng, accuracyM, bookingId = null } = ping;
       const at = toInstant(correctedMs(ping, delivery));
       return { id, partnerId, lat, lng, accuracyM, bookingId, at };
     });
-    return store({ partnerId, pings });
+    const kept = await store({ partnerId, pings });
+    // A partner whom another transaction holds waits alone.
+    return kept ?? (await storeTogether(ctx, [{ partnerId, pings }], lockPartners))[0] ?? 0;
   };
 }
 
