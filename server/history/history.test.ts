@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { LOCALES } from "core/locales/index";
-import { toInstant } from "core/time";
+import { addDays, toInstant } from "core/time";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { everyCall } from "../testing/everyCall";
 import { balanceOf, company, dump, times } from "../testing/fixtures";
+import { regularCar } from "../testing/subscriptions";
 import { isStaffWrite } from "./record";
 
 test("every staff write that changes anything leaves one entry, and no other does", async () => {
@@ -84,6 +85,21 @@ test("an edit names its fields and not their values, and a pay run shows on each
     { action: "editPartner", fields: ["payTo"], partnerName: "Test Partner" },
   ]);
   expect(JSON.stringify((await dump(server)).staff_history)).not.toMatch(/ramesh|Test Partner/);
+});
+
+test("a job that is taken away shows on the partner who lost it, and a repeat adds nothing", async () => {
+  const { server, staff, partner } = await company();
+  const { id } = await server.job(partner);
+  await staff.ok(`POST /staff/bookings/${id}/cancel`, { reason: "The car is away" });
+  const car = await regularCar(server, partner);
+  const pause = { from: server.today(), to: addDays(server.today(), 3) };
+  for (let n = 0; n < 3; n++) await staff.ok(`POST /staff/subscriptions/${car.id}/pause`, pause);
+  const history = await staff.all(`/staff/history?partnerId=${partner.id}`);
+  expect(history.map(({ action }) => action)).toEqual([
+    "pauseSubscription",
+    "createSubscription",
+    "cancelBooking",
+  ]);
 });
 
 test("each staff write has words to be shown in", async () => {

@@ -1,22 +1,28 @@
-import type { KyselyPlugin, QueryId } from "kysely";
-import type { Context } from "../context";
+import type { KyselyPlugin, QueryId, RootOperationNode } from "kysely";
+import { type Context, instantNow } from "../context";
 import type { Db, PartnerRow } from "../db/tables";
 import { partsOf, type Route } from "../http/route";
 import { addEntry, type StaffWrite } from "./entry";
 
 const WRITES = ["InsertQueryNode", "UpdateQueryNode", "DeleteQueryNode"];
 
+/** The row of a table named so is written only to lock it. */
+const takesLock = (node: RootOperationNode) =>
+  node.kind === "InsertQueryNode" && node.into?.table.identifier.name.endsWith("_lock");
+
 /** Calls `onChange` after each statement that has changed a row. */
 function watchingChanges(onChange: () => void): KyselyPlugin {
-  const writes = new WeakSet<QueryId>();
+  const [writes, locks] = [new WeakSet<QueryId>(), new WeakSet<QueryId>()];
   return {
     transformQuery({ node, queryId }) {
       if (WRITES.includes(node.kind)) writes.add(queryId);
+      if (takesLock(node)) locks.add(queryId);
       return node;
     },
     async transformResult({ queryId, result }) {
       // SQLite gives no count for a write that returns rows.
-      if (result.numAffectedRows || (writes.has(queryId) && result.rows.length > 0)) onChange();
+      const hasChanged = result.numAffectedRows || (writes.has(queryId) && result.rows.length > 0);
+      if (hasChanged && !locks.has(queryId)) onChange();
       return result;
     },
   };
@@ -67,6 +73,7 @@ export function recorded(route: Route): Route {
         action: route.operationId,
         params: call.params as StaffWrite["params"],
         body: (call.body || {}) as StaffWrite["body"],
+        beganAt: instantNow(ctx),
         isEdit: partsOf(route).method === "PATCH",
       };
       return route.handle(recording(ctx, write), call);

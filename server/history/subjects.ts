@@ -1,4 +1,4 @@
-import { dateOf } from "core/time";
+import { dateOf, type Instant } from "core/time";
 import { inChunks } from "../chunks";
 import type { Context } from "../context";
 import type { Db } from "../db/tables";
@@ -7,6 +7,7 @@ import type { Db } from "../db/tables";
 export interface Written {
   params: Record<string, string>;
   body: Record<string, unknown>;
+  beganAt: Instant;
 }
 
 /** The ids in a body, at any depth: in fields such as `id`, `partnerId` and `bookingIds`. */
@@ -52,6 +53,15 @@ const contained = ({ db, now }: Context, ids: string[]) =>
       .where("status", "in", ["open", "accepted", "cancelled"]),
   ]);
 
+/** The partners who have lost these bookings since then, and whom the bookings no longer name. */
+const takenFrom = (db: Db, bookingIds: string[], since: Instant) =>
+  db
+    .selectFrom("assignments")
+    .select("partnerId")
+    .where("bookingId", "in", bookingIds)
+    .where("endedAt", ">=", since)
+    .execute();
+
 const distinct = (ids: (string | null | undefined)[]) => [
   ...new Set(ids.flatMap((id) => id ?? [])),
 ];
@@ -62,6 +72,8 @@ export async function subjectsOf(tx: Context, written: Written) {
   const links = await inChunks(ids, (some) => named(tx.db, some));
   // A request that names some of a pay run's payouts is about those alone.
   const parts = written.body.payoutIds ? [] : await inChunks(ids, (some) => contained(tx, some));
+  const bookingIds = distinct([...links, ...parts].map(({ bookingId }) => bookingId));
+  links.push(...(await inChunks(bookingIds, (some) => takenFrom(tx.db, some, written.beganAt))));
   function only(kind: keyof Link) {
     const [first = null, ...others] = distinct(links.map((link) => link[kind]));
     const given = written.body[kind];
