@@ -9,6 +9,8 @@ import { againstRule } from "../refusal";
 
 /** The server's clock may have been stepped between a backup and its restore. */
 const CLOCK_SLACK_MS = 2 * DAY_MS;
+/** Phones would show an unmarked restore within days. Later, one phone's word is not taken for it. */
+const UNMARKED_PROOF_MS = 4 * DAY_MS;
 
 /** For a backup that does not say when it was made: the time of the last thing that it holds. */
 export async function lastWriteBefore(db: Db, limit: Instant): Promise<Instant> {
@@ -56,13 +58,14 @@ export const openInstallation = (db: Db, nowMs: number) =>
   });
 
 /** A job that the data lacks, from just before its upgrade, shows that it was an unmarked backup. */
-async function provesUnmarkedRestore({ db }: Context, acceptedAt: Instant): Promise<boolean> {
+async function provesUnmarkedRestore({ db, now }: Context, acceptedAt: Instant): Promise<boolean> {
   const { upgradedAt } = await db
     .selectFrom("installation")
     .select("upgradedAt")
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
   if (!upgradedAt || acceptedAt > upgradedAt) return false;
+  if (now() - Date.parse(upgradedAt) > UNMARKED_PROOF_MS) return false;
   const backupAt = await lastWriteBefore(db, upgradedAt);
   if (acceptedAt < backupAt) return false;
   await db.updateTable("installation").set({ upgradedAt: null }).execute();

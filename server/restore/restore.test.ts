@@ -177,6 +177,8 @@ test("such a backup that was only copied is known for one by the first job that 
   const { upgraded: server, clock, nowMs, asStaff } = await released();
   const lostAt = (ms) => wasLostInRestore(server.ctx, toInstant(ms));
   expect([await lostAt(nowMs - DAY_MS), await lostAt(clock.now() + 1)]).toEqual([false, false]);
+  const fiveDaysOn = { ...server.ctx, now: () => clock.now() + 5 * DAY_MS };
+  expect(await wasLostInRestore(fiveDaysOn, toInstant(nowMs + 1))).toBe(false);
   expect(await asStaff(server)).toBe("200");
   expect(await lostAt(nowMs + 1)).toBe(true);
   expect(await asStaff(server)).toBe("401 unauthorized");
