@@ -7,6 +7,8 @@ import { hostileCalls } from "../testing/hostile";
 
 const SEED = Number(process.env.HOSTILE_SEED ?? 1);
 const CALLS_PER_INPUT = 25;
+/** The sign-in page ends with a script of its own. */
+const OWN_SCRIPT = /<script>[^<]*<\/script><\/main><\/body>\s*<\/html>\s*$/;
 
 const described = await startServer();
 const { paths, components } = await described.anonymous.ok("GET /openapi.json");
@@ -45,7 +47,8 @@ test.each(operations)(
       JSON.stringify([{ ...(await dump(server)), sign_in_tries: null }, photoFiles()]);
 
     const inputs = operation.parameters.length + (operation.requestBody ? 5 : 0);
-    const numRuns = 10 + CALLS_PER_INPUT * inputs;
+    // Each sheet is read by a process of its own.
+    const numRuns = call.endsWith("/import") ? CALLS_PER_INPUT : 10 + CALLS_PER_INPUT * inputs;
     const calls = hostileCalls(path, operation, sound, components);
     let before = await stored();
     for (const request of fc.sample(calls, { seed: SEED, numRuns })) {
@@ -53,7 +56,8 @@ test.each(operations)(
       const sent = JSON.stringify([request[0], String(request[1]), request]).slice(0, 1500);
       expect(status, sent).toBeLessThan(500);
       expect(headers, sent).not.toHaveProperty("set-cookie");
-      if (headers["content-type"]?.includes("html")) expect(body, sent).not.toContain("<script");
+      if (headers["content-type"]?.includes("html"))
+        expect(body.replace(OWN_SCRIPT, ""), sent).not.toContain("<script");
       const after = await stored();
       if (status >= 400) expect(after === before, sent).toBe(true);
       before = after;

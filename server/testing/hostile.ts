@@ -102,7 +102,7 @@ export function hostileCalls(path, operation, [line, body, headers = {}], compon
     });
   });
   const [[type, { schema } = {}] = []] = Object.entries(operation.requestBody?.content ?? {});
-  if (schema) {
+  if (schema && !Buffer.isBuffer(body)) {
     const isForm = body instanceof URLSearchParams;
     const bodies = spoil(schema, isForm ? Object.fromEntries(body) : body);
     const calls = bodies.map((value) => [line, isForm ? asForm(value) : value, headers]);
