@@ -3,7 +3,7 @@ import { readDate } from "../typed/date";
 import * as field from "./fields";
 import { oneOf } from "./queries";
 
-export const sheetFormat = oneOf(["xlsx", "csv"]);
+const sheetFormat = oneOf(["xlsx", "csv"]);
 
 export const sheetQuery = field.record({ format: sheetFormat });
 
