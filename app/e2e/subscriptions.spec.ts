@@ -118,7 +118,7 @@ test("staff add a site and a car, and propose the site's cars together", async (
   await desk.sees("Today, 7:00 – 7:12 am");
 
   const [site] = await (await company.staff()).all("/staff/sites");
-  for (const _ of [1, 2])
+  for (let n = 0; n < 2; n++)
     await subscribe(company, { siteId: site.id, windowStart: "07:00", windowEnd: "07:30" });
   await desk.tap("Back");
   await expect(desk.page.getByRole("checkbox")).toHaveCount(3);
@@ -147,4 +147,18 @@ test("a partner takes a day off, and gives up a car", async ({ company, signedIn
   await confirm(phone, "Give up");
   await phone.sees("No regular cars");
   expect(await statuses()).toEqual(["open", "open", "open"]);
+});
+
+test("a day off waits for that day's unsent work", async ({ company, signedIn }) => {
+  const partner = await company.partner();
+  const car = await regularCar(company, partner, { endDate: company.today() });
+  const phone = await signedIn(partner);
+  await phone.openNextJob();
+  company.fault = (request, reply) => /\/status$/.test(request.url) && reply.writeHead(500).end();
+  await phone.tap("Mark arrived");
+  await phone.sees("Arrived");
+  await phone.page.goto(`${company.url}/app/days-off`);
+  await phone.role("checkbox", /^Today/).click();
+  await phone.sees("is not sent yet");
+  expect(await bookingsOf(company, car)).toMatchObject([{ status: "accepted" }]);
 });

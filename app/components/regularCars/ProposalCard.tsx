@@ -1,6 +1,5 @@
 import IconDecline from "@material-symbols/svg-400/rounded/block.svg";
 import IconNoRoom from "@material-symbols/svg-400/rounded/event_busy.svg";
-import { Failure } from "components/Banner";
 import Button from "components/Button";
 import Chip from "components/Chip";
 import { Card, Line } from "components/Layout";
@@ -54,7 +53,6 @@ export default function ProposalCard({ cars, title, onPick }: Props) {
         <Chip icon={IconNoRoom} tone="warn" label={t("regularCars.doNotFit", { count: misfits })} />
       )}
       <Text quiet>{online ? note.join(" ") : t("offers.needsSignal")}</Text>
-      <Failure message={answer.error?.message} />
       <Line>
         <Button
           kind="outline"

@@ -7,6 +7,7 @@ import { useRead } from "hooks/useRead";
 import { i18n } from "i18n";
 import { confirmWarily } from "state/confirm";
 import { pollNow } from "state/push";
+import { sendFirst } from "state/sendFirst";
 import { write } from "state/write";
 import { formatDate } from "utils/format";
 
@@ -33,6 +34,7 @@ export function useDaysOff() {
   const change = useAction(async (body: { date: LocalDate; off: boolean }) => {
     const dropped = body.off ? jobsOn(body.date) : 0;
     if (dropped > 0 && !(await confirmDropping(body.date, dropped))) return;
+    if (body.off) await sendFirst(({ date }) => date === body.date);
     await write("POST /days-off", { body });
     await pollNow();
   });
