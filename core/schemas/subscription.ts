@@ -16,7 +16,7 @@ import { pointFields } from "./job";
 import { cursor, oneOf, search, trueOrFalse } from "./queries";
 
 export const address = field.paragraph(LIMITS.addressChars);
-export const optionalId = field.omittable(field.id());
+const optionalId = field.omittable(field.id());
 export const subscriptionIds = field.list(field.id(), 1, SUBSCRIPTION_LIMITS.carsAtOnce);
 export const revision = field.wholeNumber(1, Number.MAX_SAFE_INTEGER);
 /** In the order of `subscriptionIds`. */
@@ -95,7 +95,7 @@ export const proposalSchema = field.record({
 });
 export type Proposal = InferType<typeof proposalSchema>;
 
-export const SUBSCRIPTION_FILTERS = ["current", "no_partner", "ending", "ended"] as const;
+const SUBSCRIPTION_FILTERS = ["current", "no_partner", "ending", "ended"] as const;
 
 export const subscriptionsQuery = field.record({
   cursor,
@@ -111,7 +111,7 @@ export const pastDaysQuery = field.record({ cursor: field.omittable(field.date()
 export const importQuery = field.record({ commit: trueOrFalse, skipProblems: trueOrFalse });
 
 export const typedPin = field.typed(yup.mixed<Point>().required(problem("required")), readPin);
-export const typedDate = field.typed(field.date(), readDate);
+const typedDate = field.typed(field.date(), readDate);
 
 /** The fields that the form and a row of a sheet share, as people type them. */
 export const typedTerms = {

@@ -1,8 +1,7 @@
 import { addDays, type LocalDate, weekdayOf } from "../time";
 import { DAYS_BOOKED_AHEAD, type Pause, type Schedule } from "./terms";
 
-export const SUBSCRIPTION_STATUSES = ["upcoming", "running", "paused", "ended", "stopped"] as const;
-export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
+export type SubscriptionStatus = "upcoming" | "running" | "paused" | "ended" | "stopped";
 
 type Pausable = Schedule & { pauses: Pause[] };
 

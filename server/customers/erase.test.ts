@@ -43,7 +43,7 @@ test("erasure waits for subscriptions, bookings and pay, and then leaves no trac
   });
   expect(photoFiles()).toHaveLength(4);
 
-  for (const _ of [1, 2]) expect(await staff.ok(erase)).toMatchObject({ customerPhone: "" });
+  for (let n = 0; n < 2; n++) expect(await staff.ok(erase)).toMatchObject({ customerPhone: "" });
   expect(JSON.stringify(await dump(server)).match(TRACES)).toBeNull();
   expect(photoFiles()).toEqual([]);
   expect(await balanceOf(partner)).toBe(15_00);

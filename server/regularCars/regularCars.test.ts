@@ -65,7 +65,8 @@ test("accepting takes only the dates still open, on the terms that were seen", a
     payoutAmountPaise: 5_00,
   });
   expect(await answer(partner, car, true, { seenRevs: [car.rev] })).toBe("409 changed_meanwhile");
-  for (const _ of [1, 2]) expect(await answer(partner, car, true, { seenRevs: [rev] })).toBe("200");
+  for (let n = 0; n < 2; n++)
+    expect(await answer(partner, car, true, { seenRevs: [rev] })).toBe("200");
   expect(await holders(server, car)).toEqual([partner.id, other.id, partner.id]);
 });
 

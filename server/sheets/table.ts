@@ -62,7 +62,7 @@ export function tableIn(grids: Grid[]): Table {
   const { grid, index, headings, positions, missing } = best;
   const lines = grid.all();
   if (missing.length > 0) {
-    if (headings.some((heading) => /[\0-\x08]/.test(heading))) {
+    if (headings.some((heading) => /[^\P{Cc}\s]/u.test(heading))) {
       throw new Unreadable(problem("not_a_sheet"));
     }
     const [columns, found] = [missing.map(templateName), named(headings)].map((all) =>

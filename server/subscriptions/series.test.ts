@@ -20,7 +20,7 @@ test("a repeated booking is a subscription whose dates all keep its slot", async
     repeatWeekdays: [1, 3],
     repeatUntil: day(12),
   });
-  for (const _ of [1, 2]) {
+  for (let n = 0; n < 2; n++) {
     expect(await staff.ok("POST /staff/bookings", input)).toMatchObject({
       id: input.id,
       date: day(5),

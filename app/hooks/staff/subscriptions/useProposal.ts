@@ -1,5 +1,6 @@
 import IconNoRoom from "@material-symbols/svg-400/rounded/event_busy.svg";
 import IconPartner from "@material-symbols/svg-400/rounded/person.svg";
+import { CallError } from "api/request";
 import type { Subscription } from "core/api/subscription";
 import { showToast } from "device/toast";
 import { useAction } from "hooks/useAction";
@@ -34,7 +35,13 @@ export function useProposal() {
       seenRevs: cars.map(({ rev }) => rev),
       partnerId: partner?.id ?? null,
     };
-    const { doNotFit } = await write("POST /staff/subscriptions/propose", { body });
+    const { doNotFit } = await write("POST /staff/subscriptions/propose", { body }).catch(
+      (error: unknown) => {
+        // They are chosen afresh, from the list as it now stands.
+        if (error instanceof CallError && error.body?.code === "changed_meanwhile") setCars([]);
+        throw error;
+      },
+    );
     setCars([]);
     const title = partner ? t("site.asked", { name: partner.name }) : t("site.cleared");
     if (doNotFit === 0) return showToast(title);

@@ -6,6 +6,7 @@ import Text from "components/Text";
 import type { Site } from "core/api/site";
 import { siteForm } from "core/schemas/site";
 import { newId } from "device/ids";
+import { useSeen } from "hooks/staff/useSeen";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { useForm } from "hooks/useForm";
 import { useRead } from "hooks/useRead";
@@ -19,6 +20,7 @@ function Form({ site }: { site?: Site }) {
   const { t } = useTranslation("staff");
   const send = useSendAndClose();
   const [{ id, seen }] = useState(() => ({ id: site?.id ?? newId(), seen: site }));
+  const asSeen = useSeen(site?.rev);
   const form = useForm({
     schema: siteForm,
     initial: {
@@ -27,11 +29,14 @@ function Form({ site }: { site?: Site }) {
       address: seen?.address ?? "",
       pin: seen ? typePin(seen) : "",
     },
-    submit: ({ pin, ...details }) =>
-      send(
-        write("POST /staff/sites", { body: { ...details, ...pin, seenRev: seen?.rev } }),
-        t("sites.saved"),
-      ),
+    submit({ pin, ...details }) {
+      // The pin's text is rounded, and would otherwise count as a move.
+      const { lat, lng } = seen && typePin(pin) === typePin(seen) ? seen : pin;
+      const saving = asSeen((seenRev) =>
+        write("POST /staff/sites", { body: { ...details, lat, lng, seenRev } }),
+      );
+      return send(saving, t("sites.saved"));
+    },
   });
   return (
     <FormScreen

@@ -3,10 +3,11 @@ import LoadingScreen from "components/staff/LoadingScreen";
 import SubscriptionFields from "components/staff/subscriptions/SubscriptionFields";
 import TodaysJob from "components/staff/subscriptions/TodaysJob";
 import WholeCarField from "components/staff/subscriptions/WholeCarField";
-import WithSubscription from "components/staff/subscriptions/WithSubscription";
+import WithSubscription, {
+  type SubscriptionFormProps,
+} from "components/staff/subscriptions/WithSubscription";
 import Text from "components/Text";
 import type { Site } from "core/api/site";
-import type { SubscriptionDetail } from "core/api/subscription";
 import { changesOf } from "core/subscription/terms";
 import { newId } from "device/ids";
 import { showToast } from "device/toast";
@@ -60,7 +61,7 @@ function NewAtSite({ siteId }: { siteId: string }) {
   );
 }
 
-function EditForm({ seen }: { seen: SubscriptionDetail }) {
+function EditForm({ seen, asSeen }: SubscriptionFormProps) {
   const { t } = useTranslation("staff");
   const send = useSendAndClose();
   const typed = typedSubscription(useToday(), seen);
@@ -69,8 +70,12 @@ function EditForm({ seen }: { seen: SubscriptionDetail }) {
     // The pin's text is rounded, and would otherwise count as a move.
     const samePin = pin === typed.pin && { lat: undefined, lng: undefined };
     const changes = changesOf(seen, { ...CLEARED, ...Object.fromEntries(filled), ...samePin });
-    const body = { ...changes, wholeCar, seenRev: seen.rev };
-    const saving = write("PATCH /staff/subscriptions/{id}", { params: { id: seen.id }, body });
+    const saving = asSeen((seenRev) =>
+      write("PATCH /staff/subscriptions/{id}", {
+        params: { id: seen.id },
+        body: { ...changes, wholeCar, seenRev },
+      }),
+    );
     return send(saving, t("subscriptionForm.saved"));
   });
   return (

@@ -3,9 +3,10 @@ import FormScreen from "components/FormScreen";
 import Plate from "components/Plate";
 import TodaysJob from "components/staff/subscriptions/TodaysJob";
 import WholeCarField from "components/staff/subscriptions/WholeCarField";
-import WithSubscription from "components/staff/subscriptions/WithSubscription";
+import WithSubscription, {
+  type SubscriptionFormProps,
+} from "components/staff/subscriptions/WithSubscription";
 import Text from "components/Text";
-import type { SubscriptionDetail } from "core/api/subscription";
 import { pauseForm } from "core/schemas/subscription";
 import { readDateRange } from "core/typed/range";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
@@ -18,7 +19,7 @@ import type { ScreenProps } from "types";
 import { formatDates } from "utils/termsWords";
 import { readable } from "utils/typed";
 
-function Form({ seen }: { seen: SubscriptionDetail }) {
+function Form({ seen, asSeen }: SubscriptionFormProps) {
   const { t } = useTranslation("staff");
   const send = useSendAndClose();
   const today = useToday();
@@ -27,11 +28,12 @@ function Form({ seen }: { seen: SubscriptionDetail }) {
     schema: pauseForm(today),
     initial: { dates: "" },
     submit({ dates }) {
-      const body = { ...dates, wholeCar, seenRev: seen.rev };
-      const pausing = write("POST /staff/subscriptions/{id}/pause", {
-        params: { id: seen.id },
-        body,
-      });
+      const pausing = asSeen((seenRev) =>
+        write("POST /staff/subscriptions/{id}/pause", {
+          params: { id: seen.id },
+          body: { ...dates, wholeCar, seenRev },
+        }),
+      );
       return send(pausing, t("subscription.pausedOn", { dates: formatDates(dates) }));
     },
   });

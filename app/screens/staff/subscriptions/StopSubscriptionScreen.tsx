@@ -3,9 +3,10 @@ import Plate from "components/Plate";
 import DateField from "components/staff/DateField";
 import TodaysJob from "components/staff/subscriptions/TodaysJob";
 import WholeCarField from "components/staff/subscriptions/WholeCarField";
-import WithSubscription from "components/staff/subscriptions/WithSubscription";
+import WithSubscription, {
+  type SubscriptionFormProps,
+} from "components/staff/subscriptions/WithSubscription";
 import Text from "components/Text";
-import type { SubscriptionDetail } from "core/api/subscription";
 import { stopForm } from "core/schemas/subscription";
 import { addDays, monthStart } from "core/time";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
@@ -18,7 +19,7 @@ import type { ScreenProps } from "types";
 import { formatDate } from "utils/format";
 import { typeDate, withYear } from "utils/typed";
 
-function Form({ seen }: { seen: SubscriptionDetail }) {
+function Form({ seen, asSeen }: SubscriptionFormProps) {
   const { t } = useTranslation(["staff", "app"]);
   const send = useSendAndClose();
   const today = useToday();
@@ -28,11 +29,12 @@ function Form({ seen }: { seen: SubscriptionDetail }) {
     initial: { lastDate: typeDate(today) },
     toInput: ({ lastDate }) => ({ lastDate: withYear(lastDate) }),
     submit({ lastDate }) {
-      const body = { lastDate, wholeCar, seenRev: seen.rev };
-      const stopping = write("POST /staff/subscriptions/{id}/stop", {
-        params: { id: seen.id },
-        body,
-      });
+      const stopping = asSeen((seenRev) =>
+        write("POST /staff/subscriptions/{id}/stop", {
+          params: { id: seen.id },
+          body: { lastDate, wholeCar, seenRev },
+        }),
+      );
       return send(stopping, t("stop.done", { date: formatDate(lastDate) }));
     },
   });
