@@ -1,4 +1,3 @@
-import type { InferType } from "yup";
 import { problem } from "../problem";
 import * as field from "./fields";
 import { pointFields } from "./job";
@@ -16,5 +15,3 @@ export const routeQuery = field.record({
   lng: coordinate("lng", "lat"),
   bookingId: field.omittable(field.id()),
 });
-
-export type RouteQuery = InferType<typeof routeQuery>;

@@ -65,7 +65,7 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
     await phone.sees(words.offers.needsSignal);
     await phone.inspect("offers-offline");
     await phone.tab(words.inbox.title);
-    await phone.sees(words.offline.willLoad);
+    await phone.sees(words.inbox.empty);
     await phone.inspect("inbox-offline");
 
     await phone.regainSignal();
