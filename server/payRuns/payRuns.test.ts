@@ -49,6 +49,14 @@ test("a run pays every balance once, and gives a sheet for the bank", async () =
   ]);
 });
 
+test("the sheet leaves out a payout that is already with the bank", async () => {
+  const { staff } = await payday();
+  const run = await staff.ok(...start());
+  const { payouts } = await staff.ok(`GET /staff/pay-runs/${run.id}`);
+  await staff.ok(`POST /staff/payouts/${payouts[0].id}/status`, { status: "processing" });
+  expect(await sheetOf(staff, run)).toMatchObject([{ Name: "Bina" }, { Name: "Chetan" }]);
+});
+
 test("a run is marked paid with exceptions, which stay on its sheet", async () => {
   const { staff, people } = await payday();
   const run = await staff.ok(...start());

@@ -45,7 +45,7 @@ export const payRunRoutes = [
   route({
     call: "GET /staff/pay-runs/{id}/sheet",
     operationId: "readPayRunSheet",
-    summary: "A sheet for the bank, of the run's payouts that are still to pay",
+    summary: "A sheet for the bank, of the run's payouts that are still requested",
     access: "staff",
     gives: "sheet",
     query: sheetQuery,
