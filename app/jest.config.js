@@ -6,6 +6,7 @@ const project = (platform) => {
     ...preset,
     // Vitest runs the `.test.ts` files, which need no React Native.
     testMatch: ["<rootDir>/native-tests/**/*.test.tsx"],
+    testPathIgnorePatterns: platform === "android" ? [] : ["\\.android\\.test"],
     modulePathIgnorePatterns: ["<rootDir>/(android|ios|dist)/"],
     setupFiles: [...preset.setupFiles, "<rootDir>/native-tests/phone/install.ts"],
     moduleNameMapper: {

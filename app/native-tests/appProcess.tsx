@@ -15,8 +15,8 @@ const SHARED = [
   ...["axios", "core/*", "dayjs", "dayjs/*", "formik", "jpeg-js", "yup"],
 ];
 
-/** These would remember that a sign-in is under way. */
-const NOT_SHARED = ["expo-auth-session", "expo-web-browser"];
+/** Two would remember that a sign-in is under way. Babel's version of the last is slow. */
+const NOT_SHARED = ["expo-auth-session", "expo-web-browser", "core/photo/judge"];
 
 function bundle() {
   const extensions = [`.${Platform.OS}`, ".native", ""].flatMap((kind) =>
@@ -71,6 +71,7 @@ export async function settle() {
     await act(async () => {
       do {
         if (fireTimers() || system.callsInFlight > 0) quiet = 0;
+        if (system.callsInFlight > 0) await new Promise((resolve) => (system.onAnswer = resolve));
         await new Promise((resolve) => setImmediate(resolve));
       } while (system.callsInFlight > 0);
     });

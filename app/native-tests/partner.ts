@@ -41,7 +41,7 @@ beforeEach(async () => {
   resetGps();
   openLink(null);
   keystore.failures = 0;
-  camera.drops = () => false;
+  Object.assign(camera, { drops: () => false, scale: 1 / 8 });
   Object.assign(notifications, { permission: permission(), shown: [] });
   Object.assign(network, { link: "up", calls: [], bytes: 0 });
   Object.assign(partner, { account: await company("partner"), place: GATE });

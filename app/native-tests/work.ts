@@ -1,7 +1,7 @@
 // A partner who does whatever the screen asks for next, so that a kill at any moment loses no place.
-import { MINUTE_MS, SECOND_MS } from "core/time";
+import { MINUTE_MS, SECOND_MS, timeOf } from "core/time";
 import { isOnScreen, openApp, pocketPhone } from "./appProcess";
-import { look, pass, press, words } from "./partner";
+import { ask, giveJob, look, pass, press, words } from "./partner";
 
 const CLEANING_MS = 10 * MINUTE_MS + 10 * SECOND_MS;
 const MOST_STEPS_A_CAR = 80;
@@ -39,4 +39,25 @@ export async function workUntilDone(cars, beforeStep = () => {}) {
     await step;
   }
   throw new Error(`The round is stuck at: ${words()}`);
+}
+
+export const PAY_PAISE = 18_00;
+
+export async function giveRound(cars) {
+  const timeAt = (slot) => timeOf(Date.now() + slot * 12 * MINUTE_MS);
+  for (let car = 0; car < cars; car += 1) {
+    const slot = { slotStart: timeAt(car), slotEnd: timeAt(car + 1) };
+    await giveJob({ ...slot, bay: `B2-${car + 1}`, payoutAmountPaise: PAY_PAISE });
+  }
+}
+
+export async function expectPaidOnce(cars) {
+  const jobs = (await ask("GET /jobs")).items;
+  const paid = { status: "completed", pay: "credited", flags: [] };
+  expect(jobs).toMatchObject(Array(cars).fill(paid));
+  for (const { photos } of jobs) {
+    expect(photos.map(({ phase }) => phase)).toEqual(["before", "before", "after", "after"]);
+  }
+  const { balancePaise, entries } = await ask("GET /wallet");
+  expect([balancePaise, entries.items.length]).toEqual([cars * PAY_PAISE, cars]);
 }

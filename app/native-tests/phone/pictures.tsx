@@ -39,7 +39,7 @@ export const sensorPicture = (width, height) =>
     .toBuffer();
 
 /** `drops` says whether a shot is never answered, as when the camera closes during it. */
-export const camera = { permission: permission(), drops: () => false };
+export const camera = { permission: permission(), drops: () => false, scale: 1 };
 
 export const ExpoCamera = {
   getCameraPermissionsAsync: () => camera.permission.get(),
@@ -53,7 +53,7 @@ export class CameraView extends Component {
   }
   takePicture = native(async () => {
     if (camera.drops()) return DROPPED;
-    const [width, height] = this.props.pictureSize.split("x").map(Number);
+    const [width, height] = this.props.pictureSize.split("x").map((px) => px * camera.scale);
     return { uri: cacheFile(await sensorPicture(width, height)), width, height };
   });
   render() {

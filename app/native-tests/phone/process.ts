@@ -28,12 +28,13 @@ function createTimers() {
     },
     /** Gives whether any was due. */
     fireDue() {
-      const due = [...waiting].filter(([, { dueMs }]) => dueMs <= Date.now());
-      for (const [id, timer] of due) {
-        if (!waiting.has(id)) continue;
-        if (timer.everyMs) timer.dueMs = Date.now() + timer.everyMs;
+      const due = [];
+      waiting.forEach((timer, id) => timer.dueMs <= Date.now() && due.push(id));
+      for (const id of due) {
+        const timer = waiting.get(id);
+        if (timer?.everyMs) timer.dueMs = Date.now() + timer.everyMs;
         else clear(id);
-        timer.run();
+        timer?.run();
       }
       return due.length > 0;
     },
@@ -53,6 +54,7 @@ export const system = {
   /** The process is killed during the native call that brings this to zero. */
   callsToLive: Infinity,
   callsInFlight: 0,
+  onAnswer: () => {},
 };
 
 export const startProcess = () => (system.process = newProcess());
@@ -80,6 +82,7 @@ export const native = (run) =>
       const answer = (settle) => (value) =>
         setImmediate(() => {
           system.callsInFlight -= 1;
+          system.onAnswer();
           if (system.process === caller && (system.callsToLive -= 1) <= 0) kill();
           if (system.process === caller && value !== DROPPED) settle(value);
         });
