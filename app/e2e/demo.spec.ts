@@ -40,5 +40,5 @@ test("one of the demo's offers is taken by another partner when tapped", async (
 test("the demo's other accounts each land where they should", async ({ visitAs }) => {
   await (await visitAs("New applicant")).sees("Before you apply");
   await (await visitAs("Suspended partner")).sees("Account suspended");
-  await (await visitAs("Staff")).sees("New booking");
+  await (await visitAs("Staff")).sees("Sample Gardens");
 });

@@ -9,8 +9,8 @@ inEachLanguage((tour, { app, staff }) => {
     "empty",
     () => {},
     async (desk) => {
-      await desk.shows(staff.bookings.empty, "bookings");
-      for (const words of [staff.partners, flags]) {
+      await desk.shows(staff.day.empty, "day");
+      for (const words of [staff.bookings, staff.partners, flags]) {
         await desk.tab(words.title);
         await desk.shows(words.empty, "tab");
       }
@@ -19,6 +19,8 @@ inEachLanguage((tour, { app, staff }) => {
         await desk.opens(like(words.title), words.empty, "list");
         await desk.tap(common.back);
       }
+      await desk.opens(like(staff.exports.title), staff.exports.about.totals, "exports");
+      await desk.tap(common.back);
       await desk.opens(like(payouts.title), payouts.noBalances, "balances");
       await desk.choose(payouts.history);
       await desk.shows(payouts.empty, "payouts");
