@@ -44,12 +44,7 @@ export async function buildCli(outfile: string) {
     absWorkingDir: ROOT,
     entryPoints: {
       [parse(outfile).name]: "server/cli/main.ts",
-      ...Object.fromEntries(
-        CHILD_PROGRAMS.filter((path) => existsSync(join(ROOT, path))).map((path) => [
-          parse(path).name,
-          path,
-        ]),
-      ),
+      ...Object.fromEntries(CHILD_PROGRAMS.map((path) => [parse(path).name, path])),
     },
     outdir: dirname(outfile),
     bundle: true,
