@@ -2,12 +2,16 @@ import { useQuery } from "@tanstack/react-query";
 import { queryClient } from "api/queryClient";
 import { MINUTE_MS } from "core/time";
 import { jpegUri, releaseJpegUri } from "device/jpegUri";
+import pLimit from "p-limit";
 import { call, signedIn } from "state/session";
 
 export interface PhotoSource {
   id: string;
   fileUrl: string;
 }
+
+// A visit has a hundred thumbnails. Asked for at once, they hold up other calls and all drawing.
+const fewAtOnce = pLimit(4);
 
 queryClient.getQueryCache().subscribe(({ type, query: { queryKey, state } }) => {
   if (type === "removed" && queryKey[0] === "photo" && state.data) releaseJpegUri(state.data);
@@ -22,9 +26,11 @@ export function usePhotoUri({ id, fileUrl }: PhotoSource, thumb: boolean) {
       const known = queryClient.getQueryData<string>(queryKey);
       if (known) return known;
       const path = thumb ? `${fileUrl}${fileUrl.includes("?") ? "&" : "?"}size=thumb` : fileUrl;
+      const download = () =>
+        call<Uint8Array>({ method: "GET", path, wantsBytes: true, timeoutMs: MINUTE_MS });
       const bytes =
         (await signedIn().outbox?.photoBytes(id)) ??
-        (await call<Uint8Array>({ method: "GET", path, wantsBytes: true, timeoutMs: MINUTE_MS }));
+        (await (thumb ? fewAtOnce(download) : download()));
       return jpegUri(bytes);
     },
     staleTime: Infinity,
