@@ -5,7 +5,7 @@ import { scratchStorage } from "../testing/fixtures";
 import { manualClock, startServer } from "../testing/harness";
 import { FORMAT_VERSION } from "./migrate";
 
-const FORMATS = Array.from({ length: FORMAT_VERSION - 1 }, (_, index) => index + 1);
+const FORMATS = Array.from({ length: FORMAT_VERSION }, (_, index) => index + 1);
 
 // `server/testing/makeFixture.ts` writes these, with what the server answered at the time.
 test.each(FORMATS)(

@@ -4,15 +4,13 @@ import { randomUUID } from "node:crypto";
 import { rmSync, writeFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import { format } from "prettier";
-import { backUp } from "../copy/backup";
 import { FORMAT_VERSION } from "../db/migrate";
-import { inMemory } from "../storage";
 import { everyCall } from "./everyCall";
 import { HOME, startServer } from "./harness";
 
 const folder = fileURLToPath(new URL(`formats/${FORMAT_VERSION}`, import.meta.url));
-const storage = inMemory();
-const server = await startServer({ storage });
+rmSync(folder, { recursive: true, force: true });
+const server = await startServer({ dataDir: `${folder}/data` });
 const staff = await server.staff();
 const partner = await server.partner({ fullName: "Sample Partner", at: HOME });
 const calls = await everyCall(server, partner);
@@ -27,7 +25,9 @@ await partner.ok("GET /messages");
 
 const reads = [];
 for (const [call, [line]] of calls) {
-  if (!call.startsWith("GET ")) continue;
+  // A workbook holds the time at which it was made.
+  const isSheet = server.routes.find((route) => route.call === call).gives === "sheet";
+  if (!call.startsWith("GET ") || isSheet) continue;
   const client = call.includes("/staff/") ? staff : partner;
   const body = await client.ok(line);
   reads.push({
@@ -37,8 +37,6 @@ for (const [call, [line]] of calls) {
   });
 }
 
-rmSync(folder, { recursive: true, force: true });
-await backUp(storage, `${folder}/data`);
 const sample = { nowMs: server.ctx.now(), phone: partner.phone, reads };
 writeFileSync(
   `${folder}/sample.json`,
