@@ -57,7 +57,7 @@ export function describeReplies(): Replies {
   // OpenAPI keeps named schemas elsewhere, and allows no angle brackets in their names.
   const forOpenApi = JSON.stringify(api)
     .replaceAll("#/definitions/", "#/components/schemas/")
-    .replace(/\bPage<(\w+)>/g, "$1List");
+    .replace(/\b(\w+)<(\w+)>/g, "$1_$2");
   const { properties, definitions } = JSON.parse(forOpenApi) as Generated;
   const calls = Object.entries(properties).map(([call, parts]) => [call, parts.properties.reply]);
   return { calls: Object.fromEntries(calls), schemas: definitions };
