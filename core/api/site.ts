@@ -15,6 +15,8 @@ export interface ListedSite extends Site {
   cars: number;
   /** Those of them that no partner has accepted. */
   carsWithoutPartner: number;
+  /** Those whose partner has been asked, and has yet to answer. */
+  carsAsked: number;
 }
 
 export interface SiteCalls {

@@ -27,12 +27,14 @@ export async function listSites(
     .select((eb) => eb.fn.countAll<number>().as("count"))
     .where(hasNotEnded(dateOf(ctx.now())))
     .where(sql<boolean>`"siteId" = sites.id`);
-  const unanswered = cars.where((eb) =>
-    eb("partnerAnswer", "is", null).or("partnerAnswer", "!=", "accepted"),
+  const asked = cars.where("partnerAnswer", "=", "proposed");
+  const withoutPartner = cars.where((eb) =>
+    eb("partnerAnswer", "is", null).or("partnerAnswer", "not in", ["proposed", "accepted"]),
   );
   let query = selectSites(ctx).select([
     sql<number>`${cars}`.as("cars"),
-    sql<number>`${unanswered}`.as("carsWithoutPartner"),
+    sql<number>`${withoutPartner}`.as("carsWithoutPartner"),
+    sql<number>`${asked}`.as("carsAsked"),
   ]);
   if (search) query = query.where(matchesSearch("sites.searchText", search));
   if (cursor) {

@@ -307,3 +307,14 @@ test("a partner is told at once of today's date that comes back, and when they a
   );
   expect(asked).toMatchObject([{ title: "Would you take a regular car?" }]);
 });
+
+test("a site's cars whose partner has been asked are counted apart from those with nobody", async () => {
+  const { server, staff, partner } = await company();
+  const { id: siteId } = await staff.ok("POST /staff/sites", siteInput());
+  await subscribe(server, { siteId });
+  await subscribe(server, { siteId, partnerId: partner.id });
+  await regularCar(server, partner, { siteId });
+  expect(await staff.all("/staff/sites")).toMatchObject([
+    { cars: 3, carsWithoutPartner: 1, carsAsked: 1 },
+  ]);
+});

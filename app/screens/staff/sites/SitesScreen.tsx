@@ -42,6 +42,7 @@ export default function SitesScreen({ navigation }: ScreenProps<"Sites">) {
           { title: t("bookingForm.address"), cell: ({ address }) => address, flex: 3 },
           { title: t("subscriptions.title"), cell: ({ cars }) => cars },
           { title: t("subscriptions.filter.no_partner"), cell: (site) => site.carsWithoutPartner },
+          { title: t("sites.askedTitle"), cell: (site) => site.carsAsked },
         ]}
         header={<SearchField label={t("sites.search")} onSearch={setSearch} />}
         render={(site) => (
@@ -51,6 +52,7 @@ export default function SitesScreen({ navigation }: ScreenProps<"Sites">) {
                 t("sites.subscriptions", { count: site.cars }),
                 site.carsWithoutPartner > 0 &&
                   t("sites.withoutPartner", { number: site.carsWithoutPartner }),
+                site.carsAsked > 0 && t("sites.asked", { number: site.carsAsked }),
               )}
             </Text>
           </Row>
