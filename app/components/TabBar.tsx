@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   badge: {
     position: "absolute",
     top: -3,
-    left: 36,
+    right: 0,
     minWidth: 22,
     paddingHorizontal: 5,
     borderRadius: 11,

@@ -1,12 +1,18 @@
 import { dateOf, type LocalDate, MINUTE_MS } from "core/time";
 import { useEffect, useState } from "react";
-import { serverNow } from "state/session";
+import { serverNow, useSession } from "state/session";
 
 function useClock<Value>(read: (ms: number) => Value, everyMs: number): Value {
   const [value, setValue] = useState(() => read(serverNow()));
   useEffect(() => {
-    const timer = setInterval(() => setValue(read(serverNow())), everyMs);
-    return () => clearInterval(timer);
+    const tick = () => setValue(read(serverNow()));
+    const timer = setInterval(tick, everyMs);
+    // A sign-in's first reply corrects a device whose own date is wrong.
+    const leave = useSession.subscribe(tick);
+    return () => {
+      clearInterval(timer);
+      leave();
+    };
   }, [read, everyMs]);
   return value;
 }

@@ -6,6 +6,7 @@ import Row from "components/Row";
 import Table, { type Column } from "components/Table";
 import Text from "components/Text";
 import type { PartnerDay } from "core/api/day";
+import { DAY_NEEDS, hasNeed } from "core/day";
 import { groupBy } from "core/groupBy";
 import { formatPhone } from "core/phone";
 import type { Pages } from "hooks/usePages";
@@ -30,11 +31,16 @@ interface Props {
 
 const keyOf = ({ partnerId }: PartnerDay) => partnerId;
 
+/** Those who need someone come first. A partner who is underground does not. */
+const urgencyOf = (day: PartnerDay) =>
+  Number(DAY_NEEDS.some((need) => need !== "underground" && hasNeed(day, need)));
+
 export default function PartnerDays(list: Props) {
   const { t } = useTranslation("staff");
   const { width, fontScale } = useWindowDimensions();
   const { pages, header, onOpen } = list;
-  const { read, items = [] } = pages;
+  const { read } = pages;
+  const items = [...(pages.items ?? [])].sort((a, b) => urgencyOf(b) - urgencyOf(a));
   const byName = groupBy(items, ({ partnerName }) => partnerName);
   const titleOf = ({ partnerName, phone }: PartnerDay) =>
     byName.get(partnerName)?.[1] && phone
@@ -70,7 +76,15 @@ export default function PartnerDays(list: Props) {
         </Line>
       </Row>
     );
-    return <PagedList {...list} keyOf={keyOf} columns={columns} render={render} />;
+    return (
+      <PagedList
+        {...list}
+        pages={{ read, items: pages.items && items }}
+        keyOf={keyOf}
+        columns={columns}
+        render={render}
+      />
+    );
   }
 
   const half = Math.ceil(items.length / 2);
