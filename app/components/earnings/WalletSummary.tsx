@@ -1,4 +1,3 @@
-import { LIVE } from "api/queryClient";
 import KeptAge from "components/duty/KeptAge";
 import { Fact } from "components/Layout";
 import { formatRupees } from "core/money";
@@ -6,6 +5,7 @@ import { useOutbox } from "hooks/useOutbox";
 import { useRead } from "hooks/useRead";
 import { useTranslation } from "react-i18next";
 import { keptIn } from "state/kept";
+import { LIVE } from "utils/live";
 import { PayoutRow } from "./WalletRows";
 import WalletTotals from "./WalletTotals";
 

@@ -1,4 +1,4 @@
-import { LIVE } from "api/queryClient";
 import { useRead } from "hooks/useRead";
+import { LIVE } from "utils/live";
 
 export const useCounts = () => useRead("GET /staff/counts", LIVE).data;

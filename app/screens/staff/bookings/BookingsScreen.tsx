@@ -1,6 +1,5 @@
 import IconAdd from "@material-symbols/svg-400/rounded/add.svg";
 import IconBookings from "@material-symbols/svg-400/rounded/calendar_month.svg";
-import { LIVE } from "api/queryClient";
 import Button from "components/Button";
 import Hero from "components/Hero";
 import ProfileButton from "components/ProfileButton";
@@ -16,6 +15,7 @@ import { useToday } from "hooks/useNow";
 import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { LIVE } from "utils/live";
 
 export default function BookingsScreen() {
   const { t } = useTranslation(["staff", "app", "problems"]);

@@ -1,5 +1,4 @@
 import IconDay from "@material-symbols/svg-400/rounded/today.svg";
-import { LIVE } from "api/queryClient";
 import Button from "components/Button";
 import Hero from "components/Hero";
 import ProfileButton from "components/ProfileButton";
@@ -13,6 +12,7 @@ import { useToday } from "hooks/useNow";
 import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { LIVE } from "utils/live";
 
 export default function DayScreen() {
   const { t } = useTranslation("staff");

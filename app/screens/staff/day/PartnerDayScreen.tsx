@@ -1,5 +1,4 @@
 import IconDay from "@material-symbols/svg-400/rounded/today.svg";
-import { LIVE } from "api/queryClient";
 import Button from "components/Button";
 import Hero from "components/Hero";
 import { Line } from "components/Layout";
@@ -18,6 +17,7 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
 import { progressWords } from "utils/dayWords";
 import { formatDay } from "utils/format";
+import { LIVE } from "utils/live";
 import { joined, nameOf } from "utils/staffWords";
 
 export default function PartnerDayScreen({ route, navigation }: ScreenProps<"PartnerDay">) {

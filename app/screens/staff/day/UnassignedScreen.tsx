@@ -1,5 +1,4 @@
 import IconDone from "@material-symbols/svg-400/rounded/check_circle.svg";
-import { LIVE } from "api/queryClient";
 import Hero from "components/Hero";
 import Row from "components/Row";
 import Screen from "components/Screen";
@@ -9,6 +8,7 @@ import { useToday } from "hooks/useNow";
 import { useRead } from "hooks/useRead";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
+import { LIVE } from "utils/live";
 import { whenOf } from "utils/staffWords";
 
 export default function UnassignedScreen({ route, navigation }: ScreenProps<"Unassigned">) {

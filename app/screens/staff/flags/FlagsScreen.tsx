@@ -1,5 +1,4 @@
 import IconFlags from "@material-symbols/svg-400/rounded/flag.svg";
-import { LIVE } from "api/queryClient";
 import Hero from "components/Hero";
 import PagedList from "components/PagedList";
 import ProfileButton from "components/ProfileButton";
@@ -7,6 +6,7 @@ import Screen from "components/Screen";
 import VisitCard from "components/staff/flags/VisitCard";
 import { usePages } from "hooks/usePages";
 import { useTranslation } from "react-i18next";
+import { LIVE } from "utils/live";
 
 export default function FlagsScreen() {
   const { t } = useTranslation("staff");

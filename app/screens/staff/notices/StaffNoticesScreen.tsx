@@ -1,5 +1,4 @@
 import IconNotices from "@material-symbols/svg-400/rounded/notifications.svg";
-import { LIVE } from "api/queryClient";
 import Choices from "components/Choices";
 import Hero from "components/Hero";
 import PagedList from "components/PagedList";
@@ -12,6 +11,7 @@ import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatInstant } from "utils/format";
+import { LIVE } from "utils/live";
 import { joined, nameOf } from "utils/staffWords";
 
 export default function StaffNoticesScreen() {

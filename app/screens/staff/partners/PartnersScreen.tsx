@@ -1,5 +1,4 @@
 import IconPartners from "@material-symbols/svg-400/rounded/group.svg";
-import { LIVE } from "api/queryClient";
 import Hero from "components/Hero";
 import PagedList from "components/PagedList";
 import ProfileButton from "components/ProfileButton";
@@ -15,6 +14,7 @@ import { useNav } from "hooks/useNav";
 import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { LIVE } from "utils/live";
 
 export default function PartnersScreen() {
   const { t } = useTranslation("staff");
