@@ -1,4 +1,4 @@
-import { mkdir } from "node:fs/promises";
+import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
 import { HOUR_MS, MINUTE_MS, toInstant } from "core/time";
@@ -51,7 +51,9 @@ async function plannedWork(dataDir) {
 async function bundledCli() {
   const cache = join(ROOT, "node_modules/.cache");
   await mkdir(cache, { recursive: true });
-  const cli = join(scratchFolder(cache), "cli.mjs");
+  const folder = scratchFolder(cache);
+  await writeFile(join(folder, "package.json"), JSON.stringify({ type: "module" }));
+  const cli = join(folder, "cli.js");
   await buildCli(cli);
   return cli;
 }

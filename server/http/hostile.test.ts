@@ -1,7 +1,9 @@
 import fc from "fast-check";
+import { sql } from "kysely";
 import { expect, test } from "vitest";
+import { COLUMNS } from "../deletion/columns";
 import { everyCall } from "../testing/everyCall";
-import { company, dump, PASSWORD } from "../testing/fixtures";
+import { company, dump, onPostgres, PASSWORD } from "../testing/fixtures";
 import { NO_RATE_LIMITS, startServer } from "../testing/harness";
 import { hostileCalls } from "../testing/hostile";
 
@@ -16,6 +18,18 @@ await described.close();
 const operations = Object.entries(paths).flatMap(([path, methods]) =>
   Object.entries(methods).map(([method, each]) => [`${method.toUpperCase()} ${path}`, path, each]),
 );
+
+// Counting a wrong guess is the one thing that a refusal is meant to store.
+const TABLES = Object.keys(COLUMNS).filter((table) => table !== "sign_in_tries");
+const AS_TEXT = sql.raw(
+  TABLES.map((table) => `select '${table}', t::text from ${table} t`).join(" union all "),
+);
+
+/** It is read after every call, so PostgreSQL is asked once and not for each table. */
+const everyRow = async (server) =>
+  onPostgres
+    ? (await AS_TEXT.execute(server.ctx.db)).rows
+    : { ...(await dump(server)), sign_in_tries: null };
 
 function publicCall(call, server, { phone }) {
   const { fields, verifier } = server.authorizeRequest();
@@ -42,9 +56,7 @@ test.each(operations)(
       await partner.ok(`GET /partners/${partner.id}/id-photo`),
     );
     const client = { public: server.anonymous, staff, applicant }[access] ?? partner;
-    // Counting a wrong guess is the one thing that a refusal is meant to store.
-    const stored = async () =>
-      JSON.stringify([{ ...(await dump(server)), sign_in_tries: null }, photoFiles()]);
+    const stored = async () => JSON.stringify([await everyRow(server), photoFiles()]);
 
     const inputs = operation.parameters.length + (operation.requestBody ? 5 : 0);
     // Each sheet is read by a process of its own.
