@@ -99,3 +99,16 @@ test("after the server's clock is set back, a cancellation arrives and duty ends
   expect((await m.server()).duties).toMatchObject([{ endAt: expect.any(String) }]);
   expect(m.phone.state().tracking).toBeNull();
 });
+
+test("going on duty as the phone's first call after a restore never shows as off", async () => {
+  const m = await backedUp(1);
+  await m.phone.open(m.account, { polls: false });
+  await m.timeline.finish(m.phone.outbox.setDuty(false));
+  await m.settle();
+  await m.restore();
+  await m.timeline.finish(m.phone.outbox.setDuty(true));
+  const shown = [];
+  m.phone.outbox.subscribe(() => shown.push(m.phone.state().dutyStartAt !== null));
+  await m.settle();
+  expect(new Set(shown)).toEqual(new Set([true]));
+});

@@ -41,10 +41,12 @@ const without = (contents: Contents, items: DutyItem[]): Contents => ({
 });
 
 function changeErrand(change: DutyChange, duty: Duty, stamper: Stamper): Errand<Partner> {
-  const { onDuty, at, clockOffsetMs } = change;
+  const { id, onDuty, at, clockOffsetMs } = change;
   return {
-    call: api("POST /duty", { body: { onDuty, at, clockOffsetMs } }),
+    call: api("POST /duty", { body: { id, onDuty, at, clockOffsetMs } }),
     async done(contents, partner) {
+      // A restore has put an older change ahead of it meanwhile, so it goes again after that one.
+      if (contents.dutyLane.find(isDutyChange) !== change) return contents;
       if (!partner) return without(contents, [change]);
       const adopted = await duty.adopt(contents, partner, change);
       const sent = withMeta(without(adopted, [change]), { lastSentDutyChange: change });

@@ -6,7 +6,11 @@ import { positionFields, stampFields } from "./job";
 /** When the partner tapped, for a change that may have waited offline. Left out, it is now. */
 export const optionalStamp = { ...stampFields, at: stampFields.at.optional() };
 
-export const dutySchema = field.record({ onDuty: field.yesOrNo(), ...optionalStamp });
+export const dutySchema = field.record({
+  id: field.id().optional(),
+  onDuty: field.yesOrNo(),
+  ...optionalStamp,
+});
 
 const ping = field.record({
   id: field.id(),

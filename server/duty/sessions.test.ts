@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { HOUR_MS, MINUTE_MS, toInstant } from "core/time";
 import { expect, test } from "vitest";
 import { company, HOME } from "../testing/fixtures";
@@ -104,4 +105,19 @@ test("staff see when any call last came from a partner", async () => {
   clock.advance(MINUTE_MS);
   await server.ping(partner, HOME);
   expect(await heard()).toBe(toInstant(clock.now()));
+});
+
+test("a late copy of going on duty, from a phone whose clock is days ahead, begins no second duty", async () => {
+  const { partner, change, hour, goTo } = await morning();
+  const goOn = async (id) =>
+    (await partner.ok("POST /duty", { id, onDuty: true, at: hour(49) })).onDuty;
+  const id = randomUUID();
+  await change(false, hour(0));
+  goTo(1);
+  expect(await goOn(id)).toBe(true);
+  goTo(2);
+  await change(false, hour(2));
+  goTo(3);
+  expect(await goOn(id)).toBe(false);
+  expect(await goOn(randomUUID())).toBe(true);
 });

@@ -82,7 +82,15 @@ export const changeDuty = (ctx: Context, partnerId: string, input: DutyInput) =>
     requireAccess(partner, "partner");
     const atMs = timeOf(tx, input);
     if (isBefore(tx, atMs, partner.dutyBarredAt)) return partner;
-    if (input.onDuty) return goOn(tx, partner, atMs);
+    if (input.onDuty) {
+      // Its time cannot tell a late copy, since one dated in the future counts from its arrival.
+      if (input.id === partner.dutyChangeId) return partner;
+      return goOn(
+        tx,
+        input.id ? await save(tx, partner, { dutyChangeId: input.id }) : partner,
+        atMs,
+      );
+    }
     const changed = await goOff(tx, partner, "partner", atMs);
     await dropUntrackedPings(tx, partnerId, atMs);
     return changed;

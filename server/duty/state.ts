@@ -10,6 +10,7 @@ export const NO_DUTY: DutyColumns = {
   dutyEndedBy: null,
   dutyEndedAt: null,
   dutyBarredAt: null,
+  dutyChangeId: null,
   lastHeardAt: null,
 };
 

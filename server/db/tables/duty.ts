@@ -10,6 +10,8 @@ export interface DutyColumns extends DutyState {
   dutyEndedAt: Instant | null;
   /** The last suspension or reset code. A duty change dated before it is ignored. */
   dutyBarredAt: Instant | null;
+  /** Of their last going on duty, if the phone gave one. */
+  dutyChangeId: string | null;
   /** When any call last came from them. */
   lastHeardAt: Instant | null;
 }

@@ -4,7 +4,7 @@ import { blanked, type Classed, each, kept, PLAIN, removed } from "./classes";
 export const dutyColumns = {
   dutyRev: PLAIN,
   ...each(blanked("duty"), "dutyStartAt", "dutyRenewedAt", "dutyEndedBy", "dutyEndedAt"),
-  ...each(blanked("duty"), "dutyBarredAt", "lastHeardAt"),
+  ...each(blanked("duty"), "dutyBarredAt", "dutyChangeId", "lastHeardAt"),
 };
 
 export const duty: Classed<DutyTables> = {
