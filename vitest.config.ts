@@ -8,7 +8,7 @@ const PACKAGE_TEST = "scripts/package.test.ts";
 
 const suite = (name, folder) => ({
   // No test is timed. The limit only ends one that hangs.
-  test: { name, include: [`${folder}/**/*.test.ts`], testTimeout: 60_000 },
+  test: { name, include: [`${folder}/**/*.test.ts`], testTimeout: 120_000, hookTimeout: 120_000 },
 });
 
 const quick = [
@@ -21,10 +21,18 @@ const quick = [
 ];
 
 const release = [
-  { test: { name: "package", include: [PACKAGE_TEST], testTimeout: 1_800_000 } },
+  {
+    test: {
+      name: "package",
+      include: [PACKAGE_TEST],
+      testTimeout: 1_800_000,
+      hookTimeout: 600_000,
+    },
+  },
   nativeBuilds,
 ];
 
 export default defineConfig(({ mode }) => ({
-  test: { projects: mode === "release" ? release : quick },
+  // Much of the time goes in waiting for the disk, so no core is kept free.
+  test: { maxWorkers: "100%", projects: mode === "release" ? release : quick },
 }));

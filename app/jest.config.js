@@ -25,4 +25,8 @@ const project = (platform) => {
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 
 // No test is timed. The limit only ends one that hangs.
-module.exports = { projects: ["android", "ios"].map(project), testTimeout: 900_000 };
+module.exports = {
+  projects: ["android", "ios"].map(project),
+  testTimeout: 900_000,
+  maxWorkers: "100%",
+};

@@ -11,6 +11,7 @@ export default [
       include: ["simulation/**/*.test.ts"],
       exclude: [MUTATION_TEST],
       testTimeout,
+      hookTimeout: testTimeout,
     },
   },
   ...Object.entries(MUTATIONS).map(([brokenRule, mutation]) => ({
@@ -20,6 +21,7 @@ export default [
       include: [MUTATION_TEST],
       provide: { brokenRule },
       testTimeout,
+      hookTimeout: testTimeout,
     },
   })),
 ];

@@ -7,7 +7,7 @@ export default defineConfig({
   ],
   outputDir: "../../test-results",
   fullyParallel: true,
-  workers: "75%",
+  workers: "100%",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   // No test is timed. These only end one that hangs on a busy machine.

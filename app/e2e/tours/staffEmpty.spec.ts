@@ -21,7 +21,7 @@ inEachLanguage((tour, { app, staff }) => {
       }
       await desk.opens(like(staff.exports.title), staff.exports.about.totals, "exports");
       await desk.tap(common.back);
-      await desk.opens(like(payouts.title), payouts.noBalances, "balances");
+      await desk.opens(like(staff.more.payouts), payouts.noBalances, "balances");
       await desk.choose(payouts.history);
       await desk.shows(payouts.empty, "payouts");
       await desk.visit(`booking?bookingId=${randomUUID()}`);

@@ -55,7 +55,7 @@ inEachLanguage((tour, { app, staff }) => {
       await desk.opens(like(staff.notices.title), app.preset.car_missing, "proof-notices");
       await desk.tap(common.back);
 
-      await desk.opens(like(payouts.title), "₹12,504.50", "balances");
+      await desk.opens(like(staff.more.payouts), "₹12,504.50", "balances");
       await desk.tap(like(payouts.create));
       await desk.opens(payouts.whole, payouts.effect, "new-payout");
       await desk.tap(payouts.create);
