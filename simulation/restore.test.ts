@@ -112,3 +112,15 @@ test("going on duty as the phone's first call after a restore never shows as off
   await m.settle();
   expect(new Set(shown)).toEqual(new Set([true]));
 });
+
+test("a duty that a suspension ended after the backup does not come back with it", async () => {
+  const m = await backedUp(1);
+  const path = `/staff/partners/${m.account.id}/status`;
+  await m.world.asStaff("POST", path, { status: "suspended", reason: "Under review" });
+  await m.world.asStaff("POST", path, { status: "approved" });
+  await m.settle();
+  expect(m.phone.state().dutyStartAt).toBeNull();
+  await m.restore();
+  await m.settle();
+  expect(m.phone.state().dutyStartAt).toBeNull();
+});

@@ -1,5 +1,7 @@
 import { endProgress, isUnfinished } from "core/job/progress";
-import { type Contents, type Lane, lanesOf, withLane, withMeta } from "./contents";
+import { toInstant } from "core/time";
+import { type Contents, type DutyChange, type Lane, lanesOf, withLane, withMeta } from "./contents";
+import { serverMsOf } from "./stamps";
 
 const requeued = (lane: Lane): Lane => ({
   ...lane,
@@ -8,6 +10,18 @@ const requeued = (lane: Lane): Lane => ({
   stuck: null,
   predatesRestore: true,
 });
+
+/** The backup may be from before the last change of duty, or from before whatever undid it. */
+function dutyToPutBack(
+  { lastSentDutyChange: last, lastSentPingAt }: Contents["meta"],
+  isOnDuty: boolean,
+): DutyChange[] {
+  if (last?.onDuty === isOnDuty) return [last];
+  if (!last?.onDuty) return [];
+  // Dated by its last sign of life, so that it cannot end a later duty on another phone.
+  const endMs = Math.max(serverMsOf(last), Date.parse(lastSentPingAt ?? "") || 0);
+  return [{ id: last.id, onDuty: false, at: toInstant(endMs), clockOffsetMs: 0 }];
+}
 
 /**
  * A new generation means that the server is back at an older backup. What the phone had read may
@@ -21,12 +35,10 @@ export function inGeneration(contents: Contents, generation: string, isOnDuty: b
   const lanes = lanesOf(contents)
     .map(requeued)
     .filter(({ snapshot, waiting }) => waiting.length > 0 || isUnfinished(snapshot));
-  // A change that something else has undone since is not made again.
-  const change = meta.lastSentDutyChange?.onDuty === isOnDuty ? [meta.lastSentDutyChange] : [];
   return {
     ...contents,
     lanes: new Map(lanes.map((lane) => [lane.snapshot.assignmentId, lane])),
-    dutyLane: [...change, ...dutyLane],
+    dutyLane: [...dutyToPutBack(meta, isOnDuty), ...dutyLane],
     meta: {
       ...meta,
       generation,

@@ -121,3 +121,12 @@ test("a late copy of going on duty, from a phone whose clock is days ahead, begi
   expect(await goOn(id)).toBe(false);
   expect(await goOn(randomUUID())).toBe(true);
 });
+
+test("with the clock set back to before the account was made, a duty that waited offline still ends", async () => {
+  const { change, hour, goTo } = await morning();
+  goTo(-2);
+  await change(false, hour(-2));
+  goTo(-1);
+  await change(true, hour(-1.5));
+  expect((await change(false, hour(-1.25))).onDuty).toBe(false);
+});

@@ -62,7 +62,7 @@ async function goOff(tx: Context, partner: PartnerRow, because: DutyEnd, atMs: n
 
 async function goOn(tx: Context, partner: PartnerRow, atMs: number) {
   // No duty is dated before the account, however wrong the phone's clock.
-  const startAt = toInstant(Math.min(Math.max(atMs, Date.parse(partner.createdAt)), tx.now()));
+  const startAt = isBefore(tx, atMs, partner.createdAt) ? partner.createdAt : toInstant(atMs);
   if (partner.dutyStartAt && isOnDuty(partner, atMs)) {
     const isRenewal = startAt > (partner.dutyRenewedAt ?? partner.dutyStartAt);
     return isRenewal ? save(tx, partner, { dutyRenewedAt: startAt }) : partner;
