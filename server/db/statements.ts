@@ -6,13 +6,33 @@ import pg from "pg";
 
 const MOST_STATEMENTS = 500;
 
+/** The driver takes three times as long to make a row's object as this does from its raw values. */
+function withRowsFromValues(statement: Sqlite.Statement<unknown[], unknown[]>): SqliteStatement {
+  const names = statement.columns().map(({ name }) => name);
+  const rowOf = (values: unknown[]) => {
+    const row: Record<string, unknown> = {};
+    names.forEach((name, at) => (row[name] = values[at]));
+    return row;
+  };
+  statement.raw();
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(rowOf),
+    run: (parameters) => statement.run(parameters),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield rowOf(values);
+    },
+  };
+}
+
 export function statementCache(connection: Sqlite.Database) {
   const statements = new Map<string, SqliteStatement>();
   return (text: string) => {
     const known = statements.get(text);
     if (known) return known;
     if (statements.size >= MOST_STATEMENTS) statements.clear();
-    const statement = connection.prepare(text);
+    const prepared = connection.prepare<unknown[], unknown[]>(text);
+    const statement = prepared.reader ? withRowsFromValues(prepared) : prepared;
     statements.set(text, statement);
     return statement;
   };

@@ -1,4 +1,4 @@
-import { createHmac } from "node:crypto";
+import { hash } from "node:crypto";
 import type { Offer, OfferPage } from "core/api/offer";
 import { distanceM, METRES_PER_DEGREE, metresPerDegreeEast, type Point } from "core/geo";
 import { pinOf } from "core/job/progress";
@@ -54,9 +54,12 @@ type Position = Awaited<ReturnType<typeof positionOf>>;
 
 type OfferRow = Omit<Offer, "distanceKm" | "placeKey"> & Point & { squared: number };
 
-/** Keyed, since a plain hash of a pin could be matched against every pin in the city. */
+/**
+ * Keyed, since a plain hash of a pin could be matched against every pin in the city. An HMAC takes
+ * three times as long, and adds nothing once the digest is cut short.
+ */
 const placeKeyOf = (ctx: Context, { lat, lng }: Point) =>
-  createHmac("sha256", ctx.secret).update(`place ${lat},${lng}`).digest("base64url").slice(0, 12);
+  hash("sha256", `${ctx.secret} place ${lat},${lng}`, "base64url").slice(0, 12);
 
 function offerViews(ctx: Context, rows: OfferRow[]): Offer[] {
   let placeKey = "";
