@@ -6,14 +6,15 @@ import pg from "pg";
 
 const MOST_STATEMENTS = 500;
 
-/** The driver takes three times as long to make a row's object as this does from its raw values. */
+/** Both drivers take several times as long to make a row's object as this does from its values. */
+const rowMaker = (columns: { name: string }[]) => (values: unknown[]) => {
+  const row: Record<string, unknown> = {};
+  columns.forEach(({ name }, at) => (row[name] = values[at]));
+  return row;
+};
+
 function withRowsFromValues(statement: Sqlite.Statement<unknown[], unknown[]>): SqliteStatement {
-  const names = statement.columns().map(({ name }) => name);
-  const rowOf = (values: unknown[]) => {
-    const row: Record<string, unknown> = {};
-    names.forEach((name, at) => (row[name] = values[at]));
-    return row;
-  };
+  const rowOf = rowMaker(statement.columns());
   statement.raw();
   return {
     reader: true,
@@ -54,12 +55,20 @@ export function withNamedStatements(pool: pg.Pool): PostgresPool {
     return names.get(text);
   }
 
+  async function run(client: pg.PoolClient, text: string, values: unknown[]) {
+    const name = nameOf(text, values);
+    if (!name) return client.query(text, values);
+    const result = await client.query({ name, text, values, rowMode: "array" });
+    const { command, rowCount, rows, fields } = result;
+    return { command, rowCount, rows: rows.map(rowMaker(fields)) };
+  }
+
   return {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
       const query = (text: string, values: unknown[]) =>
-        client.query({ name: nameOf(text, values), text, values }).catch((error: Error) => {
+        run(client, text, values).catch((error: Error) => {
           // Unless PostgreSQL itself refused, the connection may be stuck inside a transaction.
           if (!(error instanceof pg.DatabaseError)) void client.end();
           throw error;
