@@ -26,10 +26,9 @@ test("a preview stores nothing, a second run changes nothing, and a corrected sh
   expect(await dump(server)).toEqual(empty);
 
   const twice = await times(2, () => importSheet(staff, csvOf(rows)));
-  expect(twice.map(({ created, unchanged }) => [created, unchanged])).toEqual([
-    [30, 0],
-    [0, 30],
-  ]);
+  // Either of the two may arrive first.
+  const counts = twice.map(({ created, unchanged }) => `${created} new, ${unchanged} the same`);
+  expect(counts.sort()).toEqual(["0 new, 30 the same", "30 new, 0 the same"]);
   expect(await staff.all("/staff/bookings")).toHaveLength(90);
   await acceptProposed(partner);
   const stored = await dump(server);
