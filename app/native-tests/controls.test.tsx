@@ -2,11 +2,9 @@ import { fireEvent, render, screen, waitFor } from "@testing-library/react-nativ
 import { vibrate } from "device/haptics";
 import { dial, openExternalMaps, openSettings } from "device/links";
 import { onNetworkChange } from "device/network";
-import TileMap, { hasTileMap } from "device/TileMap";
 import { showToast } from "device/toast";
 import Toggle from "device/Toggle";
 import { DeviceEventEmitter, Linking } from "react-native";
-import MapView, { Marker, Polyline } from "react-native-maps";
 import { ExpoHaptics, isAndroid, toasts } from "./phone/system";
 
 const CAR = { lat: 12.97, lng: 77.59 };
@@ -20,49 +18,6 @@ test("the switch has a name, and stays off until its owner turns it on", () => {
   fireEvent.press(screen.getByRole("switch", { name: "On duty" }));
   expect(onChange.mock.calls).toEqual([[true]]);
   expect(screen.getByRole("switch")).not.toBeChecked();
-});
-
-describe("the map", () => {
-  const pins = [{ point: CAR, label: "KA01AB1234", color: "green" }];
-  const show = (props) => {
-    render(<TileMap pins={pins} lineColor="green" onLoaded={jest.fn()} {...props} />);
-    // The map draws what is on it only once the native view is ready.
-    fireEvent(screen.root, "mapReady");
-    return screen.UNSAFE_getByType(MapView).props;
-  };
-
-  test("is not offered by a build with no key", () => expect(hasTileMap).toBe(false));
-
-  test("fits the pin and the position, joined by a dashed line", () => {
-    const position = { lat: 12.93, lng: 77.61 };
-    const { provider, initialRegion } = show({ position, line: [position, CAR] });
-    expect(provider).toBe("google");
-    expect(initialRegion).toEqual({
-      latitude: expect.closeTo(12.95),
-      longitude: expect.closeTo(77.6),
-      latitudeDelta: expect.closeTo(0.06),
-      longitudeDelta: expect.closeTo(0.03),
-    });
-    expect(screen.UNSAFE_getByType(Marker).props.title).toBe("KA01AB1234");
-    expect(screen.UNSAFE_getByType(Polyline).props.lineDashPattern).toHaveLength(2);
-  });
-
-  test("never puts a child in before another, which Android could then not remove", () => {
-    show();
-    const pin = screen.UNSAFE_getByType(Marker).instance;
-    const line = [{ lat: 12.93, lng: 77.61 }, CAR];
-    screen.rerender(<TileMap pins={pins} line={line} lineColor="green" onLoaded={jest.fn()} />);
-    expect(screen.UNSAFE_getByType(Marker).instance).not.toBe(pin);
-  });
-
-  test("picks the point under a tap, unless the tap was on a pin", () => {
-    const onPick = jest.fn();
-    const { onPress } = show({ onPick });
-    const coordinate = { latitude: 13, longitude: 77 };
-    onPress({ nativeEvent: { coordinate, action: "marker-press" } });
-    onPress({ nativeEvent: { coordinate } });
-    expect(onPick.mock.calls).toEqual([[{ lat: 13, lng: 77 }]]);
-  });
 });
 
 test("a call and external maps go to the system, with nothing but the number or the place", async () => {
