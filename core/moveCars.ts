@@ -48,6 +48,10 @@ export function fitCars(cars: Slot[], busy: Slot[], nowMs: number): Slot[] | Pro
   });
 }
 
+/** Whether the car gets a new time, and that ends after its customer's window. */
+export const isPastWindow = ({ slotEnd, windowEnd, before }: Move): boolean =>
+  slotEnd !== before.slotEnd && slotEnd > windowEnd;
+
 /** What staff agree to in one move of a plan. */
 export const seenMove = ({ bookingId, slotStart, before }: Move) => ({
   bookingId,

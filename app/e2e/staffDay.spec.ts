@@ -36,6 +36,8 @@ test("on a laptop, 40 partners fit two screens, and a sick one's 15 cars move in
   await desk.tap("Move cars");
   await desk.text(cover.fullName).click();
   await desk.sees("8:00 – 8:12 am (was 5:00 – 5:12 am)");
+  await desk.sees("10 cars would be done after the customer's time");
+  await expect(desk.role("checkbox", /Customer expects it by 9:00 am/)).toHaveCount(10);
   await desk.tap("Move 15 cars");
   await desk.sees("This partner has no cars on this day");
   expect(await staff.ok(`GET /staff/day?partnerId=${cover.id}`)).toMatchObject({

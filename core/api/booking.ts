@@ -12,7 +12,7 @@ import type {
 } from "../schemas/booking";
 import type { packageSchema } from "../schemas/package";
 import type { pageQuery } from "../schemas/queries";
-import type { Instant, Slot } from "../time";
+import type { Instant, LocalTime, Slot } from "../time";
 import type { Page } from "./common";
 import type { Assignment } from "./flag";
 
@@ -65,6 +65,8 @@ export interface BookingDetail extends Booking {
 /** One car of a move, with the slot that it gets. */
 export interface Move extends Slot {
   bookingId: string;
+  /** When the customer expects the car to be done. A new slot may end later. */
+  windowEnd: LocalTime;
   before: Pick<StoredBooking, "status" | "assignmentId" | "slotStart" | "slotEnd">;
 }
 

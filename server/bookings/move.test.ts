@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { seenMove } from "core/moveCars";
+import { isPastWindow, seenMove } from "core/moveCars";
 import { MINUTE_MS, startOf } from "core/time";
 import { expect, test } from "vitest";
 import { company, HOME, times } from "../testing/fixtures";
+import { bookingsOf, subscribe } from "../testing/subscriptions";
 
 const MOVE = "POST /staff/bookings/move";
 
@@ -56,6 +57,27 @@ test("a preview stores nothing, and its times stand a few minutes later", async 
   clock.advance(4 * MINUTE_MS);
   await times(2, () => staff.ok(MOVE, agreed));
   expect(await slotsOf(idle)).toEqual(["07:05-07:20", "07:30-07:45", "08:00-08:15"]);
+});
+
+test("a plan tells which new times end after the customer's window", async () => {
+  const { server, staff, move } = await sickPartner();
+  for (const [plate, windowEnd] of [
+    ["KA01AB0001", "07:30"],
+    ["KA01AB0002", "10:00"],
+  ]) {
+    const [today] = await bookingsOf(server, await subscribe(server, { plate, windowEnd }));
+    move.bookingIds.push(today.id);
+  }
+  const { moves } = await staff.ok(MOVE, { ...move, preview: true });
+  const planned = move.bookingIds.map((id) => moves.find(({ bookingId }) => bookingId === id));
+  expect(planned.map((each) => [each.windowEnd, isPastWindow(each)])).toEqual([
+    ["06:15", true],
+    ["07:45", true],
+    ["08:15", false],
+    ["07:30", false],
+    ["10:00", false],
+  ]);
+  expect(planned[4].slotStart).not.toBe(planned[4].before.slotStart);
 });
 
 test("a move is refused whole if a car or the free time changed after the preview", async () => {

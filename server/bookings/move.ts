@@ -8,6 +8,7 @@ import type { BookingRow } from "../db/tables";
 import { assignAll, unfinishedAssignments } from "../jobs/assignments";
 import { tellAboutJobs } from "../messages/system";
 import { Refusal, refusal, requireAsSeen } from "../refusal";
+import { subscriptionsWith } from "../subscriptions/store";
 import { withBookings } from "./lock";
 import { requireAssignable, requireNotClosed } from "./rules";
 import { editBookings, takeBack } from "./store";
@@ -20,13 +21,24 @@ function planningTime(nowMs: number, { seenPlan }: MoveInput): number {
   return seenMs <= nowMs && nowMs - seenMs <= PLAN_HOLDS_MS ? seenMs : nowMs;
 }
 
+/** A customer's window is their subscription's, or else the slot that they booked. */
+async function windowEnds(tx: Context, cars: BookingRow[]) {
+  const ids = cars.flatMap(({ subscriptionId }) => subscriptionId ?? []);
+  const subscriptions = await subscriptionsWith(tx, "id", ids);
+  return cars.map(
+    (car) => subscriptions.find(({ id }) => id === car.subscriptionId)?.windowEnd ?? car.slotEnd,
+  );
+}
+
 async function planMove(tx: Context, cars: BookingRow[], input: MoveInput): Promise<MovePlan> {
   const atMs = planningTime(tx.now(), input);
   const slots = fitCars(cars, await unfinishedAssignments(tx, input.partnerId), atMs);
   if (isProblem(slots)) throw new Refusal(422, slots);
+  const ends = await windowEnds(tx, cars);
   const moves = cars.map(({ id, status, assignmentId, slotStart, slotEnd }, at) => ({
     bookingId: id,
     ...slots[at]!,
+    windowEnd: ends[at]!,
     before: { status, assignmentId, slotStart, slotEnd },
   }));
   return { at: toInstant(atMs), moves };

@@ -8,7 +8,7 @@ import type { Booking, MovePlan } from "core/api/booking";
 import type { StaffPartner } from "core/api/partner";
 import { isNotBegun } from "core/bookingFields";
 import { groupBy } from "core/groupBy";
-import { seenMove } from "core/moveCars";
+import { isPastWindow, seenMove } from "core/moveCars";
 import { formatPhone } from "core/phone";
 import { formatPlate } from "core/plate";
 import { useMovePlan } from "hooks/staff/day/useMovePlan";
@@ -19,7 +19,7 @@ import { useTranslation } from "react-i18next";
 import { write } from "state/write";
 import { bayWords } from "utils/bookingWords";
 import { presetWords } from "utils/flagWords";
-import { formatSlot } from "utils/format";
+import { formatSlot, formatTime } from "utils/format";
 import { lastHeardWords } from "utils/lastHeard";
 import { joined, nameOf } from "utils/staffWords";
 
@@ -43,6 +43,7 @@ export default function MovePreview({ cars, to, onChooseAnother }: Props) {
   const holders = groupBy(cars, ({ partnerId }) => partnerId);
   holders.delete(null);
   const name = to.fullName;
+  const pastWindow = count > 0 ? (plan.data?.moves.filter(isPastWindow).length ?? 0) : 0;
 
   const move = useAction(async ({ at, moves }: MovePlan) => {
     // The rows show the cars as they were read, which may be earlier than the plan.
@@ -65,7 +66,11 @@ export default function MovePreview({ cars, to, onChooseAnother }: Props) {
       ? presetWords(cannotDo.preset)
       : !isNotBegun({ status }) && t(`app:status.${status}`);
     const time = was === now ? now : t("moveCars.newTime", { now, was });
-    return `${joined(formatPlate(plate), bayWords(bay), state)}\n${time}`;
+    const tooLate =
+      moved && isPastWindow(moved) && t("moveCars.wantedBy", { time: formatTime(moved.windowEnd) });
+    return [joined(formatPlate(plate), bayWords(bay), state), time, tooLate]
+      .filter(Boolean)
+      .join("\n");
   }
 
   return (
@@ -97,6 +102,13 @@ export default function MovePreview({ cars, to, onChooseAnother }: Props) {
           lines={[lastHeardWords(car!.partnerLastHeardAt)]}
         />
       ))}
+      {pastWindow > 0 && (
+        <Banner
+          tone="bad"
+          title={t("moveCars.pastWindow", { count: pastWindow })}
+          lines={[t("moveCars.pastWindowText")]}
+        />
+      )}
       {cars.map((car) => (
         <CheckRow
           key={car.id}
