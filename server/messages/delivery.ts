@@ -1,4 +1,5 @@
 import type { Instant } from "core/time";
+import { inChunks } from "../chunks";
 import { type Context, withPartner } from "../context";
 import { NEVER, type PartnerRow } from "../db/tables";
 import { requireAccess } from "../http/access";
@@ -9,6 +10,11 @@ const POSITION_DIGITS = 9;
 interface Arrival {
   messageId: string;
   bannerUntil: Instant | null;
+}
+
+interface Delivery {
+  partner: PartnerRow;
+  own?: Arrival;
 }
 
 /** The counter stays locked until `tx` commits, so no broadcast appears behind a later one. */
@@ -35,44 +41,57 @@ export async function openInbox(tx: Context, partnerId: string): Promise<void> {
     .execute();
 }
 
-async function newBroadcasts(ctx: Context, partnerId: string) {
-  const inbox = await ctx.db
-    .selectFrom("inboxes")
-    .select(["serial", "size"])
-    .where("partnerId", "=", partnerId)
-    .executeTakeFirst();
-  const { serial = 0, size = 0 } = inbox ?? {};
-  const broadcasts = await ctx.db
+const broadcastsAfter = (ctx: Context, serial: number) =>
+  ctx.db
     .selectFrom("messages")
     .select(["id", "audience", "urgent", "serial"])
     .where("serial", ">", serial)
     .orderBy("serial")
+    .$narrowType<{ serial: number }>()
     .execute();
-  return { broadcasts, serial: broadcasts.at(-1)?.serial ?? serial, size };
+
+/** One that was never opened is empty. */
+async function inboxesOf(ctx: Context, partnerIds: string[]) {
+  const query = ctx.db.selectFrom("inboxes").selectAll().where("partnerId", "in", partnerIds);
+  const stored = new Map((await query.execute()).map((inbox) => [inbox.partnerId, inbox]));
+  return partnerIds.map((partnerId) => stored.get(partnerId) ?? { partnerId, serial: 0, size: 0 });
 }
 
-/** Adds the new broadcasts to an inbox, and then `own`. Call it with the partner's lock held. */
-export async function deliver(tx: Context, partner: PartnerRow, own?: Arrival): Promise<number> {
-  const partnerId = partner.id;
-  const { broadcasts, serial, size: before } = await newBroadcasts(tx, partnerId);
-  const audiences = [EVERYONE, cityAudience(partner.city)];
-  const arrivals = broadcasts
-    .filter(({ audience }) => audiences.includes(audience))
-    .map(({ id, urgent }): Arrival => ({ messageId: id, bannerUntil: urgent ? NEVER : null }));
-  let size = before;
-  for (const arrival of own ? [...arrivals, own] : arrivals) {
-    const position = String((size += 1)).padStart(POSITION_DIGITS, "0");
-    await tx.db
-      .insertInto("inbox")
-      .values({ partnerId, position, ...arrival })
-      .execute();
-  }
+/**
+ * Adds the new broadcasts to each inbox, and then its `own` message. It takes a chunk of partners,
+ * each once, whose locks are held. Resolves to the number of messages in each inbox.
+ */
+export async function deliver(tx: Context, deliveries: Delivery[]): Promise<number[]> {
+  const inboxes = await inboxesOf(
+    tx,
+    deliveries.map(({ partner }) => partner.id),
+  );
+  const broadcasts = await broadcastsAfter(tx, Math.min(...inboxes.map(({ serial }) => serial)));
+  const entries = deliveries.flatMap(({ partner, own }, at) => {
+    const inbox = inboxes[at]!;
+    const audiences = [EVERYONE, cityAudience(partner.city)];
+    const unseen = broadcasts.filter(({ serial }) => serial > inbox.serial);
+    const arrivals = unseen
+      .filter(({ audience }) => audiences.includes(audience))
+      .map(({ id, urgent }): Arrival => ({ messageId: id, bannerUntil: urgent ? NEVER : null }));
+    inbox.serial = unseen.at(-1)?.serial ?? inbox.serial;
+    return (own ? [...arrivals, own] : arrivals).map((arrival) => ({
+      partnerId: partner.id,
+      position: String((inbox.size += 1)).padStart(POSITION_DIGITS, "0"),
+      ...arrival,
+    }));
+  });
+  await inChunks(entries, (some) => tx.db.insertInto("inbox").values(some).execute());
   await tx.db
     .insertInto("inboxes")
-    .values({ partnerId, serial, size })
-    .onConflict((row) => row.column("partnerId").doUpdateSet({ serial, size }))
+    .values(inboxes)
+    .onConflict((row) =>
+      row
+        .column("partnerId")
+        .doUpdateSet(({ ref }) => ({ serial: ref("excluded.serial"), size: ref("excluded.size") })),
+    )
     .execute();
-  return size;
+  return inboxes.map(({ size }) => size);
 }
 
 /**
@@ -80,10 +99,10 @@ export async function deliver(tx: Context, partner: PartnerRow, own?: Arrival): 
  * the same for any audience. Resolves to the number of messages in the inbox.
  */
 export async function collectBroadcasts(ctx: Context, partnerId: string): Promise<number> {
-  const { broadcasts, size } = await newBroadcasts(ctx, partnerId);
-  if (broadcasts.length === 0) return size;
-  return withPartner(ctx, partnerId, (tx, partner) => {
+  const { serial, size } = (await inboxesOf(ctx, [partnerId]))[0]!;
+  if ((await broadcastsAfter(ctx, serial)).length === 0) return size;
+  return withPartner(ctx, partnerId, async (tx, partner) => {
     requireAccess(partner, "partner");
-    return deliver(tx, partner);
+    return (await deliver(tx, [{ partner }]))[0]!;
   });
 }

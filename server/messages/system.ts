@@ -3,7 +3,9 @@ import { isUnfinished, type JobProgress } from "core/job/progress";
 import { formatPlate } from "core/plate";
 import { addDays, bySlot, dateOf, type Slot, startOf, toInstant } from "core/time";
 import { v7 as newId } from "uuid";
-import { type Context, instantNow, withPartner } from "../context";
+import { inChunks } from "../chunks";
+import { type Context, instantNow, inTransaction } from "../context";
+import { lockPartners } from "../db/locks";
 import { partnerAudience } from "./audiences";
 import { deliver } from "./delivery";
 import type { Kind, Template, Values } from "./template";
@@ -17,25 +19,44 @@ interface ToldJob extends Slot {
   progress: JobProgress;
 }
 
-const send = (ctx: Context, partnerId: string, template: Template, urgent: boolean) =>
-  withPartner(ctx, partnerId, async (tx, partner) => {
-    if (partner.deletedAt) return;
-    const id = newId();
-    await tx.db
-      .insertInto("messages")
-      .values({
-        id,
-        audience: partnerAudience(partnerId),
-        title: "",
-        body: "",
-        template: JSON.stringify(template),
-        urgent: urgent ? 1 : 0,
-        createdAt: instantNow(tx),
-      })
-      .execute();
-    const midnight = toInstant(startOf(addDays(dateOf(tx.now()), 1)));
-    await deliver(tx, partner, { messageId: id, bannerUntil: urgent ? midnight : null });
-  });
+interface Outgoing {
+  partnerId: string;
+  template: Template;
+  urgent?: boolean;
+}
+
+async function sendChunk(tx: Context, outgoing: Outgoing[]) {
+  const byId = new Map(outgoing.map((message) => [message.partnerId, message]));
+  const partners = await lockPartners(tx.db, [...byId.keys()]);
+  const messages = partners
+    .filter(({ deletedAt }) => !deletedAt)
+    .map((partner) => ({ id: newId(), partner, ...byId.get(partner.id)! }));
+  if (messages.length === 0) return [];
+  const createdAt = instantNow(tx);
+  const rows = messages.map(({ id, partnerId, template, urgent }) => ({
+    id,
+    audience: partnerAudience(partnerId),
+    title: "",
+    body: "",
+    template: JSON.stringify(template),
+    urgent: urgent ? (1 as const) : (0 as const),
+    createdAt,
+  }));
+  await tx.db.insertInto("messages").values(rows).execute();
+  const midnight = toInstant(startOf(addDays(dateOf(tx.now()), 1)));
+  return deliver(
+    tx,
+    messages.map(({ id, partner, urgent }) => ({
+      partner,
+      own: { messageId: id, bannerUntil: urgent ? midnight : null },
+    })),
+  );
+}
+
+/** Sends any number of partners one message each. */
+export async function tellEach(ctx: Context, outgoing: Outgoing[]): Promise<void> {
+  await inTransaction(ctx, (tx) => inChunks(outgoing, (chunk) => sendChunk(tx, chunk)));
+}
 
 export const tellPartner = (
   tx: Context,
@@ -43,7 +64,7 @@ export const tellPartner = (
   kind: Kind,
   values: Values = {},
   dates?: Template["dates"],
-) => send(tx, partnerId, { kind, values, dates }, false);
+) => tellEach(tx, [{ partnerId, template: { kind, values, dates } }]);
 
 /** What a text may print about its jobs: `count`, `plate`, `date`, and the first one's `time`. */
 function describe(jobs: ToldJob[], kind: Kind, values: Values): Template {
@@ -65,7 +86,7 @@ export async function tellAboutJobs(tx: Context, jobs: ToldJob[], kind: Kind, va
     const todays = own.filter(({ date }) => date === dateOf(tx.now()));
     const assignmentIds = todays.filter((job) => isUnfinished(job.progress)).map(({ id }) => id);
     const template = { ...describe(own, kind, values), assignmentIds };
-    await send(tx, partnerId, template, todays.length > 0);
+    await tellEach(tx, [{ partnerId, template, urgent: todays.length > 0 }]);
   }
 }
 
@@ -77,6 +98,6 @@ export async function tellAboutPay<Job extends ToldJob>(
   valuesOf: (own: Job[]) => Values,
 ) {
   for (const [partnerId, own] of byPartner(jobs)) {
-    await send(tx, partnerId, describe(own, kind, valuesOf(own)), false);
+    await tellEach(tx, [{ partnerId, template: describe(own, kind, valuesOf(own)) }]);
   }
 }

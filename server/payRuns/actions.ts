@@ -5,7 +5,7 @@ import { type Context, instantNow, inTransaction } from "../context";
 import { lockPartners } from "../db/locks";
 import { found, requireAsSeen } from "../refusal";
 import { requirePayoutsOpen } from "../restore/generations";
-import { addPayout, moveLockedPayout } from "../wallet/payouts";
+import { addPayouts, moveLockedPayouts } from "../wallet/payouts";
 import { owedPartners, totalOwed } from "./next";
 
 /** Creates a payout for every balance above zero. An id that has been used pays nothing more. */
@@ -24,9 +24,13 @@ export const startPayRun = (ctx: Context, { id, seenTotalPaise }: PayRunInput) =
     // Read only now, since a run that held these locks a moment ago has emptied the balances.
     const payees = (await owedPartners(tx).execute()).filter((payee) => lockedIds.has(payee.id));
     requireAsSeen(seenTotalPaise, totalOwed(payees));
-    for (const { id: partnerId, balancePaise } of payees) {
-      await addPayout(tx, { id: newId(), partnerId, amountPaise: balancePaise, payRunId: id });
-    }
+    const payouts = payees.map(({ id: partnerId, balancePaise }) => ({
+      id: newId(),
+      partnerId,
+      amountPaise: balancePaise,
+      payRunId: id,
+    }));
+    await addPayouts(tx, payouts);
   });
 
 /** Marks the given payouts paid, or all that are unpaid. One that cannot be stops them all. */
@@ -40,8 +44,9 @@ export const markPayRunPaid = (ctx: Context, id: string, input: PayRunPaidInput)
     const chosen = input.payoutIds
       ? [...new Set(input.payoutIds)].map((payoutId) => found(byId.get(payoutId)))
       : payouts.filter(isUnpaid);
-    const paid = { status: "paid", providerRef: input.providerRef } as const;
-    for (const payout of chosen) {
-      await moveLockedPayout(tx, found(partners.get(payout.partnerId)), payout, paid);
-    }
+    await moveLockedPayouts(
+      tx,
+      chosen.map((payout) => ({ partner: found(partners.get(payout.partnerId)), payout })),
+      { status: "paid", providerRef: input.providerRef },
+    );
   });

@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 import { parse } from "csv-parse/sync";
 import { expect, test } from "vitest";
 import { balanceOf, company, HOME, tally, times } from "../testing/fixtures";
+import { countStatements } from "../testing/statements";
+import { markPayRunPaid, startPayRun } from "./actions";
 
 const BANK = { accountNumber: "001234567890", ifsc: "SBIN0001234" };
 const start = (input) => ["POST /staff/pay-runs", { id: randomUUID(), ...input }];
@@ -47,6 +49,38 @@ test("a run pays every balance once, and gives a sheet for the bank", async () =
     { Name: "Bina", Amount: "200", "Account number": BANK.accountNumber, IFSC: BANK.ifsc },
     { Name: "Chetan", Amount: "300", "UPI id": "", "Account number": "" },
   ]);
+});
+
+test("a run tells each partner of their own payout, after the broadcasts that they lack", async () => {
+  const { staff, people } = await payday();
+  const broadcast = (title) =>
+    staff.ok("POST /staff/messages", { id: randomUUID(), title, body: "Sample", urgent: false });
+  await broadcast("First");
+  await people[0].all("/messages");
+  await broadcast("Second");
+  const run = await staff.ok(...start());
+  await staff.ok(`POST /staff/pay-runs/${run.id}/paid`, { providerRef: "UTR1" });
+  for (const [n, partner] of people.entries()) {
+    const own = expect.stringContaining(`₹${n + 1}00.00`);
+    const newest = (await partner.all("/messages")).slice(0, 4);
+    expect(newest.map(({ title, body }) => `${title} ${body}`)).toEqual([
+      ...[own, own],
+      ...["Second Sample", "First Sample"],
+    ]);
+  }
+});
+
+test("paying three partners takes no more statements than paying one", async () => {
+  const { server, people } = await payday();
+  const payAll = () =>
+    countStatements(server.ctx, async (ctx) => {
+      const id = randomUUID();
+      await startPayRun(ctx, { id });
+      await markPayRunPaid(ctx, id, { providerRef: "UTR1" });
+    });
+  const forThree = await payAll();
+  await (await server.job(people[0])).perform();
+  expect(await payAll()).toBe(forThree);
 });
 
 test("the sheet leaves out a payout that is already with the bank", async () => {

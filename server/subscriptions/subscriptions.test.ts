@@ -2,6 +2,7 @@ import { STARTER_PACKAGES } from "core/starterPackages";
 import { addDays, startOf } from "core/time";
 import { expect, test } from "vitest";
 import { company, dump, HOME, northOfHome, times } from "../testing/fixtures";
+import { countStatements } from "../testing/statements";
 import {
   bookingsOf,
   nextDay,
@@ -317,4 +318,16 @@ test("a site's cars whose partner has been asked are counted apart from those wi
   expect(await staff.all("/staff/sites")).toMatchObject([
     { cars: 3, carsWithoutPartner: 1, carsAsked: 1 },
   ]);
+});
+
+test("a day's bookings for five partners' cars take no more statements than for one", async () => {
+  const { server, clock, partner } = await company();
+  const makeNextDay = () => {
+    clock.set(startOf(addDays(server.today(), 1), "00:10"));
+    return countStatements(server.ctx, makeDueBookings);
+  };
+  await regularCar(server, partner);
+  const forOne = await makeNextDay();
+  await times(4, async () => regularCar(server, await server.partner()));
+  expect(await makeNextDay()).toBe(forOne);
 });

@@ -3,6 +3,7 @@ import { formatRupees } from "core/money";
 import type { Instant } from "core/time";
 import { type ExpressionBuilder, sql } from "kysely";
 import { v7 as newId } from "uuid";
+import { inChunks } from "../chunks";
 import { type Context, instantNow } from "../context";
 import { ONE } from "../db/paging";
 import type { Tables, WalletEntryRow } from "../db/tables";
@@ -10,7 +11,7 @@ import { fieldAgainstRule } from "../refusal";
 
 // Every write here needs the partner's lock.
 
-type NewEntry = Pick<WalletEntryRow, "type" | "amountPaise" | "onceKey"> &
+type NewEntry = Pick<WalletEntryRow, "partnerId" | "type" | "amountPaise" | "onceKey"> &
   Partial<Pick<WalletEntryRow, "bookingId" | "payoutId" | "note">>;
 
 interface PaidJob {
@@ -20,27 +21,16 @@ interface PaidJob {
   payoutAmountPaise: number;
 }
 
-async function lastEntry(ctx: Context, partnerId: string) {
-  const last = await ctx.db
-    .selectFrom("wallet_entries")
-    .select(["position", "balancePaise"])
-    .where("partnerId", "=", partnerId)
-    .orderBy("position", "desc")
-    .limit(ONE)
-    .executeTakeFirst();
-  return last ?? { position: 0, balancePaise: 0 };
-}
-
-export const balanceOf = async (ctx: Context, partnerId: string): Promise<number> =>
-  (await lastEntry(ctx, partnerId)).balancePaise;
-
-/** The balance, as a column of a query that reads `partners`. */
-export const balanceColumn = (eb: ExpressionBuilder<Tables, "partners">) =>
+/** A column of each partner's newest entry, or 0, for a query that reads `partners`. */
+const ofLastEntry = (
+  eb: ExpressionBuilder<Tables, "partners">,
+  column: "position" | "balancePaise",
+) =>
   eb.cast<number>(
     eb.fn.coalesce(
       eb
         .selectFrom("wallet_entries")
-        .select("balancePaise")
+        .select(column)
         .whereRef("wallet_entries.partnerId", "=", "partners.id")
         .orderBy("position", "desc")
         .limit(ONE),
@@ -49,16 +39,43 @@ export const balanceColumn = (eb: ExpressionBuilder<Tables, "partners">) =>
     "bigint",
   );
 
-async function append(tx: Context, partnerId: string, entries: NewEntry[]): Promise<void> {
-  let last = await lastEntry(tx, partnerId);
-  const rows = entries.map((entry) => {
-    last = { position: last.position + 1, balancePaise: last.balancePaise + entry.amountPaise };
-    return { id: newId(), partnerId, createdAt: instantNow(tx), ...entry, ...last };
-  });
-  await tx.db.insertInto("wallet_entries").values(rows).execute();
+/** The balance, as a column of a query that reads `partners`. */
+export const balanceColumn = (eb: ExpressionBuilder<Tables, "partners">) =>
+  ofLastEntry(eb, "balancePaise");
+
+async function lastEntries(ctx: Context, partnerIds: string[]) {
+  const rows = await ctx.db
+    .selectFrom("partners")
+    .select((eb) => [
+      "id",
+      ofLastEntry(eb, "position").as("position"),
+      balanceColumn(eb).as("balancePaise"),
+    ])
+    .where("id", "in", partnerIds)
+    .execute();
+  return new Map(rows.map(({ id, ...last }) => [id, last]));
 }
 
+export const balanceOf = async (ctx: Context, partnerId: string): Promise<number> =>
+  (await lastEntries(ctx, [partnerId])).get(partnerId)?.balancePaise ?? 0;
+
+const append = (tx: Context, entries: NewEntry[]) =>
+  inChunks(entries, async (chunk) => {
+    const lastOf = await lastEntries(
+      tx,
+      chunk.map(({ partnerId }) => partnerId),
+    );
+    const rows = chunk.map((entry) => {
+      const last = lastOf.get(entry.partnerId)!;
+      last.position += 1;
+      last.balancePaise += entry.amountPaise;
+      return { id: newId(), createdAt: instantNow(tx), ...entry, ...last };
+    });
+    return tx.db.insertInto("wallet_entries").values(rows).execute();
+  });
+
 const creditOf = (job: PaidJob, note: string | null = null): NewEntry => ({
+  partnerId: job.partnerId,
   bookingId: job.bookingId,
   type: "job_credit",
   amountPaise: job.payoutAmountPaise,
@@ -67,6 +84,7 @@ const creditOf = (job: PaidJob, note: string | null = null): NewEntry => ({
 });
 
 const deductionOf = (job: PaidJob, deductionPaise: number, note: string): NewEntry => ({
+  partnerId: job.partnerId,
   bookingId: job.bookingId,
   type: "deduction",
   amountPaise: -deductionPaise,
@@ -75,10 +93,10 @@ const deductionOf = (job: PaidJob, deductionPaise: number, note: string): NewEnt
 });
 
 export const creditJob = (tx: Context, job: PaidJob, note?: string) =>
-  append(tx, job.partnerId, [creditOf(job, note)]);
+  append(tx, [creditOf(job, note)]);
 
 export const creditJobLess = (tx: Context, job: PaidJob, deductionPaise: number, note: string) =>
-  append(tx, job.partnerId, [creditOf(job), deductionOf(job, deductionPaise, note)]);
+  append(tx, [creditOf(job), deductionOf(job, deductionPaise, note)]);
 
 export async function creditedAt(ctx: Context, job: PaidJob): Promise<Instant | undefined> {
   const credit = await ctx.db
@@ -96,21 +114,19 @@ export async function deductAfterCredit(tx: Context, job: PaidJob, paise: number
     const balance = formatRupees(balancePaise);
     throw fieldAgainstRule("amountPaise", "deduction_exceeds_balance", { balance });
   }
-  await append(tx, job.partnerId, [deductionOf(job, paise, note)]);
+  await append(tx, [deductionOf(job, paise, note)]);
 }
 
 /** A new payout takes its amount from the wallet, and a failed one gives it back. */
-export function enterPayout(
-  tx: Context,
-  payout: Pick<Payout, "id" | "partnerId" | "status" | "amountPaise" | "failureReason">,
-) {
-  const failed = payout.status === "failed";
-  const entry: NewEntry = {
-    payoutId: payout.id,
-    type: "payout",
-    amountPaise: failed ? payout.amountPaise : -payout.amountPaise,
-    onceKey: `${failed ? "reversal" : "payout"} ${payout.id}`,
-    note: payout.failureReason,
-  };
-  return append(tx, payout.partnerId, [entry]);
-}
+export const enterPayouts = (tx: Context, payouts: Payout[]) =>
+  append(
+    tx,
+    payouts.map(({ id, partnerId, status, amountPaise, failureReason }) => ({
+      partnerId,
+      payoutId: id,
+      type: "payout",
+      amountPaise: status === "failed" ? amountPaise : -amountPaise,
+      onceKey: `${status === "failed" ? "reversal" : "payout"} ${id}`,
+      note: failureReason,
+    })),
+  );

@@ -1,10 +1,12 @@
 import { NEXT_PAYOUT_STATUSES, type Payout } from "core/api/wallet";
 import { bankReferenceIn } from "core/bankReference";
+import { groupBy } from "core/groupBy";
 import { formatRupees } from "core/money";
 import type { PayoutInput, PayoutStatusInput, ReferenceInput } from "core/schemas/payout";
+import { inChunks } from "../chunks";
 import { type Context, instantNow, withPartner } from "../context";
 import type { PartnerRow } from "../db/tables";
-import { tellPartner } from "../messages/system";
+import { tellEach } from "../messages/system";
 import { readPayTo } from "../partners/view";
 import {
   againstRule,
@@ -14,7 +16,7 @@ import {
   requireSameContent,
 } from "../refusal";
 import { requirePayoutsOpen } from "../restore/generations";
-import { balanceOf, enterPayout } from "./ledger";
+import { balanceOf, enterPayouts } from "./ledger";
 
 type NewPayout = Pick<Payout, "id" | "partnerId" | "amountPaise"> & { payRunId?: string };
 
@@ -23,27 +25,39 @@ const findPayout = (ctx: Context, id: string) =>
 
 const announce = (
   tx: Context,
-  payout: Payout,
+  payouts: Payout[],
   news: "requested" | "paid" | "failed" | "reference",
 ) =>
-  tellPartner(tx, payout.partnerId, `payout_${news}`, {
-    amount: formatRupees(payout.amountPaise),
-    reference: payout.providerRef ?? "",
-    reason: payout.failureReason ?? "",
-  });
+  tellEach(
+    tx,
+    payouts.map(({ partnerId, amountPaise, providerRef, failureReason }) => ({
+      partnerId,
+      template: {
+        kind: `payout_${news}`,
+        values: {
+          amount: formatRupees(amountPaise),
+          reference: providerRef ?? "",
+          reason: failureReason ?? "",
+        },
+      },
+    })),
+  );
 
-/** Call it with the partner's lock held, once the balance is known to cover it. */
-export async function addPayout(tx: Context, details: NewPayout): Promise<void> {
+/** One for each partner. Call it with their locks held, once the balances are known to cover them. */
+export async function addPayouts(tx: Context, details: NewPayout[]): Promise<void> {
   const now = instantNow(tx);
-  const payout = await tx.db
-    .insertInto("payouts")
-    .values({ ...details, status: "requested", createdAt: now, updatedAt: now })
-    .onConflict((repeat) => repeat.column("id").doNothing())
-    .returningAll()
-    .executeTakeFirst();
-  if (!payout) throw againstRule("id_in_use");
-  await enterPayout(tx, payout);
-  await announce(tx, payout, "requested");
+  const fresh = { status: "requested", createdAt: now, updatedAt: now } as const;
+  const payouts = await inChunks(details, (chunk) =>
+    tx.db
+      .insertInto("payouts")
+      .values(chunk.map((payout) => ({ ...payout, ...fresh })))
+      .onConflict((repeat) => repeat.column("id").doNothing())
+      .returningAll()
+      .execute(),
+  );
+  if (payouts.length < details.length) throw againstRule("id_in_use");
+  await enterPayouts(tx, payouts);
+  await announce(tx, payouts, "requested");
 }
 
 export const createPayout = (ctx: Context, { seenBalancePaise, ...details }: PayoutInput) =>
@@ -56,7 +70,7 @@ export const createPayout = (ctx: Context, { seenBalancePaise, ...details }: Pay
     if (details.amountPaise > balance) {
       throw fieldAgainstRule("amountPaise", "exceeds_balance", { balance: formatRupees(balance) });
     }
-    await addPayout(tx, details);
+    await addPayouts(tx, [details]);
   });
 
 /** No free text is stored about someone whose data has been deleted. */
@@ -65,26 +79,29 @@ function referenceColumns(partner: PartnerRow, typed: string) {
   return { bankRef, providerRef: partner.deletedAt ? bankRef : typed };
 }
 
-const update = (tx: Context, id: string, changes: Partial<Payout>) =>
-  tx.db
-    .updateTable("payouts")
-    .set({ ...changes, updatedAt: instantNow(tx) })
-    .where("id", "=", id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+const update = (tx: Context, ids: string[], changes: Partial<Payout>) =>
+  inChunks(ids, (chunk) =>
+    tx.db
+      .updateTable("payouts")
+      .set({ ...changes, updatedAt: instantNow(tx) })
+      .where("id", "in", chunk)
+      .returningAll()
+      .execute(),
+  );
 
-/** Call it with the partner's lock held. An exact repeat does nothing. */
-export async function moveLockedPayout(
-  tx: Context,
-  partner: PartnerRow,
-  before: Payout,
-  input: PayoutStatusInput,
-): Promise<void> {
+interface PayoutOf {
+  partner: PartnerRow;
+  payout: Payout;
+}
+
+/** The columns that a change of status sets, or null for an exact repeat. */
+function statusColumns({ partner, payout: before }: PayoutOf, input: PayoutStatusInput) {
   const { status } = input;
   const reference = input.providerRef ? referenceColumns(partner, input.providerRef) : undefined;
   const failureReason = (status === "failed" && !partner.deletedAt && input.failureReason) || null;
   const isSameReference = !reference || reference.providerRef === before.providerRef;
-  if (status === before.status && isSameReference && failureReason === before.failureReason) return;
+  if (status === before.status && isSameReference && failureReason === before.failureReason)
+    return null;
   if (status === "paid" && before.status === "paid") {
     throw againstRule("already_paid", { reference: before.providerRef ?? "" });
   }
@@ -93,9 +110,21 @@ export async function moveLockedPayout(
   if (status === "failed" && partner.deletedAt && !input.toDeletedAccount) {
     throw againstRule("payout_to_deleted");
   }
-  const payout = await update(tx, before.id, { status, failureReason, ...reference });
-  if (status === "failed") await enterPayout(tx, payout);
-  if (status !== "processing") await announce(tx, payout, status);
+  return { status, failureReason, ...reference };
+}
+
+/** Gives payouts a status, all or none. Each is another partner's, whose lock is held. */
+export async function moveLockedPayouts(tx: Context, all: PayoutOf[], input: PayoutStatusInput) {
+  const changes = all.map((each) => ({ id: each.payout.id, columns: statusColumns(each, input) }));
+  const updated: Payout[][] = [];
+  for (const alike of groupBy(changes, ({ columns }) => JSON.stringify(columns)).values()) {
+    const { columns } = alike[0]!;
+    const ids = alike.map(({ id }) => id);
+    if (columns) updated.push(await update(tx, ids, columns));
+  }
+  const moved = updated.flat();
+  if (input.status === "failed") await enterPayouts(tx, moved);
+  if (input.status !== "processing") await announce(tx, moved, input.status);
 }
 
 async function withPayout(
@@ -110,7 +139,7 @@ async function withPayout(
 }
 
 export const movePayout = (ctx: Context, id: string, input: PayoutStatusInput) =>
-  withPayout(ctx, id, (tx, partner, payout) => moveLockedPayout(tx, partner, payout, input));
+  withPayout(ctx, id, (tx, partner, payout) => moveLockedPayouts(tx, [{ partner, payout }], input));
 
 export const correctReference = (ctx: Context, id: string, input: ReferenceInput) =>
   withPayout(ctx, id, async (tx, partner, payout) => {
@@ -118,5 +147,5 @@ export const correctReference = (ctx: Context, id: string, input: ReferenceInput
     const reference = referenceColumns(partner, input.providerRef);
     if (reference.providerRef === payout.providerRef) return;
     requireAsSeen(input.seenProviderRef, payout.providerRef);
-    await announce(tx, await update(tx, id, reference), "reference");
+    await announce(tx, await update(tx, [id], reference), "reference");
   });
