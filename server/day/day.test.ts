@@ -78,6 +78,21 @@ test("on the next day, whatever was not done or reported is late", async () => {
   expect([totals.late, undone]).toEqual([9, 12]);
 });
 
+test("a partner is due, and was on duty, by the date in India", async () => {
+  const { server, staff, clock, partner } = await company();
+  await server.job(partner, { date: "2027-03-11", slotStart: "00:00", slotEnd: "00:15" });
+  const contact = async () => (await staff.ok("GET /staff/day?date=2027-03-11")).items[0].contact;
+  await partner.ok("POST /duty", { onDuty: false });
+  clock.set(startOf("2027-03-10", "23:59"));
+  expect(await contact()).toBe("not_due");
+  clock.advance(MINUTE_MS);
+  expect(await contact()).toBe("never_on_duty");
+  await partner.ok("POST /duty", { onDuty: true });
+  clock.advance(MINUTE_MS);
+  await partner.ok("POST /duty", { onDuty: false });
+  expect(await contact()).toBe("went_off_duty");
+});
+
 test("a long day comes in pages that hold each partner once", async () => {
   const { server, staff } = await company();
   await times(60, async (n) =>

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import type { CarCounts, PartnerDay } from "core/api/day";
 import { contactOf } from "core/day";
 import { distanceM } from "core/geo";
@@ -46,27 +47,44 @@ function selectVisits(ctx: Context, date: LocalDate) {
     ]);
 }
 
-const selectPartners = (ctx: Context, date: LocalDate) =>
+/** What is the same for every row of a day. */
+const timesOf = (date: LocalDate, nowMs: number) => ({
+  nowMs,
+  isToday: date === dateOf(nowMs),
+  hasBegun: date <= dateOf(nowMs),
+  timeReached: endedBy(date, nowMs),
+  start: toInstant(startOf(date)),
+  end: toInstant(startOf(addDays(date, 1))),
+});
+type Times = ReturnType<typeof timesOf>;
+
+const selectPartners = (ctx: Context, { start, end }: Times) =>
   ctx.db
     .selectFrom("partners")
     .select(["id", "fullName", "phone", "dutyStartAt", "lastHeardAt"])
     .select(["lastLat", "lastLng", "lastLocAt"])
-    .select((partner) =>
-      partner
-        .selectFrom("duty_sessions")
-        .select(({ fn }) => fn.min("startAt").as("first"))
-        .whereRef("partnerId", "=", "partners.id")
-        .where("startAt", ">=", toInstant(startOf(date)))
-        .where("startAt", "<", toInstant(startOf(addDays(date, 1))))
-        .as("firstDutyAt"),
+    .select(({ exists, selectFrom }) =>
+      exists(
+        selectFrom("duty_sessions")
+          .select("startAt")
+          .whereRef("partnerId", "=", "partners.id")
+          .where("startAt", ">=", start)
+          .where("startAt", "<", end),
+      ).as("beganDuty"),
     );
 
 type Visit = InferResult<ReturnType<typeof selectVisits>>[number];
 type Partner = InferResult<ReturnType<typeof selectPartners>>[number];
 
 export function sumCounts(parts: CarCounts[]): CarCounts {
-  const sum = (name: keyof CarCounts) => parts.reduce((total, part) => total + part[name], 0);
-  return { total: sum("total"), done: sum("done"), late: sum("late"), reported: sum("reported") };
+  const sum = { total: 0, done: 0, late: 0, reported: 0 };
+  for (const { total, done, late, reported } of parts) {
+    sum.total += total;
+    sum.done += done;
+    sum.late += late;
+    sum.reported += reported;
+  }
+  return sum;
 }
 
 /** The place with the earliest car to do, or else the one with the last car. */
@@ -77,25 +95,20 @@ function currentVisit(visits: Visit[]): Visit {
     : visits.reduce((a, b) => (b.lastAt > a.lastAt ? b : a));
 }
 
-function partnerDayOf(
-  partner: Partner,
-  visits: Visit[],
-  date: LocalDate,
-  nowMs: number,
-): PartnerDay {
+function partnerDayOf(partner: Partner, visits: Visit[], times: Times): PartnerDay {
+  const { nowMs, isToday, hasBegun, timeReached, start, end } = times;
   const counts = sumCounts(visits);
   const { place, nextAt } = currentVisit(visits);
-  const position = pinOf({ lat: partner.lastLat, lng: partner.lastLng });
-  const wasSeenToday = partner.lastLocAt && dateOf(Date.parse(partner.lastLocAt)) === date;
+  const { lastLat: lat, lastLng: lng, lastLocAt } = partner;
+  const position = lastLocAt && start <= lastLocAt && lastLocAt < end && pinOf({ lat, lng });
   const signs = {
     hasCarsToDo: nextAt !== null,
-    isDue: nextAt !== null && startOf(date, nextAt) <= nowMs,
-    isWorking:
-      date === dateOf(nowMs) && (isOnDuty(partner, nowMs) || visits.some(({ begun }) => begun)),
-    cameOnDuty: partner.firstDutyAt !== null || counts.done > 0,
+    isDue: nextAt !== null && hasBegun && nextAt <= timeReached,
+    isWorking: isToday && (isOnDuty(partner, nowMs) || visits.some(({ begun }) => begun)),
+    cameOnDuty: Boolean(partner.beganDuty) || counts.done > 0,
     lastHeardAt: partner.lastHeardAt,
     lastSeenAtOwnPlace: Boolean(
-      wasSeenToday && position && visits.some((visit) => distanceM(position, visit) <= ON_SITE_M),
+      position && visits.some((visit) => distanceM(position, visit) <= ON_SITE_M),
     ),
   };
   return {
@@ -120,9 +133,11 @@ export async function partnerDays(
   const all = selectVisits(ctx, date);
   const visits = await (partnerId ? all.where("partnerId", "=", partnerId) : all).execute();
   const visitsOf = groupBy(visits, (visit) => visit.partnerId);
-  const partners = await inChunks([...visitsOf.keys()], (ids) =>
-    selectPartners(ctx, date).where("id", "in", ids).execute(),
-  );
-  const nowMs = ctx.now();
-  return partners.map((partner) => partnerDayOf(partner, visitsOf.get(partner.id)!, date, nowMs));
+  const times = timesOf(date, ctx.now());
+  return inChunks([...visitsOf.keys()], async (ids) => {
+    // A city's day is thousands of rows, so other calls are let in between its parts.
+    await setImmediate();
+    const partners = await selectPartners(ctx, times).where("id", "in", ids).execute();
+    return partners.map((partner) => partnerDayOf(partner, visitsOf.get(partner.id)!, times));
+  });
 }
