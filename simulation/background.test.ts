@@ -49,6 +49,17 @@ test("told to wait, the phone holds back every photo for that long and loses no 
   expect(await m.credits()).toHaveLength(3);
 });
 
+test("a reply that is kept only after a long freeze shows its true age", async () => {
+  const m = await startMorning();
+  await m.loseSignal();
+  const lostMs = m.timeline.now();
+  await m.timeline.advance(60 * MINUTE_MS);
+  await m.phone.outbox.keep("wallet", { balancePaise: 100 });
+  const { readAt } = m.phone.state().kept.wallet;
+  expect(Date.parse(readAt)).toBeLessThanOrEqual(lostMs);
+  expect(Date.parse(readAt)).toBeGreaterThan(lostMs - 5 * MINUTE_MS);
+});
+
 test("a message read offline is marked on the server later, and kept reads outlast a restart", async () => {
   const m = await startMorning();
   const [{ id }] = (await m.account.ok("GET /messages")).items;

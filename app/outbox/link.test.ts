@@ -184,6 +184,20 @@ describe("the server's time", () => {
     expect(link.lastReply().offsetMs).toBeCloseTo(0, -2);
   });
 
+  test("a reply that was frozen along with the app does not set the time", async () => {
+    const { timeline, link, ask, start, onMe, phone } = setUp();
+    await ask();
+    const known = link.lastReply();
+    // Any two clocks drift a little apart.
+    phone.skewMs = SECOND_MS;
+    onMe({ replyLateMs: SECOND_MS });
+    const frozen = start();
+    await timeline.advance(SECOND_MS / 2);
+    phone.skewMs += HOUR_MS;
+    expect(await timeline.finish(frozen)).toMatchObject({ kind: "ok" });
+    expect(link.lastReply()).toEqual(known);
+  });
+
   test("an image from a cache says nothing of the time", async () => {
     const { timeline, link, ask, onMe } = setUp();
     onMe({ reply: ourReply(timeline, 200, new Uint8Array(3)) });

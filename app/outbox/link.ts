@@ -76,7 +76,8 @@ export function createLink({ transport, clock, onShutOut, serverId = null }: Lin
     if (isNew) generationsHeard += 1;
     generation = heard;
     replies += 1;
-    learnOffset(serverMs, asked.ms);
+    // A reply from beyond its deadline was frozen along with the app, and its time is long past.
+    if (clock.now() - asked.ms <= call.timeoutMs) learnOffset(serverMs, asked.ms);
     setOnline(true);
     if (isNew && !closed) notify();
     return reply;
