@@ -7,6 +7,7 @@ test("Duty hours shows a duty ended offline, after a restart and after reconnect
 }) => {
   const partner = await company.partner({ at: HOME });
   const phone = await signedIn(partner);
+  await expect(phone.duty).toBeChecked();
   await phone.tap("Profile");
   await phone.tap("Duty hours");
   await phone.sees("– now");
@@ -14,8 +15,7 @@ test("Duty hours shows a duty ended offline, after a restart and after reconnect
   await phone.tap("Back");
   await phone.loseSignal();
   await phone.pass(76);
-  await phone.duty.click();
-  await expect(phone.duty).not.toBeChecked();
+  await phone.goOffDuty();
   await phone.pass(10);
   await phone.page.reload();
   await phone.tap("Profile");

@@ -60,7 +60,7 @@ test("going off duty offline stops location at once, and no ping is dated after 
   await expect.poll(() => pingsOf(company, partner)).toHaveLength(1);
   await phone.loseSignal();
   await phone.pass(1);
-  await phone.duty.click();
+  await phone.goOffDuty();
   await phone.tap("Profile");
   await phone.sees("Location is not being shared");
   await phone.pass(5);
@@ -124,7 +124,7 @@ test("off duty, location goes on for an active job until it is reported undoable
   await phone.tap("Mark arrived");
   await phone.tap("Close");
   await phone.tap("Back");
-  await phone.duty.click();
+  await phone.goOffDuty();
   await phone.sees("Location is shared until this job is finished");
 
   await phone.tap("Continue job");

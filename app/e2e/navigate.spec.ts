@@ -54,8 +54,7 @@ test("Navigate uses no old position, sends none off duty, and leaves a cancelled
 
   await phone.tap("Back");
   await phone.tap("Back");
-  await phone.duty.click();
-  await expect(phone.duty).not.toBeChecked();
+  await phone.goOffDuty();
   const asked = [];
   phone.page.on("request", (request) => request.url().includes("lat=") && asked.push(request));
   await phone.openNextJob();

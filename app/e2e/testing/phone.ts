@@ -70,6 +70,13 @@ export function phoneOf(page) {
       await expect(phone.duty).toBeChecked();
     },
 
+    /** A phone that has just signed in may not have heard yet that it is on duty. */
+    async goOffDuty() {
+      await expect(phone.duty).toBeChecked();
+      await phone.duty.click();
+      await expect(phone.duty).not.toBeChecked();
+    },
+
     async shoot(...counts) {
       for (const count of counts) {
         await phone.tap("Take photo");
