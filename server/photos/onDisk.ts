@@ -14,7 +14,7 @@ export async function syncFolder(path: string) {
   await folder.sync().finally(() => folder.close());
 }
 
-export function ignoreMissing(error: NodeJS.ErrnoException) {
+function ignoreMissing(error: NodeJS.ErrnoException) {
   if (error.code !== "ENOENT") throw error;
   return undefined;
 }

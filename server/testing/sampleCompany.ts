@@ -25,10 +25,10 @@ function seeded(seed) {
   return { next, pick: (list) => list[Math.floor(next() * list.length)] };
 }
 
-export const samplePartnerPhone = (n) => `+91900${2_000_000 + n}`;
+const samplePartnerPhone = (n) => `+91900${2_000_000 + n}`;
 
 /** Sites lie 700 m apart around HOME. Four in five are basements. */
-export const sampleSite = (n) => {
+const sampleSite = (n) => {
   const { lat, lng } = shifted(
     HOME,
     (Math.floor(n / 5) % 25) * 700 - 1400,
