@@ -1,4 +1,4 @@
-import IconPay from "@material-symbols/svg-400/rounded/currency_rupee.svg";
+import IconPaid from "@material-symbols/svg-400/rounded/currency_rupee.svg";
 import IconDelete from "@material-symbols/svg-400/rounded/delete.svg";
 import IconCancel from "@material-symbols/svg-400/rounded/event_busy.svg";
 import IconRegular from "@material-symbols/svg-400/rounded/event_repeat.svg";
@@ -8,6 +8,8 @@ import IconDeduction from "@material-symbols/svg-400/rounded/remove.svg";
 import IconKept from "@material-symbols/svg-400/rounded/folder.svg";
 import IconQuestion from "@material-symbols/svg-400/rounded/help.svg";
 import IconDuty from "@material-symbols/svg-400/rounded/history.svg";
+import IconHeld from "@material-symbols/svg-400/rounded/hourglass_top.svg";
+import IconPhone from "@material-symbols/svg-400/rounded/mobile.svg";
 import IconLocation from "@material-symbols/svg-400/rounded/location_on.svg";
 import IconOthers from "@material-symbols/svg-400/rounded/public.svg";
 import IconPurpose from "@material-symbols/svg-400/rounded/task_alt.svg";
@@ -29,7 +31,8 @@ import type { Glyph, ScreenProps } from "types";
 const SECTION_ICONS: Record<SectionId, Glyph> = {
   choice: IconChoice,
   work: IconClean,
-  pay: IconPay,
+  paid: IconPaid,
+  pay: IconHeld,
   regular: IconRegular,
   basement: IconBasement,
   photos: IconPhotos,
@@ -39,6 +42,7 @@ const SECTION_ICONS: Record<SectionId, Glyph> = {
   question: IconQuestion,
   purpose: IconPurpose,
   location: IconLocation,
+  phone: IconPhone,
   kept: IconKept,
   others: IconOthers,
   deletion: IconDelete,
