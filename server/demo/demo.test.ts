@@ -1,6 +1,6 @@
 import { LOCALES } from "core/locales/index";
 import { distanceM } from "core/geo";
-import { startOf } from "core/time";
+import { MINUTE_MS, startOf } from "core/time";
 import { expect, onTestFinished, test } from "vitest";
 import { harnessOf, manualClock } from "../testing/harness";
 import { ONE_TAP_ACCOUNTS } from "./accounts";
@@ -42,42 +42,42 @@ test("the sign-in page has four one-tap accounts, each in its own state", async 
     expect(customerName).toContain("(sample)");
 });
 
-test.each(["00:05", "12:10", "23:58"])(
-  "at %s, jobs appear around the visitor and can be done",
-  async (time) => {
-    const server = await demoAt(time);
-    const visitor = await server.signIn(ONE_TAP_ACCOUNTS[0]);
-    await visitor.ok("POST /duty", { onDuty: true });
-    await server.ping(visitor, { lat: 19.076, lng: 72.8777 });
-    server.clock.advance(1000);
-    await server.ping(visitor, DELHI);
-    const running = await startedJobOf(visitor);
-    expect(running).toMatchObject({
-      status: "in_progress",
-      date: server.today(),
-      ...DELHI,
-      photos: [{}, {}],
-    });
+test.each([
+  ["00:05", "2027-03-10"],
+  ["12:10", "2027-03-10"],
+  ["23:58", "2027-03-11"],
+])("at %s, jobs appear around the visitor from %s, and can be done", async (time, firstDate) => {
+  const server = await demoAt(time);
+  const visitor = await server.signIn(ONE_TAP_ACCOUNTS[0]);
+  await visitor.ok("POST /duty", { onDuty: true });
+  await server.ping(visitor, { lat: 19.076, lng: 72.8777 });
+  server.clock.advance(1000);
+  await server.ping(visitor, DELHI);
+  const running = await startedJobOf(visitor);
+  expect(running).toMatchObject({
+    status: "in_progress",
+    date: server.today(),
+    ...DELHI,
+    photos: [{}, {}],
+  });
 
-    const offers = await visitor.all("/offers");
-    expect(offers[0]).toMatchObject({ distanceKm: 0.1, date: server.today() });
-    const outcomes = [];
-    for (const { id } of offers)
-      outcomes.push(await visitor.outcome(`POST /bookings/${id}/accept`));
-    expect(outcomes).toEqual(["200", "200", "409 already_taken", "200", "200", "200"]);
-    const nearest = server.drive(
-      visitor,
-      await visitor.ok(`POST /bookings/${offers[0].id}/accept`),
-    );
-    expect((await nearest.arrive(DELHI)).flags).toEqual([]);
-    expect((await server.drive(visitor, running).complete({ at: DELHI, afterMs: 0 })).pay).toBe(
-      "credited",
-    );
+  const offers = await visitor.all("/offers");
+  expect(offers[0]).toMatchObject({ distanceKm: 0.1, date: firstDate });
+  expect(
+    offers.filter(({ date, slotEnd }) => startOf(date, slotEnd) <= server.clock.now()),
+  ).toEqual([]);
+  const outcomes = [];
+  for (const { id } of offers) outcomes.push(await visitor.outcome(`POST /bookings/${id}/accept`));
+  expect(outcomes).toEqual(["200", "200", "409 already_taken", "200", "200", "200"]);
+  const nearest = server.drive(visitor, await visitor.ok(`POST /bookings/${offers[0].id}/accept`));
+  expect((await nearest.arrive(DELHI)).flags).toEqual([]);
+  expect((await server.drive(visitor, running).complete({ at: DELHI, afterMs: 0 })).pay).toBe(
+    "credited",
+  );
 
-    await server.ping(visitor, DELHI);
-    expect(await visitor.all("/offers")).toHaveLength(offers.length);
-  },
-);
+  await server.ping(visitor, DELHI);
+  expect(await visitor.all("/offers")).toHaveLength(offers.length);
+});
 
 test("the started job is completed without a flag even before any ping", async () => {
   const server = await demoAt("10:00");
@@ -106,5 +106,14 @@ test("staff find a morning in progress, with nothing doubtful in its photos", as
     .filter(({ siteName }) => siteName === "Sample Gardens")
     .map(({ status }) => status);
   expect(statuses).toEqual([...Array(5).fill("completed"), ...Array(5).fill("accepted")]);
+  server.clock.advance(5 * MINUTE_MS);
+  const day = await staff.ok("GET /staff/day");
+  expect(day.open).toBe(3);
+  expect(Object.fromEntries(day.items.map((row) => [row.partnerName, row.contact]))).toEqual({
+    "Ravi (sample)": "no_signal",
+    "Sunil (sample)": "no_signal_since_gate",
+    "Kiran (sample)": "finished",
+    "Deepa (sample)": "never_on_duty",
+  });
   expect(await staff.all("/staff/notices")).toEqual([]);
 });
