@@ -54,7 +54,7 @@ async function installAndWork(source) {
   const command = join(cwd, "node_modules/.bin/partner-workforce");
   expect(await shell(cwd, command, "--version")).toBe(`${version}\n`);
   expect(await shell(cwd, command, "--help")).toContain("DATA_DIR");
-  const options = { cwd, entry: [command] };
+  const options = { cwd, command };
 
   const demo = await serverProcess("demo", {}, options);
   const [samplePartner, , , sampleStaff] = ONE_TAP_ACCOUNTS;

@@ -6,6 +6,8 @@ import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
 export const APP = join(ROOT, "app");
+/** The built `partner-workforce` command. */
+export const CLI = join(ROOT, "dist/cli.js");
 
 export const announce = (step: string) => console.error(`> ${step}`);
 

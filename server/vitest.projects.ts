@@ -6,16 +6,17 @@ if (!hasPostgres) {
   console.warn(`The server's tests on PostgreSQL are skipped. ${NO_POSTGRES}`);
 }
 
+const BUILD = "server/testing/buildSetup.ts";
 // No test is timed. The limits only end one that hangs.
 const shared = { include: ["server/**/*.test.ts"], testTimeout: 120_000, hookTimeout: 120_000 };
-const onSqlite = { test: { ...shared, name: "server-sqlite" } };
+const onSqlite = { test: { ...shared, name: "server-sqlite", globalSetup: [BUILD] } };
 const onPostgres = {
   test: {
     ...shared,
     name: "server-postgres",
     // These use no database, or only the demo's.
     exclude: ["server/demo/**", "server/photos/**", "server/http/webApp.test.ts"],
-    globalSetup: ["server/testing/postgresSetup.ts"],
+    globalSetup: [BUILD, "server/testing/postgresSetup.ts"],
   },
 };
 

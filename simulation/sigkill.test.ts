@@ -1,12 +1,8 @@
-import { mkdir, writeFile } from "node:fs/promises";
-import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
 import { HOUR_MS, MINUTE_MS, toInstant } from "core/time";
 import { sql } from "kysely";
 import sharp from "sharp";
 import { expect, onTestFinished, test } from "vitest";
-import { buildCli } from "../scripts/build/cli";
-import { ROOT } from "../scripts/tools";
 import { scratchFolder } from "../server/testing/fixtures";
 import { HOME, makeJpeg, manualClock, startServer } from "../server/testing/harness";
 import { serverProcess } from "../server/testing/processes";
@@ -47,21 +43,9 @@ async function plannedWork(dataDir) {
   return plans;
 }
 
-/** A bundle starts much faster than the source. Inside node_modules, it finds its packages. */
-async function bundledCli() {
-  const cache = join(ROOT, "node_modules/.cache");
-  await mkdir(cache, { recursive: true });
-  const folder = scratchFolder(cache);
-  await writeFile(join(folder, "package.json"), JSON.stringify({ type: "module" }));
-  const cli = join(folder, "cli.js");
-  await buildCli(cli);
-  return cli;
-}
-
 test(`${KILLS} SIGKILLs under upload load lose nothing that was acknowledged, and double nothing`, async () => {
   const dataDir = scratchFolder();
   const plans = await plannedWork(dataDir);
-  const entry = [await bundledCli()];
   const random = createRandom("sigkill");
   const acknowledged = new Set();
 
@@ -80,7 +64,7 @@ test(`${KILLS} SIGKILLs under upload load lose nothing that was acknowledged, an
   }
 
   for (let life = 0; life <= KILLS; life++) {
-    const running = await serverProcess("serve", { DATA_DIR: dataDir }, { entry });
+    const running = await serverProcess("serve", { DATA_DIR: dataDir });
     const kill = () => running.child.kill("SIGKILL");
     let answersLeft = life < KILLS ? random.between(4, 16) : Infinity;
     // The pause only spreads the kills over the stages of a request.

@@ -10,6 +10,7 @@ export default [
       name: "simulation",
       include: ["simulation/**/*.test.ts"],
       exclude: [MUTATION_TEST],
+      globalSetup: ["server/testing/buildSetup.ts"],
       testTimeout,
       hookTimeout: testTimeout,
     },

@@ -7,6 +7,6 @@ export const WEB_FOLDER = join(ROOT, "dist/web");
 
 /** Everything that the `partner-workforce` command needs. */
 export async function buildAll() {
-  await buildCli(join(ROOT, "dist/cli.js"));
+  await buildCli();
   await buildWeb(WEB_FOLDER);
 }

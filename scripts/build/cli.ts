@@ -3,7 +3,7 @@ import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
 import { isBuiltin } from "node:module";
 import { dirname, join, parse } from "node:path";
 import { build, type Metafile } from "esbuild";
-import { readManifest, ROOT } from "../tools";
+import { CLI, readManifest, ROOT } from "../tools";
 import { filesIn, fingerprint } from "./files";
 
 /** The command starts these, from beside itself, for work that may take a lot of memory. */
@@ -39,14 +39,14 @@ async function replaceFile(path: string, content: string, mode?: number) {
 }
 
 /** Quick, so it is simply done every time. */
-export async function buildCli(outfile: string) {
+export async function buildCli() {
   const { outputFiles, metafile } = await build({
     absWorkingDir: ROOT,
     entryPoints: {
-      [parse(outfile).name]: "server/cli/main.ts",
+      [parse(CLI).name]: "server/cli/main.ts",
       ...Object.fromEntries(CHILD_PROGRAMS.map((path) => [parse(path).name, path])),
     },
-    outdir: dirname(outfile),
+    outdir: dirname(CLI),
     bundle: true,
     platform: "node",
     format: "esm",

@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { readFileSync } from "node:fs";
+import { readFile } from "node:fs/promises";
 import { request } from "node:http";
 import { LIMITS } from "core/limits";
 import sharp from "sharp";
@@ -14,11 +14,29 @@ const TEN_MB = Buffer.alloc(LIMITS.photoBytes);
 const flat = (side) =>
   sharp({ create: { width: side, height: side, channels: 3, background: "grey" } });
 
-/** A server process of the test's own, with a partner at a car and applicants to flood it. */
+/** The kernel caps each process alone, so this adds the most that its decoders held at once. */
+function watchMemory(pid) {
+  const read = (path) => readFile(`/proc/${path}`, "utf8").catch(() => "");
+  const peakOf = async (id) => (/VmHWM:\s*(\d+)/.exec(await read(`${id}/status`))?.[1] ?? 0) / 1024;
+  let decodersMb = 0;
+  const timer = setInterval(async () => {
+    const children = (await read(`${pid}/task/${pid}/children`)).match(/\d+/g) ?? [];
+    const peaks = await Promise.all(children.map(peakOf));
+    decodersMb = Math.max(
+      decodersMb,
+      peaks.reduce((sum, mb) => sum + mb, 0),
+    );
+  }, 20);
+  onTestFinished(() => clearInterval(timer));
+  return async () => (await peakOf(pid)) + decodersMb;
+}
+
+/** A server process of the test's own, under a memory cap, with a partner at a car and applicants to flood it. */
 async function flooded(applicantCount) {
   const { server, partner, job, ...place } = await arrivedAtJob();
   const applicants = await times(applicantCount, () => server.account());
-  const { url, client, child } = await serverProcess("serve", settingsFor(place));
+  const under = ["prlimit", `--data=${MEMORY_CAP_MB * 2 ** 20}`];
+  const { url, client, child } = await serverProcess("serve", settingsFor(place), { under });
 
   /** Resolves once the bytes have left, with the request and its status, if one ever comes. */
   async function startUpload({ token }, bytes, length = bytes.length) {
@@ -42,8 +60,7 @@ async function flooded(applicantCount) {
     startUpload,
     sendIdPhoto: ({ token }, bytes) => client(token).outcome("PUT /me/id-photo", bytes),
     sendJobPhoto: async (bytes) => client(partner.token).outcome(...job.photoCall("before", bytes)),
-    peakMb: () =>
-      /VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${child.pid}/status`, "utf8"))[1] / 1024,
+    peakMb: watchMemory(child.pid),
     ...place,
   };
 }
@@ -64,8 +81,8 @@ describe.skipIf(onPostgres || process.platform !== "linux")(
       );
       expect(await Promise.race(uploads.map(({ status }) => status))).toBe(503);
       expect(await sendJobPhoto(await jobPhoto())).toBe("200");
-      await annotate(`${Math.round(peakMb())} MB`);
-      expect(peakMb()).toBeLessThan(MEMORY_CAP_MB);
+      await annotate(`${Math.round(await peakMb())} MB`);
+      expect(await peakMb()).toBeLessThan(MEMORY_CAP_MB);
 
       for (const { upload } of uploads) upload.destroy();
       const heavy = Buffer.concat([await makeJpeg()], TEN_MB.length);
@@ -88,8 +105,8 @@ describe.skipIf(onPostgres || process.platform !== "linux")(
           expect(tally(await flood)).toEqual({ [outcome]: 4 });
         }
       }
-      await annotate(`${Math.round(peakMb())} MB`);
-      expect(peakMb()).toBeLessThan(MEMORY_CAP_MB);
+      await annotate(`${Math.round(await peakMb())} MB`);
+      expect(await peakMb()).toBeLessThan(MEMORY_CAP_MB);
     });
 
     test("30 uploads that hang up, which are dropped undecoded", async () => {

@@ -2,15 +2,13 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { text } from "node:stream/consumers";
-import { fileURLToPath } from "node:url";
 import { onTestFinished } from "vitest";
+import { CLI } from "../../scripts/tools";
 import { harnessOf } from "./harness";
 
-const FROM_SOURCE = ["--import", "tsx", fileURLToPath(new URL("../cli/main.ts", import.meta.url))];
-
-/** Runs the command, with only these settings. `entry` is what Node is given ahead of `args`. */
-export function run(args, env, { input = "", entry = FROM_SOURCE, under = [], cwd } = {}) {
-  const [program, ...rest] = [...under, process.execPath, ...entry, ...args];
+/** Runs the command, with only these settings. `under` is a program that starts it. */
+export function run(args, env, { input = "", command = CLI, under = [], cwd } = {}) {
+  const [program, ...rest] = [...under, process.execPath, command, ...args];
   const child = spawn(program, rest, {
     cwd,
     env: { PATH: process.env.PATH, PORT: "0", ...env },
