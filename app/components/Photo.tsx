@@ -1,7 +1,7 @@
 import IconMissing from "@material-symbols/svg-400/rounded/hide_image.svg";
 import { useNav } from "hooks/useNav";
 import { type PhotoSource, usePhotoUri } from "hooks/usePhotoUri";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { ActivityIndicator, Image, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { usePalette } from "utils/theme";
 import Icon from "./Icon";
@@ -22,7 +22,9 @@ interface Props {
 export default function Photo({ photo, label, assignmentId, full, style, children }: Props) {
   const navigation = useNav();
   const palette = usePalette();
-  const { data: uri, isError } = usePhotoUri(photo, !full);
+  const { data, isError } = usePhotoUri(photo, !full);
+  // The web's Image sets state as it mounts. React takes 50 such urgent renders in a row for a loop.
+  const uri = useDeferredValue(data);
   const { id, fileUrl } = photo;
   return (
     <Tappable
