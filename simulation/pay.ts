@@ -1,5 +1,5 @@
 import { distanceM } from "core/geo";
-import { hold } from "./invariants";
+import { hasRepeats, hold } from "./invariants";
 import { PIN } from "./world";
 
 const FRESH_MS = 120_000;
@@ -12,6 +12,9 @@ const isProved = ({ photos, checklist, ticked }) =>
   ["before", "after"].every((kind) => photos.filter(({ phase }) => phase === kind).length >= 2);
 
 export function payIsRight({ server }) {
+  // These staff never confirm a second credit.
+  const paidBookings = server.assignments.flatMap((job) => (job.credited ? job.bookingId : []));
+  hold(11, !hasRepeats(paidBookings), "One car is paid twice.");
   for (const job of server.assignments) {
     const { bookingId, partnerId, status, flagDetails, awaitingGps, credited } = job;
     const isSame = (row) => row.bookingId === bookingId && row.partnerId === partnerId;
@@ -64,13 +67,10 @@ export function watchLateWork({ world, witness }) {
 
     const [{ bookingId }] = await rowsOf("assignments", "id", job.assignmentId);
     const [booking] = await rowsOf("bookings", "id", bookingId);
-    const credits = await rowsOf("wallet_entries", "bookingId", bookingId);
     const isToDo = booking.status === "open" || booking.status === "accepted";
-    const isPaidTwice = isSettled && credits.filter(({ type }) => type === "job_credit").length > 1;
-    witness.watching(() => {
-      hold(11, !isToDo, `The car is done, and its booking is ${booking.status}.`);
-      hold(11, !isPaidTwice, "Staff confirmed no second credit.");
-    });
+    witness.watching(() =>
+      hold(11, !isToDo, `The car is done, and its booking is ${booking.status}.`),
+    );
   };
 }
 

@@ -38,7 +38,7 @@ export const hasUnseenHold = (job: AssignedJob, seen: Seen): boolean =>
 
 /**
  * Other work on the booking that staff have not confirmed paying as well. A caller that does not say
- * what it saw is stopped only by a credit that has been made.
+ * what it saw is let past only other late work, which is never credited by itself.
  */
 export async function unconfirmedOther(
   tx: Context,
@@ -46,8 +46,8 @@ export async function unconfirmedOther(
   seen?: Seen,
 ): Promise<OtherJob | undefined> {
   const standing = (await readStandings(tx, [job]))(job.id);
-  return alsoPaid(standing).find(({ assignmentId, stage }) =>
-    seen?.alsoPaid ? !seen.alsoPaid.includes(assignmentId) : stage === "paid",
+  return alsoPaid(standing).find(({ assignmentId, stage, ended }) =>
+    seen?.alsoPaid ? !seen.alsoPaid.includes(assignmentId) : stage === "paid" || !ended,
   );
 }
 

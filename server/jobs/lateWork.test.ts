@@ -110,25 +110,38 @@ test("a next partner who has arrived keeps the job, and a Clear that had not see
   expect(await booking()).toMatchObject({ status: "arrived", partnerName: "Bina" });
 });
 
-test("a second credit is refused by every way of paying, until it is confirmed by naming the first", async () => {
-  const { staff, partner, late, next, flagged, clearBlind, clearAsSeen } = await reassigned();
-  await next.perform();
-  await late.perform();
-  const { assignmentId } = late;
-  expect((await clearBlind()).body).toMatchObject({
-    code: "second_credit",
-    message: expect.stringContaining("Bina has already been paid ₹500.00"),
-  });
-  const note = "Did it too";
-  expect([
-    await staff.outcome(`POST /staff/flags/${assignmentId}/deduct`, { amountPaise: 1, note }),
-    await staff.outcome(`POST /staff/assignments/${assignmentId}/pay`, { note }),
-    (await staff.ok("POST /staff/flags/clear", { assignmentIds: [assignmentId] })).stillHeld,
-    await balanceOf(partner),
-  ]).toEqual(["422 second_credit", "422 second_credit", [assignmentId], 0]);
-  await clearAsSeen(await flagged());
-  expect(await balanceOf(partner)).toBe(500_00);
-});
+test.each([
+  ["been paid", (job) => job.perform(), "second_credit", "Bina has already been paid ₹500.00"],
+  ["only arrived", (job) => job.arrive(), "second_partner", "Bina is also due ₹500.00"],
+  [
+    "finished, and awaits GPS",
+    (job, clock) => performUnderground(job, clock, fixNow(clock)),
+    "second_partner",
+    "Bina is also due ₹500.00",
+  ],
+])(
+  "once the next partner has %s, every way of paying is refused until it names them",
+  async (_, work, code, words) => {
+    const { staff, partner, clock, late, next, flagged, clearBlind, clearAsSeen } =
+      await reassigned();
+    await work(next, clock);
+    await late.perform();
+    const { assignmentId } = late;
+    expect((await clearBlind()).body).toMatchObject({
+      code,
+      message: expect.stringContaining(words),
+    });
+    const note = "Did it too";
+    expect([
+      await staff.outcome(`POST /staff/flags/${assignmentId}/deduct`, { amountPaise: 1, note }),
+      await staff.outcome(`POST /staff/assignments/${assignmentId}/pay`, { note }),
+      (await staff.ok("POST /staff/flags/clear", { assignmentIds: [assignmentId] })).stillHeld,
+      await balanceOf(partner),
+    ]).toEqual([`422 ${code}`, `422 ${code}`, [assignmentId], 0]);
+    await clearAsSeen(await flagged());
+    expect(await balanceOf(partner)).toBe(500_00);
+  },
+);
 
 test("a partner whose job went away and came back is paid once", async () => {
   const { server, staff, partner, late, clearBlind } = await reassigned();
