@@ -68,6 +68,16 @@ test("with a signal but no GPS, the server waits for the gate", async () => {
   expect(await m.results()).toEqual(["credited"]);
 });
 
+test("the gate confirms a car although the server's clock was set back meanwhile", async () => {
+  const m = await underground(1);
+  await m.clean(m.job);
+  expect(await m.results()).toEqual(["awaiting_gps"]);
+  m.world.skewMs = -HOUR_MS;
+  await m.timeline.advance(2 * MINUTE_MS);
+  await m.see();
+  expect(await m.results()).toEqual(["credited"]);
+});
+
 test("one wrong Wi-Fi fix between two cars, and any poor one, flags nothing", async () => {
   const m = await underground(2);
   await m.clean(m.jobs[0]);

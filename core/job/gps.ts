@@ -3,7 +3,13 @@ import { type Instant, toInstant } from "../time";
 import type { Fix, PlaceStep, Stamp } from "./events";
 import { figuresOf, type Flag, type FlagCause, isFresh, PLACE_FLAGS, placeFlag } from "./flags";
 import { type GpsWait, type JobProgress, nearestPin, type Pin } from "./progress";
-import { ARRIVAL_ACCURACY_M, FIX_MAX_AGE_MS, GPS_GAP_MAX_MS, ON_SITE_M } from "./thresholds";
+import {
+  ARRIVAL_ACCURACY_M,
+  CLOCK_TOLERANCE_MS,
+  FIX_MAX_AGE_MS,
+  GPS_GAP_MAX_MS,
+  ON_SITE_M,
+} from "./thresholds";
 
 // Gate to gate: a phone that was at the pin, then saw no GPS, and was next seen at the pin again,
 // was at the site all along.
@@ -48,7 +54,10 @@ export function wouldAwaitGps(job: Placed, step: PlaceStep & Stamp, pin: Pin): b
 function settles(wait: GpsWait, sighting: Sighting): boolean {
   const { fix } = sighting;
   if (!fix || fix.mocked) return true;
-  return isGoodFix(fix) && msBetween(wait.stepAt, onServerClock(fix.at, sighting)) >= 0;
+  const msAfterStep = (at: Instant) => msBetween(wait.stepAt, onServerClock(at, sighting));
+  // A sighting is recorded after its step, so one dated well before it shows a clock set back.
+  const wasSetBack = msAfterStep(sighting.at) < -CLOCK_TOLERANCE_MS;
+  return isGoodFix(fix) && (wasSetBack ? isFresh(fix, sighting.at) : msAfterStep(fix.at) >= 0);
 }
 
 /** Whether a `located` event would settle anything, and so is worth recording. */

@@ -10,6 +10,7 @@ import { lockPartners } from "../db/locks";
 import { pageOf } from "../db/paging";
 import type { Db, PartnerRow } from "../db/tables";
 import { lockFreePartners } from "./freePartners";
+import { withDutyBegunBy } from "./record";
 import { whileTracked } from "./windows";
 
 const REQUESTS_PER_COMMIT = 64;
@@ -23,15 +24,20 @@ function* chunks<Item>(items: Item[], size: number) {
 const pingsOf = (ctx: Context, partnerId: string) =>
   ctx.db.selectFrom("pings").selectAll().where("partnerId", "=", partnerId);
 
-/** The last location is the newest ping that is kept, so an older one never replaces it. */
+/**
+ * The last location is the newest ping that is kept, so an older one never replaces it. One in the
+ * future is from before the clock was set back.
+ */
 const refreshLastLocations = (tx: Context, partnerIds: string[], heardAt: Instant | null = null) =>
   sql`update partners set "lastHeardAt" = coalesce(${heardAt}, "lastHeardAt"), ("lastLat", "lastLng", "lastLocAt") = (
-    select lat, lng, at from pings where "partnerId" = partners.id order by at desc, id desc limit 1
+    select lat, lng, at from pings where "partnerId" = partners.id and at <= ${instantNow(tx)}
+    order by at desc, id desc limit 1
   ) where id in (${sql.join(partnerIds)})`.execute(tx.db);
 
 interface Delivery {
   partnerId: string;
   pings: LocationPing[];
+  receivedMs: number;
 }
 
 type Lock = (db: Db, ids: string[]) => Promise<PartnerRow[]>;
@@ -44,9 +50,10 @@ const storeTogether = (ctx: Context, deliveries: Delivery[], lock: Lock) =>
       deliveries.map(({ partnerId }) => partnerId),
     );
     const kept: LocationPing[][] = [];
-    for (const { partnerId, pings } of deliveries) {
+    for (const { partnerId, pings, receivedMs } of deliveries) {
       const partner = partners.find(({ id, deletedAt }) => id === partnerId && !deletedAt);
-      kept.push(partner ? await whileTracked(tx, partner, pings) : []);
+      const current = partner && (await withDutyBegunBy(tx, partner, receivedMs));
+      kept.push(current ? await whileTracked(tx, current, pings) : []);
     }
     for (const rows of chunks(kept.flat(), ROWS_PER_STATEMENT)) {
       await tx.db
@@ -68,15 +75,16 @@ export function pingRecorder(ctx: Context) {
     storeTogether(ctx, all, lockFree),
   );
   return async (partnerId: string, sent: PingInput[]): Promise<number> => {
-    const delivery = { receivedMs: ctx.now() };
+    const receivedMs = ctx.now();
     const pings = sent.map((ping) => {
       const { id, lat, lng, accuracyM, bookingId = null } = ping;
-      const at = toInstant(correctedMs(ping, delivery));
+      const at = toInstant(correctedMs(ping, { receivedMs }));
       return { id, partnerId, lat, lng, accuracyM, bookingId, at };
     });
-    const kept = await store({ partnerId, pings });
+    const delivery = { partnerId, pings, receivedMs };
+    const kept = await store(delivery);
     // A partner whom another transaction holds waits alone.
-    return kept ?? (await storeTogether(ctx, [{ partnerId, pings }], lockPartners))[0] ?? 0;
+    return kept ?? (await storeTogether(ctx, [delivery], lockPartners))[0] ?? 0;
   };
 }
 

@@ -4,6 +4,8 @@ import { type Instant, toInstant } from "core/time";
 import { v7 as newId } from "uuid";
 import type { Context } from "../context";
 import { mapPage, pageOf } from "../db/paging";
+import type { PartnerRow } from "../db/tables";
+import { saveDuty } from "./state";
 
 const sessionsOf = (ctx: Context, partnerId: string) =>
   ctx.db.selectFrom("duty_sessions").selectAll().where("partnerId", "=", partnerId);
@@ -28,6 +30,22 @@ export async function addSession(
     .insertInto("duty_sessions")
     .values({ id: newId(), partnerId, startAt, endAt })
     .execute();
+}
+
+/**
+ * A running duty whose start is later than `nowMs` began before the server's clock was set back.
+ * It is moved to begin then, or its pings would fall outside it. Gives the partner as they now are.
+ */
+export async function withDutyBegunBy(tx: Context, partner: PartnerRow, nowMs: number) {
+  const startAt = toInstant(nowMs);
+  if (!partner.dutyStartAt || partner.dutyStartAt <= startAt) return partner;
+  await tx.db
+    .updateTable("duty_sessions")
+    .set({ startAt })
+    .where("partnerId", "=", partner.id)
+    .where("endAt", "is", null)
+    .execute();
+  return saveDuty(tx, partner, { dutyStartAt: startAt, dutyRenewedAt: null });
 }
 
 export async function closeSession(tx: Context, { id, startAt }: DutySession, endMs: number) {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { HOUR_MS, MINUTE_MS, toInstant } from "core/time";
 import { expect, test } from "vitest";
-import { company, HOME } from "../testing/fixtures";
+import { company, HOME, northOfHome } from "../testing/fixtures";
 
 /** A partner who went on duty at `hour(0)`. */
 async function morning() {
@@ -129,4 +129,15 @@ test("with the clock set back to before the account was made, a duty that waited
   goTo(-1);
   await change(true, hour(-1.5));
   expect((await change(false, hour(-1.25))).onDuty).toBe(false);
+});
+
+test("with the clock set back to before a duty began, its pings and its hours are kept", async () => {
+  const { server, partner, hour, goTo, change, record } = await morning();
+  goTo(-1);
+  const place = northOfHome(900);
+  expect(await server.ping(partner, place)).toEqual({ kept: 1 });
+  expect(await partner.ok("GET /me")).toMatchObject({ dutyStartAt: hour(-1), lastLat: place.lat });
+  goTo(-0.5);
+  await change(false);
+  expect(await record()).toEqual([[hour(-1), hour(-0.5)]]);
 });

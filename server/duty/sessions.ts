@@ -6,10 +6,10 @@ import type { DutyInput } from "core/schemas/duty";
 import { type Instant, toInstant } from "core/time";
 import { type Context, withPartner } from "../context";
 import type { PartnerRow } from "../db/tables";
-import type { DutyColumns } from "../db/tables/duty";
 import { requireAccess } from "../http/access";
 import { dropUntrackedPings } from "./pings";
 import { addSession, closeSession, openSessionOf, sessionsEndingAfter } from "./record";
+import { saveDuty } from "./state";
 import { isOnDuty } from "./windows";
 
 function timeOf(tx: Context, { at, clockOffsetMs }: Partial<Stamp>): number {
@@ -20,22 +20,16 @@ function timeOf(tx: Context, { at, clockOffsetMs }: Partial<Stamp>): number {
 const isBefore = (tx: Context, atMs: number, stored: Instant | null) =>
   stored !== null && atMs < Date.parse(stored) && Date.parse(stored) <= tx.now();
 
-async function save(tx: Context, partner: PartnerRow, columns: Partial<DutyColumns>) {
-  const changes = { ...columns, dutyRev: partner.dutyRev + 1 };
-  await tx.db.updateTable("partners").set(changes).where("id", "=", partner.id).execute();
-  return { ...partner, ...changes };
-}
-
 async function start(tx: Context, partner: PartnerRow, startAt: Instant) {
   await addSession(tx, partner.id, startAt, null);
-  return save(tx, partner, { dutyStartAt: startAt, dutyRenewedAt: null, dutyEndedBy: null });
+  return saveDuty(tx, partner, { dutyStartAt: startAt, dutyRenewedAt: null, dutyEndedBy: null });
 }
 
 async function stop(tx: Context, partner: PartnerRow, because: DutyEnd, atMs: number) {
   const session = await openSessionOf(tx, partner.id);
   const endMs = Math.min(atMs, session ? dutyWindow(session).to : atMs);
   if (session) await closeSession(tx, session, endMs);
-  return save(tx, partner, {
+  return saveDuty(tx, partner, {
     dutyStartAt: null,
     dutyRenewedAt: null,
     dutyEndedBy: endMs < atMs ? "time_limit" : because,
@@ -65,7 +59,7 @@ async function goOn(tx: Context, partner: PartnerRow, atMs: number) {
   const startAt = isBefore(tx, atMs, partner.createdAt) ? partner.createdAt : toInstant(atMs);
   if (partner.dutyStartAt && isOnDuty(partner, atMs)) {
     const isRenewal = startAt > (partner.dutyRenewedAt ?? partner.dutyStartAt);
-    return isRenewal ? save(tx, partner, { dutyRenewedAt: startAt }) : partner;
+    return isRenewal ? saveDuty(tx, partner, { dutyRenewedAt: startAt }) : partner;
   }
   if (partner.dutyEndedAt && isBefore(tx, atMs, partner.dutyEndedAt)) {
     // It is over already, and only joins the record.
@@ -87,7 +81,7 @@ export const changeDuty = (ctx: Context, partnerId: string, input: DutyInput) =>
       if (input.id === partner.dutyChangeId) return partner;
       return goOn(
         tx,
-        input.id ? await save(tx, partner, { dutyChangeId: input.id }) : partner,
+        input.id ? await saveDuty(tx, partner, { dutyChangeId: input.id }) : partner,
         atMs,
       );
     }
@@ -109,7 +103,8 @@ export const endDuty = (
   withPartner(ctx, partnerId, async (tx, partner) => {
     const atMs = timeOf(tx, stamp);
     if (because === "sign_out") await goOff(tx, partner, because, atMs);
-    else await save(tx, await stop(tx, partner, because, atMs), { dutyBarredAt: toInstant(atMs) });
+    else
+      await saveDuty(tx, await stop(tx, partner, because, atMs), { dutyBarredAt: toInstant(atMs) });
     await dropUntrackedPings(tx, partnerId, atMs);
   });
 

@@ -1,4 +1,6 @@
 import type { DutyState } from "core/api/duty";
+import type { Context } from "../context";
+import type { PartnerRow } from "../db/tables";
 import type { DutyColumns } from "../db/tables/duty";
 import { isOnDuty } from "./windows";
 
@@ -19,4 +21,10 @@ export function dutyStateOf(partner: DutyState, nowMs: number): DutyState {
   return dutyStartAt && !isOnDuty(partner, nowMs)
     ? { dutyStartAt: null, dutyRev, dutyEndedBy: "time_limit" }
     : { dutyStartAt, dutyRev, dutyEndedBy };
+}
+
+export async function saveDuty(tx: Context, partner: PartnerRow, columns: Partial<DutyColumns>) {
+  const changes = { ...columns, dutyRev: partner.dutyRev + 1 };
+  await tx.db.updateTable("partners").set(changes).where("id", "=", partner.id).execute();
+  return { ...partner, ...changes };
 }
