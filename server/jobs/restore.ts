@@ -5,7 +5,7 @@ import { type Context, instantNow, withPartner } from "../context";
 import type { BookingRow } from "../db/tables";
 import { requireAccess } from "../http/access";
 import { refusal } from "../refusal";
-import { wasLostInRestore } from "../restore/generations";
+import { noticeUnmarkedRestore, wasLostInRestore } from "../restore/generations";
 import {
   type AssignedJob,
   assignEach,
@@ -49,6 +49,7 @@ async function keepAsEnded(tx: Context, booking: BookingRow, partnerId: string, 
 export const restoreJob = (ctx: Context, partnerId: string, id: string, copy: RestoreInput) =>
   withPartner(ctx, partnerId, async (tx, partner): Promise<AssignedJob> => {
     requireAccess(partner, "partner");
+    await noticeUnmarkedRestore(tx);
     const known = tx.db.selectFrom("assignments").select("id").where("id", "=", id);
     if (await known.executeTakeFirst()) return loadOwnAssignment(tx, partnerId, id);
     const acceptedMs = Date.parse(copy.acceptedAt);

@@ -57,20 +57,22 @@ export const openInstallation = (db: Db, nowMs: number) =>
     return { id, secret, generation: next };
   });
 
-/** A job that the data lacks, from just before its upgrade, shows that it was an unmarked backup. */
-async function provesUnmarkedRestore({ db, now }: Context, acceptedAt: Instant): Promise<boolean> {
-  const { upgradedAt } = await db
+/**
+ * For when a phone says that the generation has changed. Data that was upgraded from the first
+ * release and never restored has had only one, so it must be a copy of an unmarked backup.
+ */
+export async function noticeUnmarkedRestore({ db, now }: Context): Promise<void> {
+  const unmarked = await db
     .selectFrom("installation")
     .select("upgradedAt")
+    .where("upgradedAt", ">=", toInstant(now() - UNMARKED_PROOF_MS))
+    .$narrowType<{ upgradedAt: Instant }>()
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  if (!upgradedAt || acceptedAt > upgradedAt) return false;
-  if (now() - Date.parse(upgradedAt) > UNMARKED_PROOF_MS) return false;
-  const backupAt = await lastWriteBefore(db, upgradedAt);
-  if (acceptedAt < backupAt) return false;
+    .executeTakeFirst();
+  if (!unmarked) return;
+  const { upgradedAt } = unmarked;
   await db.updateTable("installation").set({ upgradedAt: null }).execute();
-  await recordRestore(db, backupAt, upgradedAt);
-  return true;
+  await recordRestore(db, await lastWriteBefore(db, upgradedAt), upgradedAt);
 }
 
 /** Whether an assignment that the server never heard of was accepted between a backup and its restore. */
@@ -81,10 +83,7 @@ export async function wasLostInRestore(ctx: Context, acceptedAt: Instant): Promi
     .select("backupAt")
     .where("restoredAt", ">=", toInstant(acceptedMs - CLOCK_SLACK_MS))
     .execute();
-  if (restores.some(({ backupAt }) => Date.parse(backupAt) - CLOCK_SLACK_MS <= acceptedMs)) {
-    return true;
-  }
-  return inTransaction(ctx, (tx) => provesUnmarkedRestore(tx, acceptedAt));
+  return restores.some(({ backupAt }) => Date.parse(backupAt) - CLOCK_SLACK_MS <= acceptedMs);
 }
 
 /** Of several, the one that goes back furthest. */

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { cpSync, readdirSync, readFileSync, statSync, truncateSync } from "node:fs";
 import { join } from "node:path";
 import { GENERATION_HEADER, SERVER_ID_HEADER } from "core/api/common";
+import { restoreInputOf } from "core/job/restore";
 import { DAY_MS, HOUR_MS, toInstant } from "core/time";
 import { expect, onTestFinished, test } from "vitest";
 import { backUp } from "../copy/backup";
@@ -159,7 +160,8 @@ async function released() {
   const { token } = reads.find(({ line }) => line.includes("/staff/"));
   const upgraded = await serve({ dataDir, clock });
   const asStaff = (server) => server.client(token).outcome("GET /me");
-  return { upgraded, backup, clock, nowMs, asStaff };
+  const partnerToken = reads.find(({ line }) => line === "GET /jobs").token;
+  return { upgraded, backup, clock, nowMs, asStaff, partnerToken };
 }
 
 test("the first release's backup restores as the same company in a new generation", async () => {
@@ -173,16 +175,30 @@ test("the first release's backup restores as the same company in a new generatio
   expect([await asStaff(upgraded), await asStaff(server)]).toEqual(["200", "401 unauthorized"]);
 });
 
-test("such a backup that was only copied is known for one by the first job that it lacks", async () => {
-  const { upgraded: server, clock, nowMs, asStaff } = await released();
-  const lostAt = (ms) => wasLostInRestore(server.ctx, toInstant(ms));
-  expect([await lostAt(nowMs - DAY_MS), await lostAt(clock.now() + 1)]).toEqual([false, false]);
-  const fiveDaysOn = { ...server.ctx, now: () => clock.now() + 5 * DAY_MS };
-  expect(await wasLostInRestore(fiveDaysOn, toInstant(nowMs + 1))).toBe(false);
-  expect(await asStaff(server)).toBe("200");
-  expect(await lostAt(nowMs + 1)).toBe(true);
-  expect(await asStaff(server)).toBe("401 unauthorized");
-  expect((await (await server.staff()).ok("GET /staff/restore")).unchecked).not.toBeNull();
+/** A phone that knew another generation asks for a job, as it does for each one that it keeps. */
+async function askAfterCopy(change, afterMs = 0) {
+  const { upgraded: server, clock, nowMs, asStaff, partnerToken } = await released();
+  const partner = server.client(partnerToken);
+  const [known] = await partner.all("/jobs");
+  const job = { ...known, ...change(nowMs) };
+  clock.advance(afterMs);
+  await partner.ok(`POST /jobs/${job.assignmentId}/restore`, restoreInputOf(job));
+  const { unchecked } = await (await server.staff()).ok("GET /staff/restore");
+  return [await asStaff(server), unchecked !== null];
+}
+
+test.each([
+  ["holds", () => ({})],
+  ["lacks", (nowMs) => ({ assignmentId: randomUUID(), acceptedAt: toInstant(nowMs + 1) })],
+])(
+  "such a backup that was only copied is known for one by a phone's job that it %s",
+  async (_, change) => {
+    expect(await askAfterCopy(change)).toEqual(["401 unauthorized", true]);
+  },
+);
+
+test("five days after an upgrade, one phone's word is not taken for a restore", async () => {
+  expect(await askAfterCopy(() => ({}), 5 * DAY_MS)).toEqual(["200", false]);
 });
 
 test("a server with no data has another id, and signs no phone out", async () => {
