@@ -1,33 +1,35 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
 import type { Database } from "outbox/types";
 import pLimit from "p-limit";
+import { withStorageDeadline } from "./deadline";
 import { prepareStorage } from "./storage";
 
 /** The web build fails a second open that comes while its worker is starting. */
 const inTurn = pLimit(1);
 
 export async function openDatabase(name: string): Promise<Database & { close(): Promise<void> }> {
-  await prepareStorage();
-  const file = await inTurn(() => openDatabaseAsync(name));
+  await withStorageDeadline(prepareStorage());
+  const file = await inTurn(() => withStorageDeadline(openDatabaseAsync(name)));
   // A tap waits for its write, and a prepared one is a single trip to SQLite's thread, not three.
   const prepared = new Map<string, SQLiteStatement>();
   return {
-    exec: (sql) => file.execAsync(sql),
+    exec: (sql) => withStorageDeadline(file.execAsync(sql)),
     async run(sql, params) {
-      const statement = prepared.get(sql) ?? (await file.prepareAsync(sql));
+      const statement = prepared.get(sql) ?? (await withStorageDeadline(file.prepareAsync(sql)));
       prepared.set(sql, statement);
-      await statement.executeAsync(params).catch(async (error: unknown) => {
+      await withStorageDeadline(statement.executeAsync(params)).catch(async (error: unknown) => {
         // A failed statement would repeat its error at its next use.
         prepared.delete(sql);
-        await statement.finalizeAsync().catch(() => {});
+        await withStorageDeadline(statement.finalizeAsync()).catch(() => {});
         throw error;
       });
     },
-    all: (sql, params) => file.getAllAsync(sql, params),
+    all: (sql, params) => withStorageDeadline(file.getAllAsync(sql, params)),
     async close() {
-      for (const statement of prepared.values()) await statement.finalizeAsync();
+      for (const statement of prepared.values())
+        await withStorageDeadline(statement.finalizeAsync());
       prepared.clear();
-      await file.closeAsync();
+      await withStorageDeadline(file.closeAsync());
     },
   };
 }
@@ -38,5 +40,5 @@ export async function eraseDatabase(name: string): Promise<void> {
   // Opening creates the one, and the first read folds in the other.
   const database = await openDatabase(name);
   await database.exec("PRAGMA journal_mode = DELETE").finally(database.close);
-  await deleteDatabaseAsync(name);
+  await withStorageDeadline(deleteDatabaseAsync(name));
 }

@@ -10,3 +10,10 @@ const NATIVE_CALL_MS = 10 * SECOND_MS;
  */
 export const withDeadline = <Value>(call: Promise<Value>, ms = NATIVE_CALL_MS): Promise<Value> =>
   pTimeout(call, { milliseconds: ms });
+
+/**
+ * Giving up on a write refuses the partner's work, so storage gets the deadline twice. The first may
+ * have run out only because the app was frozen.
+ */
+export const withStorageDeadline = <Value>(call: Promise<Value>): Promise<Value> =>
+  withDeadline(call).catch(() => withDeadline(call));

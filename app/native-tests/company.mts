@@ -1,15 +1,25 @@
 // The real server, in a process of its own. Each request sets its clock, and its parent makes records.
+import { inMemory } from "../../server/storage";
+import { backupInMemory } from "../../server/testing/backups";
 import { manualClock, startServer } from "../../server/testing/harness";
 
 const clock = manualClock();
-let server;
+let server, storage, backup;
 
-async function start(port) {
-  server = await startServer({ clock, listen: port });
+async function start(port, stored = inMemory()) {
+  storage = stored;
+  server = await startServer({ clock, listen: port, storage });
   server.app.server.prependListener("request", ({ headers: { now } }) => {
     if (now) clock.set(Number(now));
   });
   return server.url;
+}
+
+async function restart(stored) {
+  const { port } = new URL(server.url);
+  server.app.server.closeAllConnections();
+  await server.close();
+  return start(Number(port), stored);
 }
 
 const commands = {
@@ -22,12 +32,9 @@ const commands = {
   list: async (path) => (await server.staff()).all(path),
   as: (token, ...call) => server.client(token).ok(...call),
   /** An empty company takes its address. */
-  async replace() {
-    const { port } = new URL(server.url);
-    server.app.server.closeAllConnections();
-    await server.close();
-    return start(Number(port));
-  },
+  replace: () => restart(inMemory()),
+  backUp: async () => void (backup = await backupInMemory(storage, clock.now())),
+  restore: () => restart(backup),
 };
 
 process.on("message", async ({ nowMs, name, details }) => {

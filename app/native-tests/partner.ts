@@ -35,6 +35,7 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   clock.set(startOf(addDays("2027-03-10", day++), "05:00"));
+  nextFixMs = lastBackgroundMs = 0;
   await killApp();
   await AsyncStorage.clear();
   [keychain, backgroundTasks].forEach((store) => store.clear());

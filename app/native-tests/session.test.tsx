@@ -1,4 +1,3 @@
-import { readdirSync } from "node:fs";
 import { MINUTE_MS, SECOND_MS, toInstant } from "core/time";
 import { killApp, openApp, pocketPhone } from "./appProcess";
 import {
@@ -16,7 +15,7 @@ import {
 import { browser } from "./phone/browser";
 import { gps } from "./phone/location";
 import { kill, system } from "./phone/process";
-import { ExpoSQLite } from "./phone/sqlite";
+import { hasFileOf } from "./phone/sqlite";
 import { keystore, openLink } from "./phone/system";
 import { onAndroid } from "./platforms";
 import { company, fillInSignIn } from "./server";
@@ -181,10 +180,7 @@ test.each([3, 6, 10])(
     await tap("Sign out");
     system.callsToLive = Infinity;
     await openApp();
-    const hasFile = readdirSync(ExpoSQLite.defaultDatabaseDirectory)
-      .join()
-      .includes(partner.account.id);
-    expect([hasFile, Boolean(look()("Sign in"))]).toEqual([false, true]);
+    expect([hasFileOf(partner.account), Boolean(look()("Sign in"))]).toEqual([false, true]);
   },
 );
 

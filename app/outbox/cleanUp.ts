@@ -1,7 +1,7 @@
 import { isUnfinished } from "core/job/progress";
 import { RECENT_JOB_DAYS, SENT_WORK_DAYS } from "core/job/thresholds";
-import { addDays, dateOf, type LocalDate } from "core/time";
-import { type Contents, type Lane, lanesOf, withLane } from "./contents";
+import { addDays, dateOf, type LocalDate, startOf } from "core/time";
+import { type Contents, type Lane, lanesOf, withLane, withMeta } from "./contents";
 
 const isBefore = (at: string | null, date: LocalDate) =>
   at !== null && dateOf(Date.parse(at)) < date;
@@ -30,3 +30,15 @@ export function cleanedUp(contents: Contents, today: LocalDate): Contents {
     .filter((lane) => isSettledBefore(lane, addDays(today, -SENT_WORK_DAYS)))
     .reduce((cleaned, lane) => withLane(cleaned, { ...lane, photoIds: [], sent: [] }), recent);
 }
+
+const holdsWork = ({ sent, waiting }: Lane) => sent.length > 0 || waiting.length > 0;
+
+/** For a sign-out: only the jobs that were worked on. All else is read again at the next sign-in. */
+export function withOnlyWork(contents: Contents): Contents {
+  const lanes = new Map([...contents.lanes].filter(([, lane]) => holdsWork(lane)));
+  return withMeta({ ...contents, lanes, kept: {} }, { since: null, dutyRecordRev: 0 });
+}
+
+/** When the work that was done by `today` is no longer needed, or null if the phone holds none. */
+export const workKeptUntil = (contents: Contents, today: LocalDate): number | null =>
+  lanesOf(contents).some(holdsWork) ? startOf(addDays(today, SENT_WORK_DAYS + 1)) : null;

@@ -39,14 +39,16 @@ const UPGRADES = [
   ALTER TABLE meta RENAME COLUMN memo TO meta;`,
 ];
 
+/** SQLite refuses if no transaction is open, as when a full disk has made it roll back already. */
+export const rollBack = (database: Database) => database.exec("ROLLBACK").catch(() => {});
+
 export async function inTransaction(database: Database, run: () => Promise<void>): Promise<void> {
   try {
     await database.exec("BEGIN IMMEDIATE");
     await run();
     await database.exec("COMMIT");
   } catch (error) {
-    // On a full disk SQLite may have rolled back already, and then refuses to do so again.
-    await database.exec("ROLLBACK").catch(() => {});
+    await rollBack(database);
     throw error;
   }
 }

@@ -1,7 +1,7 @@
 import { api } from "core/api/request";
 import { dateOf, type LocalDate, MINUTE_MS } from "core/time";
 import { absorbJob } from "./absorb";
-import { cleanedUp } from "./cleanUp";
+import { cleanedUp, withOnlyWork, workKeptUntil } from "./cleanUp";
 import { withMeta } from "./contents";
 import { openDuty } from "./duty";
 import { nextDutyErrand } from "./dutyErrands";
@@ -156,6 +156,11 @@ export async function openOutbox(ports: OutboxPorts): Promise<Outbox> {
         if (requests.length === 0) return isEmpty();
         await Promise.all(requests);
       }
+    },
+
+    keepOnlyWork() {
+      void store.update(withOnlyWork);
+      return workKeptUntil(store.contents(), dateOf(stamper.now()));
     },
 
     close() {

@@ -54,7 +54,11 @@ function laneWrites(id: string, from: Lane | undefined, to: Lane | undefined): W
 
 function otherWrites(from: Contents, to: Contents): Statement[] {
   const duty = queueChange(from.dutyLane, to.dutyLane);
-  const statements = deletion("duty_lane", "id", duty.goneIds);
+  const goneKeys = Object.keys(from.kept).filter((key) => !to.kept[key]);
+  const statements = [
+    ...deletion("duty_lane", "id", duty.goneIds),
+    ...deletion("kept_reads", "key", goneKeys),
+  ];
   for (const item of duty.added) {
     const params = [item.id, JSON.stringify(item)];
     statements.push(["INSERT INTO duty_lane (id, item) VALUES (?, ?)", params]);

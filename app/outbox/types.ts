@@ -9,7 +9,10 @@ import type { Instant } from "core/time";
 
 export type SqlValue = string | number | null | Uint8Array;
 
-/** One connection to one account's file. The outbox passes all access through one queue. */
+/**
+ * One connection to one account's file. The outbox passes all access through one queue. A call that
+ * gets no answer rejects with an error named `TimeoutError`, and may have taken effect all the same.
+ */
 export interface Database {
   exec(sql: string): Promise<void>;
   run(sql: string, params: SqlValue[]): Promise<void>;
@@ -191,5 +194,10 @@ export interface Outbox {
   setAllowed(allowed: boolean): void;
   /** Sends all that can go now, waiting on no timer. Resolves to whether nothing is left. */
   drain(): Promise<boolean>;
+  /**
+   * For a sign-out: erases all but the work that a restored server would need again. Gives the
+   * server's time at which that may go too, or null if there is none.
+   */
+  keepOnlyWork(): number | null;
   close(): Promise<void>;
 }

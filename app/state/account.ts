@@ -9,12 +9,12 @@ import { isInFront } from "device/foreground";
 import { eraseSecret, readSecret, writeSecret } from "device/secrets";
 import { NewerFormatError } from "outbox";
 import pLimit from "p-limit";
-import { eraseAccountFile, openAccountFile } from "./accountFile";
+import { AT_ONCE, eraseDueFiles, openAccountFile, toEraseWithout } from "./accountFile";
 import { connect, onReconnect, withLink } from "./connect";
 import { dismissPrompt } from "./prompt";
 import { revokeOldToken, revokeSoon } from "./revoke";
-import { type Account, isWorking, useSession } from "./session";
-import { saveSettings, useSettings } from "./settings";
+import { type Account, isWorking, serverNow, useSession } from "./session";
+import { loadSettings, saveSettings, useSettings } from "./settings";
 
 const TOKEN = "token";
 const TOKEN_RETRY_MS = 5 * SECOND_MS;
@@ -59,20 +59,14 @@ async function open(token: string, partner: Partner): Promise<void> {
   }
 }
 
-/** The app may be closed before it is done, so each start takes it up again. */
-async function finishErasing(): Promise<void> {
-  const { toErase } = useSettings.getState();
-  if (!toErase) return;
-  await eraseAccountFile(toErase).then(() => saveSettings({ toErase: null }), reportCrash);
-}
-
 let tokenRetry: ReturnType<typeof setTimeout> | undefined;
 
 /**
- * A keystore can fail for a moment or for good. The first failure offers Try again, and the next
- * leads to Sign in. Nothing is erased, and reading goes on, since nobody can sign in underground.
+ * The keystore or the settings can fail for a moment or for good. The first failure offers Try
+ * again, and the next leads to Sign in. Nothing is erased, and reading goes on, since nobody can
+ * sign in underground.
  */
-function onUnreadableToken(error: unknown): void {
+function onUnreadableSignIn(error: unknown): void {
   const { obstacle } = useSession.getState();
   if (obstacle === "starting") reportCrash(error);
   if (obstacle === "starting" || (obstacle && !isInFront())) {
@@ -87,12 +81,13 @@ function onUnreadableToken(error: unknown): void {
 export const restoreAccount = (): Promise<void> =>
   inTurn(async () => {
     if (useSession.getState().account) return;
-    await finishErasing();
+    await loadSettings();
+    await eraseDueFiles();
     const { partner } = useSettings.getState();
     const token = partner && (await readSecret(TOKEN));
     if (token) await open(token, partner);
     else useSession.setState({ obstacle: null });
-  }).catch(onUnreadableToken);
+  }).catch(onUnreadableSignIn);
 
 export async function beginAccount(token: string): Promise<void> {
   await revokeOldToken();
@@ -102,7 +97,7 @@ export async function beginAccount(token: string): Promise<void> {
     await useSession.getState().account?.close();
     // First, so that a token which could not be read is never taken for this account's.
     await eraseSecret(TOKEN);
-    await saveSettings({ partner, serverId: link.serverId(), toErase: null });
+    await saveSettings({ partner, serverId: link.serverId(), toErase: toEraseWithout(partner.id) });
     // With a broken keystore the sign-in lasts until the app closes.
     await writeSecret(TOKEN, token).catch(reportCrash);
     await open(token, partner);
@@ -132,6 +127,7 @@ export async function refreshAccount(): Promise<boolean> {
   void saveSettings({ serverId: account.link.serverId() });
   updatePartner(me.body);
   await account.outbox?.absorbPartner(me.body).catch(() => undefined);
+  void inTurn(() => eraseDueFiles(serverNow()));
   return operator.kind === "ok";
 }
 
@@ -141,33 +137,39 @@ async function shutOut(token: string, status: 401 | 403, { code }: ErrorBody): P
   if (status === 401) {
     account.outbox?.setAllowed(false);
     const deleted = code === "account_deleted";
-    return end(account, deleted ? "deleted" : "expired", deleted);
+    return end(account, deleted ? "deleted" : "expired", deleted ? AT_ONCE : null);
   }
   // Tracking stops now, and the reason follows with the account's record.
   if (code === "account_suspended") updatePartner({ ...account.partner, status: "suspended" });
   await refreshAccount();
 }
 
-function end(account: Account, signedOutBecause: "expired" | "deleted" | null, erase: boolean) {
+/** `eraseAtMs` is when the account's file may go. With null it stays for the next sign-in. */
+function end(
+  account: Account,
+  signedOutBecause: "expired" | "deleted" | null,
+  eraseAtMs: number | null,
+) {
   const { id } = account.partner;
-  const unsent = erase ? 0 : (account.outbox?.getState().unsent.jobs ?? 0);
+  const unsent = eraseAtMs === null ? (account.outbox?.getState().unsent.jobs ?? 0) : 0;
   // Sign-in may say that the file is erased, so it waits until that is so.
   useSession.setState({ account: null, online: true, otherServer: false, obstacle: "starting" });
   queryClient.clear();
   dismissPrompt();
   const waitingJobs = { ...useSettings.getState().waitingJobs, [id]: unsent };
-  const toErase = erase && account.outbox ? id : null;
+  const toErase = toEraseWithout(id);
+  if (account.outbox && eraseAtMs !== null) toErase[id] = eraseAtMs;
   const saved = saveSettings({ partner: null, applicationDraft: null, waitingJobs, toErase });
   return inTurn(async () => {
     await Promise.allSettled([saved, eraseSecret(TOKEN), account.close()]);
-    await finishErasing();
+    await eraseDueFiles();
     useSession.setState({ obstacle: null, signedOutBecause });
   });
 }
 
 /**
  * Ends duty and signs out, without waiting for the server. Whatever is unsent stays on the phone
- * for this account's next sign-in.
+ * for this account's next sign-in, and so does the sent work that a restored server would need.
  */
 export async function endAccount(account: Account): Promise<void> {
   const { outbox, token } = account;
@@ -175,5 +177,6 @@ export async function endAccount(account: Account): Promise<void> {
   await outbox?.setDuty(false).catch(() => undefined);
   outbox?.setAllowed(false);
   await revokeSoon(token, outbox?.stamp() ?? null);
-  await end(account, null, !(state?.unsent.jobs || state?.unsentOther || state?.awaitingGps));
+  const hasUnsent = state?.unsent.jobs || state?.unsentOther || state?.awaitingGps;
+  await end(account, null, hasUnsent ? null : (outbox?.keepOnlyWork() ?? AT_ONCE));
 }

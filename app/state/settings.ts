@@ -1,9 +1,9 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Operator } from "core/api/common";
 import type { Partner } from "core/api/partner";
 import type { Language } from "core/language";
 import { UNNAMED_OPERATOR } from "core/notices/index";
 import { newId } from "device/ids";
+import { keyValues } from "device/keyValues";
 import type { Outbox } from "outbox/types";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
@@ -28,8 +28,8 @@ interface Settings {
   /** The server of the last sign-in. */
   serverId: string | null;
   signedOutAt: SignOutTime | null;
-  /** A signed-out account whose file has yet to be erased. */
-  toErase: string | null;
+  /** By signed-out account, when its file may be erased, on the server's clock. */
+  toErase: Record<string, number>;
   /** Android may kill the app while the ID photo is being picked. */
   applicationDraft: ApplicationDraft | null;
   /** By account, how many jobs were unsent when it was signed out. */
@@ -46,13 +46,19 @@ export const useSettings = create<Settings>()(
       partner: null,
       serverId: null,
       signedOutAt: null,
-      toErase: null,
+      toErase: {},
       applicationDraft: null,
       waitingJobs: {},
     }),
-    { name: "settings", storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
+    { name: "settings", storage: createJSONStorage(() => keyValues), skipHydration: true },
   ),
 );
+
+/** Reads the stored settings, once. Rejects if storage fails, which zustand keeps to itself. */
+export async function loadSettings(): Promise<void> {
+  if (!useSettings.persist.hasHydrated()) await useSettings.persist.rehydrate();
+  if (!useSettings.persist.hasHydrated()) throw new Error("The settings cannot be read");
+}
 
 /** Resolves once stored. On a full phone the change still holds until the app closes. */
 export async function saveSettings(change: Partial<Settings>): Promise<void> {

@@ -21,7 +21,7 @@ import { keepFix } from "./position";
 import { followMessages, pollIfDue, pollNow } from "./push";
 import { revokeOldToken } from "./revoke";
 import { useSession } from "./session";
-import { useSettings } from "./settings";
+import { loadSettings, useSettings } from "./settings";
 
 let hasBeenOpened = false;
 
@@ -33,7 +33,8 @@ function onOpened() {
 }
 
 async function start() {
-  await useSettings.persist.rehydrate();
+  // If this fails, `restoreAccount` tries again and says so.
+  await loadSettings().catch(() => {});
   const { language } = useSettings.getState();
   if (language) await i18n.changeLanguage(language);
   setPageLanguage(currentLanguage());

@@ -11,7 +11,7 @@ const fileSystem = () => jest.requireActual("expo-file-system");
 let made = 0;
 
 /** Writes to the cache, as the camera and the picker do. */
-export function cacheFile(bytes) {
+function cacheFile(bytes) {
   const { File, Paths } = fileSystem();
   const file = new File(Paths.cache, `picture-${(made += 1)}.jpg`);
   file.write(new Uint8Array(bytes));

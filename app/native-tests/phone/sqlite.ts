@@ -1,11 +1,13 @@
-import { existsSync, mkdtempSync, rmSync } from "node:fs";
+import { existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
-import { atDeath, withNativeCalls } from "./process";
+import { atDeath, DROPPED, withNativeCalls } from "./process";
 
 const open = new Set<NativeDatabase>();
 let folder;
+
+export const disk = { dropsAnswerTo: () => false };
 
 class NativeDatabase {
   constructor(path) {
@@ -33,6 +35,7 @@ const toNative = (value) => (Buffer.isBuffer(value) ? new Uint8Array(value) : va
 
 class NativeStatement {
   async runAsync(_database, plain, blobs) {
+    if (disk.dropsAnswerTo(this.statement.source)) return DROPPED;
     const params = Object.values({ ...plain, ...blobs });
     const { reader } = this.statement;
     const rows = reader ? this.statement.raw().all(params) : [];
@@ -67,3 +70,6 @@ export const ExpoSQLite = withNativeCalls({
 });
 
 export const removeDatabases = () => folder && rmSync(folder, { recursive: true, force: true });
+
+export const hasFileOf = ({ id }) =>
+  readdirSync(ExpoSQLite.defaultDatabaseDirectory).join().includes(id);

@@ -12,6 +12,8 @@ export function createDisk(path = ":memory:") {
     sqlite,
     isFull: false,
     onStatement: () => {},
+    /** Whether this statement runs, but misses its deadline. */
+    losesAnswerTo: () => false,
 
     connect() {
       const own = (connection = {});
@@ -24,7 +26,9 @@ export function createDisk(path = ":memory:") {
           if (disk.isFull && /^(INSERT|DELETE)/.test(sql)) {
             throw new Error("database or disk is full");
           }
-          return work(sql, params.map(toBuffer));
+          const answer = work(sql, params.map(toBuffer));
+          if (disk.losesAnswerTo(sql)) throw new DOMException("No answer", "TimeoutError");
+          return answer;
         };
       return {
         exec: guarded((sql) => void sqlite.exec(sql)),
