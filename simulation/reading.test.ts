@@ -145,3 +145,18 @@ describe("what leaves the phone", () => {
     expect(m.phone.view(m.job).job.pay).toBe("credited");
   });
 });
+
+test("a job that was cancelled during a long sign-out shows so at the next sign-in", async () => {
+  const m = await startMorning();
+  await m.begin(m.job);
+  await m.allSent();
+  m.phone.outbox.setAllowed(false);
+  m.phone.outbox.keepOnlyWork();
+  await m.phone.outbox.close();
+  m.phone.kill();
+  await m.world.asStaff("POST", `/staff/bookings/${m.job.id}/cancel`, { reason: "Rain" });
+  await m.timeline.advance(10 * DAY_MS);
+  await m.phone.open();
+  await m.timeline.until(() => m.phone.state().loaded);
+  expect(m.phone.state().jobs.filter(({ job }) => !job.endedReason)).toEqual([]);
+});

@@ -1,4 +1,5 @@
-import { isUnfinished } from "core/job/progress";
+import { isUndecided } from "core/job/pay";
+import { finishedAt, isUnfinished } from "core/job/progress";
 import { RECENT_JOB_DAYS, SENT_WORK_DAYS } from "core/job/thresholds";
 import { addDays, dateOf, type LocalDate, startOf } from "core/time";
 import { type Contents, type Lane, lanesOf, withLane, withMeta } from "./contents";
@@ -9,13 +10,13 @@ const isBefore = (at: string | null, date: LocalDate) =>
 /** Whether the job finished before `date` and the server holds all of it. */
 function isSettledBefore({ snapshot, waiting }: Lane, date: LocalDate): boolean {
   if (waiting.length || isUnfinished(snapshot)) return false;
-  return isBefore(snapshot.completedAt ?? snapshot.lateCompletedAt ?? snapshot.endedAt, date);
+  return isBefore(finishedAt(snapshot) ?? snapshot.endedAt, date);
 }
 
 /** A job stays while its pay is undecided, and for as long as the decision can be questioned. */
 function isOver(lane: Lane, oldest: LocalDate): boolean {
   const { pay, payDecidedAt } = lane.snapshot;
-  if (pay === "under_review" || pay === "awaiting_gps") return false;
+  if (isUndecided(pay)) return false;
   return isSettledBefore(lane, oldest) && (!payDecidedAt || isBefore(payDecidedAt, oldest));
 }
 

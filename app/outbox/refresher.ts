@@ -1,7 +1,9 @@
-import type { JobPage } from "core/api/job";
+import type { Job, JobPage } from "core/api/job";
 import { api } from "core/api/request";
+import { isUndecided } from "core/job/pay";
+import { isUnfinished } from "core/job/progress";
 import { absorbJob } from "./absorb";
-import { withMeta } from "./contents";
+import { lanesOf, withMeta } from "./contents";
 import type { Permit } from "./permit";
 import type { Store } from "./store";
 import type { Result } from "./types";
@@ -18,8 +20,24 @@ export function createRefresher({ store, permit, onChange }: RefresherParts) {
   let following: Promise<boolean> | null = null;
   let failed = false;
 
+  /** The whole list leaves out jobs that closed long ago, which this phone may still show as open. */
+  async function readUnlisted(listed: Set<string>): Promise<Result<Job>["kind"]> {
+    for (const { snapshot, predatesRestore } of lanesOf(store.contents())) {
+      const { assignmentId, pay } = snapshot;
+      const isOpen = isUnfinished(snapshot) || isUndecided(pay);
+      if (!isOpen || predatesRestore || listed.has(assignmentId)) continue;
+      const result = await permit.call(
+        api("GET /jobs/{assignmentId}", { params: { assignmentId } }),
+      );
+      if (result.kind === "ok") await store.update((contents) => absorbJob(contents, result.body));
+      else if (result.kind !== "refused") return result.kind;
+    }
+    return "ok";
+  }
+
   async function readPages(): Promise<Result<JobPage>["kind"]> {
     const { since } = store.contents().meta;
+    const listed = new Set<string>();
     let nextSince: string | null = null;
     let cursor: string | null = null;
     do {
@@ -29,6 +47,9 @@ export function createRefresher({ store, permit, onChange }: RefresherParts) {
       if (result.kind !== "ok") return result.kind;
       const { items, next }: JobPage = result.body;
       nextSince ??= result.body.since;
+      items.forEach(({ assignmentId }) => listed.add(assignmentId));
+      const rest = since === null && !next ? await readUnlisted(listed) : "ok";
+      if (rest !== "ok") return rest;
       await store.update((contents) => {
         const absorbed = items.reduce(absorbJob, contents);
         // After a restore, `since` has been forgotten, and this was only part of the list.

@@ -6,6 +6,8 @@ import { DEDUCTION_DAYS } from "./thresholds";
 
 export type Pay = "none" | "awaiting_gps" | "under_review" | "credited";
 
+export const isUndecided = (pay: Pay): boolean => pay === "under_review" || pay === "awaiting_gps";
+
 export const earnsCredit = (job: JobProgress): boolean =>
   job.status === "completed" && holdsOf(job).length === 0 && !awaitsGps(job);
 

@@ -1,6 +1,6 @@
 import { jobWindow } from "core/duty";
 import { awaitsGps } from "core/job/gps";
-import { needsReview, payOf } from "core/job/pay";
+import { isUndecided, needsReview, payOf } from "core/job/pay";
 import { type BookingStatus, isUnfinished, type JobProgress } from "core/job/progress";
 import { GPS_SILENCE_MAX_MS, RECENT_JOB_DAYS } from "core/job/thresholds";
 import { DAY_MS, type Instant, toInstant } from "core/time";
@@ -15,8 +15,7 @@ export const recentUntil = (nowMs: number): Instant => toInstant(nowMs + RECENT_
 
 function listedUntil(before: Job, after: Job, nowMs: number): Instant {
   if (isUnfinished(after.progress)) return NEVER;
-  const pay = payOf(after.progress, after.credited === 1);
-  if (pay === "under_review" || pay === "awaiting_gps") return UNTIL_DECIDED;
+  if (isUndecided(payOf(after.progress, after.credited === 1))) return UNTIL_DECIDED;
   const isNews = isUnfinished(before.progress) || after.payDecidedAt !== before.payDecidedAt;
   return isNews ? recentUntil(nowMs) : before.listedUntil;
 }
