@@ -1,5 +1,5 @@
 import { slotsOverlap } from "core/time";
-import { hasRepeats, hold } from "./invariants";
+import { ensure, hasRepeats } from "./invariants";
 import { creditsArePlaced, payIsRight } from "./pay";
 
 const TWELVE_HOURS_MS = 12 * 3_600_000;
@@ -31,22 +31,22 @@ function nothingIsLost({ server, witness, phone }) {
   for (const [id, { event }] of witness.recorded) {
     // A full disk does not hold this one back. If a kill loses it, the next fix makes another.
     if (event.type === "located" && witness.hadFullDisk) continue;
-    hold(1, held.has(id) || witness.removed.has(id), `The ${event.type} ${id} is nowhere.`);
+    ensure(1, held.has(id) || witness.removed.has(id), `The ${event.type} ${id} is nowhere.`);
   }
 }
 
 function outcomesAreRight({ server, witness }) {
-  hold(2, !hasRepeats(server.events.map(({ id }) => id)), "An event is stored twice.");
+  ensure(2, !hasRepeats(server.events.map(({ id }) => id)), "An event is stored twice.");
   const lastOrder = new Map();
   for (const { id, assignmentId, outcome } of server.events) {
     const recorded = witness.recorded.get(id);
     const assignment = server.assignments.find((row) => row.id === assignmentId);
-    hold(2, recorded?.assignmentId === assignmentId, `${id} is under the wrong assignment.`);
-    hold(2, recorded.partnerId === assignment.partnerId, `${id} is under the wrong account.`);
+    ensure(2, recorded?.assignmentId === assignmentId, `${id} is under the wrong assignment.`);
+    ensure(2, recorded.partnerId === assignment.partnerId, `${id} is under the wrong account.`);
     const { type } = recorded.event;
-    hold(2, assignment.outcomes[id] === outcome, `The ${type} ${id} has two outcomes.`);
+    ensure(2, assignment.outcomes[id] === outcome, `The ${type} ${id} has two outcomes.`);
     const isAccepted = outcome === "applied" || outcome === "removed";
-    hold(
+    ensure(
       3,
       isAccepted || witness.interfered || (witness.restores && assignment.endedReason),
       `The ${type} ${id} was refused: ${outcome}.`,
@@ -54,14 +54,14 @@ function outcomesAreRight({ server, witness }) {
     // These take a stuck photo's place, go past it, or land after their own removal.
     const mayJump = type === "report" || type === "remove_photo";
     if (mayJump || witness.retakes.has(id) || witness.removed.has(id)) continue;
-    hold(2, recorded.order > (lastOrder.get(assignmentId) ?? -1), `The ${type} ${id} came late.`);
+    ensure(2, recorded.order > (lastOrder.get(assignmentId) ?? -1), `The ${type} ${id} came late.`);
     lastOrder.set(assignmentId, recorded.order);
   }
 }
 
 async function completedIsProved({ server, world }) {
   for (const job of server.assignments.filter(({ status }) => status === "completed")) {
-    hold(
+    ensure(
       5,
       job.checklist.every((item) => job.ticked.includes(item)),
       "A tick is missing.",
@@ -71,16 +71,16 @@ async function completedIsProved({ server, world }) {
       const { photoFile } = server.events.find((event) => event.id === id) ?? {};
       if (photoFile && (await world.photos.get(photoFile))) stored[phase] += 1;
     }
-    hold(5, stored.before >= 2 && stored.after >= 2, `Stored: ${JSON.stringify(stored)}.`);
+    ensure(5, stored.before >= 2 && stored.after >= 2, `Stored: ${JSON.stringify(stored)}.`);
   }
 }
 
 function assignmentsAreApart({ server }) {
   const live = server.assignments.filter(({ endedReason }) => !endedReason);
-  hold(6, !hasRepeats(live.map(({ bookingId }) => bookingId)), "A booking has two.");
+  ensure(6, !hasRepeats(live.map(({ bookingId }) => bookingId)), "A booking has two.");
   const slotOf = ({ bookingId }) => server.bookings.find(({ id }) => id === bookingId);
   for (const [a, b] of pairsOf(live.filter(({ status }) => status !== "completed"))) {
-    hold(6, a.partnerId !== b.partnerId || !slotsOverlap(slotOf(a), slotOf(b)), "Slots overlap.");
+    ensure(6, a.partnerId !== b.partnerId || !slotsOverlap(slotOf(a), slotOf(b)), "Slots overlap.");
   }
 }
 
@@ -96,7 +96,7 @@ function pingsAreCovered({ server, witness }) {
       server.assignments.some(
         (job) => isOwn(job) && within(at, job.arrivedAt, job.completedAt ?? job.endedAt),
       );
-    hold(9, isCovered, `The server holds a ping dated ${at}.`);
+    ensure(9, isCovered, `The server holds a ping dated ${at}.`);
   }
 }
 

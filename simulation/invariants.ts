@@ -22,7 +22,7 @@ export class BrokenInvariant extends Error {
   }
 }
 
-export function hold(invariant, holds, detail) {
+export function ensure(invariant, holds, detail) {
   if (!holds) throw new BrokenInvariant(invariant, detail);
 }
 

@@ -1,5 +1,5 @@
 import { distanceM } from "core/geo";
-import { hasRepeats, hold } from "./invariants";
+import { ensure, hasRepeats } from "./invariants";
 import { PIN } from "./world";
 
 const FRESH_MS = 120_000;
@@ -14,19 +14,23 @@ const isProved = ({ photos, checklist, ticked }) =>
 export function payIsRight({ server }) {
   // These staff never confirm a second credit.
   const paidBookings = server.assignments.flatMap((job) => (job.credited ? job.bookingId : []));
-  hold(11, !hasRepeats(paidBookings), "One car is paid twice.");
+  ensure(11, !hasRepeats(paidBookings), "One car is paid twice.");
   for (const job of server.assignments) {
     const { bookingId, partnerId, status, flagDetails, awaitingGps, credited } = job;
     const isSame = (row) => row.bookingId === bookingId && row.partnerId === partnerId;
     const credits = server.entries.filter((entry) => entry.type === "job_credit" && isSame(entry));
     const paid = server.assignments.filter((row) => row.credited && isSame(row));
-    hold(7, credits.length === paid.length, `${credits.length} credits for ${paid.length} jobs.`);
+    ensure(7, credits.length === paid.length, `${credits.length} credits for ${paid.length} jobs.`);
     const isFlagged = flagDetails.some(({ settled }) => !settled);
-    hold(7, !(credited && isFlagged), "A flagged job is credited.");
+    ensure(7, !(credited && isFlagged), "A flagged job is credited.");
     const isHeld = isFlagged || awaitingGps.length > 0 || job.restored;
-    hold(7, credited || isHeld || status !== "completed", "A clean job is not credited.");
+    ensure(7, credited || isHeld || status !== "completed", "A clean job is not credited.");
     const own = server.entries.filter((entry) => entry.partnerId === partnerId);
-    hold(7, own.reduce((sum, entry) => sum + entry.amountPaise, 0) >= 0, "A balance is negative.");
+    ensure(
+      7,
+      own.reduce((sum, entry) => sum + entry.amountPaise, 0) >= 0,
+      "A balance is negative.",
+    );
   }
 }
 
@@ -43,7 +47,7 @@ export function creditsArePlaced({ server, witness }) {
       const isAtTheStep = (type === "arrive" ? isGood : isNear)(step.fix) && isFresh(step);
       const next = events.slice(index + 1).filter((event) => event.type !== "photo");
       const isOnBothSides = isGood(step.lastFix) && next.some(({ fix }) => isGood(fix));
-      hold(12, isAtTheStep || isOnBothSides, `No ${type} fix: ${JSON.stringify(events)}`);
+      ensure(12, isAtTheStep || isOnBothSides, `No ${type} fix: ${JSON.stringify(events)}`);
     }
   }
 }
@@ -69,7 +73,7 @@ export function watchLateWork({ world, witness }) {
     const [booking] = await rowsOf("bookings", "id", bookingId);
     const isToDo = booking.status === "open" || booking.status === "accepted";
     witness.watching(() =>
-      hold(11, !isToDo, `The car is done, and its booking is ${booking.status}.`),
+      ensure(11, !isToDo, `The car is done, and its booking is ${booking.status}.`),
     );
   };
 }
@@ -81,6 +85,6 @@ export async function finishedWorkIsPaidOrSeen({ world, witness }, server) {
     if (event.type !== "complete") continue;
     const job = server.assignments.find(({ id }) => id === assignmentId);
     const isListed = flags.items.some((item) => item.assignmentId === assignmentId);
-    hold(14, job?.credited || isListed, `Unpaid and unseen: ${JSON.stringify(job)}`);
+    ensure(14, job?.credited || isListed, `Unpaid and unseen: ${JSON.stringify(job)}`);
   }
 }

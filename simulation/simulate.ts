@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "core/time";
 import { audit } from "./audit";
 import { createFaults } from "./faults";
-import { hold } from "./invariants";
+import { ensure } from "./invariants";
 import { createOperator } from "./operator";
 import { createPartner } from "./partner";
 import { finishedWorkIsPaidOrSeen, watchLateWork } from "./pay";
@@ -94,12 +94,12 @@ async function drain(run, account) {
   if (run.random.chance(0.5)) {
     await partner.passGate(false);
     const { awaitingGps } = phone.state();
-    hold(13, !awaitingGps || run.witness.clockChanged, `${awaitingGps} await GPS at the gate.`);
+    ensure(13, !awaitingGps || run.witness.clockChanged, `${awaitingGps} await GPS at the gate.`);
   }
-  hold(8, await world.timeline.advance(SETTLE_MS, isSettled), "Work waits that is not stuck.");
+  ensure(8, await world.timeline.advance(SETTLE_MS, isSettled), "Work waits that is not stuck.");
   run.faults.cure();
   for (let round = 0; phone.state().unsent.jobs; round++) {
-    hold(10, round < 30, `Still unsent: ${JSON.stringify(phone.state().unsent)}.`);
+    ensure(10, round < 30, `Still unsent: ${JSON.stringify(phone.state().unsent)}.`);
     await partner.freeEveryJob();
     await world.timeline.advance(SETTLE_MS, isSettled);
   }
@@ -107,13 +107,13 @@ async function drain(run, account) {
 
 async function compare({ world, phone, witness, open }, account, server) {
   const { body: me } = await world.serve({ method: "GET", path: "/me" }, account.token);
-  hold(10, !me.onDuty || witness.mayBeOnDuty.get(account.id), "The server is still on duty.");
+  ensure(10, !me.onDuty || witness.mayBeOnDuty.get(account.id), "The server is still on duty.");
   await open(account);
   await world.timeline.finish(phone.outbox.refresh());
   for (const { id } of server.assignments.filter(({ partnerId }) => partnerId === account.id)) {
     const { body } = await world.serve({ method: "GET", path: `/jobs/${id}` }, account.token);
     const job = phone.view({ assignmentId: id })?.job;
-    hold(10, isDeepStrictEqual(job, body), `${JSON.stringify(job)}\n${JSON.stringify(body)}`);
+    ensure(10, isDeepStrictEqual(job, body), `${JSON.stringify(job)}\n${JSON.stringify(body)}`);
   }
 }
 
@@ -125,7 +125,7 @@ async function fallSilent(run) {
   await world.runPeriodicWork();
   const server = await audit(run);
   const waiting = server.assignments.filter((job) => job.awaitingGps.length && !job.credited);
-  hold(13, waiting.length === 0, `Still waiting: ${JSON.stringify(waiting)}`);
+  ensure(13, waiting.length === 0, `Still waiting: ${JSON.stringify(waiting)}`);
   await finishedWorkIsPaidOrSeen(run, server);
   return server;
 }

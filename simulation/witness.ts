@@ -1,5 +1,5 @@
 import { eventIdsOf } from "./calls";
-import { hasRepeats, hold } from "./invariants";
+import { ensure, hasRepeats } from "./invariants";
 
 const STATUS_ORDER = ["accepted", "arrived", "in_progress", "completed", "cancelled"];
 const TRIES = 4;
@@ -53,7 +53,7 @@ export function createWitness(phone) {
 
     expectRecorded(countBefore) {
       witness.check();
-      hold(1, witness.recorded.size > countBefore, "A photo was taken and is not in the queue.");
+      ensure(1, witness.recorded.size > countBefore, "A photo was taken and is not in the queue.");
     },
 
     /** Call it each time the app starts. */
@@ -84,28 +84,28 @@ export function createWitness(phone) {
   function checkPing({ jobs }, partnerId) {
     const isActive = ({ job }) =>
       ["arrived", "in_progress"].includes(job.status) && !job.cannotDoAt;
-    hold(9, mayBeOnDuty.get(partnerId) || jobs.some(isActive), "The phone stored a ping.");
+    ensure(9, mayBeOnDuty.get(partnerId) || jobs.some(isActive), "The phone stored a ping.");
   }
 
   function checkProgress(before, { job, waiting }) {
     const rank = ({ status }) => STATUS_ORDER.indexOf(status);
     // A restore forgets revs, and brings back a job that staff had ended.
     const isRestored = witness.restores > 0;
-    hold(4, isRestored || job.rev >= before.rev, `rev went from ${before.rev} to ${job.rev}.`);
-    hold(
+    ensure(4, isRestored || job.rev >= before.rev, `rev went from ${before.rev} to ${job.rev}.`);
+    ensure(
       4,
       rank(job) >= rank(before) || (isRestored && before.endedReason),
       `${before.status} became ${job.status}.`,
     );
     for (const { id } of before.photos) {
-      hold(4, witness.removed.has(id) || idsOf(job.photos).includes(id), `Photo ${id} vanished.`);
+      ensure(4, witness.removed.has(id) || idsOf(job.photos).includes(id), `Photo ${id} vanished.`);
     }
     for (const list of ["statusUpdates", "reports"]) {
-      hold(4, job[list].length >= before[list].length, `One of the ${list} vanished.`);
+      ensure(4, job[list].length >= before[list].length, `One of the ${list} vanished.`);
     }
     for (const item of before.ticked.filter((item) => !job.ticked.includes(item))) {
       const isUnticked = waiting.some(({ event }) => event.item === item && !event.done);
-      hold(4, isUnticked, `The tick on "${item}" vanished.`);
+      ensure(4, isUnticked, `The tick on "${item}" vanished.`);
     }
   }
 
@@ -113,7 +113,7 @@ export function createWitness(phone) {
     const tries = phone.network.calls.filter(
       (call) => call.endedWithSignal && eventIdsOf(call)[0] === eventId,
     );
-    hold(8, tries.length >= TRIES, `Retry shows after ${tries.length} tries with a signal.`);
+    ensure(8, tries.length >= TRIES, `Retry shows after ${tries.length} tries with a signal.`);
   }
 
   function lookAt(view, partnerId) {
@@ -121,7 +121,7 @@ export function createWitness(phone) {
     const { assignmentId } = job;
     const before = witness.seen.get(assignmentId);
     if (before?.view === view) return;
-    hold(2, !before || before.partnerId === partnerId, "One account sees another's job.");
+    ensure(2, !before || before.partnerId === partnerId, "One account sees another's job.");
     const added = waiting.filter(({ event }) => !witness.recorded.has(event.id));
     for (const { event } of added) {
       // Only a retake records two events at once: the old photo's removal and the new photo.
@@ -131,8 +131,8 @@ export function createWitness(phone) {
       if (event.type === "remove_photo") witness.removed.add(event.photoId);
     }
     const shown = [job.photos, job.statusUpdates, job.reports].flatMap(idsOf);
-    hold(4, !hasRepeats(shown), "A photo, note or report shows twice.");
-    hold(4, !shown.some((id) => witness.removed.has(id)), "A removed photo shows.");
+    ensure(4, !hasRepeats(shown), "A photo, note or report shows twice.");
+    ensure(4, !shown.some((id) => witness.removed.has(id)), "A removed photo shows.");
     if (before && !before.isUnsaved) checkProgress(before.view.job, view);
     if (stuck && !stuck.permanent && !before?.view.stuck) checkTries(stuck.eventId);
     witness.seen.set(assignmentId, { view, partnerId });

@@ -33,7 +33,7 @@ export interface Meta {
   generation: string | null;
   /** What to pass to `GET /jobs`. Null until a whole list has come. */
   since: string | null;
-  /** Of the newest word on duty from the server. */
+  /** Of the newest state of duty that the server gave. */
   dutyRev: number;
   /** The `dutyRev` at which the duty record was last read. */
   dutyRecordRev: number;

@@ -17,7 +17,7 @@ export type Duty = Awaited<ReturnType<typeof openDuty>>;
 
 const lastChangeOf = ({ dutyLane }: Contents) => dutyLane.filter(isDutyChange).pop();
 
-/** Duty works like a job: the flag is the server's last word, and waiting changes go on top. */
+/** As with a job, waiting changes go on top of what the server last said: the start, in the flag. */
 export async function openDuty({ store, stamper, jobOf, newId, dutyFlag }: DutyParts) {
   let flagMs = Date.parse((await dutyFlag.read()) ?? "") || null;
 
@@ -36,16 +36,16 @@ export async function openDuty({ store, stamper, jobOf, newId, dutyFlag }: DutyP
   const running = (contents: Contents) =>
     periods(contents).filter((period) => isRunning(period, stamper.now()));
 
-  /** Takes in the server's word, which may be its reply to `answered`. */
-  async function adopt(contents: Contents, word: DutyState, answered?: DutyChange) {
-    const { dutyStartAt, dutyRev } = word;
+  /** Takes in the server's state of duty, which may be its reply to `answered`. */
+  async function adopt(contents: Contents, onServer: DutyState, answered?: DutyChange) {
+    const { dutyStartAt, dutyRev } = onServer;
     if (dutyRev < contents.meta.dutyRev) return contents;
     // A duty that timed out stays in the flag, which is how the partner comes to be told.
     const timedOut = !dutyStartAt && flagMs !== null && hasTimedOut(flagMs, stamper.lastReplyMs());
     const change = lastChangeOf(contents);
     const wasOn = change ? change === answered && change.onDuty : flagMs !== null && !timedOut;
     if (!timedOut) await setFlag(dutyStartAt ? Date.parse(dutyStartAt) : null);
-    const dutyEndedBy = dutyStartAt || wasOn ? word.dutyEndedBy : contents.meta.dutyEndedBy;
+    const dutyEndedBy = dutyStartAt || wasOn ? onServer.dutyEndedBy : contents.meta.dutyEndedBy;
     const isKnown = dutyRev === contents.meta.dutyRev && dutyEndedBy === contents.meta.dutyEndedBy;
     return isKnown ? contents : withMeta(contents, { dutyRev, dutyEndedBy });
   }

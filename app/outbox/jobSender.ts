@@ -12,6 +12,7 @@ import type { Clock, Link, Result } from "./types";
 
 /** With the duty lane and a refresh, this stays within the five that Android runs per host. */
 const MOST_IN_FLIGHT = 3;
+/** Of photos, or of steps, so that neither kind takes every place. */
 const MOST_ALIKE = 2;
 /**
  * On a link that took a photo this quickly, a second one fills the pause after each. On a slower

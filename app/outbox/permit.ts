@@ -24,6 +24,7 @@ export function createPermit(link: Link, onChange: () => void, onRefused: () => 
       if (!value) onRefused();
     },
     close: () => set({ allowed: false, shutOut }),
+    /** For when the server answers the account again after a 401 or 403. */
     readmit: () => set({ allowed, shutOut: false }),
     async call<Body>(call: Request<Body>): Promise<Result<Body>> {
       const result = await link.call<Body>(call);

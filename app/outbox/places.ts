@@ -75,5 +75,3 @@ export function createPlaces({ stamper, jobOf, newId }: PlaceParts) {
     },
   };
 }
-
-export type Places = ReturnType<typeof createPlaces>;

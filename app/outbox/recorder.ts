@@ -2,14 +2,13 @@ import { distanceM } from "core/geo";
 import { flagsRaisedBy } from "core/job/apply";
 import type { Fix, PhotoEvent, PhotoStep, Refusal, Step, StepEvent } from "core/job/events";
 import { isFresh } from "core/job/flags";
-import { isGoodFix, wouldAwaitGps } from "core/job/gps";
+import { hasOwnGoodFix, wouldAwaitGps } from "core/job/gps";
 import { pinOf } from "core/job/progress";
-import { SECOND_FAR_FIX_M } from "core/job/thresholds";
+import { AT_THE_TAP_MS, SECOND_FAR_FIX_M } from "core/job/thresholds";
 import { LIMITS } from "core/limits";
 import { problem } from "core/problem";
 import { check, type FieldProblems } from "core/schemas/check";
 import { eventSchemas } from "core/schemas/job";
-import { SECOND_MS } from "core/time";
 import { type Lane, withLane } from "./contents";
 import type { Duty } from "./duty";
 import { enqueue, inPlaceOf } from "./enqueue";
@@ -18,9 +17,6 @@ import type { Stamper } from "./stamps";
 import type { Store } from "./store";
 import type { Outbox } from "./types";
 import type { JobOf } from "./view";
-
-/** A fix this new was taken at the tap. */
-const AT_THE_TAP_MS = 15 * SECOND_MS;
 
 /** The server would refuse the form of this step or photo, so it was not stored. */
 export class InvalidStepError extends Error {
@@ -67,8 +63,9 @@ export function createRecorder(parts: RecorderParts): Recorder {
     const stamp = stamper.stamp();
     if (step.type !== "arrive" && step.type !== "complete") return { ...step, id, ...stamp };
     const fix = ownFix(step.fix, stamp.at);
-    const isPlaced = fix && isGoodFix(fix) && isFresh(fix, stamp.at);
-    const lastFix = isPlaced ? undefined : lastFixAfter(assignmentId, step.type);
+    const lastFix = hasOwnGoodFix({ fix, ...stamp })
+      ? undefined
+      : lastFixAfter(assignmentId, step.type);
     return { type: step.type, id, ...stamp, ...(fix && { fix }), ...(lastFix && { lastFix }) };
   }
 

@@ -7,6 +7,7 @@ import type { Clock } from "./types";
 
 const PAUSE = "pause";
 
+/** One call to make, and how the file changes once it is answered. */
 export interface Errand<Body = unknown> {
   call: Request<Body>;
   /** Takes it out of the file. There is no `reply` if the server refused it. */

@@ -1,7 +1,7 @@
 import type { JobEvent } from "core/job/events";
-import { awaitsThisPhone } from "./places";
 import { bySlot, toInstant } from "core/time";
 import { type Contents, isDutyChange, type Lane, lanesOf } from "./contents";
+import { awaitsThisPhone } from "./places";
 import { isRunning, type TrackingPeriod } from "./tracking";
 import type { JobView, OutboxState } from "./types";
 import type { JobOf } from "./view";
@@ -57,7 +57,7 @@ export function createStateBuilder(jobOf: JobOf) {
       .sort((a, b) => bySlot(a.job, b.job));
     const running = periods.filter((period) => isRunning(period, nowMs));
     const duty = running.find(({ reason }) => reason === "duty");
-    const news = periods.find(
+    const timedOut = periods.find(
       (period) => !running.includes(period) && period.to > meta.timeoutsSeenMs,
     );
     return (state = reused(state, {
@@ -68,7 +68,7 @@ export function createStateBuilder(jobOf: JobOf) {
       unsentOther: dutyLane.length > 0 || meta.unsentReads.length > 0,
       dutyStartAt: duty ? toInstant(duty.from) : null,
       tracking: (mayTrack && running[0]?.reason) || null,
-      timedOut: news?.reason ?? null,
+      timedOut: timedOut?.reason ?? null,
       dutyEndedBy: meta.dutyEndedBy,
       dutyChanges: reused(state?.dutyChanges, dutyLane.filter(isDutyChange)),
       lastPingAt: meta.lastPingAt,

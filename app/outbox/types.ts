@@ -139,7 +139,10 @@ export interface OutboxState {
   unsentReads: string[];
 }
 
-/** Writes reject, and change nothing, when the phone cannot store them. */
+/**
+ * A step, a photo or going on duty rejects, and changes nothing, if the phone cannot store it. All
+ * else goes on with a full disk.
+ */
 export interface Outbox {
   getState(): OutboxState;
   subscribe(listener: () => void): () => void;

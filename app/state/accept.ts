@@ -4,7 +4,6 @@ import { isUnfinished } from "core/job/progress";
 import { vibrate } from "device/haptics";
 import { i18n } from "i18n";
 import { describeProblem } from "utils/format";
-import { saveOrWarn } from "./record";
 import { outbox, signedIn } from "./session";
 
 /** What the partner is told, and the offers that are no longer there for them. */
@@ -31,7 +30,7 @@ async function findOut(bookingIds: string[]): Promise<Outcome> {
   };
 }
 
-/** It is sent now or never. */
+/** Accepting is never queued, since another partner may take the offer meanwhile. */
 export async function acceptOffers(offers: Offer[]): Promise<Outcome> {
   const bookingIds = offers.map(({ id }) => id);
   const seen = offers.map(({ id, date, slotStart, payoutAmountPaise }) => ({
@@ -40,6 +39,7 @@ export async function acceptOffers(offers: Offer[]): Promise<Outcome> {
     slotStart,
     payoutAmountPaise,
   }));
+  const queue = outbox();
   const accept = () =>
     signedIn().link.call(api("POST /offers/accept", { body: { bookingIds, seen } }));
   let result = await accept();
@@ -53,9 +53,7 @@ export async function acceptOffers(offers: Offer[]): Promise<Outcome> {
   }
 
   const { jobs, refused } = result.body;
-  await saveOrWarn(async () => {
-    for (const job of jobs) await outbox().absorb(job);
-  });
+  for (const job of jobs) await queue.absorb(job);
   const gone = bookingIds.filter(
     (id) => !refused.some((one) => one.id === id && one.code === "slot_overlap"),
   );

@@ -126,7 +126,7 @@ export async function refreshAccount(): Promise<boolean> {
   // A sign-in from the first release learns its server here.
   void saveSettings({ serverId: account.link.serverId() });
   updatePartner(me.body);
-  await account.outbox?.absorbPartner(me.body).catch(() => undefined);
+  await account.outbox?.absorbPartner(me.body);
   void inTurn(() => eraseDueFiles(serverNow()));
   return operator.kind === "ok";
 }
@@ -174,7 +174,7 @@ function end(
 export async function endAccount(account: Account): Promise<void> {
   const { outbox, token } = account;
   const state = outbox?.getState();
-  await outbox?.setDuty(false).catch(() => undefined);
+  await outbox?.setDuty(false);
   outbox?.setAllowed(false);
   await revokeSoon(token, outbox?.stamp() ?? null);
   const hasUnsent = state?.unsent.jobs || state?.unsentOther || state?.awaitingGps;

@@ -3,6 +3,7 @@ import IconLocationOff from "@material-symbols/svg-400/rounded/location_off.svg"
 import IconPlace from "@material-symbols/svg-400/rounded/not_listed_location.svg";
 import IconTimer from "@material-symbols/svg-400/rounded/timer.svg";
 import type { Job } from "core/api/job";
+import type { PlaceStep } from "core/job/events";
 import type { Flag } from "core/job/flags";
 import { canOpenSettings, openSettings } from "device/links";
 import { i18n } from "i18n";
@@ -12,8 +13,6 @@ import { confirmWarily } from "./confirm";
 import { useLocationPermission } from "./locationPermission";
 import { ask } from "./prompt";
 import { outbox } from "./session";
-
-export type PlaceStep = "arrive" | "complete";
 
 /** What the partner wants after a warning. */
 type Choice = "go_on" | "try_again" | "stop";
@@ -41,23 +40,29 @@ function rampAdvice({ placeKey, date }: Job): string[] {
 }
 
 /** Says why the step would hold the pay, and what would put that right. */
-export async function warnOfHold(job: Job, type: PlaceStep, flags: Flag[]): Promise<Choice> {
+export async function warnOfHold(
+  job: Job,
+  type: PlaceStep["type"],
+  flags: Flag[],
+): Promise<Choice> {
   const { permission } = useLocationPermission.getState();
   const noGps = flags.some(lacksGps);
-  const barred = noGps && permission !== "granted";
-  const viaSettings = barred && canOpenSettings && permission !== "undetermined";
+  const lacksPermission = noGps && permission !== "granted";
+  const viaSettings = lacksPermission && canOpenSettings && permission !== "undetermined";
   const onlyTime = !flags.some(isAboutPlace);
   const cause = permission === "undetermined" ? "denied" : permission;
   const lines = [
     ...flags.map((flag) =>
-      barred && lacksGps(flag) ? i18n.t(`hold.${cause}`, { defaultValue: cause }) : flagCause(flag),
+      lacksPermission && lacksGps(flag)
+        ? i18n.t(`hold.${cause}`, { defaultValue: cause })
+        : flagCause(flag),
     ),
-    ...(barred && !canOpenSettings ? [i18n.t("location.allowInBrowser")] : []),
-    ...(noGps && !barred ? rampAdvice(job) : []),
+    ...(lacksPermission && !canOpenSettings ? [i18n.t("location.allowInBrowser")] : []),
+    ...(noGps && !lacksPermission ? rampAdvice(job) : []),
     i18n.t("hold.meaning"),
   ];
   const answer = await ask({
-    icon: onlyTime ? IconTimer : barred ? IconLocationOff : IconPlace,
+    icon: onlyTime ? IconTimer : lacksPermission ? IconLocationOff : IconPlace,
     tone: "warn",
     title: i18n.t("hold.title"),
     lines,

@@ -1,20 +1,13 @@
 import type { Job } from "core/api/job";
-import { dateOf, SECOND_MS } from "core/time";
+import type { PlaceStep } from "core/job/events";
+import { AT_THE_TAP_MS } from "core/job/thresholds";
+import { dateOf } from "core/time";
 import { vibrate } from "device/haptics";
 import { ensureLocation, useLocationPermission } from "./locationPermission";
-import {
-  confirmEarlyDate,
-  isAboutPlace,
-  lacksGps,
-  type PlaceStep,
-  warnOfHold,
-} from "./placeQuestions";
+import { confirmEarlyDate, isAboutPlace, lacksGps, warnOfHold } from "./placeQuestions";
 import { ageMs, awaitFix, usePosition } from "./position";
 import { dismissConfirmed, recordStep } from "./record";
 import { outbox, serverNow } from "./session";
-
-/** A fix this new shows where the partner stands. An older one may be from down the road. */
-const AT_THE_TAP_MS = 15 * SECOND_MS;
 
 /** Where the last wait for GPS failed. Another wait there would fail too, unless it is asked for. */
 let noGpsAt: string | null = null;
@@ -23,7 +16,7 @@ let noGpsAt: string | null = null;
  * Marks arrival or completion. It waits for GPS only if the step would otherwise be flagged, and
  * warns first of anything that would hold the pay. Underground, the outbox adds the gate's fix.
  */
-export async function takePlaceStep(job: Job, type: PlaceStep): Promise<boolean> {
+export async function takePlaceStep(job: Job, type: PlaceStep["type"]): Promise<boolean> {
   const isEarly = type === "arrive" && job.date > dateOf(serverNow());
   if (isEarly && !(await confirmEarlyDate(job))) return false;
 

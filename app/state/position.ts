@@ -32,8 +32,7 @@ export async function keepFix(fix: Fix): Promise<void> {
 /** Takes in fixes until the returned function is called. */
 export const watchPosition = (onFix?: () => void) =>
   watchFixes((fix) => {
-    // A fix that the phone could not store is followed by another in a few seconds.
-    keepFix(fix).catch(() => {});
+    void keepFix(fix);
     onFix?.();
   });
 

@@ -29,13 +29,13 @@ export async function saveOrWarn(write: () => Promise<unknown>): Promise<boolean
 export const recordStep = (assignmentId: string, step: Step): Promise<boolean> =>
   saveOrWarn(() => outbox().record(assignmentId, step));
 
-export const retryJob = (assignmentId: string) => saveOrWarn(() => outbox().retry(assignmentId));
+export const retryJob = (assignmentId: string) => outbox().retry(assignmentId);
 
-export const dismissTimedOut = () => saveOrWarn(() => outbox().dismissTimedOut());
+export const dismissTimedOut = () => outbox().dismissTimedOut();
 
 export const refreshJobs = () => outbox().refresh();
 
-export const dismissConfirmed = () => saveOrWarn(() => outbox().dismissConfirmed());
+export const dismissConfirmed = () => outbox().dismissConfirmed();
 
 /** The jobs as they stand this instant, for a handler that has just recorded a step. */
 export const currentJobs = (): Job[] =>

@@ -16,6 +16,7 @@ import {
 
 type Place = Pick<JobProgress, "flagDetails" | "awaitingGps">;
 type Placed = Place & Pick<JobProgress, "earlierPins">;
+/** An event that says where the phone was next seen, or with no fix that it was not. */
 type Sighting = Stamp & { fix?: Fix };
 
 export const isGoodFix = (fix: Fix): boolean => !fix.mocked && fix.accuracyM <= ARRIVAL_ACCURACY_M;
@@ -32,7 +33,8 @@ export const onServerClock = (at: Instant, { clockOffsetMs = 0 }: Stamp): Instan
 
 const msBetween = (from: Instant, to: Instant) => Date.parse(to) - Date.parse(from);
 
-const hasOwnGoodFix = ({ fix, at }: Sighting) => !!fix && isGoodFix(fix) && isFresh(fix, at);
+export const hasOwnGoodFix = ({ fix, at }: Sighting): boolean =>
+  !!fix && isGoodFix(fix) && isFresh(fix, at);
 
 const ownFlag = (job: Placed, { type, fix, at }: PlaceStep & Stamp, pin: Pin) =>
   placeFlag(type, fix, at, nearestPin(job, pin, fix));

@@ -2,7 +2,7 @@ import type { TimelineEntry } from "../api/flag";
 import type { Instant } from "../time";
 import type { Fix } from "./events";
 import { isFresh } from "./flags";
-import { isGoodFix, onServerClock } from "./gps";
+import { hasOwnGoodFix, onServerClock } from "./gps";
 
 /** A position that a job's place was judged by. */
 export interface JudgedFix {
@@ -27,7 +27,7 @@ export function judgedFixesOf(timeline: TimelineEntry[]): JudgedFix[] {
     if ((event.type !== "arrive" && event.type !== "complete") || has(event.type)) continue;
     const { type, fix, lastFix } = event;
     const stale = fix && !isFresh(fix, event.at);
-    if (lastFix && !(fix && !stale && isGoodFix(fix)) && !has("lastFix", lastFix.at)) {
+    if (lastFix && !hasOwnGoodFix(event) && !has("lastFix", lastFix.at)) {
       fixes.push({ kind: "lastFix", fix: lastFix, at: onServerClock(lastFix.at, event) });
     }
     fixes.push({ kind: type, fix, at, stale });

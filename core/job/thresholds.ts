@@ -8,6 +8,8 @@ export const PHOTO_JPEG_QUALITY = 60;
 export const ON_SITE_M = 200;
 export const ARRIVAL_ACCURACY_M = 100;
 export const FIX_MAX_AGE_MS = 120 * SECOND_MS;
+/** A fix this new shows where the partner stands. An older one may be from down the road. */
+export const AT_THE_TAP_MS = 15 * SECOND_MS;
 export const FIX_WAIT_MS = 8 * SECOND_MS;
 
 /** The longest stretch between two good fixes that still proves the place. */

@@ -4,6 +4,7 @@ import { correctedMs } from "core/job/clock";
 import type { PingInput } from "core/schemas/duty";
 import { DAY_MS, type Instant, toInstant } from "core/time";
 import { sql } from "kysely";
+import { inChunks } from "../chunks";
 import { type Context, inTransaction, instantNow } from "../context";
 import { batched } from "../db/batch";
 import { lockPartners } from "../db/locks";
@@ -14,12 +15,6 @@ import { withDutyBegunBy } from "./record";
 import { whileTracked } from "./windows";
 
 const REQUESTS_PER_COMMIT = 64;
-/** Keeps a statement well under either database's limit on parameters. */
-const ROWS_PER_STATEMENT = 1000;
-
-function* chunks<Item>(items: Item[], size: number) {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}
 
 const pingsOf = (ctx: Context, partnerId: string) =>
   ctx.db.selectFrom("pings").selectAll().where("partnerId", "=", partnerId);
@@ -34,7 +29,7 @@ const refreshLastLocations = (tx: Context, partnerIds: string[], heardAt: Instan
     order by at desc, id desc limit 1
   ) where id in (${sql.join(partnerIds)})`.execute(tx.db);
 
-interface Delivery {
+interface PingRequest {
   partnerId: string;
   pings: LocationPing[];
   receivedMs: number;
@@ -42,36 +37,36 @@ interface Delivery {
 
 type Lock = (db: Db, ids: string[]) => Promise<PartnerRow[]>;
 
-/** Gives how many pings of each delivery were kept, or null where its partner was not locked. */
-const storeTogether = (ctx: Context, deliveries: Delivery[], lock: Lock) =>
+/** Gives how many pings of each request were kept, or null where its partner was not locked. */
+const storeTogether = (ctx: Context, requests: PingRequest[], lock: Lock) =>
   inTransaction(ctx, async (tx) => {
     const partners = await lock(
       tx.db,
-      deliveries.map(({ partnerId }) => partnerId),
+      requests.map(({ partnerId }) => partnerId),
     );
     const kept: LocationPing[][] = [];
-    for (const { partnerId, pings, receivedMs } of deliveries) {
+    for (const { partnerId, pings, receivedMs } of requests) {
       const partner = partners.find(({ id, deletedAt }) => id === partnerId && !deletedAt);
       const current = partner && (await withDutyBegunBy(tx, partner, receivedMs));
       kept.push(current ? await whileTracked(tx, current, pings) : []);
     }
-    for (const rows of chunks(kept.flat(), ROWS_PER_STATEMENT)) {
-      await tx.db
+    await inChunks(kept.flat(), (rows) =>
+      tx.db
         .insertInto("pings")
         .values(rows)
         .onConflict((repeat) => repeat.doNothing())
-        .execute();
-    }
-    const living = partners.filter(({ deletedAt }) => !deletedAt).map(({ id }) => id);
-    if (living.length) await refreshLastLocations(tx, living, instantNow(tx));
+        .execute(),
+    );
+    const undeleted = partners.filter(({ deletedAt }) => !deletedAt).map(({ id }) => id);
+    if (undeleted.length) await refreshLastLocations(tx, undeleted, instantNow(tx));
     const locked = new Set(partners.map(({ id }) => id));
-    return deliveries.map(({ partnerId }, n) => (locked.has(partnerId) ? kept[n]!.length : null));
+    return requests.map(({ partnerId }, n) => (locked.has(partnerId) ? kept[n]!.length : null));
   });
 
 /** Pings are most of all writes, so those that arrive together share one transaction. */
 export function pingRecorder(ctx: Context) {
   const lockFree: Lock = (db, ids) => lockFreePartners(db, ids).selectAll().execute();
-  const store = batched(REQUESTS_PER_COMMIT, (all: Delivery[]) =>
+  const store = batched(REQUESTS_PER_COMMIT, (all: PingRequest[]) =>
     storeTogether(ctx, all, lockFree),
   );
   return async (partnerId: string, sent: PingInput[]): Promise<number> => {
@@ -81,10 +76,10 @@ export function pingRecorder(ctx: Context) {
       const at = toInstant(correctedMs(ping, { receivedMs }));
       return { id, partnerId, lat, lng, accuracyM, bookingId, at };
     });
-    const delivery = { partnerId, pings, receivedMs };
-    const kept = await store(delivery);
+    const request = { partnerId, pings, receivedMs };
+    const kept = await store(request);
     // A partner whom another transaction holds waits alone.
-    return kept ?? (await storeTogether(ctx, [delivery], lockPartners))[0] ?? 0;
+    return kept ?? (await storeTogether(ctx, [request], lockPartners))[0] ?? 0;
   };
 }
 
@@ -95,13 +90,9 @@ export async function dropUntrackedPings(tx: Context, partnerId: string, endMs: 
   const [partner] = await lockPartners(tx.db, [partnerId]);
   const tracked = new Set(partner && (await whileTracked(tx, partner, later)));
   const untracked = later.filter((ping) => !tracked.has(ping)).map(({ id }) => id);
-  for (const ids of chunks(untracked, ROWS_PER_STATEMENT)) {
-    await tx.db
-      .deleteFrom("pings")
-      .where("partnerId", "=", partnerId)
-      .where("id", "in", ids)
-      .execute();
-  }
+  await inChunks(untracked, (ids) =>
+    tx.db.deleteFrom("pings").where("partnerId", "=", partnerId).where("id", "in", ids).execute(),
+  );
   await refreshLastLocations(tx, [partnerId]);
 }
 
@@ -114,10 +105,8 @@ export async function deleteOldPings(ctx: Context): Promise<void> {
     .select("id")
     .where("lastLocAt", "is not", null)
     .execute();
-  for (const ids of chunks(
-    located.map(({ id }) => id),
-    PARTNERS_PER_DELETION,
-  )) {
+  for (let from = 0; from < located.length; from += PARTNERS_PER_DELETION) {
+    const ids = located.slice(from, from + PARTNERS_PER_DELETION).map(({ id }) => id);
     await inTransaction(ctx, async (tx) => {
       await lockPartners(tx.db, ids);
       const { numDeletedRows } = await tx.db

@@ -6,6 +6,7 @@ import { newestFirst, ONE, pageOf } from "../db/paging";
 import type { PartnerRow } from "../db/tables";
 import { lastJobChange } from "../jobs/changes";
 import { partnerView } from "../partners/view";
+import { heldFor } from "../wallet/held";
 
 const VERSION_LENGTH = 8;
 
@@ -20,12 +21,7 @@ async function walletFacts(ctx: Context, partnerId: string) {
     .orderBy("position", "desc")
     .limit(ONE)
     .execute();
-  const held = await ctx.db
-    .selectFrom("assignments")
-    .select((eb) => eb.fn.sum("heldPaise").as("paise"))
-    .where("partnerId", "=", partnerId)
-    .where("reviewSince", "is not", null)
-    .execute();
+  const held = await heldFor(ctx, partnerId);
   const payouts = ctx.db
     .selectFrom("payouts")
     .select(["id", "createdAt", "status", "providerRef"])

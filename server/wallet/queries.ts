@@ -5,6 +5,7 @@ import { dateOf, type LocalDate, monthStart, startOf, toInstant, weekStart } fro
 import type { Context } from "../context";
 import { mapPage, newestFirst, pageOf } from "../db/paging";
 import { found } from "../refusal";
+import { heldFor } from "./held";
 import { balanceOf } from "./ledger";
 import { namedPayouts, staffPayoutView } from "./view";
 
@@ -34,16 +35,6 @@ export const listOwnPayouts = (
     newestFirst("payouts"),
     cursor,
   );
-
-async function heldFor(ctx: Context, partnerId: string): Promise<number> {
-  const { held } = await ctx.db
-    .selectFrom("assignments")
-    .select((eb) => eb.fn.sum<number | null>("heldPaise").as("held"))
-    .where("partnerId", "=", partnerId)
-    .where("reviewSince", "is not", null)
-    .executeTakeFirstOrThrow();
-  return held ?? 0;
-}
 
 /** Credits less deductions. */
 async function earnedSince(ctx: Context, partnerId: string, date: LocalDate): Promise<number> {
