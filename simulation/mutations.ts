@@ -50,7 +50,7 @@ export const MUTATIONS = {
     find: "if (!job.progress.lateCompletedAt || job.closedBookingAt) return job;",
     put: "return job;",
     breaks: [11],
-    caughtBy: 41,
+    caughtBy: 77,
   },
   "the fix after a gap": {
     file: "core/job/pay.ts",

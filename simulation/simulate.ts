@@ -66,7 +66,15 @@ async function setUp(random, world) {
 
 async function work(run) {
   const { random, world, phone, accounts, partner, staff, operator, faults, open } = run;
-  const handOver = () => open(random.weighted(accounts.map((account, i) => [2 - i, account])));
+
+  /** A sign-out with nothing unsent erases all but the work, and then either account signs in. */
+  async function handOver() {
+    const { unsent, awaitingGps } = phone.state();
+    if (!unsent.jobs && !awaitingGps) phone.outbox.keepOnlyWork();
+    await setImmediate();
+    await open(random.weighted(accounts.map((account, i) => [2 - i, account])));
+  }
+
   const actions = [partner, staff, operator, faults].flatMap((actor) => actor.actions);
   actions.push([1.5, handOver]);
   for (let count = 1; count <= ACTIONS; count++) {
