@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { LOCALES } from "core/locales/index";
 import { addDays, DAY_MS } from "core/time";
 import { parse } from "csv-parse/sync";
 import { readSheet } from "read-excel-file/node";
@@ -64,12 +65,18 @@ test("the totals equal the ledger, in rupees, and carry the balance from before 
 });
 
 test("the jobs sheet has every booking of the dates, with what the ledger credited", async () => {
-  const { staff, second } = await twoDays();
+  const { staff, first, second } = await twoDays();
   const jobs = await sheet(staff, "jobs");
   expect(jobs.map((row) => [row.Status, row.Partner, row.Credited, row.Deducted])).toEqual([
     ["completed", "=1+1", 18.5, 0],
     ["completed", "=1+1", 500, 30.25],
     ["open", null, 0, 0],
+  ]);
+  const { jobDate, arrived, started, completed } = LOCALES.en.text.server.columns;
+  expect(jobs.map((row) => [row[jobDate], row[arrived], row[started], row[completed]])).toEqual([
+    [first, `${first} 06:00`, `${first} 06:00`, `${first} 06:30`],
+    [second, `${second} 06:30`, `${second} 06:30`, `${second} 07:00`],
+    [second, null, null, null],
   ]);
   expect(await sheet(staff, `jobs?from=${second}`)).toHaveLength(2);
 });

@@ -1,6 +1,7 @@
+import type { JobProgress } from "core/job/progress";
+import type { Instant } from "core/time";
 import { sql } from "kysely";
 import type { Context } from "../context";
-import { readProgress } from "../jobs/storedProgress";
 import { type Cell, rupees } from "../sheets/exportWriter";
 import { everyPage } from "./pages";
 import { localTime, type Period } from "./period";
@@ -28,6 +29,10 @@ export const JOB_COLUMNS = [
   "bookingId",
 ] as const;
 
+/** Read in SQL: parsing a year of whole `progress` columns fills the heap with their events' ids. */
+const timeIn = <Name extends keyof JobProgress>(name: Name) =>
+  sql<Instant | null>`json(progress) ->> ${sql.lit(name)}`.as(name);
+
 const assignmentsOf = (ctx: Context, bookingIds: string[]) =>
   ctx.db
     .selectFrom("assignments")
@@ -38,26 +43,27 @@ const assignmentsOf = (ctx: Context, bookingIds: string[]) =>
     )
     .select([
       "assignments.bookingId",
-      "progress",
+      "endedReason",
       "payPaise",
       "deductionPaise",
       "fullName",
       "phone",
     ])
     .select("credit.amountPaise as creditPaise")
+    .select([timeIn("arrivedAt"), timeIn("startedAt")])
+    .select([timeIn("completedAt"), timeIn("lateCompletedAt")])
     .where("assignments.bookingId", "in", bookingIds)
     .orderBy("assignments.id")
     .execute();
 
 function partnerCells(job?: Awaited<ReturnType<typeof assignmentsOf>>[number]): Cell[] {
-  const progress = job && readProgress(job.progress);
   return [
     job?.fullName ?? null,
     job?.phone ?? null,
-    progress?.endedReason ?? null,
-    localTime(progress?.arrivedAt ?? null),
-    localTime(progress?.startedAt ?? null),
-    localTime(progress?.completedAt ?? progress?.lateCompletedAt ?? null),
+    job?.endedReason ?? null,
+    localTime(job?.arrivedAt ?? null),
+    localTime(job?.startedAt ?? null),
+    localTime(job?.completedAt ?? job?.lateCompletedAt ?? null),
     rupees(job?.creditPaise ?? 0),
     rupees(job?.deductionPaise ?? 0),
   ];
