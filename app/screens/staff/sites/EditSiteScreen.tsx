@@ -5,6 +5,7 @@ import PinField from "components/staff/PinField";
 import Text from "components/Text";
 import type { Site } from "core/api/site";
 import { siteForm } from "core/schemas/site";
+import { changesOf } from "core/subscription/terms";
 import { newId } from "device/ids";
 import { useSeen } from "hooks/staff/useSeen";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
@@ -15,6 +16,8 @@ import { useTranslation } from "react-i18next";
 import { write } from "state/write";
 import type { ScreenProps } from "types";
 import { typePin } from "utils/typed";
+
+const fieldsOf = ({ id, name, address, lat, lng }: Site) => ({ id, name, address, lat, lng });
 
 function Form({ site }: { site?: Site }) {
   const { t } = useTranslation("staff");
@@ -32,8 +35,12 @@ function Form({ site }: { site?: Site }) {
     submit({ pin, ...details }) {
       // The pin's text is rounded, and would otherwise count as a move.
       const { lat, lng } = seen && typePin(pin) === typePin(seen) ? seen : pin;
+      const typed = { ...details, lat, lng };
+      // What staff left alone is sent as it now stands, so that a colleague's change to it stays.
+      const body =
+        seen && site ? { ...fieldsOf(site), ...changesOf(fieldsOf(seen), typed) } : typed;
       const saving = asSeen((seenRev) =>
-        write("POST /staff/sites", { body: { ...details, lat, lng, seenRev } }),
+        write("POST /staff/sites", { body: { ...body, seenRev } }),
       );
       return send(saving, t("sites.saved"));
     },
