@@ -4,7 +4,7 @@ import { formatRupees } from "core/money";
 import { isProblem, type Problem } from "core/problem";
 import { addDays, dateOf, type LocalDate, repeatDates } from "core/time";
 import { readRupees } from "core/typed/amount";
-import { readDate } from "core/typed/date";
+import { readDate, readRecentDate } from "core/typed/date";
 import { readTime } from "core/typed/time";
 import { i18n } from "i18n";
 import { serverNow } from "state/session";
@@ -26,11 +26,14 @@ export const readable = <Value>(read: Value | Problem): Value | undefined =>
   isProblem(read) ? undefined : read;
 
 export const typePin = ({ lat, lng }: Point): string => `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
-export const typeDate = (date: LocalDate): string => date.split("-").reverse().join("/");
 
 /** For a form's `toInput`: gives "8 Jan" its year. What is no date stays, for the schema to refuse. */
 export const withYear = (typed: string): string =>
   readable(readDate(typed, dateOf(serverNow()))) ?? typed;
+
+/** The same for a date that may have just passed. */
+export const withRecentYear = (typed: string): string =>
+  readable(readRecentDate(typed, dateOf(serverNow()))) ?? typed;
 
 /** Says how typed text was read, so that a slip is seen before it is saved. */
 const echo =

@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 import customParseFormat from "dayjs/plugin/customParseFormat.js";
 import { type Problem, problem } from "../problem";
-import type { LocalDate } from "../time";
+import { addDays, type LocalDate } from "../time";
 import { plainText } from "./digits";
 
 dayjs.extend(customParseFormat);
@@ -52,3 +52,12 @@ export function readDate(typed: string, today?: LocalDate): LocalDate | Problem 
     ? date.format(STORED)
     : problem("not_a_typed_date");
 }
+
+const LOOK_BACK_DAYS = 31;
+
+/** For a date that may have just passed: on 6 January, "4 Jan" is not next year's. */
+export const readRecentDate = (typed: string, today: LocalDate): LocalDate | Problem =>
+  readDate(typed, addDays(today, -LOOK_BACK_DAYS));
+
+/** A date as people type it, day first. */
+export const typeDate = (date: LocalDate): string => date.split("-").reverse().join("/");

@@ -1,18 +1,20 @@
 import Choices from "components/Choices";
 import Field from "components/Field";
 import type { LocalDate } from "core/time";
+import { typeDate } from "core/typed/date";
 import { useTranslation } from "react-i18next";
-import { echoDate, type TypedField, typeDate, withYear } from "utils/typed";
+import { echoDate, type TypedField, withYear } from "utils/typed";
 
 interface Props extends TypedField {
   label: string;
+  /** Gives "8 Jan" its year. The form's `toInput` must use the same. */
+  yearOf?: typeof withYear;
   shortcuts?: { value: LocalDate; label: string }[];
 }
 
-/** It reads "8 Jan" as the next such date, so pass its text through `withYear` in `toInput`. */
-export default function DateField({ shortcuts = [], ...field }: Props) {
+export default function DateField({ shortcuts = [], yearOf = withYear, ...field }: Props) {
   const { t } = useTranslation("staff");
-  const date = withYear(field.value);
+  const date = yearOf(field.value);
   return (
     <>
       <Field hint={echoDate(date) ?? t("bookingForm.dateHint")} autoCorrect={false} {...field} />

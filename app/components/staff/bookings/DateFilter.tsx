@@ -1,9 +1,9 @@
 import Field from "components/Field";
 import Filter from "components/staff/Filter";
 import { addDays, type LocalDate } from "core/time";
-import { readDate } from "core/typed/date";
+import { readRecentDate } from "core/typed/date";
 import { useTranslation } from "react-i18next";
-import { echoDate, readable, withYear } from "utils/typed";
+import { echoDate, readable, withRecentYear } from "utils/typed";
 
 const DAYS = ["today", "tomorrow", "other"] as const;
 
@@ -14,7 +14,7 @@ export interface DateChoice {
 
 /** Undefined for every date, and null while what was typed is no date. */
 export function chosenDate({ day, typed }: DateChoice, today: LocalDate) {
-  if (day === "other") return readable(readDate(typed, today)) ?? null;
+  if (day === "other") return readable(readRecentDate(typed, today)) ?? null;
   return day ? addDays(today, day === "today" ? 0 : 1) : undefined;
 }
 
@@ -42,7 +42,7 @@ export default function DateFilter({ choice, onChange }: Props) {
           label={t("bookings.onDate")}
           value={choice.typed}
           onChangeText={(typed) => onChange({ ...choice, typed })}
-          hint={echoDate(withYear(choice.typed)) ?? t("bookingForm.dateHint")}
+          hint={echoDate(withRecentYear(choice.typed)) ?? t("bookingForm.dateHint")}
         />
       )}
     </>

@@ -13,7 +13,7 @@ import { readWindow } from "core/typed/window";
 import type { SubscriptionForm } from "hooks/staff/subscriptions/useSubscriptionForm";
 import { useTranslation } from "react-i18next";
 import { formatWindow } from "utils/termsWords";
-import { readable } from "utils/typed";
+import { readable, withRecentYear } from "utils/typed";
 import PartnerField from "./PartnerField";
 
 export default function SubscriptionFields({ form }: { form: SubscriptionForm }) {
@@ -56,8 +56,16 @@ export default function SubscriptionFields({ form }: { form: SubscriptionForm })
           autoCorrect={false}
           {...form.field("window")}
         />
-        <DateField label={t("subscriptionForm.startDate")} {...form.field("startDate")} />
-        <DateField label={t("subscriptionForm.endDate")} {...form.field("endDate")} />
+        <DateField
+          yearOf={withRecentYear}
+          label={t("subscriptionForm.startDate")}
+          {...form.field("startDate")}
+        />
+        <DateField
+          yearOf={withRecentYear}
+          label={t("subscriptionForm.endDate")}
+          {...form.field("endDate")}
+        />
       </Section>
       <PayFields form={form} />
       <Section title={t("subscription.partner")}>

@@ -3,9 +3,10 @@ import { formatRupees } from "core/money";
 import { formatPhone } from "core/phone";
 import { formatPlate } from "core/plate";
 import { bookingForm, type BookingInput } from "core/schemas/booking";
+import { typeDate } from "core/typed/date";
 import { useForm } from "hooks/useForm";
 import { useState } from "react";
-import { typeDate, typePin, withYear } from "utils/typed";
+import { typePin, withYear } from "utils/typed";
 
 /** The form's text for a booking, or for none. */
 export const typedBooking = (booking?: Booking) => ({

@@ -4,9 +4,10 @@ import { formatPhone } from "core/phone";
 import { formatPlate } from "core/plate";
 import { subscriptionForm, type SubscriptionInput } from "core/schemas/subscription";
 import type { LocalDate } from "core/time";
+import { typeDate } from "core/typed/date";
 import { useForm } from "hooks/useForm";
 import { useState } from "react";
-import { typeDate, typePin, withYear } from "utils/typed";
+import { typePin, withRecentYear } from "utils/typed";
 
 /** A site or a partner, as a form holds it. */
 export interface Picked {
@@ -57,8 +58,8 @@ export function useSubscriptionForm(
       id,
       partnerId: partnerId?.id,
       packageId: fields.packageId || undefined,
-      startDate: withYear(fields.startDate),
-      endDate: withYear(fields.endDate),
+      startDate: withRecentYear(fields.startDate),
+      endDate: withRecentYear(fields.endDate),
     }),
     submit: ({ pin, window, ...details }) => submit({ ...details, ...pin, ...window }, form.values),
   });

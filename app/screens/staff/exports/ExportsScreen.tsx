@@ -7,12 +7,13 @@ import { exportFileName, type ExportName, EXPORTS, type SheetFormat } from "core
 import { api } from "core/api/request";
 import { exportForm } from "core/schemas/exports";
 import { addDays, type LocalDate, monthStart, weekStart } from "core/time";
+import { typeDate } from "core/typed/date";
 import { useForm } from "hooks/useForm";
 import { useToday } from "hooks/useNow";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { download } from "state/download";
-import { echoDate, typeDate } from "utils/typed";
+import { echoDate } from "utils/typed";
 
 const FORMATS: { value: SheetFormat; label: string }[] = [
   { value: "xlsx", label: "Excel" },

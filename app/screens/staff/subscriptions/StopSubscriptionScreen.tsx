@@ -9,6 +9,7 @@ import WithSubscription, {
 import Text from "components/Text";
 import { stopForm } from "core/schemas/subscription";
 import { addDays, monthStart } from "core/time";
+import { typeDate } from "core/typed/date";
 import { useSendAndClose } from "hooks/staff/useSendAndClose";
 import { useForm } from "hooks/useForm";
 import { useToday } from "hooks/useNow";
@@ -17,7 +18,7 @@ import { useTranslation } from "react-i18next";
 import { write } from "state/write";
 import type { ScreenProps } from "types";
 import { formatDate } from "utils/format";
-import { typeDate, withYear } from "utils/typed";
+import { withRecentYear } from "utils/typed";
 
 function Form({ seen, asSeen }: SubscriptionFormProps) {
   const { t } = useTranslation(["staff", "app"]);
@@ -27,7 +28,7 @@ function Form({ seen, asSeen }: SubscriptionFormProps) {
   const form = useForm({
     schema: stopForm,
     initial: { lastDate: typeDate(today) },
-    toInput: ({ lastDate }) => ({ lastDate: withYear(lastDate) }),
+    toInput: ({ lastDate }) => ({ lastDate: withRecentYear(lastDate) }),
     submit({ lastDate }) {
       const stopping = asSeen((seenRev) =>
         write("POST /staff/subscriptions/{id}/stop", {
@@ -43,6 +44,7 @@ function Form({ seen, asSeen }: SubscriptionFormProps) {
     <FormScreen form={form} title={t("stop.title")} submitLabel={t("stop.title")}>
       <Plate small plate={seen.plate} />
       <DateField
+        yearOf={withRecentYear}
         label={t("subscription.lastDate")}
         shortcuts={[
           { value: addDays(today, -1), label: t("stop.yesterday") },
@@ -51,7 +53,7 @@ function Form({ seen, asSeen }: SubscriptionFormProps) {
         ]}
         {...form.field("lastDate")}
       />
-      {withYear(form.values.lastDate) < today && <TodaysJob subscription={seen} />}
+      {withRecentYear(form.values.lastDate) < today && <TodaysJob subscription={seen} />}
       <WholeCarField action="stop" subscription={seen} checked={wholeCar} onChange={setWholeCar} />
       <Text quiet>{t("stop.effect")}</Text>
     </FormScreen>
