@@ -54,6 +54,14 @@ export interface Terms extends Schedule, TimeWindow, Point {
 /** Where the question to a regular partner stands. `proposed` awaits their answer. */
 export type PartnerAnswer = "proposed" | "accepted" | "declined" | "given_up";
 
+/** Whether the car is on its partner's phone, as a question or as theirs. */
+export const isWithPartner = ({ partnerAnswer }: { partnerAnswer: PartnerAnswer | null }) =>
+  partnerAnswer === "proposed" || partnerAnswer === "accepted";
+
+/** A car with a daily and a weekly clean has two subscriptions, and counts once. */
+export const countCars = (subscriptions: { plate: string }[]): number =>
+  new Set(subscriptions.map(({ plate }) => plate)).size;
+
 /** The fields of `after` that differ from `before`. */
 export function changesOf<Fields extends object>(before: Fields, after: Partial<Fields>) {
   const differs = ([name, value]: [string, unknown]) =>

@@ -4,7 +4,7 @@ import { repeatDates } from "core/time";
 import { type Context, inTransaction } from "../context";
 import { choosablePackage } from "../packages/packages";
 import { requireSameContent } from "../refusal";
-import { inTurn } from "../subscriptions/lock";
+import { withSubscriptionsLock } from "../subscriptions/lock";
 import { requireSameRepeat, subscribeFromBooking } from "../subscriptions/repeat";
 import { requireNotBookedTwice, requireSlotToCome } from "./rules";
 import { insertBookings } from "./store";
@@ -12,7 +12,7 @@ import { insertBookings } from "./store";
 /** A repeat also makes a subscription with the booking's id, and this is its first date. */
 export const createBooking = (ctx: Context, input: BookingInput, createdBy: string) =>
   // The subscriptions' lock must come before the package's.
-  (input.repeatUntil ? inTurn : inTransaction)(ctx, async (tx) => {
+  (input.repeatUntil ? withSubscriptionsLock : inTransaction)(ctx, async (tx) => {
     const { id, repeatUntil: endDate, repeatWeekdays: weekdays = [] } = input;
     const repeat = endDate ? { weekdays, endDate } : null;
     const date = repeat ? repeatDates(input.date, repeat.endDate, weekdays)[0]! : input.date;

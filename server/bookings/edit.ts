@@ -1,6 +1,7 @@
 import { type BookingFields, changesTo, isNotBegun } from "core/bookingFields";
 import type { BookingEditInput } from "core/schemas/booking";
 import { dateOf } from "core/time";
+import { typeDate } from "core/typed/date";
 import type { Context } from "../context";
 import type { BookingRow } from "../db/tables";
 import type { AssignedJob } from "../jobs/assignments";
@@ -35,7 +36,7 @@ async function requireAllowed(tx: Context, booking: BookingRow, changes: Partial
 function tellOfEdit(tx: Context, job: AssignedJob, { date }: BookingRow) {
   return job.date !== date && date === dateOf(tx.now())
     ? tellAboutJobs(tx, [{ ...job, date }], "postponed", {
-        to: job.date.split("-").reverse().join("/"),
+        to: typeDate(job.date),
       })
     : tellAboutJobs(tx, [job], "edited");
 }

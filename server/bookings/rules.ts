@@ -5,6 +5,7 @@ import type { SeenBooking } from "core/schemas/booking";
 import { dateOf, hasEnded, type Slot } from "core/time";
 import type { Context } from "../context";
 import type { BookingRow, PartnerRow } from "../db/tables";
+import { canWork } from "../partners/view";
 import { againstRule, badInput, fieldAgainstRule, found, requireAsSeen } from "../refusal";
 import { daysOffOf } from "../regularCars/daysOff";
 
@@ -32,8 +33,8 @@ export async function requireNotDayOff(tx: Context, partnerId: string, slots: Sl
 
 /** Whether staff may give these bookings to this partner. */
 export async function requireAssignable(tx: Context, bookings: Slot[], partner?: PartnerRow) {
-  const { id, role, status } = found(partner);
-  if (role !== "partner" || status !== "approved") throw againstRule("not_approved");
+  const { id } = found(partner);
+  if (!canWork(partner)) throw againstRule("not_approved");
   if (bookings.some(({ date }) => date < dateOf(tx.now()))) throw againstRule("date_in_past");
   await requireNotDayOff(tx, id, bookings);
 }

@@ -14,8 +14,8 @@ import { carryEdit } from "../jobs/edits";
 import { found } from "../refusal";
 import { addCustomers, dropUnusedCustomers } from "./customers";
 
-// These take any number of bookings, check none of staff's rules and send no message. To change a booking, hold
-// its locks from `withBookings`.
+// These take any number of bookings, check none of staff's rules and send no message. To change a
+// booking, hold its locks from `withBookings`.
 
 export type NewBooking = GivenFields & {
   id: string;

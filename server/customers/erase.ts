@@ -6,7 +6,7 @@ import { inChunks } from "../chunks";
 import type { Context } from "../context";
 import { say } from "../http/text";
 import { againstRule } from "../refusal";
-import { inTurn } from "../subscriptions/lock";
+import { withSubscriptionsLock } from "../subscriptions/lock";
 import { updateSubscription } from "../subscriptions/store";
 import { type CustomerRecords, customerRecords, erasureOf } from "./records";
 import { eraseFromJob, eraseFromMessages, eraseNotes } from "./traces";
@@ -67,7 +67,7 @@ async function erase(tx: Context, records: CustomerRecords) {
 /** Erases a customer's details, cars and photos. Dates, packages and the partners' pay stay. */
 export const eraseCustomer = (ctx: Context, recordId: string, language: Language) =>
   ctx.wipeRemnants((db) =>
-    inTurn({ ...ctx, db }, async (tx) => {
+    withSubscriptionsLock({ ...ctx, db }, async (tx) => {
       const seen = await customerRecords(tx, recordId);
       const bookingIds = seen.bookings.map(({ id }) => id);
       await withBookings(tx, bookingIds, partnersIn(seen), async () => {

@@ -5,6 +5,7 @@ import { CARS_AT_ONCE } from "core/moveCars";
 import type { LocalDate } from "core/time";
 import { sql } from "kysely";
 import type { Context } from "../context";
+import { placeOf } from "../subscriptions/layout";
 import { PLACE_NAME } from "./partnerDays";
 
 // A literal, so that the index of open bookings is used.
@@ -18,7 +19,7 @@ export async function openPlaces(ctx: Context, date: LocalDate): Promise<FirstOf
     .orderBy("slotStart")
     .orderBy("id")
     .execute();
-  const places = [...groupBy(bookings, ({ lat, lng }) => `${lat},${lng}`).values()];
+  const places = [...groupBy(bookings, placeOf).values()];
   const items = places.slice(0, LIMITS.pageItems).map((cars) => ({
     place: cars[0]!.place,
     date,

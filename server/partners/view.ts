@@ -8,6 +8,9 @@ import { dutyStateOf } from "../duty/state";
 export const readPayTo = ({ payTo }: Pick<PartnerRow, "payTo">): PayTo | null =>
   payTo ? JSON.parse(payTo) : null;
 
+export const canWork = (partner?: Pick<PartnerRow, "role" | "status">): boolean =>
+  partner?.role === "partner" && partner.status === "approved";
+
 /** Changes whenever something does that staff decide by. */
 export function versionOf(row: PartnerRow): string {
   const details = [row.fullName, row.phone, row.signInPhone, row.city, row.idPhotoFile, row.payTo];

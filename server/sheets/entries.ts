@@ -5,8 +5,9 @@ import type { Terms } from "core/subscription/terms";
 import { inChunks } from "../chunks";
 import type { Context } from "../context";
 import { searchTextOf } from "../db/search";
+import { canWork } from "../partners/view";
 import { inBatches } from "../subscriptions/batches";
-import { canWork, scheduleProblem } from "../subscriptions/terms";
+import { scheduleProblem } from "../subscriptions/terms";
 import type { ReadRow } from "./rows";
 import { type SheetSite, siteFinder } from "./sites";
 

@@ -5,7 +5,7 @@ import { type Context, instantNow } from "../context";
 import { searchTextOf } from "../db/search";
 import { badInput, fieldAgainstRule, requireAsSeen } from "../refusal";
 import { saveChanges } from "../subscriptions/save";
-import { inTurn, withSubscriptions } from "../subscriptions/lock";
+import { withSubscriptionsLock, withSubscriptions } from "../subscriptions/lock";
 import type { News } from "../subscriptions/news";
 
 async function carryToCars(tx: Context, { id, name, address, lat, lng }: SiteInput) {
@@ -24,7 +24,7 @@ async function carryToCars(tx: Context, { id, name, address, lat, lng }: SiteInp
 
 /** Creates a site, or rewrites it along with its cars. Gives what partners should be told. */
 export const saveSite = (ctx: Context, input: SiteInput): Promise<News[]> =>
-  inTurn(ctx, async (tx) => {
+  withSubscriptionsLock(ctx, async (tx) => {
     const { id, seenRev, ...details } = input;
     const content = { ...details, searchText: searchTextOf(details.name) };
     if (!content.searchText) throw badInput({ name: problem("site_unnamed") });

@@ -9,7 +9,7 @@ import { assignEach } from "../jobs/assignments";
 import { carReader, layOut, type Placement, type SlotRequest } from "./layout";
 import { bookingIdOf, regularPartnerOf, type StoredSubscription } from "./store";
 
-// Everything here needs the subscriptions' turn, and the locks of the partners and bookings.
+// Everything here needs the subscriptions' lock, and those of the partners and bookings.
 
 /** A subscription with one of its bookings. */
 export interface BookedDate {

@@ -12,11 +12,11 @@ import type { Context } from "../context";
 import type { PartnerRow } from "../db/tables";
 import { againstRule, badInput, fieldAgainstRule, found, requireAsSeen } from "../refusal";
 import type { Change } from "./effects";
-import { inTurn, withSubscriptions } from "./lock";
+import { withSubscriptionsLock, withSubscriptions } from "./lock";
 import { tellPartners } from "./news";
-import { isReal, saveChanges } from "./save";
+import { changesAnything, saveChanges } from "./save";
 import { isErased, type StoredSubscription, subscriptionsWith } from "./store";
-import { inWeekOrder, placeFor, requireSound, withTerms } from "./terms";
+import { inWeekOrder, placeFor, requireValidTerms, withTerms } from "./terms";
 
 /** `others` are the car's other subscriptions, where the change is for the whole car. */
 type Revise = (
@@ -28,7 +28,7 @@ type Scope = Pick<SubscriptionEdit, "seenRev" | "wholeCar" | "partnerId">;
 
 /** A write that is sent again changes nothing, and so succeeds whatever its sender had seen. */
 const change = (ctx: Context, id: string, scope: Scope, revise: Revise) =>
-  inTurn(ctx, async (tx) => {
+  withSubscriptionsLock(ctx, async (tx) => {
     const stored = found((await subscriptionsWith(tx, "id", [id]))[0]);
     if (isErased(stored)) throw againstRule("customer_erased");
     const sameCar = scope.wholeCar ? await subscriptionsWith(tx, "plate", [stored.plate]) : [];
@@ -38,12 +38,13 @@ const change = (ctx: Context, id: string, scope: Scope, revise: Revise) =>
       const named = found(locked.subscriptions.find((each) => each.id === id));
       const others = locked.subscriptions.filter((each) => each !== named);
       const changes = await revise(tx, { named, others, partners: locked.partners });
-      if (changes.some(isReal)) requireAsSeen(scope.seenRev, named.rev);
+      if (changes.some(changesAnything)) requireAsSeen(scope.seenRev, named.rev);
       await tellPartners(tx, await saveChanges(tx, changes, locked.bookings));
     });
   });
 
-const setting = (
+/** The changes that give each subscription these fields. */
+const changesSetting = (
   subscriptions: StoredSubscription[],
   fieldsOf: (before: StoredSubscription) => Partial<StoredSubscription>,
 ) => subscriptions.map((before) => ({ before, after: { ...before, ...fieldsOf(before) } }));
@@ -71,7 +72,7 @@ export const editSubscription = (ctx: Context, id: string, edit: SubscriptionEdi
     for (const before of [named, ...others]) {
       const own = before === named ? terms : ofTheCar({ ...named, ...terms }, terms);
       const after = withTerms(before, own, dateOf(tx.now()));
-      await requireSound(tx, after, own, partners);
+      await requireValidTerms(tx, after, own, partners);
       changes.push({ before, after });
     }
     return changes;
@@ -86,16 +87,19 @@ export const pauseSubscription = (ctx: Context, id: string, { from, to, ...scope
     if (endsBefore(named, from > today ? from : today)) {
       throw fieldAgainstRule("from", "subscription_ended");
     }
-    return setting([named, ...others.filter((each) => !endsBefore(each, from))], (before) => {
-      const pauses = withPause(before.pauses, { from, to });
-      if (pauses.length > max) throw againstRule("too_many_pauses", { max });
-      return { pauses };
-    });
+    return changesSetting(
+      [named, ...others.filter((each) => !endsBefore(each, from))],
+      (before) => {
+        const pauses = withPause(before.pauses, { from, to });
+        if (pauses.length > max) throw againstRule("too_many_pauses", { max });
+        return { pauses };
+      },
+    );
   });
 
 export const resumeSubscription = (ctx: Context, id: string, { from, ...scope }: ResumeInput) =>
   change(ctx, id, scope, (tx, { named, others }) =>
-    setting([named, ...others], ({ pauses }) => ({
+    changesSetting([named, ...others], ({ pauses }) => ({
       pauses: pauses.flatMap((pause) =>
         from && pause.from !== from ? [pause] : endedPauses([pause], dateOf(tx.now())),
       ),
@@ -107,5 +111,5 @@ export const stopSubscription = (ctx: Context, id: string, { lastDate, ...scope 
   change(ctx, id, scope, (_tx, { named, others }) => {
     if (endsBefore(named, lastDate)) throw fieldAgainstRule("lastDate", "subscription_ended");
     const running = others.filter((each) => !endsBefore(each, lastDate));
-    return setting([named, ...running], () => ({ endDate: lastDate, stopped: true }));
+    return changesSetting([named, ...running], () => ({ endDate: lastDate, stopped: true }));
   });

@@ -9,7 +9,7 @@ import { bookDueDates } from "./book";
 import { withSubscriptions } from "./lock";
 import { aboutCar, tellPartners } from "./news";
 import { insertSubscriptions, newSubscription } from "./store";
-import { inWeekOrder, placeFor, requireSound } from "./terms";
+import { inWeekOrder, placeFor, requireValidTerms } from "./terms";
 
 async function termsOf(tx: Context, { id, ...input }: SubscriptionInput): Promise<Terms> {
   return {
@@ -33,7 +33,7 @@ export const createSubscription = (ctx: Context, input: SubscriptionInput, creat
       return;
     }
     const subscription = newSubscription(tx, input.id, terms, createdBy);
-    await requireSound(tx, subscription, terms, partners);
+    await requireValidTerms(tx, subscription, terms, partners);
     if (endsBefore(terms, dateOf(tx.now()))) throw badInput({ endDate: problem("date_in_past") });
     await insertSubscriptions(tx, [subscription]);
     await bookDueDates(tx, [subscription]);

@@ -6,7 +6,7 @@ import { lockPartners } from "../db/locks";
 import { inBatches } from "./batches";
 import { bookDueDates } from "./book";
 import { placeOf } from "./layout";
-import { inTurn } from "./lock";
+import { withSubscriptionsLock } from "./lock";
 import { hasNotEnded, subscriptionsWith } from "./store";
 
 /** Makes the bookings that have come due. It is safe to repeat, and to run in several processes. */
@@ -23,7 +23,7 @@ export async function makeDueBookings(ctx: Context): Promise<void> {
     car.partnerAnswer === "accepted" ? car.partnerId : placeOf(car),
   );
   await inBatches([...days.values()].flatMap(inWorkOrder), (batch) =>
-    inTurn(ctx, async (tx) => {
+    withSubscriptionsLock(ctx, async (tx) => {
       const ids = batch.map(({ id }) => id);
       const partners = tx.db.selectFrom("subscriptions").select("partnerId").where("id", "in", ids);
       await lockPartners(tx.db, partners.$narrowType<{ partnerId: string }>());

@@ -1,9 +1,10 @@
 import { nextDate } from "core/subscription/dates";
 import { usualSlots } from "core/subscription/fit";
+import { isWithPartner } from "core/subscription/terms";
 import { dateOf } from "core/time";
 import type { Context } from "../context";
 import { carReader } from "./layout";
-import { isWithPartner, subscriptionsWith } from "./store";
+import { subscriptionsWith } from "./store";
 
 /** A partner's regular cars that have dates to come. One that does not fit their day has no `slot`. */
 export async function regularCarsOf(ctx: Context, partnerId: string) {

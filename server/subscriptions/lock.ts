@@ -9,7 +9,10 @@ import { type StoredSubscription, subscriptionsWith } from "./store";
  * Slots and the rule against two subscriptions for one date both span many rows, so all work on
  * subscriptions takes turns. This lock comes before any partner's or booking's.
  */
-export const inTurn = <Result>(ctx: Context, work: (tx: Context) => Promise<Result>) =>
+export const withSubscriptionsLock = <Result>(
+  ctx: Context,
+  work: (tx: Context) => Promise<Result>,
+) =>
   inTransaction(ctx, async (tx) => {
     await tx.db
       .insertInto("subscriptions_lock")
@@ -34,7 +37,7 @@ export const withSubscriptions = <Result>(
   otherPartnerIds: (string | null | undefined)[],
   work: (tx: Context, locked: Locked) => Promise<Result>,
 ) =>
-  inTurn(ctx, async (tx) => {
+  withSubscriptionsLock(ctx, async (tx) => {
     const regulars = await inChunks(ids, (chunk) =>
       tx.db.selectFrom("subscriptions").select("partnerId").where("id", "in", chunk).execute(),
     );

@@ -1,5 +1,6 @@
 import { groupBy } from "core/groupBy";
 import { formatPlate } from "core/plate";
+import { countCars } from "core/subscription/terms";
 import { dateOf, type LocalDate } from "core/time";
 import type { Context } from "../context";
 import { lockPartners } from "../db/locks";
@@ -55,7 +56,7 @@ function tellAboutCars(tx: Context, partnerId: string, cars: CarNews[]) {
   const { plate, dates } = told[0]!;
   // A partner learns a plate only by accepting the car.
   const car: Record<string, string> = kind.startsWith("car_") ? { plate: formatPlate(plate) } : {};
-  return tellPartner(tx, partnerId, kind, { count: told.length, ...car }, dates);
+  return tellPartner(tx, partnerId, kind, { count: countCars(told), ...car }, dates);
 }
 
 export async function tellPartners(tx: Context, news: News[]): Promise<void> {

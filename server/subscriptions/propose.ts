@@ -2,11 +2,12 @@ import type { Proposal } from "core/schemas/subscription";
 import { endsBefore } from "core/subscription/dates";
 import { dateOf } from "core/time";
 import type { Context } from "../context";
+import { canWork } from "../partners/view";
 import { againstRule, fieldAgainstRule, found, requireAsSeen } from "../refusal";
 import { withSubscriptions } from "./lock";
 import { tellPartners } from "./news";
-import { isReal, saveChanges } from "./save";
-import { canWork, withTerms } from "./terms";
+import { changesAnything, saveChanges } from "./save";
+import { withTerms } from "./terms";
 
 export const proposeCars = (ctx: Context, { subscriptionIds, partnerId, seenRevs }: Proposal) =>
   withSubscriptions(ctx, subscriptionIds, [partnerId], async (tx, locked) => {
@@ -16,7 +17,8 @@ export const proposeCars = (ctx: Context, { subscriptionIds, partnerId, seenRevs
     const changes = locked.subscriptions.map((before) => {
       if (endsBefore(before, dateOf(tx.now()))) throw againstRule("subscription_ended");
       const change = { before, after: withTerms(before, { partnerId }, dateOf(tx.now())) };
-      if (isReal(change)) requireAsSeen(seenRevs?.[subscriptionIds.indexOf(before.id)], before.rev);
+      if (changesAnything(change))
+        requireAsSeen(seenRevs?.[subscriptionIds.indexOf(before.id)], before.rev);
       return change;
     });
     found(changes.length === new Set(subscriptionIds).size);

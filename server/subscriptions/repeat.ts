@@ -5,9 +5,9 @@ import type { Context } from "../context";
 import type { BookingRow } from "../db/tables";
 import { againstRule } from "../refusal";
 import { bookDueDates } from "./book";
-import { inTurn } from "./lock";
+import { withSubscriptionsLock } from "./lock";
 import { insertSubscriptions, newSubscription, subscriptionsWith } from "./store";
-import { inWeekOrder, requireSound } from "./terms";
+import { inWeekOrder, requireValidTerms } from "./terms";
 
 interface Repeat {
   weekdays: number[];
@@ -16,7 +16,7 @@ interface Repeat {
 
 /** Repeats a booking that has just been stored, as a subscription with the same id and slot. */
 export const subscribeFromBooking = (ctx: Context, first: BookingRow, repeat: Repeat) =>
-  inTurn(ctx, async (tx) => {
+  withSubscriptionsLock(ctx, async (tx) => {
     const { date, slotStart, slotEnd, ...shared } = fieldsOf(first);
     const terms = {
       ...shared,
@@ -33,7 +33,7 @@ export const subscribeFromBooking = (ctx: Context, first: BookingRow, repeat: Re
       repeatedFrom: date,
     };
     if ((await subscriptionsWith(tx, "id", [first.id])).length > 0) throw againstRule("id_in_use");
-    await requireSound(tx, subscription, terms, []);
+    await requireValidTerms(tx, subscription, terms, []);
     await insertSubscriptions(tx, [subscription]);
     await bookDueDates(tx, [subscription]);
   });

@@ -1,14 +1,15 @@
 import { isDeepStrictEqual } from "node:util";
 import { endsBefore } from "core/subscription/dates";
+import { isWithPartner } from "core/subscription/terms";
 import { dateOf } from "core/time";
 import type { Context } from "../context";
 import type { BookingRow } from "../db/tables";
 import { applyChanges } from "./carry";
 import type { Change } from "./effects";
 import { aboutCar, type News } from "./news";
-import { isWithPartner, regularPartnerOf } from "./store";
+import { regularPartnerOf } from "./store";
 
-export const isReal = ({ before, after }: Change) => !isDeepStrictEqual(before, after);
+export const changesAnything = ({ before, after }: Change) => !isDeepStrictEqual(before, after);
 
 /** What the regular partners should hear of a change, if it reaches none of their jobs. */
 function newsOfCar(tx: Context, { before, after }: Change): News[] {
@@ -38,7 +39,7 @@ function newsOfCar(tx: Context, { before, after }: Change): News[] {
 
 /** Saves the changes that change anything, and gives what partners should be told. */
 export async function saveChanges(tx: Context, changes: Change[], bookings: BookingRow[]) {
-  const real = changes.filter(isReal);
+  const real = changes.filter(changesAnything);
   const news = await applyChanges(tx, real, bookings);
   return [...news, ...real.flatMap((change) => newsOfCar(tx, change))];
 }

@@ -97,8 +97,6 @@ export const bookingIdOf = ({ id, repeatedFrom }: StoredSubscription, date: Loca
 export const regularPartnerOf = ({ partnerId, partnerAnswer }: StoredSubscription) =>
   partnerAnswer === "accepted" ? partnerId : null;
 
-/** Whether the car is on its partner's phone, as a question or as theirs. */
-export const isWithPartner = ({ partnerAnswer }: StoredSubscription): boolean =>
-  partnerAnswer === "proposed" || partnerAnswer === "accepted";
+export { isWithPartner } from "core/subscription/terms";
 
 export const isErased = ({ customerPhone }: StoredSubscription): boolean => customerPhone === "";

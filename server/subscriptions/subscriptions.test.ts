@@ -331,3 +331,15 @@ test("a day's bookings for five partners' cars take no more statements than for 
   await times(4, async () => regularCar(server, await server.partner()));
   expect(await makeNextDay()).toBe(forOne);
 });
+
+test("a car with two subscriptions is proposed as one car", async () => {
+  const { server, staff, partner } = await company();
+  const cars = await times(2, (n) =>
+    subscribe(server, { plate: "KA01AB1234", packageId: STARTER_PACKAGES[n].id }),
+  );
+  const subscriptionIds = cars.map(({ id }) => id);
+  await staff.ok("POST /staff/subscriptions/propose", { subscriptionIds, partnerId: partner.id });
+  expect(await partner.all("/messages")).toMatchObject([
+    { title: "Would you take a regular car?" },
+  ]);
+});

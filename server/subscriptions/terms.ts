@@ -1,13 +1,21 @@
 import { type Problem, problem } from "core/problem";
 import type { SubscriptionEdit } from "core/schemas/subscription";
 import { endsBefore, firstSharedDate, nextDate } from "core/subscription/dates";
-import { changesOf, needsAskingAgain, RENEWAL_DAYS, type Terms } from "core/subscription/terms";
+import {
+  changesOf,
+  isWithPartner,
+  needsAskingAgain,
+  RENEWAL_DAYS,
+  type Terms,
+} from "core/subscription/terms";
 import { addDays, dateOf, type LocalDate } from "core/time";
+import { typeDate } from "core/typed/date";
 import type { Context } from "../context";
 import type { PartnerRow } from "../db/tables";
 import { choosablePackage } from "../packages/packages";
+import { canWork } from "../partners/view";
 import { badInput, fieldAgainstRule } from "../refusal";
-import { isWithPartner, type StoredSubscription, subscriptionsWith } from "./store";
+import { type StoredSubscription, subscriptionsWith } from "./store";
 
 type Place = Pick<Terms, "siteId" | "siteName" | "address" | "lat" | "lng">;
 type GivenPlace = Pick<SubscriptionEdit, "siteId" | "address" | "lat" | "lng">;
@@ -41,9 +49,6 @@ export function scheduleProblem(terms: Terms): [keyof Terms, Problem] | null {
   return nextDate(terms, startDate) ? null : ["endDate", problem("no_dates")];
 }
 
-export const canWork = (partner?: Pick<PartnerRow, "role" | "status">): boolean =>
-  partner?.role === "partner" && partner.status === "approved";
-
 /** Why the subscription cannot stand beside the others, if it cannot. */
 export function clashOf(
   subscription: StoredSubscription,
@@ -55,11 +60,11 @@ export function clashOf(
     .filter((other) => other.id !== id && other.plate === plate && other.packageId === packageId)
     .map((other) => firstSharedDate(subscription, other, today))
     .find(Boolean);
-  return date ? problem("already_subscribed", { date: date.split("-").reverse().join("/") }) : null;
+  return date ? problem("already_subscribed", { date: typeDate(date) }) : null;
 }
 
 /** Checks what `changes` bear on. `partners` must hold a newly named one, locked. */
-export async function requireSound(
+export async function requireValidTerms(
   tx: Context,
   subscription: StoredSubscription,
   changes: Partial<Terms>,

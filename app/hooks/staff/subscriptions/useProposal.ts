@@ -3,6 +3,7 @@ import IconPartner from "@material-symbols/svg-400/rounded/person.svg";
 import { CallError } from "api/request";
 import type { Subscription } from "core/api/subscription";
 import { showToast } from "device/toast";
+import { countCars } from "core/subscription/terms";
 import { useAction } from "hooks/useAction";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,7 +26,7 @@ export function useProposal() {
     if (!partner && !cars.some((car) => car.partnerId)) throw new Error(t("site.choosePartner"));
     const question = {
       icon: IconPartner,
-      title: t("site.takeQuestion", { count: taken.length }),
+      title: t("site.takeQuestion", { count: countCars(taken) }),
       lines: [t("site.takeText")],
       main: t("app:common.continue"),
     };

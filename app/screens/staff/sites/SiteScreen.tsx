@@ -11,6 +11,7 @@ import Text from "components/Text";
 import type { Subscription } from "core/api/subscription";
 import { formatPlate } from "core/plate";
 import { inWorkOrder } from "core/subscription/slots";
+import { countCars, isWithPartner } from "core/subscription/terms";
 import { useProposal } from "hooks/staff/subscriptions/useProposal";
 import { useAllPages } from "hooks/useAllPages";
 import { useRead } from "hooks/useRead";
@@ -19,9 +20,6 @@ import type { ScreenProps } from "types";
 import { formatSchedule } from "utils/termsWords";
 import { joined } from "utils/staffWords";
 import { packageOf, partnerOf } from "utils/subscriptionWords";
-
-const isFree = ({ partnerAnswer }: Subscription) =>
-  partnerAnswer !== "accepted" && partnerAnswer !== "proposed";
 
 const labelOf = (car: Subscription) =>
   [
@@ -54,7 +52,7 @@ export default function SiteScreen({ route, navigation }: ScreenProps<"Site">) {
           <>
             <Failure message={send.error?.message} />
             <Button
-              label={t(isRemoval ? "site.remove" : "site.propose", { count: chosen.length })}
+              label={t(isRemoval ? "site.remove" : "site.propose", { count: countCars(chosen) })}
               busy={send.isPending}
               onPress={() => send.mutate()}
             />
@@ -76,7 +74,7 @@ export default function SiteScreen({ route, navigation }: ScreenProps<"Site">) {
         <Section title={t("site.handOut")}>
           <PartnerField chosen={partner} onChoose={setPartner} />
           <Line>
-            {small(t("site.chooseFree"), () => setCars(cars.filter(isFree)))}
+            {small(t("site.chooseFree"), () => setCars(cars.filter((car) => !isWithPartner(car))))}
             {chosen.length > 0
               ? small(t("site.chooseNone"), () => setCars([]))
               : small(t("site.chooseAll"), () => setCars(cars))}
