@@ -3,10 +3,14 @@ import { DESK } from "./desk";
 import { test } from "./fixtures";
 import { openInLanguage } from "./looks";
 
-// axe is slow, so it runs once in each language, and in Hindi with the text doubled.
+// axe is slow, so it runs whole only once in each language.
 const ALL_RULES = { rules: undefined };
 const LOOKS = {
-  en: { plain: ALL_RULES, desk: { viewport: DESK }, "double-text": { fontSize: 32 } },
+  en: {
+    plain: ALL_RULES,
+    desk: { viewport: DESK },
+    "dark-double": { fontSize: 32, colorScheme: "dark", rules: ["color-contrast"] },
+  },
   hi: { hindi: {}, "hindi-double": { fontSize: 32, ...ALL_RULES } },
 };
 
