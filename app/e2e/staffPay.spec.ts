@@ -41,6 +41,36 @@ test("a visit's 15 flagged jobs are seen in two screens and cleared in two actio
   expect(await balanceOf(partner)).toBe(15 * 18_00 + 450_00);
 });
 
+/** Runs in the page. Holds back zero-delay timers, as a hidden or busy tab does, until `runHeld`. */
+function holdTimers() {
+  const { setTimeout } = window;
+  const held = [];
+  window.setTimeout = (run, ms, ...rest) => (ms ? setTimeout(run, ms, ...rest) : -held.push(run));
+  window.runHeld = async () => {
+    window.setTimeout = setTimeout;
+    for (const run of held) await run();
+  };
+}
+
+test("a visit's photos are all drawn when they become ready back to back", async ({
+  company,
+  desk,
+}) => {
+  await flaggedVisit(company, await company.partner({ at: HOME }), 15);
+  const photos = desk.role("button", /photo \d$/);
+  let [release, sent] = [null, 0];
+  const released = new Promise((resolve) => (release = resolve));
+  await desk.context.route(/size=thumb/, (route) => released.then(() => route.continue()));
+  desk.context.on("requestfinished", (request) => (sent += /size=thumb/.test(request.url())));
+  await desk.tab("Flags");
+  await expect(photos).toHaveCount(60);
+  await desk.page.evaluate(holdTimers);
+  release();
+  await expect.poll(() => sent).toBeGreaterThanOrEqual(60);
+  await desk.page.evaluate(() => window.runHeld());
+  await expect(photos.locator("img")).toHaveCount(60);
+});
+
 test("Clear says so if a flag came in, or a colleague deducted, while staff were deciding", async ({
   company,
   desk,
