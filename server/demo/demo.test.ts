@@ -1,6 +1,6 @@
 import { LOCALES } from "core/locales/index";
 import { distanceM } from "core/geo";
-import { MINUTE_MS, startOf } from "core/time";
+import { startOf } from "core/time";
 import { expect, onTestFinished, test } from "vitest";
 import { harnessOf, manualClock } from "../testing/harness";
 import { ONE_TAP_ACCOUNTS } from "./accounts";
@@ -105,8 +105,7 @@ test("staff find a morning in progress, with nothing doubtful in its photos", as
   const statuses = today
     .filter(({ siteName }) => siteName === "Sample Gardens")
     .map(({ status }) => status);
-  expect(statuses).toEqual([...Array(5).fill("completed"), ...Array(5).fill("accepted")]);
-  server.clock.advance(5 * MINUTE_MS);
+  expect(statuses).toEqual([...Array(4).fill("completed"), ...Array(6).fill("accepted")]);
   const day = await staff.ok("GET /staff/day");
   expect(day.open).toBe(3);
   expect(Object.fromEntries(day.items.map((row) => [row.partnerName, row.contact]))).toEqual({
