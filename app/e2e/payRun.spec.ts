@@ -33,6 +33,8 @@ test("staff pay 40 partners and mark them paid, less two, in six actions", async
   await desk.sees("38 payouts marked paid");
   const unpaid = await staff.all("/staff/payouts?status=requested");
   expect(unpaid.map(({ partnerName }) => partnerName).sort()).toEqual(["Partner 10", "Partner 11"]);
+  await desk.tap("Tick all");
+  await expect(desk.role("textbox", "Reference")).toHaveValue("");
 });
 
 test("a payout whose reply was lost is shown as saved, and its reference can be corrected", async ({

@@ -4,23 +4,19 @@ import Button from "components/Button";
 import { Card, Line } from "components/Layout";
 import Screen from "components/Screen";
 import LoadingScreen from "components/staff/LoadingScreen";
+import MarkPaidForm from "components/staff/payouts/MarkPaidForm";
 import PayoutCheck from "components/staff/payouts/PayoutCheck";
 import PayoutRow from "components/staff/payouts/PayoutRow";
-import ReferenceField from "components/staff/payouts/ReferenceField";
 import Text from "components/Text";
 import type { PayRunWithPayouts } from "core/api/payRun";
 import { isUnpaid, type StaffPayout } from "core/api/wallet";
 import { formatRupees } from "core/money";
-import { payRunPaidSchema } from "core/schemas/payRun";
-import { showToast } from "device/toast";
 import { useBankSheet } from "hooks/staff/payouts/useBankSheet";
-import { useForm } from "hooks/useForm";
 import { useNav } from "hooks/useNav";
 import { useRead } from "hooks/useRead";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
-import { write } from "state/write";
 import type { ScreenProps } from "types";
 import { formatInstant } from "utils/format";
 import { joined } from "utils/staffWords";
@@ -36,17 +32,8 @@ function PayRunPage({ run }: { run: PayRunWithPayouts }) {
   // The bank cannot have paid those who have no details.
   const [excepted, setExcepted] = useState(() => unpaid.filter(({ payTo }) => !payTo).map(idOf));
   const payoutIds = unpaid.map(idOf).filter((id) => !excepted.includes(id));
-  const count = payoutIds.length;
-
-  const form = useForm({
-    schema: payRunPaidSchema,
-    initial: { providerRef: "" },
-    async submit({ providerRef }) {
-      const params = { id: run.id };
-      await write("POST /staff/pay-runs/{id}/paid", { params, body: { providerRef, payoutIds } });
-      showToast(t("payRun.marked", { count }));
-    },
-  });
+  // Each transfer gets a fresh form, so that the last one's reference is not recorded for the next.
+  const [transfers, setTransfers] = useState(0);
 
   function renderPayout({ item: payout }: { item: StaffPayout }) {
     const { id } = payout;
@@ -81,7 +68,7 @@ function PayRunPage({ run }: { run: PayRunWithPayouts }) {
             busy={sheet.isPending}
             onPress={() => sheet.mutate(run)}
           />
-          {count < unpaid.length && (
+          {payoutIds.length < unpaid.length && (
             <Button
               small
               kind="outline"
@@ -95,16 +82,14 @@ function PayRunPage({ run }: { run: PayRunWithPayouts }) {
     </Card>
   );
   const footer = (
-    <>
-      <Failure message={form.failure} />
-      {count > 0 && (
-        <>
-          <ReferenceField {...form.field("providerRef")} />
-          <Button label={t("payRun.markPaid", { count })} busy={form.busy} onPress={form.submit} />
-        </>
-      )}
-    </>
+    <MarkPaidForm
+      key={transfers}
+      payRunId={run.id}
+      payoutIds={payoutIds}
+      onMarked={() => setTransfers(transfers + 1)}
+    />
   );
+
   return (
     <Screen fixed title={t("payRun.title")} footer={footer}>
       <FlatList
