@@ -40,3 +40,18 @@ test("a first or last date that has just passed is not taken for next year's", a
   await desk.tap("Stop subscription");
   await expect.poll(stored).toMatchObject({ endDate: "2027-03-09" });
 });
+
+test("a past day that was not among its weekdays then is not shown as missed", async ({
+  company,
+  signedIn,
+}) => {
+  // It is Wednesday, and the car is cleaned on Fridays.
+  const { id } = await subscribe(company, { weekdays: [5] });
+  company.clock.skip(3 * 24 * 60 * 60_000);
+  const staff = await company.staff();
+  await staff.ok(`PATCH /staff/subscriptions/${id}`, { weekdays: [4, 5] });
+  const desk = await signedIn(staff);
+  await desk.page.goto(`${company.url}/app/subscription?id=${id}`);
+  await expect(desk.text("Thu, 11 Mar").locator("..")).toContainText("Not booked");
+  await expect(desk.text("Fri, 12 Mar").locator("..")).toContainText("Missed");
+});

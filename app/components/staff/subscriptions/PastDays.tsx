@@ -25,11 +25,17 @@ const LOOKS: Record<PastDay["outcome"], ChipLook> = {
 function Day({ date, outcome, booking, photos }: PastDay) {
   const { t } = useTranslation("staff");
   const navigation = useNav();
+  // Nobody missed it: the subscription had other dates then, or the car was booked by hand.
+  const isUnbooked = outcome === "missed" && !booking;
   return (
     <Card>
       <Line spread>
         <Text kind="strong">{joined(formatDate(date), booking?.partnerName)}</Text>
-        <Chip {...LOOKS[outcome]} label={t(`subscription.outcome.${outcome}`)} />
+        {isUnbooked ? (
+          <Chip icon={IconMissed} tone="plain" label={t("subscription.date.notBooked")} />
+        ) : (
+          <Chip {...LOOKS[outcome]} label={t(`subscription.outcome.${outcome}`)} />
+        )}
       </Line>
       <DayPhotos photos={photos} />
       {booking && outcome !== "paused" && (
