@@ -26,8 +26,8 @@ export default function BookingList({ ofOnePartner, ...list }: Props) {
   const partnerOf = ({ partnerId, partnerName }: Booking) => partnerId && nameOf(partnerName);
   const columns: Column<Booking>[] = [
     { title: t("bookingForm.plate"), cell: plateWords, flex: 3 },
-    { title: t("bookingForm.when"), cell: whenOf, flex: 5 },
-    { title: t("bookingForm.customer"), cell: ({ customerName }) => customerName, flex: 3 },
+    { title: t("bookingForm.when"), cell: whenOf, flex: 4 },
+    { title: t("bookingForm.customer"), cell: ({ customerName }) => customerName, flex: 4 },
     { title: t("bookingForm.car"), cell: formatCar, flex: 3 },
     { title: t("day.place"), cell: placeWords, flex: 5 },
     ...(ofOnePartner ? [] : [{ title: t("day.partner"), cell: partnerOf, flex: 3 }]),

@@ -72,6 +72,7 @@ export default function DaySummary({ day, view, onChange }: Props) {
       </Line>
       {day && needs.length > 0 && (
         <Filter
+          strip
           label={t("day.needs")}
           all={t("day.everyone", { count: day.totals.partners })}
           values={needs}

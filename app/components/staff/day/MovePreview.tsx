@@ -1,6 +1,8 @@
+import IconPastWindow from "@material-symbols/svg-400/rounded/error.svg";
 import Banner, { Failure } from "components/Banner";
 import Button from "components/Button";
 import CheckRow from "components/CheckRow";
+import Icon from "components/Icon";
 import { Line } from "components/Layout";
 import Screen from "components/Screen";
 import Text from "components/Text";
@@ -22,6 +24,7 @@ import { presetWords } from "utils/flagWords";
 import { formatSlot, formatTime } from "utils/format";
 import { lastHeardWords } from "utils/lastHeard";
 import { joined, nameOf } from "utils/staffWords";
+import { usePalette } from "utils/theme";
 
 interface Props {
   cars: Booking[];
@@ -31,6 +34,7 @@ interface Props {
 
 export default function MovePreview({ cars, to, onChooseAnother }: Props) {
   const { t } = useTranslation(["staff", "app"]);
+  const { bad } = usePalette();
   const send = useSendAndClose();
   // A car that was begun or reported stays with its partner unless staff tick it.
   const [chosen, setChosen] = useState(() =>
@@ -43,14 +47,15 @@ export default function MovePreview({ cars, to, onChooseAnother }: Props) {
   const holders = groupBy(cars, ({ partnerId }) => partnerId);
   holders.delete(null);
   const name = to.fullName;
-  const pastWindow = count > 0 ? (plan.data?.moves.filter(isPastWindow).length ?? 0) : 0;
+  const moves = plan.data?.moves.filter(({ bookingId }) => chosen.includes(bookingId)) ?? [];
+  const pastWindow = moves.filter(isPastWindow).map(({ bookingId }) => bookingId);
 
-  const move = useAction(async ({ at, moves }: MovePlan) => {
+  const move = useAction(async (agreed: MovePlan) => {
     // The rows show the cars as they were read, which may be earlier than the plan.
-    const seen = moves.map((each) =>
+    const seen = agreed.moves.map((each) =>
       seenMove({ ...each, before: cars.find(({ id }) => id === each.bookingId) ?? each.before }),
     );
-    const body = { partnerId: to.id, bookingIds, seenPlan: { at, moves: seen } };
+    const body = { partnerId: to.id, bookingIds, seenPlan: { at: agreed.at, moves: seen } };
     try {
       await send(write("POST /staff/bookings/move", { body }), t("moveCars.done", { count, name }));
     } catch (error) {
@@ -60,8 +65,8 @@ export default function MovePreview({ cars, to, onChooseAnother }: Props) {
   });
 
   function labelOf({ id, plate, bay, status, cannotDo, ...slot }: Booking) {
-    const moved = chosen.includes(id) && plan.data?.moves.find(({ bookingId }) => bookingId === id);
-    const [was, now] = [formatSlot(slot), formatSlot(moved || slot)];
+    const moved = moves.find(({ bookingId }) => bookingId === id);
+    const [was, now] = [formatSlot(slot), formatSlot(moved ?? slot)];
     const state = cannotDo?.preset
       ? presetWords(cannotDo.preset)
       : !isNotBegun({ status }) && t(`app:status.${status}`);
@@ -102,10 +107,10 @@ export default function MovePreview({ cars, to, onChooseAnother }: Props) {
           lines={[lastHeardWords(car!.partnerLastHeardAt)]}
         />
       ))}
-      {pastWindow > 0 && (
+      {pastWindow.length > 0 && (
         <Banner
           tone="bad"
-          title={t("moveCars.pastWindow", { count: pastWindow })}
+          title={t("moveCars.pastWindow", { count: pastWindow.length })}
           lines={[t("moveCars.pastWindowText")]}
         />
       )}
@@ -117,7 +122,9 @@ export default function MovePreview({ cars, to, onChooseAnother }: Props) {
           onChange={(on) =>
             setChosen((ids) => (on ? [...ids, car.id] : ids.filter((id) => id !== car.id)))
           }
-        />
+        >
+          {pastWindow.includes(car.id) && <Icon of={IconPastWindow} color={bad.ink} />}
+        </CheckRow>
       ))}
     </Screen>
   );

@@ -45,13 +45,13 @@ export default function PartnerDayScreen({ route, navigation }: ScreenProps<"Par
         pages={cars}
         header={
           <>
-            <Line>
-              <Text kind="heading">
-                {joined(formatDay(date, today), day && progressWords(day))}
-              </Text>
-              {day && <Behind day={day} />}
-              {day && <Contact day={day} />}
-            </Line>
+            <Text kind="heading">{joined(formatDay(date, today), day && progressWords(day))}</Text>
+            {day && (
+              <Line>
+                <Behind day={day} />
+                <Contact day={day} />
+              </Line>
+            )}
             <Line>
               {partner?.phone ? <CallButton phone={partner.phone} /> : null}
               <Button

@@ -53,7 +53,7 @@ export default function SubscriptionsScreen({ route, navigation }: ScreenProps<"
     <Screen
       fixed
       wide
-      title={t("subscriptions.title")}
+      title={t(route.params?.partnerId ? "partner.regularCars" : "subscriptions.title")}
       footer={
         <Button
           icon={IconAdd}
