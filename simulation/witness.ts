@@ -109,10 +109,11 @@ export function createWitness(phone) {
     }
   }
 
-  function checkTries(eventId) {
-    const tries = phone.network.calls.filter(
-      (call) => call.endedWithSignal && eventIdsOf(call)[0] === eventId,
-    );
+  /** After a restore, the call that puts the job back goes first, and its failure is a try too. */
+  function checkTries(assignmentId, eventId) {
+    const isTry = (call) =>
+      eventIdsOf(call)[0] === eventId || call.path === `/jobs/${assignmentId}/restore`;
+    const tries = phone.network.calls.filter((call) => call.endedWithSignal && isTry(call));
     ensure(8, tries.length >= TRIES, `Retry shows after ${tries.length} tries with a signal.`);
   }
 
@@ -134,7 +135,7 @@ export function createWitness(phone) {
     ensure(4, !hasRepeats(shown), "A photo, note or report shows twice.");
     ensure(4, !shown.some((id) => witness.removed.has(id)), "A removed photo shows.");
     if (before && !before.isUnsaved) checkProgress(before.view.job, view);
-    if (stuck && !stuck.permanent && !before?.view.stuck) checkTries(stuck.eventId);
+    if (stuck && !stuck.permanent && !before?.view.stuck) checkTries(assignmentId, stuck.eventId);
     witness.seen.set(assignmentId, { view, partnerId });
   }
 
