@@ -1,5 +1,5 @@
 import type { Answer } from "core/schemas/regularCar";
-import type { PartnerAnswer } from "core/subscription/terms";
+import { countCars, isWithPartner, type PartnerAnswer } from "core/subscription/terms";
 import { takeBack } from "../bookings/store";
 import type { Context } from "../context";
 import { requireAccess } from "../http/access";
@@ -7,7 +7,7 @@ import { found, refusal, requireAsSeen } from "../refusal";
 import { raiseStaffNotice } from "../staffNotices/notices";
 import { bookedDates, giveToRegularPartners } from "../subscriptions/book";
 import { type Locked, withSubscriptions } from "../subscriptions/lock";
-import { isWithPartner, type StoredSubscription, updateSubscription } from "../subscriptions/store";
+import { type StoredSubscription, updateSubscription } from "../subscriptions/store";
 
 async function saveAnswer(tx: Context, cars: StoredSubscription[], partnerAnswer: PartnerAnswer) {
   const answered = cars.map((car) => ({ ...car, partnerAnswer, rev: car.rev + 1 }));
@@ -36,11 +36,11 @@ async function turnDown(tx: Context, { subscriptions, bookings }: Locked, partne
     .map(({ booking }) => booking)
     .filter((booking) => booking.partnerId === partnerId && booking.status === "accepted");
   await takeBack(tx, held, "given_up");
-  for (const [kind, { length }] of [
+  for (const [kind, cars] of [
     ["cars_declined", declined],
     ["cars_given_up", givenUp],
   ] as const) {
-    if (length > 0) await raiseStaffNotice(tx, kind, { partnerId }, String(length));
+    if (cars.length > 0) await raiseStaffNotice(tx, kind, { partnerId }, String(countCars(cars)));
   }
 }
 

@@ -168,3 +168,17 @@ test("accepts, offers, edits and the periodic work that race never overlap a par
     expect(jobs.filter(({ date }) => date === day(2))).toEqual([]);
   }
 });
+
+test("a car with two subscriptions counts once in what staff are told", async () => {
+  const { server, staff, partner } = await beforeDawn();
+  const car = { partnerId: partner.id, plate: "KA01AB1234" };
+  const both = [
+    await subscribe(server, { ...car, weekdays: [1] }),
+    await subscribe(server, { ...car, weekdays: [2] }),
+  ];
+  await partner.ok("POST /regular-cars", {
+    subscriptionIds: both.map(({ id }) => id),
+    accept: false,
+  });
+  expect(await staff.all("/staff/notices")).toMatchObject([{ kind: "cars_declined", text: "1" }]);
+});
