@@ -97,6 +97,4 @@ export const bookingIdOf = ({ id, repeatedFrom }: StoredSubscription, date: Loca
 export const regularPartnerOf = ({ partnerId, partnerAnswer }: StoredSubscription) =>
   partnerAnswer === "accepted" ? partnerId : null;
 
-export { isWithPartner } from "core/subscription/terms";
-
 export const isErased = ({ customerPhone }: StoredSubscription): boolean => customerPhone === "";
