@@ -1,4 +1,4 @@
-import { source } from "./testing/company";
+import { LOCALES, source } from "./testing/company";
 import { test } from "./testing/desk";
 import { expect } from "./testing/fixtures";
 
@@ -14,14 +14,15 @@ test("renaming a site keeps the pin that a colleague has just corrected", async 
   await desk.page.goto(`${company.url}/app/edit-site?id=${input.id}`);
   await desk.fill({ Name: "Lakeside" });
   await colleague.ok("POST /staff/sites", { ...input, lat: 12.5 });
-  const reread = desk.page.waitForResponse(`**/staff/sites/${input.id}`);
   await desk.tap("Save");
-  await (await reread).finished();
-  await expect(desk.page.getByRole("alert").last()).toBeVisible();
-  await desk.tap("Save");
-  await expect
-    .poll(() => colleague.ok(`GET /staff/sites/${input.id}`))
-    .toMatchObject({ name: "Lakeside", lat: 12.5 });
+  await desk.sees("This has changed since you opened it");
+  // It is refused again until the page has read the site anew.
+  await expect(async () => {
+    await desk.tap("Save");
+    await desk.sees(LOCALES.en.text.staff.sites.saved);
+  }).toPass();
+  const saved = await colleague.ok(`GET /staff/sites/${input.id}`);
+  expect(saved).toMatchObject({ name: "Lakeside", lat: 12.5 });
 });
 
 test("a first or last date that has just passed is not taken for next year's", async ({
