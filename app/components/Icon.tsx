@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Glyph } from "types";
 import { type Tone, usePalette } from "utils/theme";
 
@@ -12,9 +12,13 @@ interface Props {
 export default function Icon({ of: Shape, size = 24, color }: Props) {
   const palette = usePalette();
   return (
-    <View aria-hidden>
-      <Shape width={size} height={size} fill={color ?? palette.text} />
-    </View>
+    <Shape
+      aria-hidden
+      width={size}
+      height={size}
+      fill={color ?? palette.text}
+      style={styles.icon}
+    />
   );
 }
 
@@ -23,8 +27,13 @@ export function IconDisc({ of, size = 44, tone = "good" }: Omit<Props, "color"> 
   const { ink, fill } = usePalette()[tone];
   const circle = { width: size, height: size, borderRadius: size / 2, backgroundColor: fill };
   return (
-    <View style={[circle, { alignItems: "center", justifyContent: "center" }]}>
+    <View style={[circle, styles.disc]}>
       <Icon of={of} size={Math.round(size * 0.56)} color={ink} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+  disc: { alignItems: "center", justifyContent: "center" },
+});

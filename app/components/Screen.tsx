@@ -28,7 +28,7 @@ export interface ScreenFrame extends HeaderProps {
 }
 
 export default function Screen(props: ScreenFrame) {
-  const { news, footer, fixed, noKeyboard, wide, scrollRef, children, ...header } = props;
+  const { title, exit, action, news, footer, fixed, noKeyboard, wide, scrollRef, children } = props;
   const insets = useSafeAreaInsets();
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
   const frame = {
@@ -51,7 +51,7 @@ export default function Screen(props: ScreenFrame) {
   const page = (
     <>
       <Cramped>
-        <Header {...header} />
+        <Header title={title} exit={exit} action={action} />
       </Cramped>
       {fixed ? (
         <View style={styles.fill}>{children}</View>

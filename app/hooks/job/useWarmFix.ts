@@ -1,6 +1,6 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useFocusEffect } from "@react-navigation/native";
 import { useOutbox } from "hooks/useOutbox";
-import { useEffect } from "react";
+import { useCallback } from "react";
 import { useLocationPermission } from "state/locationPermission";
 import { watchPosition } from "state/position";
 
@@ -8,6 +8,6 @@ import { watchPosition } from "state/position";
 export function useWarmFix(): void {
   const tracking = useOutbox((state) => state.tracking !== null);
   const granted = useLocationPermission((location) => location.permission === "granted");
-  const wanted = useIsFocused() && tracking && granted;
-  useEffect(() => (wanted ? watchPosition() : undefined), [wanted]);
+  const wanted = tracking && granted;
+  useFocusEffect(useCallback(() => (wanted ? watchPosition() : undefined), [wanted]));
 }
