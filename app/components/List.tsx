@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { createContext, type RefObject, use, useRef } from "react";
+import { createContext, type RefObject, use, useEffect, useRef } from "react";
 import { View, type ViewProps } from "react-native";
 
 type Layouts = Pick<FlashListRef<unknown>, "getLayout">;
@@ -14,9 +14,17 @@ function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
   );
 }
 
+interface Props<Item> extends FlashListProps<Item> {
+  /** Names what leads the list. When that changes, the list goes back to its top. */
+  leader?: string;
+}
+
 /** Draws only the rows that are in sight. */
-export default function List<Item>(props: FlashListProps<Item>) {
+export default function List<Item>({ leader, ...props }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    if (leader) list.current?.scrollToTop({ animated: false });
+  }, [leader]);
   return (
     <OwningList value={list}>
       <FlashList

@@ -6,10 +6,10 @@ import { saveSettings } from "state/settings";
 import { create } from "zustand";
 
 // Every piece of text asks for the language, and `useTranslation` is too heavy for that.
-const useSpoken = create(() => ({ language: currentLanguage() }));
-i18n.on("languageChanged", () => useSpoken.setState({ language: currentLanguage() }));
+const useLanguageStore = create(() => ({ language: currentLanguage() }));
+i18n.on("languageChanged", () => useLanguageStore.setState({ language: currentLanguage() }));
 
-export const useLanguage = (): Language => useSpoken((spoken) => spoken.language);
+export const useLanguage = (): Language => useLanguageStore((store) => store.language);
 
 export async function chooseLanguage(language: Language): Promise<void> {
   await i18n.changeLanguage(language);

@@ -19,6 +19,10 @@ export const describeCar = (job: Job): string =>
 export const describeBay = (job: Job): string =>
   joined([job.bay, joined([job.carColour ?? job.carMake, job.carModel], " ")], " · ");
 
+/** The shortest name that finds a car: "B2-14 · 4101", or with no bay its plate. */
+export const nameCar = (job: Job): string =>
+  job.bay ? `${job.bay} · ${plateParts(job.plate)[1]}` : formatPlate(job.plate);
+
 /** A place's name and address. A finished job has no address, so any of its jobs may give it. */
 export function describePlace(jobs: Job[]): { name: string; address: string | null } {
   const site = jobs.find((job) => job.siteName)?.siteName;

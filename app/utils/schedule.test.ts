@@ -1,7 +1,7 @@
 import { acceptedProgress } from "core/job/progress";
 import { startOf, toInstant } from "core/time";
 import { expect, test } from "vitest";
-import { progressOf, schedule } from "./schedule";
+import { progressOf, schedule, usualPackage } from "./schedule";
 
 const [YESTERDAY, TODAY, TOMORROW] = ["2027-03-09", "2027-03-10", "2027-03-11"];
 const at = (time, date = TODAY) => toInstant(startOf(date, time));
@@ -73,4 +73,11 @@ test("a job that runs over midnight is today's work, also once it is done", () =
 
 test("jobs that staff assigned beyond tomorrow are not hidden", () => {
   expect(plates([view("a", { date: "2027-03-15" })])).toEqual({ later: ["a"] });
+});
+
+test("a round's usual package is its commonest, or else its earliest", () => {
+  const car = (packageName, slotStart) => view(slotStart, { packageName, slotStart });
+  const interior = car("Interior", "05:00");
+  expect(usualPackage([interior, car("Daily", "06:00"), car("Daily", "07:00")])).toBe("Daily");
+  expect(usualPackage([car("Daily", "06:00"), interior])).toBe("Interior");
 });

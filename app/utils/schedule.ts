@@ -13,6 +13,15 @@ export type Part = (typeof PARTS)[number];
 /** The jobs at one place on one date. It is a lone job if it has only one. */
 export type Round = JobView[];
 
+export const roundKey = (job: Job): string => job.date + job.placeKey;
+
+/** The package that most of a round has. A car with a second job that day is told apart by the other. */
+export function usualPackage(round: Round): string | undefined {
+  const jobs = round.map(({ job }) => job).sort(bySlot);
+  const groups = [...groupBy(jobs, (job) => job.packageName)];
+  return groups.sort(([, a], [, b]) => b.length - a.length)[0]?.[0];
+}
+
 /** A job that the partner let go needs no explaining. */
 const OWN_CHOICES: Job["endedReason"][] = ["partner_cancelled", "day_off", "given_up"];
 
@@ -35,7 +44,7 @@ export function schedule(views: JobView[], nowMs: number, next?: Job): Record<Pa
   const sorted = [...views].sort((a, b) => rank(a) - rank(b) || bySlot(a.job, b.job));
   const parts = groupBy(sorted, (view) => partOf(view, nowMs));
   const roundsIn = (part: Part) => [
-    ...groupBy(parts.get(part) ?? [], ({ job }) => job.date + job.placeKey).values(),
+    ...groupBy(parts.get(part) ?? [], ({ job }) => roundKey(job)).values(),
   ];
   return Object.fromEntries(PARTS.map((part) => [part, roundsIn(part)])) as Record<Part, Round[]>;
 }

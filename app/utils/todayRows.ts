@@ -1,47 +1,55 @@
 import type { Job } from "core/api/job";
+import type { LocalDate } from "core/time";
 import type { JobView } from "outbox/types";
-import { type Part, PARTS, type Round } from "./schedule";
+import { type Part, PARTS, type Round, roundKey, usualPackage } from "./schedule";
 
 export type TodayRow = { key: string } & (
   | { type: "title"; part: Part | "next" | "current" }
   | { type: "round"; round: Round; dated: boolean }
-  | { type: "car" | "job" | "next"; view: JobView }
-  | { type: "later"; jobs: Job[] }
+  | { type: "car"; view: JobView; next: boolean; showPackage: boolean }
+  | { type: "job" | "next"; view: JobView }
+  | { type: "later"; count: number; lastDate: LocalDate }
   | { type: "news" | "empty" | "regularCars" }
 );
 
 function rowsOf(round: Round, part: Part, next?: Job): TodayRow[] {
-  const row = (type: "car" | "job" | "next", view: JobView) => {
-    return { key: view.job.assignmentId, type, view };
-  };
   const first = round[0]!;
   if (round.length > 1) {
-    const key = `${part} ${first.job.date} ${first.job.placeKey}`;
+    const usual = usualPackage(round);
+    const cars = round.map((view): TodayRow => {
+      const { assignmentId, packageName } = view.job;
+      const showPackage = packageName !== usual;
+      return { key: assignmentId, type: "car", view, next: view.job === next, showPackage };
+    });
     const dated = part !== "today" && part !== "tomorrow";
-    return [{ key, type: "round", round, dated }, ...round.map((view) => row("car", view))];
+    return [{ key: part + roundKey(first.job), type: "round", round, dated }, ...cars];
   }
-  if (first.job !== next) return [row("job", first)];
-  const title = next.status === "accepted" ? "next" : "current";
-  return [{ key: "next", type: "title", part: title }, row("next", first)];
+  const key = first.job.assignmentId;
+  if (first.job !== next) return [{ key, type: "job", view: first }];
+  return [
+    { key: "next", type: "title", part: next.status === "accepted" ? "next" : "current" },
+    { key, type: "next", view: first },
+  ];
 }
 
-/** Today as one flat list. The next job's round leads, so that no news pushes it out of sight. */
+function laterRow(rounds: Round[]): TodayRow {
+  const dates = rounds.flat().map(({ job }) => job.date);
+  return { key: "later", type: "later", count: dates.length, lastDate: dates.sort().at(-1)! };
+}
+
+/** `top` is the next job under its heading. Its round leads the `rest`, ahead of any news. */
 export function todayRows(parts: Record<Part, Round[]>, next: Job | undefined, showLater: boolean) {
   const leading = parts.today.find((round) => round[0]!.job === next);
-  const rows: TodayRow[] = leading ? rowsOf(leading, "today", next) : [];
-  rows.push({ key: "news", type: "news" });
-  if (parts.today.length === 0) rows.push({ key: "empty", type: "empty" });
+  const leadingRows = leading ? rowsOf(leading, "today", next) : [];
+  const rest = leadingRows.slice(2);
+  rest.push({ key: "news", type: "news" });
+  if (parts.today.length === 0) rest.push({ key: "empty", type: "empty" });
   for (const part of PARTS) {
     const rounds = parts[part].filter((round) => round !== leading);
     if (rounds.length === 0) continue;
-    const jobs = () => rounds.flat().map(({ job }) => job);
-    rows.push(
-      part === "later"
-        ? { key: part, type: "later", jobs: jobs() }
-        : { key: part, type: "title", part },
-    );
-    if (part !== "later" || showLater) rows.push(...rounds.flatMap((round) => rowsOf(round, part)));
+    rest.push(part === "later" ? laterRow(rounds) : { key: part, type: "title", part });
+    if (part !== "later" || showLater) rest.push(...rounds.flatMap((round) => rowsOf(round, part)));
   }
-  rows.push({ key: "regularCars", type: "regularCars" });
-  return rows;
+  rest.push({ key: "regularCars", type: "regularCars" });
+  return { top: leadingRows.slice(0, 2), rest };
 }

@@ -50,13 +50,17 @@ export default function CameraPane({ camera, torch, overlay, message, controls }
     const cause = permission === "denied" ? "denied" : "failed";
     const how = cause === "denied" && !canOpenSettings ? ` ${t("capture.allowInBrowser")}` : "";
     return (
-      <ScrollView tabIndex={0} contentContainerStyle={styles.problem}>
-        <Hero
-          icon={IconDenied}
-          tone="warn"
-          title={t(`capture.${cause}`)}
-          text={t(`capture.${cause}Text`) + how}
-        >
+      <View style={styles.problem}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.explanation}>
+          <Hero
+            icon={IconDenied}
+            tone="warn"
+            title={t(`capture.${cause}`)}
+            text={t(`capture.${cause}Text`) + how}
+          />
+          {message}
+        </ScrollView>
+        <Cramped>
           {cause === "denied" && canOpenSettings ? (
             <Button
               kind="outline"
@@ -66,12 +70,11 @@ export default function CameraPane({ camera, torch, overlay, message, controls }
           ) : (
             <Button kind="outline" label={t("common.tryAgain")} onPress={tryAgain} />
           )}
-        </Hero>
-        {message}
-      </ScrollView>
+        </Cramped>
+      </View>
     );
   }
-  const said =
+  const shownMessage =
     state === "slow" ? (
       <Banner alert title={t("capture.failed")}>
         <Button small kind="outline" label={t("common.tryAgain")} onPress={tryAgain} />
@@ -93,14 +96,15 @@ export default function CameraPane({ camera, torch, overlay, message, controls }
         </View>
         {overlay}
       </View>
-      {said ? <View style={styles.message}>{said}</View> : null}
+      {shownMessage ? <View style={styles.message}>{shownMessage}</View> : null}
       {controls(state === "ready")}
     </Cramped>
   );
 }
 
 const styles = StyleSheet.create({
-  problem: { flexGrow: 1, gap: 8, paddingHorizontal: SIZE.gutter },
+  problem: { flex: 1, gap: 8, paddingHorizontal: SIZE.gutter },
+  explanation: { flexGrow: 1, gap: 8 },
   message: { gap: 8, margin: 8, marginBottom: 0 },
   picture: {
     flex: 1,

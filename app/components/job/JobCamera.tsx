@@ -51,7 +51,11 @@ export default function JobCamera({ view, phase, replaces, footer, message, busy
   }
 
   // There is room for one of the two, and the warning is about the shot just taken.
-  const said = warned ? <PhotoWarning job={job} photo={warned} onAccept={accept} /> : message;
+  const shownMessage = warned ? (
+    <PhotoWarning job={job} photo={warned} onAccept={accept} />
+  ) : (
+    message
+  );
   return (
     <Screen
       fixed
@@ -68,8 +72,8 @@ export default function JobCamera({ view, phase, replaces, footer, message, busy
       <CameraPane
         camera={camera}
         torch={torch && focused}
-        overlay={<CameraOverlay view={view} phase={phase} saving={saving} short={!!said} />}
-        message={said}
+        overlay={<CameraOverlay view={view} phase={phase} saving={saving} short={!!shownMessage} />}
+        message={shownMessage}
         controls={(ready) => (
           <CameraControls
             ready={ready && !shooting && !busy && !(replaces && saving)}

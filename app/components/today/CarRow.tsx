@@ -4,6 +4,8 @@ import { PlateInRow } from "components/Plate";
 import Tappable from "components/Tappable";
 import Text from "components/Text";
 import { formatPlate } from "core/plate";
+import { starterText } from "core/starterPackages";
+import { useLanguage } from "hooks/useLanguage";
 import { useNav } from "hooks/useNav";
 import type { JobView } from "outbox/types";
 import { memo } from "react";
@@ -19,13 +21,15 @@ interface Props {
   late: boolean;
   /** The next car's row is filled, since it is the screen's main button. */
   next: boolean;
+  showPackage: boolean;
 }
 
 /** One car of a round. */
-export default memo(function CarRow({ view, late, next }: Props) {
+export default memo(function CarRow({ view, late, next, showPackage }: Props) {
   const { t } = useTranslation();
   const navigation = useNav();
   const palette = usePalette();
+  const language = useLanguage();
   const { job } = view;
   const { assignmentId } = job;
   const begun = job.status !== "accepted";
@@ -34,9 +38,16 @@ export default memo(function CarRow({ view, late, next }: Props) {
   const ink = next ? palette.onAction : palette.text;
   const plainMark = standing.tone === "plain" ? palette.quiet : palette[standing.tone].ink;
   const markInk = next ? ink : plainMark;
-  const spoken = [describeBay(job), formatPlate(job.plate), formatSlot(job), standing.label].join(
-    ", ",
-  );
+  const packageName = showPackage && starterText(job.packageName, language);
+  const spoken = [
+    describeBay(job),
+    formatPlate(job.plate),
+    packageName,
+    formatSlot(job),
+    standing.label,
+  ]
+    .filter(Boolean)
+    .join(", ");
   return (
     <Tappable
       aria-label={next ? `${t(begun ? "today.current" : "today.next")}: ${spoken}` : spoken}
@@ -58,6 +69,7 @@ export default memo(function CarRow({ view, late, next }: Props) {
         </Text>
         <Text color={next ? ink : palette.quiet}>{formatTime(job.slotStart)}</Text>
       </View>
+      {packageName && <Text color={ink}>{packageName}</Text>}
     </Tappable>
   );
 });

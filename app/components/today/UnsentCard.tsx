@@ -7,13 +7,13 @@ import { retryJob } from "state/record";
 import { useOnline } from "state/session";
 import { describeUnsent } from "utils/sendState";
 
-/** How much the server does not have yet. */
-export default function UnsentCard() {
+/** How much the server does not have yet. Stuck work needs a tap, so Today puts it higher up. */
+export default function UnsentCard({ when }: { when: "stuck" | "waiting" }) {
   const { t } = useTranslation();
   const online = useOnline();
   const unsent = useOutbox((state) => state.unsent);
   const stuck = useJobs().filter((view) => view.stuck);
-  if (unsent.jobs === 0) return null;
+  if (unsent.jobs === 0 || when !== (stuck.length ? "stuck" : "waiting")) return null;
   const retryAll = () => stuck.forEach(({ job }) => void retryJob(job.assignmentId));
   const next = stuck.length ? "send.stillSaved" : online ? "send.goingNow" : "send.goesLater";
   return (

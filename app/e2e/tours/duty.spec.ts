@@ -1,6 +1,7 @@
 import { expect, test } from "../testing/fixtures";
 import { LANGUAGES, openInLanguage } from "../testing/looks";
 import { GATE, giveRound } from "../testing/round";
+import { withSafeAreas } from "../testing/safeAreas";
 
 for (const [language, { words }] of Object.entries(LANGUAGES)) {
   const { common, duty, dutyEnded, dutyRecord, job, capture } = words;
@@ -8,7 +9,10 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
   test(`the duty switch is legible and accessible: ${language}`, async ({ company, openPhone }) => {
     const partner = await company.partner({ at: GATE });
     await giveRound(company, partner, 6);
-    const phone = await openInLanguage(language, company, openPhone, { at: GATE });
+    const phone = await openInLanguage(language, company, openPhone, {
+      at: GATE,
+      prepare: withSafeAreas,
+    });
     const toggle = phone.role("switch", duty.on);
     await phone.signIn(partner);
     await expect(toggle).toBeChecked();

@@ -1,6 +1,7 @@
 import { HOME } from "../testing/company";
 import { test } from "../testing/fixtures";
 import { LANGUAGES, openInLanguage } from "../testing/looks";
+import { withSafeAreas } from "../testing/safeAreas";
 
 for (const [language, { words }] of Object.entries(LANGUAGES)) {
   test(`kept earnings are legible and accessible: ${language}`, async ({ company, openPhone }) => {
@@ -21,7 +22,10 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
     }));
     await underground.send(...ticks, { type: "complete", lastFix });
 
-    const phone = await openInLanguage(language, company, openPhone, { at: null });
+    const phone = await openInLanguage(language, company, openPhone, {
+      at: null,
+      prepare: withSafeAreas,
+    });
     await phone.signIn(partner);
     await phone.tab(words.earnings.title);
     await phone.sees(words.earnings.balance);

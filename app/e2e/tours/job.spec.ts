@@ -3,6 +3,7 @@ import { HOME, shifted } from "../testing/company";
 import { failPhotos, fillDisk } from "../testing/faults";
 import { expect, test } from "../testing/fixtures";
 import { LANGUAGES, LONG, openInLanguage } from "../testing/looks";
+import { withSafeAreas } from "../testing/safeAreas";
 
 const NEEDED = /This is needed|भरना ज़रूरी/;
 
@@ -21,7 +22,7 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
     await company.job(partner, shifted(HOME, -900, 700));
     await company.booking({ slotStart: "06:00", slotEnd: "06:30" });
     await company.booking({ slotStart: "11:30", slotEnd: "12:30", payoutAmountPaise: 1250_50 });
-    const phone = await openInLanguage(language, company, openPhone);
+    const phone = await openInLanguage(language, company, openPhone, { prepare: withSafeAreas });
     const { step } = phone;
     await phone.signIn(partner);
 
@@ -103,6 +104,7 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
     await company.job(partner, { date: "2027-03-11" });
     const phone = await openInLanguage(language, company, openPhone, {
       permissions: ["geolocation"],
+      prepare: withSafeAreas,
     });
     const { step, context } = phone;
     await phone.signIn(partner);

@@ -3,6 +3,7 @@ import { withAimedCamera } from "../testing/faults";
 import { expect, test } from "../testing/fixtures";
 import { LANGUAGES, LONG, openInLanguage } from "../testing/looks";
 import { GATE, giveRound } from "../testing/round";
+import { withSafeAreas } from "../testing/safeAreas";
 
 /** What a text says before its first value. */
 const opening = (text) => new RegExp(`^${text.split("{{")[0]}`);
@@ -29,7 +30,7 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
       .execute();
     const phone = await openInLanguage(language, company, openPhone, {
       at: GATE,
-      prepare: withAimedCamera,
+      prepare: (opened) => Promise.all([withAimedCamera(opened), withSafeAreas(opened)]),
     });
     const { step } = phone;
     await phone.signIn(partner);

@@ -34,7 +34,7 @@ function usePingedOnDuty(): boolean {
 
 export function useOffers() {
   const { read, items } = usePages("GET /offers", { everyMs: REFRESH_MS });
-  const held = useJobs()
+  const accepted = useJobs()
     .map(({ job }) => job)
     .filter(isUnfinished);
   const now = useNow(REFRESH_MS);
@@ -46,8 +46,8 @@ export function useOffers() {
   // The last place may have more cars on the next page, so its run is not whole yet.
   const cutPlace = hasNextPage ? items?.at(-1)?.placeKey : undefined;
   const isShown = ({ id, placeKey }: Offer) =>
-    placeKey !== cutPlace && !gone.includes(id) && !held.some((job) => job.id === id);
-  const runs = runsOf(items?.filter(isShown) ?? [], held, now);
+    placeKey !== cutPlace && !gone.includes(id) && !accepted.some((job) => job.id === id);
+  const runs = runsOf(items?.filter(isShown) ?? [], accepted, now);
   const short = hasNextPage && runs.length < SCREENFUL;
   useEffect(() => {
     if (short && !isFetching && !isError) void fetchNextPage();
@@ -69,7 +69,7 @@ export function useOffers() {
   return {
     pages: { read, items: items && !(short && runs.length === 0) ? runs : undefined },
     locating: !usePingedOnDuty() || read.data?.pages[0]?.located === false,
-    held,
+    accepted,
     accepting,
     /** A tap now would be meant for the card that was there before. */
     hasJustMoved: (run: Run) => runs.indexOf(run) >= movedFrom,

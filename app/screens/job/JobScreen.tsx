@@ -1,5 +1,5 @@
 import ClosedJob from "components/job/ClosedJob";
-import OpenJob from "components/job/OpenJob";
+import UnfinishedJob from "components/job/UnfinishedJob";
 import WithJob from "components/job/WithJob";
 import { isUnfinished } from "core/job/progress";
 import type { ScreenProps } from "types";
@@ -9,7 +9,9 @@ export default function JobScreen({ route }: ScreenProps<"Job">) {
   return (
     // The next car takes this screen's place, and must inherit nothing from it.
     <WithJob key={assignmentId} assignmentId={assignmentId}>
-      {(view) => (isUnfinished(view.job) ? <OpenJob view={view} /> : <ClosedJob view={view} />)}
+      {(view) =>
+        isUnfinished(view.job) ? <UnfinishedJob view={view} /> : <ClosedJob view={view} />
+      }
     </WithJob>
   );
 }

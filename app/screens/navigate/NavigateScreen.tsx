@@ -4,7 +4,7 @@ import UrgentBanner from "components/inbox/UrgentBanner";
 import WithJob from "components/job/WithJob";
 import { Section } from "components/Layout";
 import MapCard from "components/MapCard";
-import StopRow, { stopsOf } from "components/navigate/StopRow";
+import StopRow from "components/navigate/StopRow";
 import Plate from "components/Plate";
 import Screen from "components/Screen";
 import Text from "components/Text";
@@ -22,6 +22,7 @@ import { useTranslation } from "react-i18next";
 import { recentFix, usePosition } from "state/position";
 import type { ScreenProps } from "types";
 import { formatDistance, formatDuration } from "utils/format";
+import { stopsOf } from "utils/stops";
 import { usePalette } from "utils/theme";
 
 /** So near that an estimate, which allows for setting off and parking, would be silly. */

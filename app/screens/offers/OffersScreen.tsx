@@ -18,7 +18,7 @@ import { useOnline, usePartner } from "state/session";
 
 function OfferList() {
   const { t } = useTranslation();
-  const { pages, locating, held, accepting, hasJustMoved, accept } = useOffers();
+  const { pages, locating, accepted, accepting, hasJustMoved, accept } = useOffers();
   const online = useOnline();
   const today = useToday();
   const km = usePartner()?.radiusKm;
@@ -30,7 +30,7 @@ function OfferList() {
         <OfferCard
           run={run}
           today={today}
-          clash={held.find((job) => slotsOverlap(job, run.offers[0]))}
+          clash={accepted.find((job) => slotsOverlap(job, run.offers[0]))}
           busy={accepting === run.key}
           disabled={!online || accepting !== null || hasJustMoved(run)}
           onAccept={(offers) => void accept(run, offers)}

@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 /** The address, the customer, and how to reach both. */
-export default function Whereabouts({ job }: { job: Job }) {
+export default function AddressCard({ job }: { job: Job }) {
   const { t } = useTranslation();
   const navigation = useNav();
   const { assignmentId, customerName, customerPhone } = job;
