@@ -15,8 +15,6 @@ const KINDS = {
   body: { size: 15, largest: 30, bold: false },
 };
 
-type Kind = keyof typeof KINDS;
-
 const GrowthLimit = createContext(Infinity);
 
 /** Holds large text back where it cannot scroll, and would push the rest off the screen. */
@@ -28,36 +26,23 @@ export function useMaxGrowth(size: number, largest: number): number {
   return Math.min(largest / size, use(GrowthLimit));
 }
 
-function typeStyle(kind: Kind, growth: number, latin: boolean): TextStyle {
-  const { size, bold } = KINDS[kind];
-  return {
+export function useType(kind: keyof typeof KINDS) {
+  const { size, largest, bold } = KINDS[kind];
+  const growth = useMaxGrowth(size, largest);
+  // Montserrat has only Latin letters, and the phone's fallback for others would lose the weight.
+  const latin = LOCALES[useLanguage()].script === "Latin";
+  const style: TextStyle = {
     fontSize: textSize(!latin && size < 18 ? size + 1 : size, growth),
     lineHeight: textSize(Math.round(size * (!latin ? 1.55 : size > 20 ? 1.22 : 1.42)), growth),
-    // Montserrat has only Latin letters, and the phone's fallback for others would lose the weight.
     ...(latin
       ? { fontFamily: bold ? "Montserrat-Bold" : "Montserrat-Medium" }
       : { fontWeight: bold ? "700" : "400" }),
   };
-}
-
-/** Each is made once, so that the web shares a class where it would write every text's own style. */
-const typeStyles = new Map<string, TextStyle>();
-
-function sharedTypeStyle(...variant: Parameters<typeof typeStyle>): TextStyle {
-  const key = variant.join();
-  const style = typeStyles.get(key) ?? StyleSheet.create({ type: typeStyle(...variant) }).type;
-  typeStyles.set(key, style);
-  return style;
-}
-
-export function useType(kind: Kind) {
-  const growth = useMaxGrowth(KINDS[kind].size, KINDS[kind].largest);
-  const latin = LOCALES[useLanguage()].script === "Latin";
-  return { style: sharedTypeStyle(kind, growth, latin), growth };
+  return { style, growth };
 }
 
 interface Props extends TextProps {
-  kind?: Kind;
+  kind?: keyof typeof KINDS;
   color?: string;
   quiet?: boolean;
   centred?: boolean;
