@@ -138,4 +138,8 @@ test("staff are not called providers, and add and remove a colleague", async ({
   await desk.sees("Meera Nair is removed");
   await meera.page.reload();
   await meera.sees("You were signed out");
+  await desk.choose("Former");
+  await desk.tap("Open: Meera Nair");
+  await expect(desk.role("button", "Edit details")).toBeVisible();
+  await desk.lacks("Reinstate");
 });

@@ -66,6 +66,8 @@ export interface DeletionRequest {
 
 export interface StaffPartner extends Partner {
   balancePaise: number;
+  /** False once a staff account is removed, or anyone's data is deleted. */
+  canSignIn: boolean;
   /** When any call last came from their phone. */
   lastHeardAt: Instant | null;
   /** A write that gives it as `seenVersion` is refused if the status or details have changed since. */

@@ -38,6 +38,7 @@ test("removal ends a member's sign-ins and the codes that they issued, and no ot
   await expect(useCode(server, MEERA, invited)).rejects.toThrow("400");
   expect(await (await useCode(server, other, ours)).outcome("GET /me")).toBe("200");
   expect(await staff.outcome(...setStatus(leaver, "approved"))).toBe("422 member_removed");
+  expect(await staff.ok(`GET /staff/partners/${leaver.id}`)).toMatchObject({ canSignIn: false });
   expect(await staff.all("/staff/members?removed=true")).toMatchObject([{ id: leaver.id }]);
 
   const request = await staff.ok(`POST /staff/partners/${leaver.id}/deletion-request`);
@@ -49,7 +50,7 @@ test("suspending a staff member also ends the codes that they issued", async () 
   const { server, staff, partner } = await company();
   const leaver = await server.staff({});
   const theirs = await leaver.ok(`POST /staff/partners/${partner.id}/reset-code`);
-  await staff.ok(...setStatus(leaver, "suspended"));
+  expect(await staff.ok(...setStatus(leaver, "suspended"))).toMatchObject({ canSignIn: true });
   await expect(useCode(server, partner, theirs)).rejects.toThrow("400");
 });
 

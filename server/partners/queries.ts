@@ -7,14 +7,24 @@ import { found } from "../refusal";
 import { balanceColumn } from "../wallet/ledger";
 import { staffView } from "./view";
 
-const withBalances = (ctx: Context) =>
+const accounts = (ctx: Context) =>
   ctx.db
     .selectFrom("partners")
     .selectAll()
-    .select((eb) => balanceColumn(eb).as("balancePaise"));
+    .select((eb) => [
+      balanceColumn(eb).as("balancePaise"),
+      eb
+        .exists(
+          eb
+            .selectFrom("credentials")
+            .select("partnerId")
+            .whereRef("partnerId", "=", "partners.id"),
+        )
+        .as("canSignIn"),
+    ]);
 
 function partnersMatching(ctx: Context, search?: string) {
-  const partners = withBalances(ctx).where("role", "=", "partner");
+  const partners = accounts(ctx).where("role", "=", "partner");
   return search ? partners.where(matchesSearch("searchText", search)) : partners;
 }
 
@@ -38,7 +48,7 @@ export async function listBalances(ctx: Context, { search, cursor }: BalancesQue
 }
 
 export const partnerForStaff = async (ctx: Context, id: string) =>
-  staffView(found(await withBalances(ctx).where("id", "=", id).executeTakeFirst()), ctx.now());
+  staffView(found(await accounts(ctx).where("id", "=", id).executeTakeFirst()), ctx.now());
 
 export async function idPhotoFileOf(ctx: Context, id: string): Promise<string> {
   const query = ctx.db.selectFrom("partners").select("idPhotoFile").where("id", "=", id);

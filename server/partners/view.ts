@@ -1,6 +1,7 @@
 import { parse } from "node:path";
 import type { Partner, StaffPartner } from "core/api/partner";
 import { maskPayTo, type PayTo } from "core/payTo";
+import type { SqlBool } from "kysely";
 import { digestOf } from "../auth/secrets";
 import type { PartnerRow } from "../db/tables";
 import { dutyStateOf } from "../duty/state";
@@ -48,12 +49,13 @@ export function partnerView(row: PartnerRow, nowMs: number): Partner {
 }
 
 export const staffView = (
-  row: PartnerRow & { balancePaise: number },
+  row: PartnerRow & { balancePaise: number; canSignIn: SqlBool },
   nowMs: number,
 ): StaffPartner => ({
   ...partnerView(row, nowMs),
   payTo: readPayTo(row),
   balancePaise: row.balancePaise,
+  canSignIn: Boolean(row.canSignIn),
   lastHeardAt: row.lastHeardAt,
   version: versionOf(row),
 });

@@ -3,7 +3,7 @@ import IconApproved from "@material-symbols/svg-400/rounded/check_circle.svg";
 import IconSuspended from "@material-symbols/svg-400/rounded/pause_circle.svg";
 import IconPending from "@material-symbols/svg-400/rounded/schedule.svg";
 import Chip, { type ChipLook } from "components/Chip";
-import type { Partner, PartnerStatus } from "core/api/partner";
+import type { PartnerStatus, StaffPartner } from "core/api/partner";
 import { useTranslation } from "react-i18next";
 
 const LOOKS: Record<PartnerStatus, ChipLook> = {
@@ -13,8 +13,12 @@ const LOOKS: Record<PartnerStatus, ChipLook> = {
   suspended: { icon: IconSuspended, tone: "bad" },
 };
 
-export default function PartnerChip({ partner: { status, deletedAt } }: { partner: Partner }) {
+export default function PartnerChip({ partner }: { partner: StaffPartner }) {
+  const { status, deletedAt, canSignIn } = partner;
   const { t } = useTranslation("staff");
-  if (deletedAt) return <Chip icon={IconRejected} tone="plain" label={t("partners.deleted")} />;
+  if (!canSignIn) {
+    const label = t(deletedAt ? "partners.deleted" : "members.former");
+    return <Chip icon={IconRejected} tone="plain" label={label} />;
+  }
   return <Chip {...LOOKS[status]} label={t(`partners.status.${status}`)} />;
 }

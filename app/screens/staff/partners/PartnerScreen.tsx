@@ -25,7 +25,7 @@ import { nameOf } from "utils/staffWords";
 
 function PartnerPage({ partner }: { partner: StaffPartner }) {
   const { t } = useTranslation("staff");
-  const { id, status, role, rejectReason, signInPhone } = partner;
+  const { id, status, role, rejectReason, signInPhone, canSignIn } = partner;
   const approve = useAction(async () => {
     await write("POST /staff/partners/{id}/status", {
       params: { id },
@@ -37,7 +37,8 @@ function PartnerPage({ partner }: { partner: StaffPartner }) {
   const alive = !partner.deletedAt;
   const isPartner = role === "partner";
   const works = isPartner && (status === "approved" || status === "suspended");
-  const approvable = alive && status !== "approved" && (!isPartner || partner.appliedAt !== null);
+  const approvable =
+    canSignIn && status !== "approved" && (!isPartner || partner.appliedAt !== null);
   const duty = t(partner.onDuty ? "partners.onDuty" : "partners.offDuty");
 
   return (
@@ -85,7 +86,7 @@ function PartnerPage({ partner }: { partner: StaffPartner }) {
       )}
       {alive && isPartner && <Application partner={partner} />}
       {alive && works && <LastLocation partner={partner} />}
-      {alive && (
+      {canSignIn && (
         <Section title={t("partner.password")}>
           {isPartner ? <ResetCode partner={partner} /> : <Text>{t("members.password")}</Text>}
         </Section>
