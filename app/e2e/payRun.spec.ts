@@ -35,6 +35,12 @@ test("staff pay 40 partners and mark them paid, less two, in six actions", async
   expect(unpaid.map(({ partnerName }) => partnerName).sort()).toEqual(["Partner 10", "Partner 11"]);
   await desk.tap("Tick all");
   await expect(desk.role("textbox", "Reference")).toHaveValue("");
+
+  await desk.tap("Sheet for the bank");
+  await desk.sees("a second sheet pays these partners twice");
+  const again = desk.page.waitForEvent("download");
+  await confirm(desk, "Download again");
+  expect((await again).suggestedFilename()).toBe("pay-run-2027-03-10.xlsx");
 });
 
 test("a payout whose reply was lost is shown as saved, and its reference can be corrected", async ({

@@ -5,7 +5,7 @@ import { rupees } from "../sheets/exportWriter";
 // In English whatever the reader's language, since the file is for a bank.
 const COLUMNS = ["Name", "Phone", "Amount", "UPI id", "Account number", "IFSC", "Payout id"];
 
-/** Only what has not gone to the bank, so that a sheet fetched again pays nobody twice. */
+/** Leaves out what is marked as sent or paid, so that a later sheet does not pay it again. */
 export const bankSheet = ({ createdAt, payouts }: PayRunWithPayouts) => ({
   name: `pay-run-${dateOf(Date.parse(createdAt))}`,
   columns: COLUMNS,

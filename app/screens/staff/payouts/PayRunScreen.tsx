@@ -17,6 +17,7 @@ import { useRead } from "hooks/useRead";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
+import { confirm } from "state/confirm";
 import type { ScreenProps } from "types";
 import { formatInstant } from "utils/format";
 import { joined } from "utils/staffWords";
@@ -34,6 +35,18 @@ function PayRunPage({ run }: { run: PayRunWithPayouts }) {
   const payoutIds = unpaid.map(idOf).filter((id) => !excepted.includes(id));
   // Each transfer gets a fresh form, so that the last one's reference is not recorded for the next.
   const [transfers, setTransfers] = useState(0);
+
+  // The first sheet came when the run was started, perhaps to a colleague.
+  async function downloadAgain() {
+    const confirmed = await confirm({
+      icon: IconDownload,
+      tone: "warn",
+      title: t("payRun.sheetQuestion"),
+      lines: [t("payRun.sheetRisk")],
+      main: t("payRun.sheetAgain"),
+    });
+    if (confirmed) sheet.mutate(run);
+  }
 
   function renderPayout({ item: payout }: { item: StaffPayout }) {
     const { id } = payout;
@@ -66,7 +79,7 @@ function PayRunPage({ run }: { run: PayRunWithPayouts }) {
             icon={IconDownload}
             label={t("payRun.sheet")}
             busy={sheet.isPending}
-            onPress={() => sheet.mutate(run)}
+            onPress={downloadAgain}
           />
           {payoutIds.length < unpaid.length && (
             <Button
