@@ -1,4 +1,5 @@
 import { HOME, shifted } from "./testing/company";
+import { loseReply } from "./testing/faults";
 import { expect, test } from "./testing/fixtures";
 import { inspect } from "./testing/inspect";
 
@@ -27,9 +28,7 @@ test("when the reply to Accept is lost, the app learns that it won before it spe
 }) => {
   await company.booking();
   const phone = await signedIn(await company.partner({ at: HOME }));
-  company.fault = (request, reply) => {
-    if (request.url.endsWith("/accept")) reply.end = () => request.socket.destroy();
-  };
+  loseReply(company, "/accept");
   await phone.tab("Offers");
   await phone.tap("Accept");
   await phone.sees("The job is yours.");

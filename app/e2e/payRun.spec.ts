@@ -1,5 +1,6 @@
 import { HOME } from "./testing/company";
 import { confirm, DESK, finishedJob, test } from "./testing/desk";
+import { loseReply } from "./testing/faults";
 import { balanceOf, expect } from "./testing/fixtures";
 
 test("staff pay 40 partners and mark them paid, less two, in six actions", async ({
@@ -50,8 +51,7 @@ test("a payout whose reply was lost is shown as saved, and its reference can be 
   const partner = await company.partner({ at: HOME });
   await finishedJob(company, partner);
   await desk.page.goto(`${company.url}/app/new-payout?partnerId=${partner.id}`);
-  const loseReply = (route) => route.fetch().then(() => route.abort());
-  await desk.context.route("**/staff/payouts", loseReply, { times: 1 });
+  loseReply(company, "/staff/payouts");
   await desk.fill({ "Amount in ₹": "200" });
   await desk.tap("Create payout");
   await desk.sees("The server did not answer");

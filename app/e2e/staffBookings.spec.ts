@@ -1,5 +1,6 @@
 import { HOME } from "./testing/company";
 import { confirm, finishedJob, test } from "./testing/desk";
+import { loseReply } from "./testing/faults";
 import { expect } from "./testing/fixtures";
 
 test("staff book a subscription, assign one day, take it back and cancel it", async ({
@@ -97,8 +98,7 @@ test("after a lost reply, a changed New booking opens the one that was saved", a
   await openBooking(company, desk, await company.booking());
   await desk.tap("Book again");
   await desk.fill({ Date: "8 Jan" });
-  const loseReply = async (route) => (await route.fetch(), route.abort());
-  await desk.context.route("**/staff/bookings", loseReply, { times: 1 });
+  loseReply(company, "/staff/bookings");
   await desk.tap("Create booking");
   await expect(desk.page.getByRole("alert").last()).toBeVisible();
   await desk.fill({ "Payout in ₹": "99" });

@@ -60,7 +60,7 @@ test("a visit's photos are all drawn when they become ready back to back", async
   const photos = desk.role("button", /photo \d$/);
   let [release, sent] = [null, 0];
   const released = new Promise((resolve) => (release = resolve));
-  await desk.context.route(/size=thumb/, (route) => released.then(() => route.continue()));
+  company.fault = (request) => /size=thumb/.test(request.url) && released;
   desk.context.on("requestfinished", (request) => (sent += /size=thumb/.test(request.url())));
   await desk.tab("Flags");
   await expect(photos).toHaveCount(60);

@@ -23,8 +23,9 @@ function runningClock() {
 }
 
 /**
- * The real server on a port of its own. `fault`, when set, may answer a request in its place.
- * New requests wait for the promise `paused`.
+ * The real server on a port of its own. `fault`, when set, may hold a request or answer it in its
+ * place, since Playwright's routes can miss a page that has a service worker. New requests wait
+ * for the promise `paused`.
  */
 export async function startCompany(options = {}) {
   const company = await startServer({
@@ -38,7 +39,7 @@ export async function startCompany(options = {}) {
   server.removeAllListeners("request");
   server.on("request", async (request, reply) => {
     await company.paused;
-    if (!company.fault?.(request, reply)) serve(request, reply);
+    if (!(await company.fault?.(request, reply))) serve(request, reply);
   });
   return company;
 }

@@ -1,10 +1,30 @@
+function answer(company, reply, status, body) {
+  const headers = { "content-type": "application/json", "server-time": company.clock.now() };
+  return reply.writeHead(status, headers).end(JSON.stringify(body));
+}
+
+export function replaceReply(company, path, body) {
+  company.fault = (request, reply) => request.url === path && answer(company, reply, 200, body);
+}
+
+/** The next POST is carried out, and its reply is cut short. With no reply at all, Chromium would resend. */
+export function loseReply(company, pathEnd) {
+  company.fault = (request, reply) => {
+    if (request.method !== "POST" || !request.url.endsWith(pathEnd)) return;
+    company.fault = null;
+    reply.end = () => {
+      reply.flushHeaders();
+      request.socket.end();
+    };
+  };
+}
+
 /** Has the server answer photo uploads with this error for as long as `when` holds. */
 export function failPhotos(company, status, message, when = () => true) {
   company.fault = (request, reply) => {
     const isUpload = request.method === "POST" && request.url.endsWith("/photos");
     if (!isUpload || !when(JSON.parse(request.headers["job-photo"]))) return false;
-    const headers = { "content-type": "application/json", "server-time": company.clock.now() };
-    return reply.writeHead(status, headers).end(JSON.stringify({ code: "server_error", message }));
+    return answer(company, reply, status, { code: "server_error", message });
   };
 }
 

@@ -1,4 +1,5 @@
 import { HOME, makeJpeg } from "../testing/company";
+import { replaceReply } from "../testing/faults";
 import { test } from "../testing/fixtures";
 import { LANGUAGES, LONG, openInLanguage } from "../testing/looks";
 
@@ -35,12 +36,10 @@ for (const [language, { words }] of Object.entries(LANGUAGES)) {
     await step(words.duty.goOn, offers.locating, "locating");
     await phone.moveTo(HOME);
 
-    await page.route("**/wallet/entries", async (route) =>
-      route.fulfill({ response: await route.fetch(), json: { items: [null], next: null } }),
-    );
+    replaceReply(company, "/wallet/entries", { items: [null], next: null });
     await phone.tab(words.earnings.title);
     await shows(words.error.crashed, "crash");
-    await page.unroute("**/wallet/entries");
+    company.fault = null;
 
     await page.goto("about:blank");
     const other = await phone.context.newPage();
