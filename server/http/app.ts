@@ -1,11 +1,17 @@
 import { GENERATION_HEADER, SERVER_ID_HEADER, SERVER_TIME_HEADER } from "core/api/common";
 import { LIMITS } from "core/limits";
 import { MINUTE_MS } from "core/time";
-import Fastify, { type FastifyInstance, type FastifyReply, LogController } from "fastify";
+import Fastify, {
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+  LogController,
+} from "fastify";
 import type { Context } from "../context";
 import type { PartnerRow } from "../db/tables";
 import { refusal } from "../refusal";
 import { type Access, requireAccess } from "./access";
+import { admissionLine } from "./admission";
 import { boundBodies } from "./bodies";
 import { compressed } from "./compress";
 import { sendError } from "./errors";
@@ -72,12 +78,7 @@ export async function createHttp(options: HttpOptions, ports: HttpPorts): Promis
   await addRateLimits(app, options.rateLimits);
   if (options.log) logReplies(app);
 
-  app.addHook("onRoute", ({ url, config }) => {
-    if (!config?.access) throw new Error(`${url} does not say who may call it.`);
-  });
-  app.addHook("onRequest", async (request) => {
-    const { access } = request.routeOptions.config;
-    if (request.is404 || access === "public") return app.limit.publicCallsPerAddress(request);
+  async function admit(request: FastifyRequest, access?: Exclude<Access, "public">) {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
     const account = token && (await ports.accountOf(token));
     if (!account || !access) {
@@ -93,6 +94,16 @@ export async function createHttp(options: HttpOptions, ports: HttpPorts): Promis
     const knownGeneration = request.headers[GENERATION_HEADER] ?? ports.installation.generation;
     if (knownGeneration !== ports.installation.generation) throw refusal(409, "restored");
     await ports.noteHeard(account);
+  }
+
+  const inLine = admissionLine();
+  app.addHook("onRoute", ({ url, config }) => {
+    if (!config?.access) throw new Error(`${url} does not say who may call it.`);
+  });
+  app.addHook("onRequest", async (request) => {
+    const { access } = request.routeOptions.config;
+    if (request.is404 || access === "public") return app.limit.publicCallsPerAddress(request);
+    await inLine(() => admit(request, access));
   });
   boundBodies(app);
   app.addHook("onSend", (request, reply, payload, done) => {
