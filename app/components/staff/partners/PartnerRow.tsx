@@ -1,7 +1,7 @@
 import { Line } from "components/Layout";
 import Row from "components/Row";
 import Text from "components/Text";
-import type { Partner } from "core/api/partner";
+import type { Partner, StaffPartner } from "core/api/partner";
 import { formatPhone } from "core/phone";
 import { i18n } from "i18n";
 import { useTranslation } from "react-i18next";
@@ -14,7 +14,12 @@ export const titleOf = ({ fullName, deletedAt }: Partner): string =>
 export const numbersOf = ({ phone, signInPhone }: Partner): string =>
   joined(formatPhone(phone), signInPhone && formatPhone(signInPhone));
 
-export default function PartnerRow({ partner, onPress }: { partner: Partner; onPress?(): void }) {
+interface Props {
+  partner: StaffPartner;
+  onPress?(): void;
+}
+
+export default function PartnerRow({ partner, onPress }: Props) {
   const { t } = useTranslation("staff");
   return (
     <Row
