@@ -148,8 +148,9 @@ test("a backup refuses a folder in use and a source that is not there, and names
 test.runIf(onPostgres)("a move to PostgreSQL keeps every row, token and photo", async () => {
   const { server, partner, dataDir } = await company({ databaseUrl: undefined });
   await everyCall(server, partner);
-  const pings = (count) => times(count, () => server.ping(partner, HOME));
-  await pings(1100);
+  for (let hundreds = 0; hundreds < 11; hundreds++) {
+    await times(100, () => server.ping(partner, HOME));
+  }
   const rows = sorted(await dump(server));
   const [{ photos }] = await partner.all("/jobs");
   const { databaseUrl } = await scratchStorage();
