@@ -2,8 +2,9 @@ import type { Booking } from "core/api/booking";
 import type { BookingFields } from "core/bookingFields";
 import { formatPlate } from "core/plate";
 import { i18n } from "i18n";
+import { joined } from "./joined";
 import { lastHeardWords } from "./lastHeard";
-import { joined, nameOf } from "./staffWords";
+import { nameOf } from "./staffWords";
 
 /** An erased customer's booking has no plate. */
 export const plateWords = ({ plate }: BookingFields): string =>

@@ -1,8 +1,9 @@
 import type { Job } from "core/api/job";
 import { formatPlate } from "core/plate";
 import { i18n } from "i18n";
+import { joined } from "./joined";
 
-const joined = (parts: (string | null)[], between: string) => parts.filter(Boolean).join(between);
+const spaced = (...words: (string | null)[]) => words.filter(Boolean).join(" ");
 
 /** A painted plate's last four digits, with what stands before and after them. */
 export function plateParts(plate: string): [string, string, string] {
@@ -12,12 +13,11 @@ export function plateParts(plate: string): [string, string, string] {
 }
 
 /** "White Maruti Suzuki Swift". */
-export const describeCar = (job: Job): string =>
-  joined([job.carColour, job.carMake, job.carModel], " ");
+export const describeCar = (job: Job): string => spaced(job.carColour, job.carMake, job.carModel);
 
 /** What finds a car in a basement, in one short line: "B2-14 · White Swift". */
 export const describeBay = (job: Job): string =>
-  joined([job.bay, joined([job.carColour ?? job.carMake, job.carModel], " ")], " · ");
+  joined(job.bay, spaced(job.carColour ?? job.carMake, job.carModel));
 
 /** The shortest name that finds a car: "B2-14 · 4101", or with no bay its plate. */
 export const nameCar = (job: Job): string =>

@@ -5,7 +5,8 @@ import { alsoPaid } from "core/job/review";
 import { formatRupees } from "core/money";
 import { i18n } from "i18n";
 import { minutesAndSeconds } from "./flagWords";
-import { joined, nameOf } from "./staffWords";
+import { joined } from "./joined";
+import { nameOf } from "./staffWords";
 
 function otherWords({ partnerName, stage, ended, payPaise }: OtherJob): string {
   const values = { name: nameOf(partnerName), amount: formatRupees(payPaise) };

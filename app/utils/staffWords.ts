@@ -5,14 +5,12 @@ import { dateOf, type Slot } from "core/time";
 import { i18n } from "i18n";
 import { serverNow } from "state/session";
 import { formatDistance, formatWhen } from "./format";
+import { joined } from "./joined";
 
 /** A name is empty before the application, and after deletion. */
 export const nameOf = (name: string | null): string => name || i18n.t("staff:shared.noName");
 
 export const whenOf = (slot: Slot): string => formatWhen(slot, dateOf(serverNow()));
-
-export const joined = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(" · ");
 
 export const plateAndSlot = (booking: Booking): string =>
   joined(formatPlate(booking.plate), whenOf(booking));

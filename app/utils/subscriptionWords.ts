@@ -2,7 +2,8 @@ import type { Subscription } from "core/api/subscription";
 import { starterText } from "core/starterPackages";
 import { currentLanguage, i18n } from "i18n";
 import { formatDate } from "./format";
-import { joined, nameOf } from "./staffWords";
+import { joined } from "./joined";
+import { nameOf } from "./staffWords";
 
 export const packageOf = ({ packageName }: { packageName: string }): string =>
   starterText(packageName, currentLanguage());

@@ -7,8 +7,8 @@ import { useToday } from "hooks/useNow";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDate, formatDistance, formatSlot } from "utils/format";
+import { joined } from "utils/joined";
 import { formatWeekdays } from "utils/termsWords";
-import { joined } from "utils/staffWords";
 
 /** The number of cars, the distance, the days, the times and the pay. */
 export default function ProposalTerms({ summary }: { summary: CarsSummary }) {

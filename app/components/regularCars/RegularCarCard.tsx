@@ -12,8 +12,8 @@ import { useLanguage } from "hooks/useLanguage";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDate, formatSlot } from "utils/format";
+import { joined } from "utils/joined";
 import { formatDates, formatSchedule, formatWeekdays } from "utils/termsWords";
-import { joined } from "utils/staffWords";
 import GiveUpButton from "./GiveUpButton";
 
 /** One car, with each of its packages that the partner has accepted. */

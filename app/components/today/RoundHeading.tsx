@@ -9,8 +9,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatDate } from "utils/format";
 import { describePlace } from "utils/jobWords";
+import { joined } from "utils/joined";
 import { progressOf, type Round } from "utils/schedule";
-import { joined } from "utils/staffWords";
 
 interface Props {
   round: Round;

@@ -17,6 +17,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAccountState, usePartner } from "state/session";
 import type { ScreenProps } from "types";
+import { joined } from "utils/joined";
 
 export default function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export default function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
     <Screen title={t("profile.title")}>
       <View>
         {partner.fullName ? <Text kind="title">{partner.fullName}</Text> : null}
-        <Text quiet>{[formatPhone(partner.phone), partner.city].filter(Boolean).join(" · ")}</Text>
+        <Text quiet>{joined(formatPhone(partner.phone), partner.city)}</Text>
         {partner.signInPhone && (
           <Text quiet>{t("profile.signsInWith", { phone: formatPhone(partner.signInPhone) })}</Text>
         )}

@@ -14,6 +14,7 @@ import { usePages } from "hooks/usePages";
 import { useTranslation } from "react-i18next";
 import { keptIn } from "state/kept";
 import { formatInstant } from "utils/format";
+import { joined } from "utils/joined";
 
 export default function InboxScreen() {
   const { t } = useTranslation();
@@ -29,13 +30,11 @@ export default function InboxScreen() {
         tone={isRead ? "plain" : urgent ? "bad" : "good"}
         title={title}
         light={isRead}
-        detail={[
+        detail={joined(
           !isRead && t("inbox.unread"),
           urgent && t("inbox.urgent"),
           formatInstant(createdAt),
-        ]
-          .filter(Boolean)
-          .join(" · ")}
+        )}
         onPress={() => navigation.navigate("Message", { id })}
       />
     );

@@ -9,7 +9,7 @@ import { useLanguage } from "hooks/useLanguage";
 import { useTranslation } from "react-i18next";
 import { bayWords } from "utils/bookingWords";
 import { formatCar } from "utils/format";
-import { joined } from "utils/staffWords";
+import { joined } from "utils/joined";
 
 export default function BookingFacts({ booking }: { booking: Booking }) {
   const { t } = useTranslation("staff");

@@ -4,7 +4,8 @@ import type { Booking } from "core/api/booking";
 import { formatRupees } from "core/money";
 import { bayWords, plateWords } from "utils/bookingWords";
 import { formatCar } from "utils/format";
-import { joined, nameOf, whenOf } from "utils/staffWords";
+import { joined } from "utils/joined";
+import { nameOf, whenOf } from "utils/staffWords";
 import BookingStatus from "./BookingStatus";
 
 interface Props {

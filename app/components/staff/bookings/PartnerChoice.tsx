@@ -12,7 +12,8 @@ import { formatPhone } from "core/phone";
 import { usePages } from "hooks/usePages";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { fromPin, joined } from "utils/staffWords";
+import { joined } from "utils/joined";
+import { fromPin } from "utils/staffWords";
 
 interface Props {
   /** Where the work is. */

@@ -10,7 +10,7 @@ import { DAY_NEEDS, type DayNeed } from "core/day";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { joined } from "utils/staffWords";
+import { joined } from "utils/joined";
 
 export interface DayView {
   /** From today. */

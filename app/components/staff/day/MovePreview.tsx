@@ -22,8 +22,9 @@ import { write } from "state/write";
 import { bayWords } from "utils/bookingWords";
 import { presetWords } from "utils/flagWords";
 import { formatSlot, formatTime } from "utils/format";
+import { joined } from "utils/joined";
 import { lastHeardWords } from "utils/lastHeard";
-import { joined, nameOf } from "utils/staffWords";
+import { nameOf } from "utils/staffWords";
 import { usePalette } from "utils/theme";
 
 interface Props {

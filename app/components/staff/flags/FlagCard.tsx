@@ -13,7 +13,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatSlot } from "utils/format";
-import { joined } from "utils/staffWords";
+import { joined } from "utils/joined";
 import DayPhotos from "./DayPhotos";
 import FlagWords from "./FlagWords";
 import LocationPoints from "./LocationPoints";

@@ -6,7 +6,8 @@ import { type JudgedFix, judgedFixesOf } from "core/job/judgedFixes";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatClock, formatDistance } from "utils/format";
-import { distanceBetween, fromPin, joined } from "utils/staffWords";
+import { joined } from "utils/joined";
+import { distanceBetween, fromPin } from "utils/staffWords";
 import { usePalette } from "utils/theme";
 
 function Legend({ title, text }: { title: string; text: string }) {

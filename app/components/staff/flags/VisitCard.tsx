@@ -10,8 +10,9 @@ import { useClearFlags } from "hooks/staff/flags/useClearFlags";
 import { useToday } from "hooks/useNow";
 import { useTranslation } from "react-i18next";
 import { formatDay } from "utils/format";
+import { joined } from "utils/joined";
 import { visitWords } from "utils/reviewWords";
-import { joined, nameOf } from "utils/staffWords";
+import { nameOf } from "utils/staffWords";
 import FlagCard from "./FlagCard";
 import VisitGrid from "./VisitGrid";
 

@@ -9,7 +9,7 @@ import { usePackages } from "hooks/staff/packages/usePackages";
 import { useLanguage } from "hooks/useLanguage";
 import { useNav } from "hooks/useNav";
 import { useTranslation } from "react-i18next";
-import { joined } from "utils/staffWords";
+import { joined } from "utils/joined";
 import type { FormWith } from "utils/typed";
 
 export default function PackageField({ form }: FormWith<"packageId">) {

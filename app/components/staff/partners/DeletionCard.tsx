@@ -15,7 +15,8 @@ import { useTranslation } from "react-i18next";
 import { confirmWarily } from "state/confirm";
 import { write } from "state/write";
 import { formatInstant } from "utils/format";
-import { joined, nameOf } from "utils/staffWords";
+import { joined } from "utils/joined";
+import { nameOf } from "utils/staffWords";
 
 type Status = StaffDeletionRequest["status"];
 

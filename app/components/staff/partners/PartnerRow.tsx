@@ -5,7 +5,8 @@ import type { Partner, StaffPartner } from "core/api/partner";
 import { formatPhone } from "core/phone";
 import { i18n } from "i18n";
 import { useTranslation } from "react-i18next";
-import { joined, nameOf } from "utils/staffWords";
+import { joined } from "utils/joined";
+import { nameOf } from "utils/staffWords";
 import PartnerChip from "./PartnerChip";
 
 export const titleOf = ({ fullName, deletedAt }: Partner): string =>

@@ -3,7 +3,8 @@ import Text from "components/Text";
 import { formatPhone } from "core/phone";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { joined, nameOf } from "utils/staffWords";
+import { joined } from "utils/joined";
+import { nameOf } from "utils/staffWords";
 import { SIZE } from "utils/theme";
 import WithPartner from "./WithPartner";
 

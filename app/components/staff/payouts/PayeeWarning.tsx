@@ -4,7 +4,8 @@ import { Line } from "components/Layout";
 import type { Payee } from "core/api/payRun";
 import { formatPhone } from "core/phone";
 import { useTranslation } from "react-i18next";
-import { joined, nameOf } from "utils/staffWords";
+import { joined } from "utils/joined";
+import { nameOf } from "utils/staffWords";
 
 const MOST_NAMED = 50;
 

@@ -6,7 +6,8 @@ import { formatRupees } from "core/money";
 import { formatPhone } from "core/phone";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { joined, nameOf } from "utils/staffWords";
+import { joined } from "utils/joined";
+import { nameOf } from "utils/staffWords";
 import { payToWords } from "./payToWords";
 
 interface Props {

@@ -6,7 +6,8 @@ import { formatRupees } from "core/money";
 import { formatPhone } from "core/phone";
 import { useTranslation } from "react-i18next";
 import { formatInstant } from "utils/format";
-import { joined, nameOf } from "utils/staffWords";
+import { joined } from "utils/joined";
+import { nameOf } from "utils/staffWords";
 
 export default function PayoutRow({ payout, onPress }: { payout: StaffPayout; onPress?(): void }) {
   const { t } = useTranslation("staff");

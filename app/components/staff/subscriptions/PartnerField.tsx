@@ -2,7 +2,7 @@ import { formatPhone } from "core/phone";
 import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { joined } from "utils/staffWords";
+import { joined } from "utils/joined";
 import PickField, { type PickProps } from "./PickField";
 
 export default function PartnerField(props: PickProps) {

@@ -13,7 +13,7 @@ import { useNav } from "hooks/useNav";
 import { usePages } from "hooks/usePages";
 import { useTranslation } from "react-i18next";
 import { formatDate } from "utils/format";
-import { joined } from "utils/staffWords";
+import { joined } from "utils/joined";
 
 const LOOKS: Record<PastDay["outcome"], ChipLook> = {
   done: STATUS_LOOKS.completed,

@@ -6,7 +6,7 @@ import type { SubscriptionDetail } from "core/api/subscription";
 import { formatRupees } from "core/money";
 import { useTranslation } from "react-i18next";
 import { formatCar, formatDate } from "utils/format";
-import { joined } from "utils/staffWords";
+import { joined } from "utils/joined";
 import { partnerOf, spotOf } from "utils/subscriptionWords";
 
 export default function SubscriptionFacts({ subscription }: { subscription: SubscriptionDetail }) {

@@ -19,7 +19,8 @@ import { confirm } from "state/confirm";
 import { write } from "state/write";
 import type { ScreenProps } from "types";
 import { holderWords } from "utils/bookingWords";
-import { joined, plateAndSlot } from "utils/staffWords";
+import { joined } from "utils/joined";
+import { plateAndSlot } from "utils/staffWords";
 
 function Choice({ booking }: { booking: Booking }) {
   const { t } = useTranslation("staff");

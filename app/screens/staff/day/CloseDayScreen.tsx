@@ -22,8 +22,9 @@ import { write } from "state/write";
 import type { ScreenProps } from "types";
 import { reasonWords } from "utils/flagWords";
 import { formatSlot } from "utils/format";
+import { joined } from "utils/joined";
 import { lastHeardWords } from "utils/lastHeard";
-import { joined, nameOf } from "utils/staffWords";
+import { nameOf } from "utils/staffWords";
 
 const reportOf = ({ cannotDo }: UndoneCar) =>
   cannotDo && reasonWords(cannotDo.preset, cannotDo.reason).slice(0, LIMITS.noteChars);

@@ -17,8 +17,9 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
 import { progressWords } from "utils/dayWords";
 import { formatDay } from "utils/format";
+import { joined } from "utils/joined";
 import { LIVE } from "utils/live";
-import { joined, nameOf } from "utils/staffWords";
+import { nameOf } from "utils/staffWords";
 
 export default function PartnerDayScreen({ route, navigation }: ScreenProps<"PartnerDay">) {
   const { t } = useTranslation("staff");

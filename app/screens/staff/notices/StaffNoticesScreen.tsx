@@ -11,8 +11,9 @@ import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatInstant } from "utils/format";
+import { joined } from "utils/joined";
 import { LIVE } from "utils/live";
-import { joined, nameOf } from "utils/staffWords";
+import { nameOf } from "utils/staffWords";
 
 export default function StaffNoticesScreen() {
   const { t } = useTranslation("staff");

@@ -13,7 +13,7 @@ import { useLanguage } from "hooks/useLanguage";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
 import { formatDuration } from "utils/format";
-import { joined } from "utils/staffWords";
+import { joined } from "utils/joined";
 
 export default function PackagesScreen({ navigation }: ScreenProps<"Packages">) {
   const { t } = useTranslation("staff");

@@ -11,7 +11,7 @@ import { usePages } from "hooks/usePages";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
 import { formatInstant } from "utils/format";
-import { joined } from "utils/staffWords";
+import { joined } from "utils/joined";
 
 const signed = ({ amountPaise }: WalletEntry) =>
   (amountPaise > 0 ? "+" : "") + formatRupees(amountPaise);

@@ -20,7 +20,7 @@ import { FlatList } from "react-native";
 import { confirm } from "state/confirm";
 import type { ScreenProps } from "types";
 import { formatInstant } from "utils/format";
-import { joined } from "utils/staffWords";
+import { joined } from "utils/joined";
 import { SIZE } from "utils/theme";
 
 const idOf = ({ id }: StaffPayout) => id;

@@ -17,8 +17,8 @@ import { useAllPages } from "hooks/useAllPages";
 import { useRead } from "hooks/useRead";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
+import { joined } from "utils/joined";
 import { formatSchedule } from "utils/termsWords";
-import { joined } from "utils/staffWords";
 import { packageOf, partnerOf } from "utils/subscriptionWords";
 
 const labelOf = (car: Subscription) =>

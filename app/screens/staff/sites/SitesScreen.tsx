@@ -13,7 +13,7 @@ import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
-import { joined } from "utils/staffWords";
+import { joined } from "utils/joined";
 
 export default function SitesScreen({ navigation }: ScreenProps<"Sites">) {
   const { t } = useTranslation("staff");

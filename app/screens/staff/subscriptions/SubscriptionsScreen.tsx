@@ -20,8 +20,8 @@ import { usePages } from "hooks/usePages";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "types";
+import { joined } from "utils/joined";
 import { formatSchedule } from "utils/termsWords";
-import { joined } from "utils/staffWords";
 import { endOf, packageOf, partnerOf, spotOf } from "utils/subscriptionWords";
 
 const FILTERS = ["no_partner", "ending", "ended"] as const;
